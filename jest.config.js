@@ -1,0 +1,39 @@
+const transformIgnorePatterns = [
+  'node_modules/(?!@?react-native|@react-navigation|@notifee|@?firebase/|immer|react-redux|(geo)?kdbush|tinyqueue|supercluster|uuid)',
+];
+
+const inNode = (displayName, options) => ({
+  displayName,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/test/${displayName}/**/*.test.ts`],
+  transformIgnorePatterns: [
+    'node_modules/(?!(geo)?kdbush|tinyqueue|supercluster)',
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/out/'],
+  ...options,
+});
+
+const onPhone = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns,
+  modulePathIgnorePatterns: ['<rootDir>/out/'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    inNode('unit'),
+    inNode('backend'),
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};
