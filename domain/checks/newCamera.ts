@@ -1,0 +1,27 @@
+import type { Camera } from '../records/camera';
+import type { Check } from '../records/check';
+
+/** The record of a camera that enters the catalogue. */
+export function newCamera(
+  camera: Camera & { sourceId?: string },
+  { id, number, now }: { id: string; number: number; now: number },
+): Check {
+  return {
+    ...camera,
+    id,
+    number,
+    numberDay: null,
+    course: null,
+    status: 'active',
+    flagReason: null,
+    reporterId: null,
+    reporterName: null,
+    reportedAt: now,
+    lastConfirmedAt: null,
+    expiresAt: null,
+    confirmCount: 0,
+    goneCount: 0,
+    sourceId: camera.sourceId ?? null,
+    updatedAt: now,
+  };
+}

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { cameraSchema, importedCameraSchema } from '../records/camera';
+import type { Check } from '../records/check';
+import { banReasonField, idField, orNull } from '../records/fields';
+import { BANNED_FOR_GOOD, type Profile } from '../records/profile';
+import { suggestionSchema } from '../records/suggestion';
+
+export const MAX_CAMERAS_PER_CALL = 1000;
+
+export const moderatorPayloads = {
+  reviewReport: z.object({
+    checkId: idField,
+    decision: z.enum(['keep', 'remove']),
+  }),
+  /** Creates a camera, or edits the one named by `checkId`. */
+  saveCamera: z.object({ checkId: orNull(idField), camera: cameraSchema }),
+  retireCamera: z.object({ checkId: idField }),
+  importCameras: z.object({
+    cameras: z.array(importedCameraSchema).min(1).max(MAX_CAMERAS_PER_CALL),
+  }),
+  /** By the start of a name, an e-mail address or an id. */
+  lookUpUsers: z.object({ query: z.string().trim().min(2).max(254) }),
+  banUser: z.object({
+    userId: idField,
+    reason: banReasonField,
+    /** Null bans for good. */
+    until: z.int().positive().max(BANNED_FOR_GOOD).nullable(),
+  }),
+  liftBan: z.object({ userId: idField }),
+  markSuggestion: suggestionSchema
+    .pick({ status: true })
+    .extend({ suggestionId: idField }),
+};
+
+export type FoundUser = Profile & { email: string | null };
+
+export interface ModeratorAnswers {
+  reviewReport: Pick<Check, 'status'>;
+  saveCamera: { checkId: string; number: number };
+  retireCamera: null;
+  importCameras: { added: number; changed: number; unchanged: number };
+  lookUpUsers: { users: FoundUser[] };
+  banUser: null;
+  liftBan: null;
+  markSuggestion: null;
+}

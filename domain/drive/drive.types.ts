@@ -1,0 +1,58 @@
+import type { Point } from '../geo/sphere';
+import type { Check, WarningType } from '../records/check';
+
+export type WarnDistance = 300 | 500 | 1000 | 'auto';
+
+export interface WarningSettings {
+  warnTypes: readonly WarningType[];
+  warnDistanceM: WarnDistance;
+}
+
+/** Where the car is, from the fixes that could be trusted. */
+export interface Motion extends Point {
+  at: number;
+  speedKmh: number | null;
+  courseDeg: number | null;
+}
+
+export interface Approach {
+  check: Check;
+  distanceM: number;
+  /**
+   * The limits in force for this driver, lowest first: none when unknown or
+   * meant for other traffic, two where sections run side by side.
+   */
+  limitsKmh: number[];
+}
+
+/** `quiet` is for other traffic, and stays on the screen only. */
+export interface Warning extends Approach {
+  level: 'full' | 'quiet';
+}
+
+export interface SectionProgress {
+  check: Check;
+  limitsKmh: number[];
+  averageKmh: number;
+  remainingM: number;
+}
+
+/** What the screens show of a drive. */
+export interface DriveView {
+  motion: Motion | null;
+  next: Approach | null;
+  /** Checks warned of and not yet passed: full before quiet, then nearest. */
+  warnings: Warning[];
+  section: SectionProgress | null;
+}
+
+export type DriveEvent =
+  /** `announce` is false when quiet, or when a neighbour was just announced. */
+  | ({ kind: 'warning'; announce: boolean } & Warning)
+  | { kind: 'passed'; check: Check; level: Warning['level']; closestM: number }
+  | {
+      kind: 'sectionEnd';
+      check: Check;
+      averageKmh: number;
+      limitsKmh: number[];
+    };

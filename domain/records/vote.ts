@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { countField, idField, instantField } from './fields';
+
+export const voteSchema = z.object({
+  id: z.string(),
+  checkId: idField,
+  userId: idField,
+  kind: z.enum(['confirm', 'gone']),
+  createdAt: instantField,
+  distanceM: countField,
+});
+
+export type Vote = z.output<typeof voteSchema>;
+export type VoteKind = Vote['kind'];
+
+/** The document id, which is what makes a vote unique. */
+export const voteId = (checkId: string, userId: string, kind: VoteKind) =>
+  `${checkId}_${userId}_${kind}`;

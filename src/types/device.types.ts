@@ -1,0 +1,104 @@
+import type { Fix } from '../../domain/geo/fix';
+
+export type Unsubscribe = () => void;
+export type Language = 'nl' | 'en';
+
+export type PositionMode = 'driving' | 'parked';
+export type PositionTrouble = 'denied' | 'unavailable';
+
+export interface PositionSource {
+  /** Starts the app's one watch, replacing any that runs. */
+  watch(
+    mode: PositionMode,
+    onFix: (fix: Fix) => void,
+    onTrouble: (trouble: PositionTrouble) => void,
+  ): Unsubscribe;
+  /** Needed at each launch, once the user has granted "always". */
+  allowInBackground(): void;
+}
+
+export interface Access {
+  /** `denied` can still be asked for; `blocked` needs the system settings. */
+  location: 'always' | 'whileUsing' | 'denied' | 'blocked';
+  preciseLocation: boolean;
+  notifications: boolean;
+}
+
+export interface AccessGate {
+  read(): Promise<Access>;
+  ask(what: 'whileUsing' | 'always' | 'notifications'): Promise<Access>;
+  openSystemSettings(): Promise<void>;
+}
+
+export type Tone = 'mobile' | 'fixed' | 'section' | 'done';
+
+export interface Loudspeaker {
+  /** Resolves when spoken, with music ducked meanwhile; rejects without a voice. */
+  speak(text: string, language: Language): Promise<void>;
+  /** Resolves when played. */
+  play(tone: Tone): Promise<void>;
+  /** Cuts off whatever sounds and gives music its volume back. */
+  hush(): Promise<void>;
+}
+
+export interface Notice {
+  /** A notice replaces an earlier one with the same id. */
+  id: string;
+  /** The channel's name is what Android's settings show. */
+  channel: { id: 'warnings' | 'status'; name: string };
+  title: string;
+  body: string;
+}
+
+export interface Notifier {
+  show(notice: Notice): Promise<void>;
+  dismiss(id: string): Promise<void>;
+}
+
+export interface ServiceWording {
+  channelName: string;
+  title: string;
+  body: string;
+  stopLabel: string;
+}
+
+/** Keeps the app running with the screen off. Start it while the app is visible. */
+export interface BackgroundService {
+  start(wording: ServiceWording): Promise<void>;
+  stop(): Promise<void>;
+  isRunning(): Promise<boolean>;
+  onStopPressed(listener: () => void): Unsubscribe;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Writes all entries or none. */
+  setMany(entries: Record<string, string>): Promise<void>;
+}
+
+/** Calls the listener with the current value, then with each change. */
+type Observe<Value> = (listener: (value: Value) => void) => Unsubscribe;
+
+/** The phone, as the rest of the app knows it. */
+export interface Device {
+  position: PositionSource;
+  access: AccessGate;
+  loudspeaker: Loudspeaker;
+  notifier: Notifier;
+  background: BackgroundService;
+  storage: KeyValueStorage;
+  observeOnline: Observe<boolean>;
+  observeForeground: Observe<boolean>;
+  /** Links that open the app, the one that launched it included. */
+  observeLinks: Observe<string>;
+  keepScreenAwake(awake: boolean): void;
+  share(text: string): Promise<void>;
+  isRooted(): boolean;
+  language(): Language;
+  newId(): string;
+  /** Unmoved by changes to the clock. Restarts with the app; may pause in sleep. */
+  uptimeMs(): number;
+}
