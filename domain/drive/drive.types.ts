@@ -55,4 +55,6 @@ export type DriveEvent =
       check: Check;
       averageKmh: number;
       limitsKmh: number[];
+      /** False for the second of two sections that end side by side. */
+      announce: boolean;
     };

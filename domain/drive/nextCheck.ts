@@ -1,0 +1,82 @@
+import { angleBetweenDeg } from '../geo/sphere';
+import type { Check } from '../records/check';
+import { currentRecord, type Scene } from './scene';
+import { entryDeg } from './sections/direction';
+import { sight, sightAhead, type Sighting } from './sightings';
+import { HORIZON_M } from './surroundings';
+import type { Encounter } from './warnings/encounter';
+
+// It takes more to become the next check than to stay it, so nothing flickers.
+const TO_ENTER = { rangeM: HORIZON_M - 100, coneDeg: 20, offHeadingDeg: 45 };
+const TO_STAY = { rangeM: HORIZON_M, coneDeg: 60, offHeadingDeg: 75 };
+const NEARER_BY_M = 50;
+/** Further off its trend, the car is turning and its course sweeps the land. */
+const TURNING_DEG = 20;
+
+function isForOtherTraffic(
+  { check, bearingDeg }: Sighting,
+  offHeadingDeg: number,
+  shown: readonly Encounter[],
+): boolean {
+  const heading = check.type === 'section' ? entryDeg(check) : check.heading;
+  return (
+    (heading !== null &&
+      angleBetweenDeg(bearingDeg, heading) > offHeadingDeg) ||
+    shown.some(quiet => quiet.check.id === check.id)
+  );
+}
+
+function stillAhead(
+  previous: Check,
+  shown: readonly Encounter[],
+  scene: Scene,
+): Sighting | null {
+  const check = currentRecord(previous, scene);
+  if (!check) {
+    return null;
+  }
+  const sighting = sight(scene.car, check);
+  const liesAlong = (directionDeg: number | null) =>
+    directionDeg !== null &&
+    angleBetweenDeg(directionDeg, sighting.bearingDeg) <= TO_STAY.coneDeg;
+  const stays =
+    sighting.distanceM <= TO_STAY.rangeM &&
+    (liesAlong(scene.car.courseDeg) ||
+      liesAlong(scene.leg.to.odometer.trendDeg)) &&
+    !isForOtherTraffic(sighting, TO_STAY.offHeadingDeg, shown);
+  return stays ? sighting : null;
+}
+
+function isTurning({ car: { courseDeg }, leg }: Scene): boolean {
+  const { trendDeg } = leg.to.odometer;
+  return (
+    courseDeg !== null &&
+    trendDeg !== null &&
+    angleBetweenDeg(courseDeg, trendDeg) > TURNING_DEG
+  );
+}
+
+/**
+ * The check that the driver will most likely meet next. `shown` holds the
+ * warnings on the screen, full ones first.
+ */
+export function nextCheck(
+  previous: Check | undefined,
+  shown: readonly Encounter[],
+  scene: Scene,
+): Pick<Sighting, 'check' | 'distanceM'> | null {
+  if (shown[0]?.level === 'full') {
+    return shown[0];
+  }
+  const kept = previous ? stillAhead(previous, shown, scene) : null;
+  if (isTurning(scene)) {
+    return kept;
+  }
+  const rangeM = kept
+    ? Math.max(0, kept.distanceM - NEARER_BY_M)
+    : TO_ENTER.rangeM;
+  const nearer = sightAhead(scene, rangeM, TO_ENTER.coneDeg).find(
+    sighting => !isForOtherTraffic(sighting, TO_ENTER.offHeadingDeg, shown),
+  );
+  return nearer ?? kept;
+}

@@ -1,0 +1,26 @@
+import { isActive } from '../checks/liveness';
+import type { Check, CheckType } from '../records/check';
+import type { Motion, WarningSettings } from './drive.types';
+import type { Leg } from './fixes/tracker';
+
+/** What every rule gets to see at one trusted fix. */
+export interface Scene {
+  car: Motion;
+  leg: Leg;
+  nearby: readonly Check[];
+  settings: WarningSettings;
+  now: number;
+}
+
+export function isWatched(check: Check, { settings, now }: Scene): boolean {
+  const types: readonly CheckType[] = settings.warnTypes;
+  return types.includes(check.type) && isActive(check, now);
+}
+
+/** A check as the last refresh has it; null once it should no longer warn. */
+export function currentRecord(known: Check, scene: Scene): Check | null {
+  const check = scene.nearby.includes(known)
+    ? known
+    : scene.nearby.find(({ id }) => id === known.id);
+  return check && isWatched(check, scene) ? check : null;
+}

@@ -1,0 +1,69 @@
+import {
+  M_PER_DEG_LAT,
+  metresPerDegLng,
+  RAD_PER_DEG,
+  type Point,
+} from '../../geo/sphere';
+import { MINUTE_MS } from '../../time/durations';
+import { speedBetweenMps } from '../fixes/motionAt';
+import type { Leg } from '../fixes/tracker';
+import { TOP_SPEED_MPS } from '../fixes/trail';
+
+/** A wide carriageway, a loosely placed record and GPS error together. */
+const HALF_WIDTH_M = 70;
+const HALF_DEPTH_M = 2;
+/** How far a road may bend away from a leg, per metre from the nearer fix. */
+const STRAY_PER_M = 0.5;
+/** Over a longer gap, the moment of passing would be a guess. */
+const LONGEST_GAP_MS = 10 * MINUTE_MS;
+
+/** When, and at what odometer reading, the car went through a gate. */
+export interface Passage {
+  at: number;
+  odometerM: number;
+}
+
+function offsetFrom(gate: Point, facingDeg: number, car: Point) {
+  const east = (car.lng - gate.lng) * metresPerDegLng(gate.lat);
+  const north = (car.lat - gate.lat) * M_PER_DEG_LAT;
+  const sin = Math.sin(facingDeg * RAD_PER_DEG);
+  const cos = Math.cos(facingDeg * RAD_PER_DEG);
+  return { pastM: east * sin + north * cos, asideM: east * cos - north * sin };
+}
+
+function canBeTimed({ from, to, isLeap }: Leg): boolean {
+  const durationMs = to.motion.at - from.motion.at;
+  return (
+    !isLeap ||
+    (durationMs > 0 &&
+      durationMs <= LONGEST_GAP_MS &&
+      speedBetweenMps(from.motion, to.motion) <= TOP_SPEED_MPS)
+  );
+}
+
+/** Where a leg crosses the line across the road at `gate`, going forward. */
+export function passageThrough(
+  gate: Point,
+  facingDeg: number,
+  leg: Leg,
+): Passage | null {
+  const after = offsetFrom(gate, facingDeg, leg.to.motion);
+  if (after.pastM < -HALF_DEPTH_M) {
+    return null;
+  }
+  const before = offsetFrom(gate, facingDeg, leg.from.motion);
+  const advanceM = after.pastM - before.pastM;
+  if (before.pastM > HALF_DEPTH_M || advanceM <= 0 || !canBeTimed(leg)) {
+    return null;
+  }
+  const share = Math.min(1, Math.max(0, -before.pastM / advanceM));
+  const atGate = (from: number, to: number) => from + share * (to - from);
+  const strayM = STRAY_PER_M * advanceM * Math.min(share, 1 - share);
+  if (Math.abs(atGate(before.asideM, after.asideM)) > HALF_WIDTH_M + strayM) {
+    return null;
+  }
+  return {
+    at: atGate(leg.from.motion.at, leg.to.motion.at),
+    odometerM: atGate(leg.from.odometer.totalM, leg.to.odometer.totalM),
+  };
+}

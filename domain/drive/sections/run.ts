@@ -1,0 +1,86 @@
+import { metresToCheck } from '../../checks/placement';
+import { KMH_PER_MPS } from '../../geo/fix';
+import { bearingDeg, M_PER_DEG_LAT, metresBetween } from '../../geo/sphere';
+import type { Check } from '../../records/check';
+import { HOUR_MS, SECOND_MS } from '../../time/durations';
+import { surely, type Leg } from '../fixes/tracker';
+import { isWatched, type Scene } from '../scene';
+import { chordDeg, endOf, entryDeg, leadsInto } from './direction';
+import { passageThrough, type Passage } from './gate';
+
+/** Dutch sections stray up to 450 m from the line between their ends. */
+const CORRIDOR_M = 700;
+const TURNED_AWAY_M = 300;
+/** Outlasts any jam: the driver has parked along the way. */
+const LONGEST_RUN_MS = 2 * HOUR_MS;
+/** A start further than this beyond a leg's own length was not passed on it. */
+const GATE_SEARCH_M = 100;
+/** A leg this long shows the direction better than the course at its end. */
+const TELLING_LEG_M = 100;
+const CRAWLING_KMH = 20;
+
+/** One section that the car is driving through. */
+export interface Run {
+  check: Check;
+  entry: Passage;
+  closestToEndM: number;
+}
+
+export const metresLeft = ({ check }: Run, { car }: Scene) =>
+  metresBetween(car, endOf(check));
+
+export const averageKmh = (from: Passage, to: Passage) =>
+  ((to.odometerM - from.odometerM) / (to.at - from.at)) *
+  SECOND_MS *
+  KMH_PER_MPS;
+
+function directionDeg({ from, to }: Leg, legM: number): number | null {
+  if (legM >= TELLING_LEG_M) {
+    return bearingDeg(from.motion, to.motion);
+  }
+  const { speedKmh, courseDeg } = to.motion;
+  const isCrawling = (speedKmh ?? 0) <= CRAWLING_KMH;
+  return isCrawling ? (to.odometer.trendDeg ?? courseDeg) : courseDeg;
+}
+
+/** The sections whose start the car drove through on the last leg. */
+export function runsEntered(scene: Scene): Run[] {
+  const { leg, car } = scene;
+  const legM = metresBetween(leg.from.motion, car);
+  const latReach = (legM + GATE_SEARCH_M) / M_PER_DEG_LAT;
+  const isCandidate = (check: Check) =>
+    check.type === 'section' &&
+    Math.abs(check.lat - car.lat) <= latReach &&
+    isWatched(check, scene);
+  return scene.nearby.filter(isCandidate).flatMap(check => {
+    const entry = passageThrough(check, entryDeg(check), leg);
+    const courseDeg = directionDeg(leg, legM);
+    return entry && courseDeg !== null && leadsInto(check, courseDeg)
+      ? { check, entry, closestToEndM: metresBetween(check, endOf(check)) }
+      : [];
+  });
+}
+
+export function exitOf({ check, entry }: Run, { leg }: Scene): Passage | null {
+  const exit = passageThrough(endOf(check), chordDeg(check), leg);
+  return exit && exit.at > entry.at ? exit : null;
+}
+
+/** The run one leg later; null once the driver has left the section midway. */
+export function continueRun(run: Run, { leg, car }: Scene): Run | null {
+  const { check, entry } = run;
+  const end = endOf(check);
+  const closestToEndM = Math.min(
+    run.closestToEndM,
+    metresBetween(leg.from.motion, end),
+  );
+  const hasLeft = surely(
+    leg,
+    ({ motion }) =>
+      metresToCheck(motion, check) > CORRIDOR_M ||
+      metresBetween(motion, end) > closestToEndM + TURNED_AWAY_M,
+  );
+  const isTimeLost =
+    car.at < leg.from.motion.at || car.at - entry.at > LONGEST_RUN_MS;
+  return hasLeft || isTimeLost ? null : { check, entry, closestToEndM };
+}

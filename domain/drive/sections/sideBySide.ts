@@ -1,0 +1,37 @@
+import { metresBetween } from '../../geo/sphere';
+import type { Check } from '../../records/check';
+import { limitsOf } from '../limits';
+import { isWatched, type Scene } from '../scene';
+import { entryDeg, leadsInto } from './direction';
+import { metresLeft, type Run } from './run';
+
+/** Starts and ends this close together stand at the same gantry. */
+export const SAME_GANTRY_M = 150;
+
+const startsBeside = (section: Check, other: Check) =>
+  other.type === 'section' &&
+  other !== section &&
+  metresBetween(section, other) <= SAME_GANTRY_M &&
+  leadsInto(other, entryDeg(section));
+
+/**
+ * The limits at a check ahead. GPS cannot tell a main carriageway from the
+ * parallel one, so a section also has the limits of those that run beside it.
+ */
+export function limitsAhead(
+  check: Check,
+  runs: readonly Run[],
+  scene: Scene,
+): number[] {
+  if (check.type !== 'section') {
+    return limitsOf([check], scene.now);
+  }
+  const beyondM = metresBetween(scene.car, check) + SAME_GANTRY_M;
+  const continuing = runs
+    .filter(run => metresLeft(run, scene) > beyondM)
+    .map(run => run.check);
+  const starting = scene.nearby.filter(
+    other => startsBeside(check, other) && isWatched(other, scene),
+  );
+  return limitsOf([check, ...continuing, ...starting], scene.now);
+}

@@ -1,0 +1,118 @@
+import type { Fix } from '../geo/fix';
+import type { CheckIndex } from './checkIndex';
+import type {
+  DriveEvent,
+  DriveView,
+  Warning,
+  WarningSettings,
+} from './drive.types';
+import { initialTracker, trackFix, type Tracker } from './fixes/tracker';
+import { nextCheck } from './nextCheck';
+import type { Scene } from './scene';
+import { limitsAhead } from './sections/sideBySide';
+import {
+  noSections,
+  sectionProgress,
+  stepSections,
+  type Sections,
+} from './sections/stepSections';
+import { surroundingsAt, type Surroundings } from './surroundings';
+import type { Encounter } from './warnings/encounter';
+import { followEncounters } from './warnings/followEncounters';
+import { raiseWarnings } from './warnings/raiseWarnings';
+
+/** Working memory between fixes. It holds the indexes, so it is never stored. */
+export interface DriveState {
+  tracker: Tracker;
+  surroundings: Surroundings | null;
+  encounters: readonly Encounter[];
+  sections: Sections;
+  view: DriveView;
+}
+
+export interface DriveContext {
+  indexes: readonly CheckIndex[];
+  settings: WarningSettings;
+  /** Decides expiry and night limits. Durations go by the fixes' own times. */
+  now: number;
+}
+
+export interface DriveStep {
+  state: DriveState;
+  view: DriveView;
+  /** What lies behind first, then new warnings, nearest first. */
+  events: DriveEvent[];
+}
+
+export const initialDriveState: DriveState = {
+  tracker: initialTracker,
+  surroundings: null,
+  encounters: [],
+  sections: noSections,
+  view: { motion: null, next: null, warnings: [], section: null },
+};
+
+const warningOf = (
+  { check, distanceM, level }: Encounter,
+  { runs }: Sections,
+  scene: Scene,
+): Warning => ({
+  check,
+  distanceM,
+  level,
+  limitsKmh: level === 'full' ? limitsAhead(check, runs, scene) : [],
+});
+
+const byUrgency = (a: Encounter, b: Encounter) =>
+  Number(b.level === 'full') - Number(a.level === 'full') ||
+  a.distanceM - b.distanceM;
+
+function viewOf(
+  before: DriveView,
+  encounters: readonly Encounter[],
+  sections: Sections,
+  scene: Scene,
+): DriveView {
+  const shown = encounters.filter(({ isShown }) => isShown).sort(byUrgency);
+  const next = nextCheck(before.next?.check, shown, scene);
+  return {
+    motion: scene.car,
+    next: next && {
+      check: next.check,
+      distanceM: next.distanceM,
+      limitsKmh: limitsAhead(next.check, sections.runs, scene),
+    },
+    warnings: shown.map(encounter => warningOf(encounter, sections, scene)),
+    section: sectionProgress(sections, scene),
+  };
+}
+
+/** Takes the drive one fix further. A fix that is not believed shows nothing. */
+export function stepDrive(
+  state: DriveState,
+  fix: Fix,
+  { indexes, settings, now }: DriveContext,
+): DriveStep {
+  const { tracker, leg } = trackFix(state.tracker, fix);
+  if (!leg) {
+    return { state: { ...state, tracker }, view: state.view, events: [] };
+  }
+  const car = leg.to.motion;
+  const surroundings = surroundingsAt(state.surroundings, car, indexes);
+  const scene = { car, leg, nearby: surroundings.checks, settings, now };
+
+  const { sections, events: results } = stepSections(state.sections, scene);
+  const followed = followEncounters(state.encounters, scene);
+  const { encounters, raised } = raiseWarnings(followed.encounters, scene);
+  const warnings = raised.map((encounter): DriveEvent => ({
+    kind: 'warning',
+    announce: encounter.wasAnnounced,
+    ...warningOf(encounter, sections, scene),
+  }));
+  const view = viewOf(state.view, encounters, sections, scene);
+  return {
+    state: { tracker, surroundings, encounters, sections, view },
+    view,
+    events: followed.events.concat(results, warnings),
+  };
+}

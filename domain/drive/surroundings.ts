@@ -1,0 +1,34 @@
+import { metresBetween, type Point } from '../geo/sphere';
+import type { Check } from '../records/check';
+import { checksAround, type CheckIndex } from './checkIndex';
+
+/** How far ahead the Dashboard looks. */
+export const HORIZON_M = 3000;
+const REFRESH_AFTER_M = 400;
+/** After a tunnel, a section may have begun this far back. */
+const LONGEST_TUNNEL_M = 12_000;
+
+/** The checks around the car, kept so that most fixes need no search. */
+export interface Surroundings {
+  centre: Point;
+  indexes: readonly CheckIndex[];
+  checks: readonly Check[];
+}
+
+const areSame = (a: readonly CheckIndex[], b: readonly CheckIndex[]) =>
+  a.length === b.length && a.every((index, position) => index === b[position]);
+
+export function surroundingsAt(
+  known: Surroundings | null,
+  centre: Point,
+  indexes: readonly CheckIndex[],
+): Surroundings {
+  const movedM = known ? metresBetween(known.centre, centre) : 0;
+  if (known && movedM < REFRESH_AFTER_M && areSame(known.indexes, indexes)) {
+    return known;
+  }
+  const reachM =
+    Math.max(HORIZON_M, Math.min(movedM, LONGEST_TUNNEL_M)) + REFRESH_AFTER_M;
+  const checks = indexes.flatMap(index => checksAround(index, centre, reachM));
+  return { centre, indexes, checks };
+}

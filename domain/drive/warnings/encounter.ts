@@ -1,0 +1,73 @@
+import { metresToCheck } from '../../checks/placement';
+import { angleBetweenDeg, bearingDeg, metresBetween } from '../../geo/sphere';
+import type { Check } from '../../records/check';
+import type { Motion, Warning } from '../drive.types';
+import { surely, type Leg } from '../fixes/tracker';
+
+/** Closer than this, the car went by the check rather than turned off. */
+const DROVE_BY_M = 40;
+/** Further than a roundabout takes a car back. */
+const RECEDED_M = 40;
+/** Further than GPS jitter moves a car. */
+const CLEARLY_RECEDED_M = 100;
+const REARM_BEYOND_M = 1000;
+
+/** A check that has warned, remembered until it may warn again. */
+export interface Encounter {
+  check: Check;
+  level: Warning['level'];
+  wasAnnounced: boolean;
+  isShown: boolean;
+  distanceM: number;
+  closestM: number;
+}
+
+/** Measured to the whole leg, since the closest point lies between two fixes. */
+const closestOnLegM = (check: Check, { from, to }: Leg) =>
+  metresToCheck(check, {
+    lat: from.motion.lat,
+    lng: from.motion.lng,
+    endLat: to.motion.lat,
+    endLng: to.motion.lng,
+  });
+
+export const remeasure = (encounter: Encounter, leg: Leg): Encounter => ({
+  check: encounter.check,
+  level: encounter.level,
+  wasAnnounced: encounter.wasAnnounced,
+  isShown: encounter.isShown,
+  distanceM: metresBetween(leg.to.motion, encounter.check),
+  closestM: encounter.isShown
+    ? Math.min(encounter.closestM, closestOnLegM(encounter.check, leg))
+    : encounter.closestM,
+});
+
+export function isPassed(
+  { check, distanceM, closestM }: Encounter,
+  car: Motion,
+): boolean {
+  const recededM = distanceM - closestM;
+  if (recededM > CLEARLY_RECEDED_M) {
+    return true;
+  }
+  return (
+    (closestM <= DROVE_BY_M || recededM > RECEDED_M) &&
+    car.courseDeg !== null &&
+    angleBetweenDeg(car.courseDeg, bearingDeg(car, check)) > 90
+  );
+}
+
+/** The road led away from the check, as a loop does, and now comes back. */
+export const isBackOnCourse = ({ isShown, distanceM, closestM }: Encounter) =>
+  !isShown && closestM > DROVE_BY_M && distanceM < closestM;
+
+export const mayWarnAgain = (
+  { check, distanceM, closestM }: Encounter,
+  leg: Leg,
+) => {
+  const awayM = Math.max(REARM_BEYOND_M, closestM + CLEARLY_RECEDED_M);
+  return (
+    distanceM > awayM &&
+    surely(leg, ({ motion }) => metresBetween(motion, check) > awayM)
+  );
+};
