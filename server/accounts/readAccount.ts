@@ -1,0 +1,36 @@
+import { newAccount } from '../../domain/accounts/account';
+import { RefusalError } from '../../domain/contracts/refusal';
+import { users } from '../store/collections';
+import { commit } from '../store/commit';
+import { auth } from '../store/firebase';
+import { readKeptBan } from './keptBan';
+
+async function createAccount(id: string, displayName: string | null) {
+  // The token of a deleted account stays valid for up to an hour.
+  const [signIn] = (await auth.getUsers([{ uid: id }])).users;
+  if (!signIn) {
+    throw new RefusalError({ reason: 'accountDeleted' });
+  }
+  const keptBan = signIn.email
+    ? (await readKeptBan(signIn.email)).data()
+    : undefined;
+  await commit(async (writes, now) => {
+    const { exists, ref } = await users.doc(id).get();
+    if (!exists) {
+      writes.create(ref, newAccount({ id, displayName, keptBan }, now));
+    }
+  });
+}
+
+/** Reads a user's account. One who has none yet gets it here. */
+export async function readAccount(
+  userId: string,
+  nameIfNew: string | null = null,
+) {
+  const read = await users.doc(userId).get();
+  if (read.exists) {
+    return read;
+  }
+  await createAccount(userId, nameIfNew);
+  return read.ref.get();
+}

@@ -1,0 +1,29 @@
+import type { CallableRequest } from 'firebase-functions/https';
+import { RefusalError } from '../../domain/contracts/refusal';
+import type { Profile } from '../../domain/records/profile';
+import { users } from '../store/collections';
+import { networkOf } from './network';
+
+export const visitorOf = ({ auth, rawRequest }: CallableRequest) => ({
+  userId: auth?.uid ?? null,
+  network: networkOf(String(rawRequest.headers['x-forwarded-for'] ?? '')),
+});
+
+export function spotterOf({ auth }: CallableRequest) {
+  if (!auth) {
+    throw new RefusalError({ reason: 'signInRequired' });
+  }
+  return { userId: auth.uid, email: auth.token.email };
+}
+
+/** A claim lives on in a token for an hour, so the profile must agree. */
+export async function moderatorOf(request: CallableRequest): Promise<Profile> {
+  const { userId } = spotterOf(request);
+  if (request.auth?.token.moderator === true) {
+    const profile = (await users.doc(userId).get()).data();
+    if (profile?.role === 'moderator') {
+      return profile;
+    }
+  }
+  throw new RefusalError({ reason: 'notModerator' });
+}

@@ -1,0 +1,95 @@
+import { backOff } from 'exponential-backoff';
+import {
+  GrpcStatus,
+  type DocumentReference,
+  type DocumentSnapshot,
+} from 'firebase-admin/firestore';
+import { toDocument } from './documents';
+import { db } from './firebase';
+
+const CONFLICT_CODES: unknown[] = [
+  GrpcStatus.ABORTED,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.NOT_FOUND,
+];
+
+/** Someone else changed a document between our read and our write. */
+export class WriteConflict extends Error {}
+
+/** Writes that land only if their documents are still as they were read. */
+export class Writes {
+  private readonly batch = db.batch();
+  private isEmpty = true;
+
+  create<Shape>(ref: DocumentReference<Shape>, record: Shape): void {
+    this.batch.create(ref, record);
+    this.isEmpty = false;
+  }
+
+  /** Also moves `updatedAt`, where the document has one. */
+  update<Shape>(read: DocumentSnapshot<Shape>, changes: Partial<Shape>): void {
+    const updatedAt: unknown = read.get('updatedAt');
+    this.updateUnnoticed(read, updatedAt ? { ...changes, updatedAt } : changes);
+  }
+
+  /** For a change that no phone needs to fetch. */
+  updateUnnoticed<Shape>(
+    read: DocumentSnapshot<Shape>,
+    changes: Partial<Shape>,
+  ): void {
+    this.batch.update(read.ref, toDocument(changes), {
+      lastUpdateTime: read.updateTime,
+    });
+    this.isEmpty = false;
+  }
+
+  /** Updates the document, or creates it if the read found none. */
+  put<Shape>(read: DocumentSnapshot<Shape>, record: Shape): void {
+    if (read.exists) {
+      this.update(read, record);
+    } else {
+      this.create(read.ref, record);
+    }
+  }
+
+  delete<Shape>(read: DocumentSnapshot<Shape>): void {
+    this.batch.delete(read.ref, { lastUpdateTime: read.updateTime });
+    this.isEmpty = false;
+  }
+
+  async send(): Promise<void> {
+    if (this.isEmpty) {
+      return;
+    }
+    await this.batch.commit().catch((error: Error & { code?: unknown }) => {
+      throw CONFLICT_CODES.includes(error.code)
+        ? new WriteConflict(error.message)
+        : error;
+    });
+  }
+}
+
+export type Plan<Answer> = (writes: Writes, now: number) => Promise<Answer>;
+
+/**
+ * Runs `plan`, which reads and then lists its writes, and lands all of those or
+ * none. After a conflict the plan runs again. Unlike a transaction this holds
+ * no locks, so a crowd at one check cannot time out waiting for each other.
+ */
+export const commit = <Answer>(plan: Plan<Answer>): Promise<Answer> =>
+  backOff(
+    async () => {
+      const writes = new Writes();
+      const answer = await plan(writes, Date.now());
+      await writes.send();
+      return answer;
+    },
+    {
+      retry: error => error instanceof WriteConflict,
+      jitter: 'full',
+      startingDelay: 50,
+      maxDelay: 2000,
+      numOfAttempts: 40,
+    },
+  );

@@ -1,0 +1,23 @@
+import { emulatorVariable } from './environment';
+
+async function wipe(host: string, resource: string): Promise<void> {
+  const project = emulatorVariable('GCLOUD_PROJECT');
+  const response = await fetch(
+    `http://${host}/emulator/v1/projects/${project}/${resource}`,
+    { method: 'DELETE' },
+  );
+  if (!response.ok) {
+    throw new Error(`Could not clear ${resource}: ${await response.text()}`);
+  }
+}
+
+/** Removes every document and every sign-in. */
+export async function clearEmulators(): Promise<void> {
+  await Promise.all([
+    wipe(emulatorVariable('FIREBASE_AUTH_EMULATOR_HOST'), 'accounts'),
+    wipe(
+      emulatorVariable('FIRESTORE_EMULATOR_HOST'),
+      'databases/(default)/documents',
+    ),
+  ]);
+}
