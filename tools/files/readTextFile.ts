@@ -1,0 +1,43 @@
+import { readFileSync, statSync } from 'node:fs';
+import { FileError, FormatError } from './fileError';
+
+const MAX_FILE_MB = 50;
+
+function textOf(path: string): string {
+  const stats = statSync(path, { throwIfNoEntry: false });
+  if (!stats || stats.isDirectory()) {
+    throw new FileError('there is no such file');
+  }
+  if (stats.size > MAX_FILE_MB * 1e6) {
+    throw new FileError(`the file is larger than ${MAX_FILE_MB} MB`);
+  }
+  const bytes = readFileSync(path);
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new FormatError(
+      'the file is not UTF-8 text (in a spreadsheet, save it as "CSV UTF-8")',
+    );
+  }
+}
+
+/** Parses a file, naming it in any error. `formats` tells what `parse` takes. */
+export function readTextFile<Parsed>(
+  path: string,
+  parse: (text: string) => Parsed,
+  formats = '',
+): Parsed {
+  try {
+    const text = textOf(path);
+    if (!/\S/.test(text)) {
+      throw new FormatError('the file is empty');
+    }
+    return parse(text);
+  } catch (error) {
+    if (error instanceof FileError) {
+      const advice = error instanceof FormatError ? formats : '';
+      throw new FileError(`${path}: ${error.message}\n${advice}`.trimEnd());
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,81 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import { FileError, FormatError } from './fileError';
+
+export interface Row {
+  line: number;
+  cells: string[];
+}
+
+/** The comma comes last, since the others go with decimal commas. */
+const SEPARATORS = ['\t', ';', '|', ','];
+const LINE_BREAK = /\r\n|\n|\r/;
+/** How far down a table may start, below its titles and comments. */
+const MAX_PREAMBLE_LINES = 100;
+const MAX_LINES = 500_000;
+const MAX_LINE_CHARS = 20_000;
+const OVERLONG_LINE = new RegExp(`^.{${MAX_LINE_CHARS + 1}}`, 'm');
+
+const LENIENT = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  trim: true,
+};
+
+const unbalancedQuote = (line: number) =>
+  new FileError(`line ${line}: a quote (") is not closed where its cell ends`);
+
+function splitRows(text: string, delimiter: string): Row[] {
+  const rows: Row[] = [];
+  let line = 1;
+  const hasSwallowedRows = (cell: string) =>
+    cell.startsWith('"') && LINE_BREAK.test(cell) && cell.includes(delimiter);
+
+  function collect(cells: string[]): null {
+    if (line > MAX_LINES) {
+      throw new FileError(`the file has more than ${MAX_LINES} lines`);
+    }
+    if (cells.some(hasSwallowedRows)) {
+      throw unbalancedQuote(line);
+    }
+    const trimmed = cells.map(cell => cell.trim());
+    if (trimmed.some(Boolean)) {
+      rows.push({ line, cells: trimmed });
+    }
+    line += cells.join().split(LINE_BREAK).length;
+    return null;
+  }
+
+  try {
+    parse(text, { ...LENIENT, delimiter, on_record: collect });
+  } catch (error) {
+    throw error instanceof CsvError ? unbalancedQuote(line) : error;
+  }
+  return rows;
+}
+
+const cellsOfLine = (line: string, delimiter: string): string[] =>
+  parse(line, { ...LENIENT, delimiter, skip_records_with_error: true })[0] ??
+  [];
+
+/**
+ * The filled rows from the first that `isStart` accepts, split by whichever
+ * separator makes it do so. None when there is no such row.
+ */
+export function rowsFrom(
+  text: string,
+  isStart: (cells: string[]) => boolean,
+): Row[] {
+  if (OVERLONG_LINE.test(text)) {
+    throw new FormatError(`a line has more than ${MAX_LINE_CHARS} characters`);
+  }
+  for (const line of text.split(LINE_BREAK, MAX_PREAMBLE_LINES)) {
+    const separator = SEPARATORS.find(each => isStart(cellsOfLine(line, each)));
+    if (separator) {
+      const rows = splitRows(text, separator);
+      const start = rows.findIndex(({ cells }) => isStart(cells));
+      return start < 0 ? [] : rows.slice(start);
+    }
+  }
+  return [];
+}

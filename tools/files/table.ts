@@ -1,0 +1,105 @@
+import { shown } from './cells';
+import { FileError, FormatError } from './fileError';
+import { rowsFrom, type Row } from './rows';
+
+export interface Layout<Column extends string> {
+  /** Each column's other titles, likeliest first. */
+  names: Record<Column, readonly string[]>;
+  required: readonly NoInfer<Column>[];
+}
+
+export interface TableRow<Column extends string> {
+  line: number;
+  /** Empty cells are left out. */
+  cells: Partial<Record<Column, string>>;
+  /** Why the cells cannot be trusted to stand under their titles. */
+  fault: string | null;
+}
+
+/** "Max. snelheid (km/u)" and "max_snelheid" are the same title. */
+export const bareWord = (title: string) =>
+  title
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/\([^()]*\)|\[[^[\]]*\]|[^a-z\d]/g, '');
+
+function positionsIn<Column extends string>(
+  titles: string[],
+  { names }: Layout<Column>,
+): Map<Column, number> {
+  const words = titles.map(bareWord);
+  const positions = new Map<Column, number>();
+  for (const column of Object.keys(names) as Column[]) {
+    const word = [column, ...names[column]]
+      .map(bareWord)
+      .find(name => words.includes(name));
+    if (word) {
+      positions.set(column, words.indexOf(word));
+    }
+  }
+  return positions;
+}
+
+export function isHeader<Column extends string>(
+  titles: string[],
+  layout: Layout<Column>,
+): boolean {
+  const positions = positionsIn(titles, layout);
+  return layout.required.every(column => positions.has(column));
+}
+
+export function unreadTitles<Column extends string>(
+  titles: string[],
+  layout: Layout<Column>,
+): string[] {
+  const read = new Set(positionsIn(titles, layout).values());
+  return titles.filter((title, position) => title && !read.has(position));
+}
+
+function refuseTwinTitles(header: Row, positions: Iterable<number>): void {
+  const words = header.cells.map(bareWord);
+  for (const position of positions) {
+    if (words.includes(words[position] ?? '', position + 1)) {
+      const title = shown(header.cells[position] ?? '');
+      throw new FileError(
+        `line ${header.line}: two columns are named ${title}`,
+      );
+    }
+  }
+}
+
+export function underHeader<Column extends string>(
+  header: Row,
+  rows: Row[],
+  layout: Layout<Column>,
+): TableRow<Column>[] {
+  const positions = positionsIn(header.cells, layout);
+  refuseTwinTitles(header, positions.values());
+  return rows.map(row => {
+    const cells: TableRow<Column>['cells'] = {};
+    for (const [column, position] of positions) {
+      if (row.cells[position]) {
+        cells[column] = row.cells[position];
+      }
+    }
+    const fault = row.cells.slice(header.cells.length).some(Boolean)
+      ? 'the row has more cells than the header; put quotes around a value that holds the separator'
+      : null;
+    return { line: row.line, cells, fault };
+  });
+}
+
+export const missingHeader = (required: readonly string[]) =>
+  new FormatError(`line 1: no header names the columns ${required.join(', ')}`);
+
+/** Reads CSV or TSV as people save it. */
+export function readTable<Column extends string>(
+  text: string,
+  layout: Layout<Column>,
+): TableRow<Column>[] {
+  const [header, ...rows] = rowsFrom(text, cells => isHeader(cells, layout));
+  if (!header) {
+    throw missingHeader(layout.required);
+  }
+  return underHeader(header, rows, layout);
+}
