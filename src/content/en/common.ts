@@ -1,0 +1,47 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  clear: 'Clear',
+  discard: 'Discard',
+  done: 'Done',
+  loading: 'Loading…',
+  retry: 'Retry',
+  save: 'Save',
+  signIn: 'Sign in',
+  tryAgain: 'Try again',
+  openSystemSettings: 'Open settings',
+  kmh: 'km/h',
+  limit: 'Limit {{kmh}} km/h',
+  tabs: {
+    Drive: 'Dashboard',
+    CheckList: 'List',
+    CheckMap: 'Map',
+    Preferences: 'Settings',
+  },
+  type: {
+    mobile: 'Mobile check',
+    fixed: 'Fixed camera',
+    section: 'Section control',
+    local: 'Local camera',
+  },
+  typeShort: {
+    mobile: 'Mobile',
+    fixed: 'Fixed',
+    section: 'Section',
+    local: 'Local',
+  },
+  unsaved: {
+    title: 'Discard what you entered?',
+    text: 'It has not been sent or saved.',
+    keep: 'Keep editing',
+  },
+  crash: {
+    title: 'This screen ran into a problem',
+    text: 'Warnings keep running, and nothing you saved is lost.',
+  },
+  sync: {
+    offline: 'Offline · last updated {{time}}',
+    unreachable: 'No answer from the server · last updated {{time}}',
+  },
+};

@@ -1,0 +1,41 @@
+import type {
+  CallAnswer,
+  CallInput,
+  CallName,
+} from '../../domain/contracts/callables';
+import type { Check } from '../../domain/records/check';
+import type { ReportEntry } from '../../domain/records/reportEntry';
+import type { Accounts } from './accounts.types';
+import type { Unsubscribe } from './device.types';
+
+/** Every method answers from the server or fails; none answers from a cache. */
+export interface CheckFeed {
+  /** The latest `updatedAt` of all; 0 when there are no checks. */
+  newestUpdate(): Promise<number>;
+  open(group: 'mobile' | 'cameras'): Promise<Check[]>;
+  /** In any status, oldest change first. */
+  changedAfter(updatedAt: number, group?: 'cameras'): Promise<Check[]>;
+  /** The same, as it happens. After `onLost` it must be started again. */
+  observeAfter(
+    updatedAt: number,
+    onChanges: (checks: Check[]) => void,
+    onLost: () => void,
+  ): Unsubscribe;
+  byIds(ids: string[]): Promise<Check[]>;
+}
+
+export type PastReport = ReportEntry & { check: Check };
+
+export interface Backend {
+  /** Rejects with a `RefusalError` when final; any other error is worth a retry. */
+  call<Name extends CallName>(
+    name: Name,
+    input: CallInput<Name>,
+  ): Promise<CallAnswer<Name>>;
+  /** Lets connections rest while offline, and resume without their backoff. */
+  setOnline(online: boolean): Promise<void>;
+  checks: CheckFeed;
+  accounts: Accounts;
+  /** A user's latest reports, newest first. */
+  reportHistory(userId: string, count: number): Promise<PastReport[]>;
+}

@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Motion } from '../../domain/drive/drive.types';
+import type { Check } from '../../domain/records/check';
+import type { Suggestion } from '../../domain/records/suggestion';
+
+export type TabRoutes = {
+  Drive: undefined;
+  CheckList: undefined;
+  CheckMap: undefined;
+  Preferences: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CheckDetail: { checkId: string };
+  /** `heldAt` is where the car was at the tap. */
+  ReportCheck: { heldAt: Motion | null };
+  AmendReport: { check: Check };
+  /** With `thenReturn`, signing in leads back to the screen beneath. */
+  Account: { thenReturn: boolean } | undefined;
+  Suggestion: Pick<Suggestion, 'category' | 'text'> | undefined;
+  About: undefined;
+  Moderation: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
