@@ -1,0 +1,18 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import type { Backend } from '../types/backend.types';
+import { createAccounts } from './accounts';
+import { callServer } from './callables';
+import { createCheckFeed } from './checkFeed';
+import type { FirebaseClients } from './firebaseClients';
+import { readReportHistory } from './reportHistory';
+
+export function createBackend(clients: FirebaseClients): Backend {
+  const { db, functions } = clients;
+  return {
+    call: (name, input) => callServer(functions, name, input),
+    setOnline: online => (online ? enableNetwork(db) : disableNetwork(db)),
+    checks: createCheckFeed(db),
+    accounts: createAccounts(clients),
+    reportHistory: (userId, count) => readReportHistory(db, userId, count),
+  };
+}

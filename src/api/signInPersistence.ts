@@ -1,0 +1,1 @@
+export { getReactNativePersistence as signInPersistence } from 'firebase/auth';

@@ -1,0 +1,79 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { usePalette } from '../contexts/PaletteContext';
+import { useStoreValue } from '../hooks/useStore';
+import { AccountScreen } from '../screens/auth/AccountScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { CheckDetailScreen } from '../screens/main/detail/CheckDetailScreen';
+import { AmendReportScreen } from '../screens/main/report/AmendReportScreen';
+import { ReportCheckScreen } from '../screens/main/report/ReportCheckScreen';
+import { ModerationScreen } from '../screens/moderation/ModerationScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { SuggestionScreen } from '../screens/settings/SuggestionScreen';
+import { selectIsModerator } from '../store/slices/sessionSlice';
+import type { Palette } from '../theme/palettes';
+import type { StackRoutes } from '../types/routes.types';
+import { crashLayout } from './crashLayout';
+import { TabsNavigator } from './TabsNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const themeOf = ({
+  isDark,
+  primary,
+  page,
+  card,
+  text,
+  divider,
+}: Palette): Theme => ({
+  ...DefaultTheme,
+  dark: isDark,
+  colors: {
+    ...DefaultTheme.colors,
+    primary,
+    card,
+    text,
+    background: page,
+    border: divider,
+  },
+});
+
+export function RootNavigator() {
+  const isWelcomed = useStoreValue(
+    ({ preferences }) =>
+      preferences.disclaimerAccepted && preferences.welcomeFinished,
+  );
+  const isModerator = useStoreValue(selectIsModerator);
+  return (
+    <NavigationContainer
+      theme={themeOf(usePalette())}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenLayout={crashLayout}
+        screenOptions={{ headerShown: false }}
+      >
+        {isWelcomed ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabsNavigator} />
+            <Stack.Screen name="CheckDetail" component={CheckDetailScreen} />
+            <Stack.Screen name="ReportCheck" component={ReportCheckScreen} />
+            <Stack.Screen name="AmendReport" component={AmendReportScreen} />
+            <Stack.Screen name="Account" component={AccountScreen} />
+            <Stack.Screen name="Suggestion" component={SuggestionScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            {isModerator && (
+              <Stack.Screen name="Moderation" component={ModerationScreen} />
+            )}
+          </>
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,32 @@
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import type { Adapters } from '../types/adapters.types';
+import { serverData } from './serverData';
+import { checksSlice } from './slices/checksSlice';
+import { driveSlice } from './slices/driveSlice';
+import { outboxReducer } from './slices/outboxSlice';
+import { phoneSlice } from './slices/phoneSlice';
+import { preferencesReducer } from './slices/preferencesSlice';
+import { sessionReducer } from './slices/sessionSlice';
+
+export function createStore(adapters: Adapters) {
+  const { storage } = adapters.device;
+  const reducer = combineReducers({
+    checks: checksSlice.reducer,
+    drive: driveSlice.reducer,
+    outbox: outboxReducer(storage),
+    phone: phoneSlice.reducer,
+    preferences: preferencesReducer(storage),
+    session: sessionReducer(storage),
+    [serverData.reducerPath]: serverData.reducer,
+  });
+  return configureStore({
+    reducer,
+    middleware: defaults =>
+      defaults({
+        thunk: { extraArgument: adapters },
+        // In a debug build these would walk every camera at every fix.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(serverData.middleware),
+  });
+}

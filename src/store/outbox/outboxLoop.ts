@@ -1,0 +1,3 @@
+import type { Loop } from '../store.types';
+
+export const outboxLoop: Loop = () => () => {};

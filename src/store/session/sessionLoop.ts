@@ -1,0 +1,91 @@
+import { RefusalError } from '../../../domain/contracts/refusal';
+import { SECOND_MS } from '../../../domain/time/durations';
+import type { Unsubscribe } from '../../types/device.types';
+import { serverData } from '../serverData';
+import {
+  accountChanged,
+  selectAccount,
+  selectProfile,
+  sessionChanged,
+} from '../slices/sessionSlice';
+import type { Loop } from '../store.types';
+import { every, follow, together } from '../subscriptions';
+
+const RETRY_MS = 15 * SECOND_MS;
+
+/** Repeats `attempt` until it answers true. */
+function untilDone(attempt: () => Promise<boolean>): Unsubscribe {
+  const tryOnce = async () => {
+    if (await attempt().catch(() => false)) {
+      stop();
+    }
+  };
+  const stop = every(RETRY_MS, tryOnce);
+  void tryOnce();
+  return stop;
+}
+
+/** Follows who is signed in, their profile and their role. */
+export const sessionLoop: Loop = (store, { backend, device }) => {
+  const { accounts } = backend;
+
+  async function createProfile() {
+    try {
+      await backend.call('openProfile', {
+        displayName: store.getState().session.chosenName,
+      });
+    } catch (error) {
+      if (!(
+        error instanceof RefusalError &&
+        error.refusal.reason === 'accountDeleted'
+      )) {
+        throw error;
+      }
+      await accounts.signOut();
+    }
+    return true;
+  }
+
+  function followProfile(userId: string) {
+    let stopCreating: Unsubscribe | undefined;
+    return together(
+      accounts.observeProfile(userId, profile => {
+        if (profile) {
+          store.dispatch(sessionChanged({ profile, chosenName: null }));
+        } else if (selectProfile(store.getState())) {
+          // It existed, so the account has been deleted.
+          void accounts.signOut();
+        } else {
+          stopCreating ??= untilDone(createProfile);
+        }
+      }),
+      () => stopCreating?.(),
+      () => store.dispatch(serverData.util.resetApiState()),
+    );
+  }
+
+  async function fetchClaim() {
+    const hasModeratorClaim = await accounts.hasModeratorClaim();
+    store.dispatch(sessionChanged({ hasModeratorClaim }));
+    return hasModeratorClaim;
+  }
+
+  return together(
+    accounts.observe(account => store.dispatch(accountChanged(account))),
+    follow(
+      store,
+      state => selectAccount(state)?.id,
+      userId => (userId ? followProfile(userId) : undefined),
+    ),
+    follow(
+      store,
+      state => selectProfile(state)?.role,
+      role => (role === 'moderator' ? untilDone(fetchClaim) : undefined),
+    ),
+    device.observeLinks(link => {
+      if (accounts.isSignInLink(link)) {
+        store.dispatch(sessionChanged({ openedLink: link }));
+      }
+    }),
+  );
+};

@@ -1,0 +1,112 @@
+import type { Check } from '../../../domain/records/check';
+import {
+  advance,
+  positionAt,
+  serverTimeAtLeast,
+  type Answer,
+} from '../../../domain/sync/cursor';
+import {
+  newestUpdateOf,
+  withChanges,
+  type HeldChecks,
+} from '../../../domain/sync/heldChecks';
+import { MINUTE_MS } from '../../../domain/time/durations';
+import type { CheckFeed } from '../../types/backend.types';
+import {
+  checksArrived,
+  refreshEnded,
+  refreshStarted,
+  type SyncedChecks,
+} from '../slices/checksSlice';
+import type { Thunk } from '../store.types';
+import { startStopwatch } from './stopwatch';
+
+/** Past this, more mobile checks have changed than are live. */
+const LONG_ABSENCE_MS = 90 * MINUTE_MS;
+
+const START = positionAt(0);
+
+interface Fetched {
+  newest: number;
+  changes: Check[];
+  /** Groups that were read afresh. */
+  replaces?: Partial<HeldChecks>;
+}
+
+export const isRecentlySynced = ({ position, syncedAt }: SyncedChecks) =>
+  position !== null &&
+  syncedAt !== null &&
+  Math.abs(Date.now() - syncedAt) < LONG_ABSENCE_MS;
+
+export const asDelta = (changes: Check[]): Fetched => ({
+  changes,
+  newest: newestUpdateOf(changes),
+});
+
+async function fetchCheapest(
+  feed: CheckFeed,
+  held: SyncedChecks,
+): Promise<Fetched> {
+  const { position } = held;
+  if (position && isRecentlySynced(held)) {
+    return asDelta(await feed.changedAfter(position.cursor));
+  }
+  // Asked first, so that what changes during the reads below comes as a delta.
+  const newest = await feed.newestUpdate();
+  const [mobile, cameras] = await Promise.all([
+    feed.open('mobile'),
+    position
+      ? feed.changedAfter(position.cursor, 'cameras')
+      : feed.open('cameras'),
+  ]);
+  return position
+    ? { newest, changes: cameras, replaces: { mobile } }
+    : { newest, changes: [], replaces: { mobile, cameras } };
+}
+
+export const takeIn =
+  (
+    { newest, changes, replaces }: Fetched,
+    request: Pick<Answer, 'elapsedMs' | 'askedAtLeast'> = {
+      elapsedMs: 0,
+      askedAtLeast: 0,
+    },
+  ): Thunk =>
+  (dispatch, getState, { device }) => {
+    const held = getState().checks;
+    dispatch(
+      checksArrived({
+        ...withChanges({ ...held, ...replaces }, changes),
+        position: advance(held.position ?? START, {
+          ...request,
+          newest,
+          uptimeMs: device.uptimeMs(),
+        }),
+        syncedAt: Date.now(),
+      }),
+    );
+  };
+
+/** Does nothing while a refresh runs. A failure shows in the sync status. */
+export const refreshChecks =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, { backend, device }) => {
+    const held = getState().checks;
+    if (held.isRefreshing) {
+      return;
+    }
+    dispatch(refreshStarted());
+    const elapsedMs = startStopwatch(device);
+    const askedAtLeast = serverTimeAtLeast(
+      held.position ?? START,
+      device.uptimeMs(),
+    );
+    try {
+      const fetched = await fetchCheapest(backend.checks, held);
+      dispatch(takeIn(fetched, { elapsedMs: elapsedMs(), askedAtLeast }));
+      dispatch(refreshEnded({ hasFailed: false }));
+    } catch (error) {
+      console.warn('Checks could not be refreshed', error);
+      dispatch(refreshEnded({ hasFailed: true }));
+    }
+  };
