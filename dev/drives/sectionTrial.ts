@@ -1,0 +1,98 @@
+import { metresToCheck } from '../../domain/checks/placement';
+import { KMH_PER_MPS } from '../../domain/geo/fix';
+import { pointAt } from '../../domain/geo/sphere';
+import { SECOND_MS } from '../../domain/time/durations';
+import { driveThrough } from './driveThrough';
+import { fixesAlong, momentAt } from './fixesAlong';
+import { withGaps, withPhoneNoise } from './phoneNoise';
+import { plantSection } from './plantCheck';
+import { seededRandom, type Random } from './random';
+import { randomRoad, ROAD_KINDS, type Road } from './randomRoad';
+import { placeOn, routeThrough, type Place } from './route';
+
+const START_M = 2500;
+const WIDEST_STRAY_M = 450;
+const MEDIAN_M = 25;
+const JAM_CHANCE = 0.3;
+const TUNNEL_CHANCE = 0.2;
+
+const across = (place: Place) =>
+  pointAt(place, place.headingDeg - 90, MEDIAN_M);
+
+/** Draws roads until one stays as close to its line as real sections do. */
+function roadWithSection(random: Random) {
+  for (;;) {
+    const lengthM = random.between(700, 8000);
+    const road = randomRoad(
+      random,
+      random.oneOf(ROAD_KINDS),
+      lengthM + 2 * START_M,
+    );
+    const start = placeOn(road.route, START_M);
+    const end = placeOn(road.route, START_M + lengthM);
+    const own = plantSection('own', start, end);
+    const strays = road.route.vertices.some(
+      vertex =>
+        vertex.alongM > START_M &&
+        vertex.alongM < START_M + lengthM &&
+        metresToCheck(vertex, own) > WIDEST_STRAY_M,
+    );
+    if (!strays) {
+      const opposite = plantSection('opposite', across(end), across(start));
+      return { road, lengthM, checks: [own, opposite] };
+    }
+  }
+}
+
+/** By chance, a stretch of up to 40% of the section. */
+function stretchOf(lengthM: number, chance: number, random: Random) {
+  const fromM = START_M + lengthM * random.between(0, 0.6);
+  const toM =
+    fromM + (random.chance(chance) ? lengthM * random.between(0.1, 0.4) : 0);
+  return (metres: number) => metres > fromM && metres < toM;
+}
+
+function driveOn({ route, kmhAt }: Road, lengthM: number, random: Random) {
+  const isJammed = stretchOf(lengthM, JAM_CHANCE, random);
+  const isUnderground = stretchOf(lengthM, TUNNEL_CHANCE, random);
+  const stopAndGoKmh = (seconds: number) =>
+    Math.max(0, 40 * Math.sin(seconds / 12));
+  const truth = fixesAlong(route, {
+    kmh: (metres, seconds) =>
+      isJammed(metres) ? stopAndGoKmh(seconds) : kmhAt(metres),
+    startAt: 0,
+  });
+  const received = truth.filter(({ alongM }) => !isUnderground(alongM));
+  return { truth, fixes: withGaps(withPhoneNoise(received, random), random) };
+}
+
+/** Drives a made-up section with a noisy phone, gaps, and maybe a jam or tunnel. */
+export function sectionTrial(seed: number) {
+  const random = seededRandom(seed);
+  const { road, lengthM, checks } = roadWithSection(random);
+  const { truth, fixes } = driveOn(road, lengthM, random);
+  const enteredAt = momentAt(truth, START_M);
+  const leftAt = momentAt(truth, START_M + lengthM);
+  const kmhOver = (metres: number) =>
+    (metres / (leftAt - enteredAt)) * SECOND_MS * KMH_PER_MPS;
+  const errorOf = (kmh: number) => Math.abs(kmh - kmhOver(lengthM));
+
+  const { events, views } = driveThrough(fixes, checks);
+  const result = events
+    .filter(event => event.kind === 'sectionEnd')
+    .find(({ check }) => check.id === 'own');
+  const everyFix = routeThrough([
+    placeOn(road.route, START_M),
+    ...fixes.filter(({ at }) => at > enteredAt && at < leftAt),
+    placeOn(road.route, START_M + lengthM),
+  ]);
+  return {
+    /** Infinite where the section gave no result. */
+    errorKmh: errorOf(result?.averageKmh ?? Infinity),
+    /** The error of simply adding up the distances from fix to fix. */
+    summedErrorKmh: errorOf(kmhOver(everyFix.lengthM)),
+    startedOpposite: views.some(
+      ({ section }) => section?.check.id === 'opposite',
+    ),
+  };
+}
