@@ -1,0 +1,74 @@
+import type { Device, KeyValueStorage } from '../../src/types/device.types';
+import { createChassis } from './chassis';
+import type { Conditions, DeviceEvent, EventOf } from './hardware.types';
+import { createMemoryStorage } from './memoryStorage';
+import { createSignal } from './observable';
+import { simulateAccess } from './simulatedAccess';
+import {
+  simulateLoudspeaker,
+  simulateNotifier,
+  simulateService,
+} from './simulatedOutputs';
+import { simulatePosition } from './simulatedPosition';
+
+interface Options extends Partial<Conditions> {
+  storage?: KeyValueStorage;
+  /** The link that launches the app. */
+  launchLink?: string | null;
+}
+
+/** One run of the app on a phone: its `device`, and the controls around it. */
+export function createSimulatedDevice({
+  storage = createMemoryStorage(),
+  launchLink,
+  ...initial
+}: Options = {}) {
+  const chassis = createChassis(initial);
+  const { conditions, activity, events } = chassis;
+  const { position, emitFix } = simulatePosition(chassis);
+  const { background, killService, pressStop } = simulateService(chassis);
+  const links = createSignal<string>();
+  const launchedAt = performance.now();
+  const log: DeviceEvent[] = [];
+  events.listen(event => log.push(event));
+
+  const device: Device = {
+    position,
+    access: simulateAccess(chassis),
+    loudspeaker: simulateLoudspeaker(chassis),
+    notifier: simulateNotifier(chassis),
+    background,
+    storage,
+    observeOnline: listener => conditions.observe('online', listener),
+    observeForeground: listener => conditions.observe('foreground', listener),
+    observeLinks(listener) {
+      if (launchLink) {
+        listener(launchLink);
+      }
+      return links.listen(listener);
+    },
+    keepScreenAwake: screenAwake => activity.set({ screenAwake }),
+    share: async text => events.emit({ kind: 'shared', text }),
+    isRooted: () => conditions.get().rooted,
+    language: () => conditions.get().language,
+    newId: () => crypto.randomUUID(),
+    uptimeMs: () => performance.now() - launchedAt,
+  };
+
+  return {
+    device,
+    conditions,
+    activity,
+    set: conditions.set,
+    emitFix,
+    killService,
+    pressStop,
+    openLink: links.emit,
+    log,
+    logged: <Kind extends DeviceEvent['kind']>(kind: Kind) =>
+      log.filter((event): event is EventOf<Kind> => event.kind === kind),
+    onEvent: events.listen,
+  };
+}
+
+export type SimulatedDevice = ReturnType<typeof createSimulatedDevice>;
