@@ -1,1 +1,13 @@
+export { deleteAccount, eraseDeletedUser } from './accounts/deleteAccount';
 export { openProfile } from './accounts/openProfile';
+export { importCameras, retireCamera, saveCamera } from './cameras/cameraCalls';
+export { banUser, liftBan } from './moderation/bans';
+export { lookUpUsers } from './moderation/lookUpUsers';
+export { markSuggestion } from './moderation/markSuggestion';
+export { reviewReport } from './moderation/reviewReport';
+export { amendReport } from './reports/amendReport';
+export { submitReport } from './reports/submitReport';
+export { vote } from './reports/vote';
+export { sendSuggestion } from './suggestions/sendSuggestion';
+export { expireChecks } from './upkeep/expireChecks';
+export { forgetReporters } from './upkeep/forgetReporters';

@@ -27,7 +27,11 @@ function headedEntries(header: Row, rows: Row[], findings: Findings): Entry[] {
   const entries: Entry[] = [];
   for (const row of underHeader(header, rows, CAMERA_LAYOUT)) {
     if (row.fault) {
-      findings.skipped.push({ line: row.line, reason: row.fault });
+      findings.skipped.push({
+        line: row.line,
+        id: row.cells.id,
+        reason: row.fault,
+      });
     } else {
       entries.push(row);
     }

@@ -1,0 +1,37 @@
+import {
+  requireImportable,
+  requireInCountry,
+} from '../../domain/cameras/admission';
+import { moderatorCallable } from '../calls/callable';
+import { createCamera, editCamera, retire } from './editCameras';
+import { runImport } from './importCameras';
+
+export const saveCamera = moderatorCallable(
+  'saveCamera',
+  async ({ checkId, camera }, moderator) => {
+    requireInCountry(camera);
+    const { id, number } = await (checkId === null
+      ? createCamera(camera, moderator)
+      : editCamera(checkId, camera, moderator));
+    return { checkId: id, number };
+  },
+);
+
+export const retireCamera = moderatorCallable(
+  'retireCamera',
+  async ({ checkId }, moderator) => {
+    await retire(checkId, moderator);
+    return null;
+  },
+);
+
+export const importCameras = moderatorCallable(
+  'importCameras',
+  async ({ cameras }, actor) => {
+    requireImportable(cameras);
+    const { added, changed, unchanged } = await runImport({ cameras, actor });
+    return { added, changed, unchanged };
+  },
+  // An import holds the whole catalogue in memory.
+  { memory: '1GiB' },
+);

@@ -1,0 +1,57 @@
+import { program } from 'commander';
+import type { ImportOptions } from './backendCommands';
+import { readCameraFile, type CameraFile } from './readCameraFile';
+import { CAMERA_FORMATS } from './sources/entriesIn';
+import { describeCamera, describeFindings, summariseFile } from './wording';
+
+/** Loaded when needed, so that `check` starts without Firebase. */
+const backend = () => import('./backendCommands');
+
+function readAloud(path: string): CameraFile {
+  const file = readCameraFile(path);
+  describeFindings(file).forEach(line => console.error(line));
+  if (file.cameras.length === 0) {
+    throw new Error(`${path}: the file holds no camera that can be imported`);
+  }
+  return file;
+}
+
+function check(path: string, { json }: { json: boolean }): void {
+  const file = readAloud(path);
+  const lines = json
+    ? file.cameras.map(camera => JSON.stringify(camera))
+    : [...file.cameras.map(describeCamera), summariseFile(file)];
+  console.log(lines.join('\n'));
+}
+
+program
+  .name('npm run cameras --')
+  .description(`Manages the catalogue of cameras. ${CAMERA_FORMATS}`);
+
+program
+  .command('check <file>')
+  .description('show what an import would hold; needs no server')
+  .option('--json', 'print one JSON object a line', false)
+  .action(check);
+
+program
+  .command('import <file>')
+  .description("add the file's new cameras and update its known ones")
+  .option('--dry-run', 'show the plan and write nothing', false)
+  .option('--retire-gone', 'retire the cameras that have left the file', false)
+  .action(async (path: string, options: ImportOptions) => {
+    const file = readAloud(path);
+    console.log(summariseFile(file));
+    await (await backend()).importFile(file, options);
+  });
+
+program
+  .command('export <file>')
+  .description('write the cameras as CSV')
+  .action(async (path: string) => (await backend()).exportFile(path));
+
+program.parseAsync().catch((error: Error) => {
+  console.error(error.message);
+  // Exiting at once would cut a long list of skipped rows short in a pipe.
+  process.exitCode = 1;
+});
