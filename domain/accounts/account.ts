@@ -5,13 +5,14 @@ import { DAY_MS } from '../time/durations';
 import { NO_BAN, type Ban } from './bans';
 import { STARTING_TRUST } from './trust';
 
-const times = z.array(instantField).default([]);
-
 /** A profile as the server keeps it. */
 export const accountSchema = profileSchema.extend({
   /** When the actions that count toward the hourly limits arrived. */
   recent: z
-    .object({ report: times, vote: times, suggestion: times })
+    .partialRecord(
+      z.enum(['report', 'vote', 'suggestion']),
+      z.array(instantField),
+    )
     .optional(),
 });
 

@@ -2,12 +2,12 @@ import { newAccount } from '../../domain/accounts/account';
 import { RefusalError } from '../../domain/contracts/refusal';
 import { users } from '../store/collections';
 import { commit } from '../store/commit';
-import { auth } from '../store/firebase';
+import { findSignIn } from './findSignIn';
 import { readKeptBan } from './keptBan';
 
 async function createAccount(id: string, displayName: string | null) {
   // The token of a deleted account stays valid for up to an hour.
-  const [signIn] = (await auth.getUsers([{ uid: id }])).users;
+  const signIn = await findSignIn({ uid: id });
   if (!signIn) {
     throw new RefusalError({ reason: 'accountDeleted' });
   }

@@ -13,17 +13,26 @@ export function spotterOf({ auth }: CallableRequest) {
   if (!auth) {
     throw new RefusalError({ reason: 'signInRequired' });
   }
-  return { userId: auth.uid, email: auth.token.email };
+  return {
+    userId: auth.uid,
+    email: auth.token.email,
+    hasModeratorClaim: auth.token.moderator === true,
+  };
 }
 
+export type Spotter = ReturnType<typeof spotterOf>;
+
 /** A claim lives on in a token for an hour, so the profile must agree. */
+export const isModerator = (
+  { hasModeratorClaim }: Spotter,
+  { role }: Profile,
+) => hasModeratorClaim && role === 'moderator';
+
 export async function moderatorOf(request: CallableRequest): Promise<Profile> {
-  const { userId } = spotterOf(request);
-  if (request.auth?.token.moderator === true) {
-    const profile = (await users.doc(userId).get()).data();
-    if (profile?.role === 'moderator') {
-      return profile;
-    }
+  const caller = spotterOf(request);
+  const profile = (await users.doc(caller.userId).get()).data();
+  if (!profile || !isModerator(caller, profile)) {
+    throw new RefusalError({ reason: 'notModerator' });
   }
-  throw new RefusalError({ reason: 'notModerator' });
+  return profile;
 }

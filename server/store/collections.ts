@@ -2,11 +2,13 @@ import { z } from 'zod';
 import { accountSchema } from '../../domain/accounts/account';
 import { judgedCheckSchema } from '../../domain/moderation/judgedCheck';
 import { auditEventSchema } from '../../domain/records/auditEvent';
+import { checkSchema, checkStatusField } from '../../domain/records/check';
 import { instantField } from '../../domain/records/fields';
 import { profileSchema } from '../../domain/records/profile';
 import { reportEntrySchema } from '../../domain/records/reportEntry';
 import { suggestionSchema } from '../../domain/records/suggestion';
 import { voteSchema } from '../../domain/records/vote';
+import { dayCounterSchema } from '../../domain/reports/dayCounter';
 import { collectionOf } from './documents';
 
 export const checks = collectionOf('checks', judgedCheckSchema);
@@ -15,18 +17,33 @@ export const users = collectionOf('users', accountSchema);
 export const suggestions = collectionOf('suggestions', suggestionSchema);
 export const auditEvents = collectionOf('auditEvents', auditEventSchema);
 
+const storedEntrySchema = reportEntrySchema.extend({
+  status: checkStatusField.default('active'),
+});
+
+/** A user's history. With the status it got, an entry is a report's receipt. */
 export const reportsOf = (userId: string) =>
-  collectionOf(`users/${userId}/reports`, reportEntrySchema);
+  collectionOf(`users/${userId}/reports`, storedEntrySchema);
 
-// No phone reads those below. Firestore deletes their documents by the
-// time-to-live policies in firestore.indexes.json.
+export const mobileCounter = collectionOf('counters', dayCounterSchema).doc(
+  'mobile',
+);
 
-/** The answers to queued actions, kept for when an action is sent again. */
+// Firestore deletes the documents of those below by the time-to-live policies
+// in firestore.indexes.json.
+
+const receiptSchema = z.object({
+  answer: checkSchema.pick({
+    status: true,
+    confirmCount: true,
+    goneCount: true,
+  }),
+  deleteAt: instantField,
+});
+
+/** The answers to a user's votes, kept for when one is sent again. */
 export const receiptsOf = (userId: string) =>
-  collectionOf(
-    `users/${userId}/receipts`,
-    z.object({ answer: z.unknown(), deleteAt: instantField }),
-  );
+  collectionOf(`users/${userId}/receipts`, receiptSchema);
 
 /** When signed-out callers sent suggestions, by a hash of their address. */
 export const addressLimits = collectionOf(

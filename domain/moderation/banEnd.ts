@@ -1,0 +1,30 @@
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { enGB } from 'date-fns/locale/en-GB';
+import { nl } from 'date-fns/locale/nl';
+import { parse } from 'date-fns/parse';
+import { amsterdamMidnight } from '../time/amsterdam';
+
+// Day first, as in the Netherlands. Two-digit years go first: `yyyy` takes 27 too.
+const SPELLINGS = [
+  'd M yy',
+  'd M yyyy',
+  'yyyy M d',
+  'd MMMM yy',
+  'd MMMM yyyy',
+];
+const LAST_YEAR = 2999;
+
+/** The last moment, in Amsterdam, of a typed day; null if it is no day or is over. */
+export function banEnd(typedDay: string, now: number): number | null {
+  const spaced = typedDay.trim().replace(/[\s./-]+/g, ' ');
+  const day = SPELLINGS.flatMap(spelling =>
+    [nl, enGB].map(locale => parse(spaced, spelling, now, { locale })),
+  ).find(isValid);
+  if (!day || day.getFullYear() > LAST_YEAR) {
+    return null;
+  }
+  day.setDate(day.getDate() + 1);
+  const end = amsterdamMidnight(format(day, 'yyyy-MM-dd')) - 1;
+  return end > now ? end : null;
+}

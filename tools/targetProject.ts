@@ -1,0 +1,12 @@
+/** Names the backend that a command is about to touch; it is never guessed. */
+export function targetProject(): string {
+  const { env } = process;
+  // The Admin SDK reads both, in this order.
+  const project = env.GOOGLE_CLOUD_PROJECT || env.GCLOUD_PROJECT;
+  if (!project) {
+    throw new Error(
+      'Set GCLOUD_PROJECT to the id of your Firebase project (see docs/backend.md).',
+    );
+  }
+  return env.FIRESTORE_EMULATOR_HOST ? `${project} (emulated)` : project;
+}
