@@ -1,5 +1,6 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import type { Adapters } from '../types/adapters.types';
+import { openDisk } from './disk';
 import { serverData } from './serverData';
 import { checksSlice } from './slices/checksSlice';
 import { driveSlice } from './slices/driveSlice';
@@ -9,7 +10,8 @@ import { preferencesReducer } from './slices/preferencesSlice';
 import { sessionReducer } from './slices/sessionSlice';
 
 export function createStore(adapters: Adapters) {
-  const { storage } = adapters.device;
+  const disk = openDisk(adapters.device.storage);
+  const { storage } = disk;
   const reducer = combineReducers({
     checks: checksSlice.reducer,
     drive: driveSlice.reducer,
@@ -23,7 +25,7 @@ export function createStore(adapters: Adapters) {
     reducer,
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: adapters },
+        thunk: { extraArgument: { ...adapters, disk } },
         // In a debug build these would walk every camera at every fix.
         immutableCheck: false,
         serializableCheck: false,

@@ -1,4 +1,3 @@
-import { persistStore } from 'redux-persist';
 import type { Adapters } from '../types/adapters.types';
 import type { Unsubscribe } from '../types/device.types';
 import { driveLoop } from './drive/driveLoop';
@@ -20,7 +19,7 @@ export async function startLoops(
 ): Promise<Unsubscribe> {
   const [stopCaching] = await Promise.all([
     connectCache(store, adapters.device.storage),
-    new Promise<void>(resolve => persistStore(store, null, resolve)),
+    store.dispatch((_dispatch, _getState, { disk }) => disk.load(store)),
   ]);
   return together(stopCaching, ...loops.map(loop => loop(store, adapters)));
 }

@@ -2,6 +2,7 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { Adapters } from '../types/adapters.types';
 import type { Unsubscribe } from '../types/device.types';
 import type { createStore } from './createStore';
+import type { Disk } from './disk';
 
 export type AppStore = ReturnType<typeof createStore>;
 export type StoreState = ReturnType<AppStore['getState']>;
@@ -9,7 +10,7 @@ export type StoreDispatch = AppStore['dispatch'];
 export type Thunk<Result = void> = ThunkAction<
   Result,
   StoreState,
-  Adapters,
+  Adapters & { disk: Disk },
   UnknownAction
 >;
 

@@ -1,0 +1,28 @@
+import { SECOND_MS } from '../time/durations';
+
+export interface ClockReading {
+  clockMs: number;
+  /** Unmoved by changes to the clock, but may pause while the phone sleeps. */
+  uptimeMs: number;
+  isForeground: boolean;
+}
+
+const JITTER_MS = 2 * SECOND_MS;
+
+/**
+ * How far the phone's clock was moved between two readings. Out of sight, a leap
+ * forward looks just like sleep and counts as time gone by: a report that seems
+ * too old is refused in the open, but one that seems fresh would warn of nothing.
+ */
+export function clockChangeMs(
+  before: ClockReading,
+  after: ClockReading,
+): number {
+  const driftMs =
+    after.clockMs - before.clockMs - (after.uptimeMs - before.uptimeMs);
+  const mayHaveSlept =
+    driftMs > 0 && !(before.isForeground && after.isForeground);
+  return mayHaveSlept || Math.abs(driftMs) < JITTER_MS
+    ? 0
+    : Math.round(driftMs);
+}

@@ -1,0 +1,60 @@
+import { unattempted } from '../../../domain/outbox/attempts';
+import {
+  pendingActionSchema,
+  type ActionContent,
+} from '../../../domain/outbox/pendingAction';
+import {
+  actionDiscarded,
+  actionQueued,
+  actionRetried,
+  actionsSaved,
+  outboxSlice,
+  tapAnswered,
+} from '../slices/outboxSlice';
+import type { Thunk } from '../store.types';
+import { readClock } from './queueClock';
+import { selectUserId } from './selectors';
+
+/** What the disk refuses stays marked as unsaved, and is sent all the same. */
+export const saveQueue =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, { disk }) => {
+    const { unsavedIds, _persist } = getState().outbox;
+    if (_persist.rehydrated) {
+      await disk.save(outboxSlice.name).then(
+        () => dispatch(actionsSaved(unsavedIds)),
+        error => console.warn('The queue was not saved', error),
+      );
+    }
+  };
+
+/** Waits for the disk, never for the network. */
+export const enqueue =
+  (content: ActionContent, holdMs?: number): Thunk<Promise<void>> =>
+  async (dispatch, getState, { device }) => {
+    const now = dispatch(readClock());
+    const action = pendingActionSchema.parse({
+      ...content,
+      ...unattempted(now, holdMs),
+      id: device.newId(),
+      userId: selectUserId(getState()),
+      createdAt: now,
+      refusal: null,
+    });
+    dispatch(actionQueued(action));
+    await dispatch(saveQueue());
+    dispatch(tapAnswered({ id: action.id }));
+  };
+
+export const retryAction =
+  (id: string): Thunk =>
+  dispatch => {
+    dispatch(actionRetried({ id, now: dispatch(readClock()) }));
+  };
+
+export const discardAction =
+  (id: string): Thunk<Promise<void>> =>
+  dispatch => {
+    dispatch(actionDiscarded({ id }));
+    return dispatch(saveQueue());
+  };

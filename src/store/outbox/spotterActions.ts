@@ -1,0 +1,108 @@
+import { UNDO_MS } from '../../../domain/outbox/attempts';
+import type { Obstacle } from '../../../domain/outbox/obstacles';
+import type { ReportDraft } from '../../../domain/outbox/pendingAction';
+import { provinceAt } from '../../../domain/places/provinceAt';
+import { selectMotion } from '../drive/selectors';
+import { quickReportQueued, rootChecked } from '../slices/outboxSlice';
+import { phoneChanged } from '../slices/phoneSlice';
+import { preferencesChanged } from '../slices/preferencesSlice';
+import type { StoreState, Thunk } from '../store.types';
+import { discardAction, enqueue } from './queueActions';
+import { readClock } from './queueClock';
+import {
+  selectHeldAction,
+  selectReportObstacle,
+  selectUserId,
+  selectVoteObstacle,
+  type VoteRequest,
+} from './selectors';
+
+const RECENT_ROADS_KEPT = 5;
+
+/** Answers with what stood in the way, or with null once the action is queued. */
+type Tap = Thunk<Promise<Obstacle | null>>;
+
+const stateAtTap =
+  (): Thunk<StoreState> =>
+  (dispatch, getState, { device }) => {
+    dispatch(rootChecked(device.isRooted()));
+    dispatch(phoneChanged({ now: dispatch(readClock()) }));
+    return getState();
+  };
+
+export const findReportObstacle = (): Thunk<Obstacle | null> => dispatch =>
+  selectReportObstacle(dispatch(stateAtTap()));
+
+export const queueReport =
+  (payload: ReportDraft, holdMs?: number): Tap =>
+  async dispatch => {
+    const obstacle: Obstacle | null =
+      dispatch(findReportObstacle()) ??
+      (provinceAt(payload) ? null : { reason: 'outsideCountry' });
+    if (!obstacle) {
+      await dispatch(enqueue({ kind: 'report', payload }, holdMs));
+    }
+    return obstacle;
+  };
+
+/** A second tap while the first can still be undone is the same report. */
+export const reportHere = (): Tap => async (dispatch, getState) => {
+  const motion = selectMotion(getState());
+  if (!motion) {
+    return { reason: 'noPosition' };
+  }
+  if (selectHeldAction(getState())) {
+    return null;
+  }
+  const { lat, lng, courseDeg: course } = motion;
+  const obstacle = await dispatch(queueReport({ lat, lng, course }, UNDO_MS));
+  if (!obstacle) {
+    dispatch(quickReportQueued());
+  }
+  return obstacle;
+};
+
+/** Answers whether it came in time. */
+export const undoReportHere =
+  (): Thunk<Promise<boolean>> => async (dispatch, getState) => {
+    const held = selectHeldAction(getState());
+    if (held) {
+      await dispatch(discardAction(held.id));
+    }
+    return held !== undefined;
+  };
+
+export const castVote =
+  (request: VoteRequest): Tap =>
+  async dispatch => {
+    const { check, kind } = request;
+    const state = dispatch(stateAtTap());
+    const obstacle = selectVoteObstacle(state, request);
+    const isWithdrawal = check.reporterId === selectUserId(state);
+    // A withdrawal has no need to tell where its sender has driven to.
+    const position = isWithdrawal
+      ? check
+      : (request.position ?? selectMotion(state));
+    if (!obstacle && position) {
+      const payload = {
+        checkId: check.id,
+        lat: position.lat,
+        lng: position.lng,
+      };
+      await dispatch(enqueue({ kind, payload, isWithdrawal, subject: check }));
+    }
+    return obstacle;
+  };
+
+export const rememberRoad =
+  (road: string | null): Thunk =>
+  (dispatch, getState) => {
+    if (road) {
+      const roads = new Set([road, ...getState().preferences.recentRoads]);
+      dispatch(
+        preferencesChanged({
+          recentRoads: [...roads].slice(0, RECENT_ROADS_KEPT),
+        }),
+      );
+    }
+  };
