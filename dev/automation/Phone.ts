@@ -1,0 +1,143 @@
+import type { Page } from '@playwright/test';
+import type { Point } from '../../domain/geo/sphere';
+import { fixesAlong, type Pace } from '../drives/fixesAlong';
+import { routeThrough } from '../drives/route';
+import type {
+  Conditions,
+  DeviceEvent,
+  EventOf,
+  Reading,
+} from '../hardware/hardware.types';
+import type { RadioLink } from '../preview/server/radioLink';
+import { accessProblems } from './accessProblems';
+
+/** A phone in a browser: `page` is its screen, and the rest is its hardware. */
+export class Phone {
+  constructor(
+    readonly page: Page,
+    private readonly link: RadioLink,
+    readonly faults: string[],
+  ) {}
+
+  async untilStarted() {
+    await this.page.evaluate(async () => {
+      await window.phone;
+    });
+    await this.page
+      .locator('#status-bar[data-bar-style]')
+      .waitFor({ state: 'attached' });
+  }
+
+  /** Kills the app and opens it again. The log starts afresh. */
+  async restart(launchLink?: string) {
+    await this.page.evaluate(
+      async link => (await window.phone).changeSetup({ launchLink: link }),
+      launchLink,
+    );
+    await this.page.reload();
+    await this.untilStarted();
+  }
+
+  /** `online` also makes or cuts the connection to the emulators. */
+  async set(changes: Partial<Conditions>) {
+    if (changes.online !== undefined) {
+      this.setServerReachable(changes.online);
+    }
+    await this.page.evaluate(
+      async changed => (await window.phone).set(changed),
+      changes,
+    );
+  }
+
+  /** Unlike going offline, this is not announced to the app. */
+  setServerReachable(reachable: boolean) {
+    this.link.setConnected(reachable);
+  }
+
+  /** Stands still there, with a fix every second. */
+  moveTo({ lat, lng }: Point) {
+    return this.page.evaluate(
+      async point => (await window.phone).moveTo(point),
+      { lat, lng },
+    );
+  }
+
+  /** Far faster than real time. No fix follows the last one. */
+  drive(through: Point[], kmh: Pace['kmh'] = 80) {
+    return this.page.evaluate(
+      async fixes => (await window.phone).drive(fixes),
+      fixesAlong(routeThrough(through), { kmh, startAt: 0 }),
+    );
+  }
+
+  emitFix(reading: Reading) {
+    return this.page.evaluate(
+      async fix => (await window.phone).emitFix(fix),
+      reading,
+    );
+  }
+
+  openLink(url: string) {
+    return this.page.evaluate(
+      async link => (await window.phone).openLink(link),
+      url,
+    );
+  }
+
+  killService() {
+    return this.page.evaluate(async () => (await window.phone).killService());
+  }
+
+  pressStop() {
+    return this.page.evaluate(async () => (await window.phone).pressStop());
+  }
+
+  activity() {
+    return this.page.evaluate(async () => (await window.phone).activity.get());
+  }
+
+  logged<Kind extends DeviceEvent['kind']>(kind: Kind) {
+    return this.page.evaluate(
+      async wanted => (await window.phone).logged(wanted),
+      kind as DeviceEvent['kind'],
+    ) as Promise<EventOf<Kind>[]>;
+  }
+
+  openTab(name: string) {
+    return this.page.getByRole('tab', { name, exact: true }).click();
+  }
+
+  tap(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true }).click();
+  }
+
+  /** Screens beneath the top one stay in the page; their text is left out. */
+  text(text: string | RegExp) {
+    return this.page
+      .getByText(text)
+      .and(this.page.locator(':visible:not([aria-hidden=true] *)'));
+  }
+
+  async accessProblems() {
+    await this.untilStill();
+    return accessProblems(this.page);
+  }
+
+  async screenshot(path: string) {
+    await this.untilStill();
+    await this.page.screenshot({ path });
+  }
+
+  async close() {
+    await this.page.context().close();
+    this.link.close();
+  }
+
+  /** Waits out sheets and fades, but not a spinner. */
+  private async untilStill(tries = 8, before?: Buffer): Promise<void> {
+    const picture = await this.page.screenshot({ type: 'jpeg', scale: 'css' });
+    if (tries > 0 && !before?.equals(picture)) {
+      await this.untilStill(tries - 1, picture);
+    }
+  }
+}

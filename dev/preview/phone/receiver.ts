@@ -1,0 +1,43 @@
+import type { Point } from '../../../domain/geo/sphere';
+import { SECOND_MS } from '../../../domain/time/durations';
+import type { Reading } from '../../hardware/hardware.types';
+import { changeSetup, readSetup } from './setup';
+
+/** The app takes a jump for a bad fix until it has lasted this long. */
+const SETTLING_FIXES = 15;
+
+/** Gives fixes a second apart, on a clock that may run ahead of the real one. */
+export function createReceiver(emitFix: (reading: Reading) => boolean) {
+  let position = readSetup().position;
+  let at = 0;
+
+  function receive(reading: Reading) {
+    at = Math.max(Date.now(), at + SECOND_MS);
+    emitFix({ ...reading, at });
+  }
+
+  function standAt(point: Point | null) {
+    position = point;
+    changeSetup({ position });
+  }
+
+  async function drive(readings: Reading[]) {
+    standAt(null);
+    for (const reading of readings) {
+      receive(reading);
+      await new Promise(resolve => setTimeout(resolve));
+    }
+  }
+
+  const repeatPosition = () => position && receive(position);
+  setInterval(repeatPosition, SECOND_MS);
+
+  return {
+    repeatPosition,
+    drive,
+    async moveTo({ lat, lng }: Point) {
+      await drive(Array<Point>(SETTLING_FIXES).fill({ lat, lng }));
+      standAt({ lat, lng });
+    },
+  };
+}
