@@ -1,1 +1,27 @@
-export const checks = {};
+export const checks = {
+  direction: 'direction {{name}}',
+  compass: {
+    north: 'northbound',
+    east: 'eastbound',
+    south: 'southbound',
+    west: 'westbound',
+  },
+  hectometre: 'hm {{post}}',
+  near: 'near {{town}}',
+  reported: 'reported {{time}}',
+  limit: 'limit {{kmh}} km/h',
+  number: 'number {{number}}',
+  unconfirmed: 'Unconfirmed',
+  confirms_one: '{{count}} confirmation',
+  confirms_other: '{{count}} confirmations',
+  away: '{{distance}} away',
+  age: {
+    now: 'now',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+    days: '{{days}} d',
+    months: '{{months}} mo',
+    years: '{{years}} yr',
+  },
+};

@@ -1,3 +1,29 @@
 import type { checks as english } from '../en/checks';
 
-export const checks: typeof english = {};
+export const checks: typeof english = {
+  direction: 'richting {{name}}',
+  compass: {
+    north: 'richting noord',
+    east: 'richting oost',
+    south: 'richting zuid',
+    west: 'richting west',
+  },
+  hectometre: 'hm {{post}}',
+  near: 'bij {{town}}',
+  reported: 'gemeld {{time}}',
+  limit: 'maximaal {{kmh}} km/u',
+  number: 'nummer {{number}}',
+  unconfirmed: 'Onbevestigd',
+  confirms_one: '{{count}} bevestiging',
+  confirms_other: '{{count}} bevestigingen',
+  away: 'op {{distance}}',
+  age: {
+    now: 'zojuist',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} u',
+    hoursAndMinutes: '{{hours}} u {{minutes}} min',
+    days: '{{days}} d',
+    months: '{{months}} mnd',
+    years: '{{years}} jr',
+  },
+};

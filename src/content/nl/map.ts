@@ -1,3 +1,25 @@
 import type { map as english } from '../en/map';
 
-export const map: typeof english = {};
+export const map: typeof english = {
+  label: 'Kaart met alle controles',
+  place: 'Kaart van deze controle',
+  pin: {
+    only: 'Plaats van de controle',
+    start: 'Begin van het traject',
+    end: 'Einde van het traject',
+  },
+  cluster: {
+    mobile: '{{count}} mobiele controles',
+    cameras: '{{count}} camera’s',
+  },
+  details: 'Details',
+  sameSpot: 'Controles op deze plek',
+  legend: 'Legenda',
+  position: 'Jouw positie',
+  locate: 'Toon mijn positie',
+  wholeCountry: 'Toon heel Nederland',
+  locating: 'Je positie wordt gezocht…',
+  locationOff:
+    'Kiekuit mag je locatie niet gebruiken. Sta dat toe om te zien waar je bent.',
+  empty: 'Nog geen controles. Nieuwe meldingen zie je hier meteen.',
+};

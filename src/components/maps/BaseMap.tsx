@@ -1,0 +1,84 @@
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
+import type { Point } from '../../../domain/geo/sphere';
+import type { Bounds } from '../../../domain/maps/bounds';
+import { usePalette } from '../../contexts/PaletteContext';
+import { mapStyles } from '../../theme/mapStyles';
+import { toBounds, toPoint, toRegion } from './coordinates';
+
+export interface MapHandle {
+  show(bounds: Bounds): void;
+}
+
+interface Props {
+  label: string;
+  /** Read once; `show` moves the map afterwards. */
+  opensOn: Bounds;
+  /** What other views cover. Google's logo must stay clear of it. */
+  covered: { top: number; bottom: number };
+  isStill?: boolean;
+  onMoved?: (bounds: Bounds) => void;
+  onTap?: (point: Point) => void;
+  ref: Ref<MapHandle>;
+  children: ReactNode;
+}
+
+const MIN_ZOOM = 5;
+const MAX_ZOOM = 19;
+
+/** Google's map, north up, in the app's colours. */
+export function BaseMap({
+  label,
+  opensOn,
+  covered,
+  isStill = false,
+  onMoved,
+  onTap,
+  ref,
+  children,
+}: Props) {
+  const scheme = usePalette().isDark ? 'dark' : 'light';
+  const [initialRegion] = useState(() => toRegion(opensOn));
+  const map = useRef<MapView>(null);
+  useImperativeHandle(
+    ref,
+    () => ({ show: bounds => map.current?.animateToRegion(toRegion(bounds)) }),
+    [],
+  );
+  return (
+    <MapView
+      ref={map}
+      aria-label={label}
+      provider={PROVIDER_GOOGLE}
+      initialRegion={initialRegion}
+      customMapStyle={mapStyles[scheme]}
+      userInterfaceStyle={scheme}
+      mapPadding={{ ...covered, left: 0, right: 0 }}
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
+      scrollEnabled={!isStill}
+      zoomEnabled={!isStill}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      showsIndoors={false}
+      onRegionChangeComplete={region => onMoved?.(toBounds(region))}
+      onPress={({ nativeEvent }) => {
+        // A press on a marker bubbles up to the map.
+        if (nativeEvent.action !== 'marker-press') {
+          onTap?.(toPoint(nativeEvent.coordinate));
+        }
+      }}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </MapView>
+  );
+}

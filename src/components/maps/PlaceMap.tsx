@@ -1,0 +1,109 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Point } from '../../../domain/geo/sphere';
+import { frameAround, WHOLE_COUNTRY } from '../../../domain/maps/bounds';
+import { pinForTap, type PinName } from '../../../domain/maps/pinForTap';
+import type { CheckType } from '../../../domain/records/check';
+import { space } from '../../theme/metrics';
+import { BaseMap, type MapHandle } from './BaseMap';
+import { toPoint } from './coordinates';
+import { DrawnMarker } from './DrawnMarker';
+import { Pin } from './Pin';
+import { SectionLine } from './SectionLine';
+
+interface Props {
+  type: CheckType;
+  start: Point | null;
+  /** Only a section has one. */
+  end?: Point | null;
+  /** Lets the pins be dragged, or placed by a tap. */
+  onPlace?: (pin: PinName, point: Point) => void;
+  /** Where to look while there is no pin. */
+  near?: Point | null;
+  height?: number;
+  /** How much of the bottom lies beneath a sheet. */
+  overlap?: number;
+}
+
+const MARGIN_M = { placing: 600, viewing: 1500, searching: 3000 };
+
+const placeKey = (point: Point | null) => point && `${point.lat},${point.lng}`;
+
+/** A small map of one check. */
+export function PlaceMap({
+  type,
+  start,
+  onPlace,
+  near,
+  height = 200,
+  overlap = 0,
+  ...section
+}: Props) {
+  const { t } = useTranslation();
+  const isSection = type === 'section';
+  const end = (isSection && section.end) || null;
+  const pins = [start, end].filter(pin => pin !== null);
+  const surroundings = near
+    ? frameAround([near], MARGIN_M.searching)
+    : WHOLE_COUNTRY;
+  const frame =
+    pins.length > 0
+      ? frameAround(pins, MARGIN_M[onPlace ? 'placing' : 'viewing'])
+      : surroundings;
+
+  // The map follows a pin that is set from outside, never one set by a finger.
+  const map = useRef<MapHandle>(null);
+  const [startKey, endKey] = [placeKey(start), placeKey(end)];
+  const shown = useRef({ start: startKey, end: endKey, wasTouched: false });
+  const follow = useEffectEvent(() => map.current?.show(frame));
+  useEffect(() => {
+    const before = shown.current;
+    shown.current = { start: startKey, end: endKey, wasTouched: false };
+    const hasMoved = before.start !== startKey || before.end !== endKey;
+    if (hasMoved && startKey && !before.wasTouched) {
+      follow();
+    }
+  }, [startKey, endKey]);
+
+  function place(pin: PinName, point: Point) {
+    shown.current.wasTouched = true;
+    onPlace?.(pin, point);
+  }
+
+  const marker = (pin: PinName, at: Point) => (
+    <DrawnMarker
+      key={`${type}:${pin}`}
+      at={at}
+      anchor="tip"
+      aria-label={t(isSection ? `map.pin.${pin}` : 'map.pin.only')}
+      draggable={Boolean(onPlace)}
+      onDragEnd={({ nativeEvent }) =>
+        place(pin, toPoint(nativeEvent.coordinate))
+      }
+    >
+      <Pin type={type} icon={pin === 'end' ? 'sports-score' : undefined} />
+    </DrawnMarker>
+  );
+
+  return (
+    <View style={{ height }}>
+      <BaseMap
+        ref={map}
+        label={t('map.place')}
+        opensOn={frame}
+        covered={{ top: space.xl, bottom: overlap }}
+        isStill={!onPlace}
+        onTap={
+          onPlace &&
+          (point =>
+            place(isSection ? pinForTap(point, start, end) : 'start', point))
+        }
+      >
+        {start && end && <SectionLine start={start} end={end} />}
+        {start && marker('start', start)}
+        {end && marker('end', end)}
+      </BaseMap>
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { filterCount, type FilterPart } from '../../../../domain/lists/filters';
+import { Chip, ChipRow } from '../../../components/common/Chip';
+import { useFilters } from './useFilters';
+
+/** The active filters; a tap removes one. */
+export function FilterChips({ parts }: { parts: readonly FilterPart[] }) {
+  const { t } = useTranslation();
+  const filters = useFilters(parts);
+  const chip = (name: string, remove: () => void) => (
+    <Chip
+      key={name}
+      label={name}
+      aria-label={t('list.filter.remove', { name })}
+      trailingIcon="close"
+      selected
+      onPress={remove}
+    />
+  );
+  return filterCount(filters) === 0 ? null : (
+    <ChipRow>
+      {filters.provinces.map(name =>
+        chip(name, () => filters.toggleProvince(name)),
+      )}
+      {filters.roadFilter.map(road =>
+        chip(road, () => filters.removeRoad(road)),
+      )}
+    </ChipRow>
+  );
+}

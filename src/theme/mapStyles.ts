@@ -1,0 +1,54 @@
+const day = {
+  water: '#BFDBF7',
+  land: '#F6F8F4',
+  builtUp: '#E9ECEF',
+  park: '#DDEEDD',
+  road: '#FFFFFF',
+  motorway: '#FDE9A9',
+  border: '#B4C0D0',
+  label: '#475569',
+};
+
+const night: typeof day = {
+  water: '#0B1426',
+  land: '#1E293B',
+  builtUp: '#273449',
+  park: '#1C3238',
+  road: '#3A4A61',
+  motorway: '#5B6B84',
+  border: '#475569',
+  label: '#B6C2D2',
+};
+
+const rule = (featureType: string, elementType: string, color: string) => ({
+  featureType,
+  elementType,
+  stylers: [{ color }],
+});
+
+const withoutLabels = (featureType: string) => ({
+  featureType,
+  elementType: 'labels',
+  stylers: [{ visibility: 'off' }],
+});
+
+/** Roads stay; shops and stops go, so that the only pins are checks. */
+const styleOf = (paint: typeof day) => [
+  rule('all', 'labels.text.fill', paint.label),
+  rule('all', 'labels.text.stroke', paint.land),
+  rule('landscape', 'geometry', paint.land),
+  rule('landscape.man_made', 'geometry', paint.builtUp),
+  rule('poi', 'geometry', paint.builtUp),
+  rule('poi.park', 'geometry', paint.park),
+  rule('transit', 'geometry', paint.builtUp),
+  rule('road', 'geometry.fill', paint.road),
+  rule('road', 'geometry.stroke', paint.border),
+  rule('road.highway', 'geometry.fill', paint.motorway),
+  rule('administrative', 'geometry.stroke', paint.border),
+  rule('water', 'geometry', paint.water),
+  withoutLabels('poi'),
+  withoutLabels('transit'),
+];
+
+/** In Google Maps' style format. */
+export const mapStyles = { light: styleOf(day), dark: styleOf(night) };
