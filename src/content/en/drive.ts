@@ -1,1 +1,118 @@
-export const drive = {};
+export const drive = {
+  speed: 'Speed {{kmh}} km/h',
+  speedUnknown: 'Speed unknown',
+  tooFast: '{{kmh}} too fast',
+  status: {
+    on: 'Warnings on',
+    whileOpen: 'Warnings on while the app is open',
+    searching: 'Waiting for GPS…',
+    loading: 'Fetching checks…',
+    parked: 'Parked · resumes when you drive',
+    off: 'No warnings',
+  },
+  next: {
+    clear: 'No checks ahead',
+    clearText: 'None known in the next {{km}} km.',
+    unknown: 'Next check',
+    unknownText: 'Shows here once you are driving.',
+  },
+  warning: {
+    label: 'Warning',
+    otherTraffic: 'For other traffic',
+    then: 'Then: {{type}}',
+    hide: 'Hide this warning',
+  },
+  section: {
+    average: 'Section average',
+    left: '{{distance}} left',
+    ended: 'Section ended · your average',
+    withinLimit: 'Within the limit',
+  },
+  stillThere: {
+    title: 'Still there?',
+    yes: 'Yes',
+    gone: 'Gone',
+  },
+  stats: {
+    mobileEverywhere: 'Mobile checks',
+    mobileIn_one: 'Mobile in {{province}}',
+    mobileIn_other: 'Mobile in {{count}} provinces',
+    warnsAt: 'Warns at',
+    automatic: 'Auto',
+    updated: 'Updated',
+  },
+  background: {
+    title: 'Background warnings',
+    onText: 'Also with the screen off. Uses more battery.',
+    offText: 'Off: warnings need the app open.',
+    waitingText: 'Needs location set to “Always”.',
+  },
+  problems: {
+    noPermission: {
+      title: 'Location is not allowed',
+      text: 'Kiekuit cannot warn you without it. Allow location in your phone’s settings.',
+    },
+    locationOff: {
+      title: 'Location is switched off',
+      text: 'Switch Location on in your phone’s settings to get warnings.',
+    },
+    approximate: {
+      title: 'Location is only approximate',
+      text: 'Switch on precise location for Kiekuit to get warnings.',
+    },
+    noGps: {
+      title: 'No GPS signal',
+      text: 'Warnings resume as soon as there is GPS again. Give your phone a view of the sky.',
+    },
+    allTypesOff: {
+      title: 'All warnings are switched off',
+      text: 'Choose at least one type of check to be warned of.',
+    },
+    noChecks: {
+      title: 'No checks on this phone yet',
+      text: 'Connect to the internet once. After that, warnings also work offline.',
+    },
+    serviceStopped: {
+      title: 'Background warnings have stopped',
+      text: 'Kiekuit now warns only while it is open. If this keeps happening, turn off battery saving for Kiekuit.',
+    },
+    needsAlways: {
+      title: 'Warnings need the app open',
+      text: 'Set location to “Always” to be warned with the screen off.',
+    },
+    oldData: {
+      title: 'Old data · last updated {{time}}',
+      text: 'Newer mobile checks are missing. Check your internet connection.',
+    },
+    notificationsBlocked: {
+      title: 'Notifications are blocked',
+      text: 'You still hear warnings, but see them only in this app.',
+    },
+    appHidden: {
+      text: 'Kiekuit warns only while it is open. Open it again, or switch on Background warnings.',
+    },
+  },
+  mend: {
+    notifications: 'Allow notifications',
+    chooseTypes: 'Choose warnings',
+    restart: 'Restart',
+  },
+  stopped: 'Warnings have stopped',
+  channels: { warnings: 'Warnings', status: 'Problems with warnings' },
+  service: {
+    channelName: 'Background warnings',
+    title: 'Kiekuit is looking out',
+    body: 'You are warned of checks, also with the screen off.',
+    stopLabel: 'Stop',
+  },
+  speech: {
+    inMetres: '{{type}} in {{metres}} metres',
+    inKilometre: '{{type}} in 1 kilometre',
+    limit: 'Limit {{kmh}}.',
+    or: 'or',
+    sectionEnd: 'End of section control. Average {{kmh}}.',
+    sectionOver:
+      'End of section control. Average {{kmh}}, over the limit of {{limit}}.',
+    reported: 'Check reported. Thank you.',
+  },
+};

@@ -1,3 +1,123 @@
 import type { drive as english } from '../en/drive';
 
-export const drive: typeof english = {};
+export const drive: typeof english = {
+  speed: 'Snelheid {{kmh}} km/u',
+  speedUnknown: 'Snelheid onbekend',
+  tooFast: '{{kmh}} te hard',
+  status: {
+    on: 'Waarschuwingen aan',
+    whileOpen: 'Waarschuwt zolang de app open is',
+    searching: 'Wacht op gps…',
+    loading: 'Controles ophalen…',
+    parked: 'Geparkeerd · hervat als je rijdt',
+    off: 'Geen waarschuwingen',
+  },
+  next: {
+    clear: 'Geen controles in zicht',
+    clearText: 'Niets bekend in de komende {{km}} km.',
+    unknown: 'Volgende controle',
+    unknownText: 'Verschijnt hier zodra je rijdt.',
+  },
+  warning: {
+    label: 'Waarschuwing',
+    otherTraffic: 'Voor ander verkeer',
+    then: 'Daarna: {{type}}',
+    hide: 'Verberg deze waarschuwing',
+  },
+  section: {
+    average: 'Trajectgemiddelde',
+    left: 'nog {{distance}}',
+    ended: 'Einde traject · je gemiddelde',
+    withinLimit: 'Binnen de limiet',
+  },
+  stillThere: {
+    title: 'Staat hij er nog?',
+    yes: 'Ja',
+    gone: 'Weg',
+  },
+  stats: {
+    mobileEverywhere: 'Mobiele controles',
+    mobileIn_one: 'Mobiel in {{province}}',
+    mobileIn_other: 'Mobiel in {{count}} provincies',
+    warnsAt: 'Waarschuwt op',
+    automatic: 'Auto',
+    updated: 'Bijgewerkt',
+  },
+  background: {
+    title: 'Waarschuwen op de achtergrond',
+    onText: 'Ook met het scherm uit. Kost meer batterij.',
+    offText: 'Uit: de app moet open blijven.',
+    waitingText: 'Zet locatie daarvoor op ‘Altijd’.',
+  },
+  problems: {
+    noPermission: {
+      title: 'Geen toegang tot je locatie',
+      text: 'Zonder locatie kan Kiekuit je niet waarschuwen. Geef toegang in de instellingen van je telefoon.',
+    },
+    locationOff: {
+      title: 'Locatie staat uit',
+      text: 'Zet Locatie aan in de instellingen van je telefoon om gewaarschuwd te worden.',
+    },
+    approximate: {
+      title: 'Je locatie is niet exact',
+      text: 'Zet exacte locatie aan voor Kiekuit om gewaarschuwd te worden.',
+    },
+    noGps: {
+      title: 'Geen gps-signaal',
+      text: 'Zodra er weer gps is, word je weer gewaarschuwd. Geef je telefoon vrij zicht op de lucht.',
+    },
+    allTypesOff: {
+      title: 'Alle waarschuwingen staan uit',
+      text: 'Kies minstens één soort controle waarvoor je gewaarschuwd wilt worden.',
+    },
+    noChecks: {
+      title: 'Nog geen controles op deze telefoon',
+      text: 'Maak één keer verbinding met internet. Daarna word je ook offline gewaarschuwd.',
+    },
+    serviceStopped: {
+      title: 'Waarschuwen op de achtergrond is gestopt',
+      text: 'Kiekuit waarschuwt nu alleen als de app open is. Gebeurt dit vaker, zet dan batterijbesparing uit voor Kiekuit.',
+    },
+    needsAlways: {
+      title: 'De app moet open blijven',
+      text: 'Zet locatie op ‘Altijd’ om ook met het scherm uit gewaarschuwd te worden.',
+    },
+    oldData: {
+      title: 'Verouderd · laatst bijgewerkt {{time}}',
+      text: 'Nieuwere mobiele controles ontbreken. Controleer je internetverbinding.',
+    },
+    notificationsBlocked: {
+      title: 'Notificaties zijn geblokkeerd',
+      text: 'Je hoort de waarschuwingen wel, maar ziet ze alleen in deze app.',
+    },
+    appHidden: {
+      text: 'Kiekuit waarschuwt alleen als de app open is. Open de app weer, of zet waarschuwen op de achtergrond aan.',
+    },
+  },
+  mend: {
+    notifications: 'Notificaties toestaan',
+    chooseTypes: 'Kies waarschuwingen',
+    restart: 'Opnieuw starten',
+  },
+  stopped: 'Je wordt niet meer gewaarschuwd',
+  channels: {
+    warnings: 'Waarschuwingen',
+    status: 'Problemen met waarschuwingen',
+  },
+  service: {
+    channelName: 'Waarschuwen op de achtergrond',
+    title: 'Kiekuit kijkt met je mee',
+    body: 'Je wordt gewaarschuwd voor controles, ook met het scherm uit.',
+    stopLabel: 'Stop',
+  },
+  speech: {
+    inMetres: '{{type}} over {{metres}} meter',
+    inKilometre: '{{type}} over 1 kilometer',
+    limit: 'Maximaal {{kmh}}.',
+    or: 'of',
+    sectionEnd: 'Einde trajectcontrole. Gemiddeld {{kmh}}.',
+    sectionOver:
+      'Einde trajectcontrole. Gemiddeld {{kmh}}, waar je {{limit}} mag.',
+    reported: 'Controle gemeld. Bedankt.',
+  },
+};

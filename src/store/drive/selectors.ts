@@ -1,6 +1,69 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { inProvinces } from '../../../domain/lists/filters';
+import { selectMayLocate } from '../slices/phoneSlice';
 import type { StoreState } from '../store.types';
+import { selectLiveMobile } from '../sync/selectors';
 
-/** Null without a recent position. */
-export const selectMotion = (state: StoreState) => state.drive.view.motion;
+/** Null without a recent position. Changes at every fix. */
+export const selectMotion = (state: StoreState) =>
+  selectMayLocate(state) ? state.drive.view.motion : null;
 
-export const selectIsMocked = (state: StoreState) => state.drive.isMocked;
+export const selectIsMocked = ({ drive }: StoreState) => drive.isMocked;
+
+/** In whole km/h; null when it is unknown or stale. */
+export function selectSpeedKmh(state: StoreState): number | null {
+  const speedKmh = selectMotion(state)?.speedKmh ?? null;
+  return speedKmh === null ? null : Math.round(speedKmh);
+}
+
+export const selectNextCheck = ({ drive }: StoreState) => drive.view.next;
+
+export const selectSection = ({ drive }: StoreState) => drive.view.section;
+
+export const selectWarnings = ({ drive }: StoreState) => drive.view.warnings;
+
+export const selectFullWarning = (state: StoreState) =>
+  selectWarnings(state).find(({ level }) => level === 'full');
+
+/** A second full warning. One of the same type would tell the driver nothing new. */
+export const selectFollowingWarning = (state: StoreState) =>
+  selectWarnings(state).find(
+    ({ level, check }) =>
+      level === 'full' && check.type !== selectFullWarning(state)?.check.type,
+  );
+
+/** A closed warning comes back when it turns from quiet to full. */
+export function selectOverlayWarning(state: StoreState) {
+  const [warning] = selectWarnings(state);
+  const closed = state.drive.closedOverlay;
+  const isClosed =
+    closed?.check.id === warning?.check.id && closed?.level === warning?.level;
+  return isClosed ? undefined : warning;
+}
+
+export const selectQuietWarning = (state: StoreState) =>
+  selectWarnings(state).find(({ level }) => level === 'quiet');
+
+/** The check to ask "Still there?" about. A full warning comes first. */
+export const selectQuestion = (state: StoreState) =>
+  selectFullWarning(state) ? null : state.drive.passedCheck;
+
+export const selectExpectsService = ({ drive }: StoreState) =>
+  drive.service === 'running' || drive.service === 'failed';
+
+/** Even with a failed service, the fixes that still arrive are worth having. */
+export const selectIsOnDuty = (state: StoreState) =>
+  state.phone.foreground || selectExpectsService(state);
+
+/** Without a course or without checks, finding nothing ahead means nothing. */
+export const selectKnowsRoadAhead = (state: StoreState) =>
+  typeof selectMotion(state)?.courseDeg === 'number' &&
+  state.checks.syncedAt !== null;
+
+/** Active mobile checks in the user's provinces. */
+export const selectMobileCount = createSelector(
+  [selectLiveMobile, (state: StoreState) => state.preferences.provinces],
+  (mobile, provinces) =>
+    inProvinces(mobile, provinces).filter(({ status }) => status === 'active')
+      .length,
+);

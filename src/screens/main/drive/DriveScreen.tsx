@@ -1,1 +1,46 @@
-export const DriveScreen = () => null;
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StatusBar } from 'react-native';
+import { Stage } from '../../../components/common/Stage';
+import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
+import { selectFullWarning } from '../../../store/drive/selectors';
+import { driveChanged } from '../../../store/slices/driveSlice';
+import { instrumentPaint } from '../../../theme/instruments';
+import { ReportButtons } from '../report/ReportButtons';
+import { CruiseCards } from './cruise/CruiseCards';
+import { SpeedHero } from './cruise/SpeedHero';
+import { Countdown } from './warning/Countdown';
+import { WarningGauges } from './warning/WarningGauges';
+
+function WhileInView() {
+  const dispatch = useStoreDispatch();
+  useEffect(() => {
+    dispatch(driveChanged({ isDashboardShown: true }));
+    return () => {
+      dispatch(driveChanged({ isDashboardShown: false }));
+    };
+  }, [dispatch]);
+  return <StatusBar barStyle="light-content" />;
+}
+
+const reportButtons = <ReportButtons />;
+
+export function DriveScreen() {
+  const isFocused = useIsFocused();
+  const warning = useStoreValue(selectFullWarning);
+  return (
+    <>
+      {isFocused && <WhileInView />}
+      <Stage
+        isAboveTabs
+        scene={warning ? 'warning' : 'cruise'}
+        ground={instrumentPaint.ground[warning?.check.type ?? 'cruise']}
+        isBare={warning !== undefined}
+        lead={warning ? <Countdown warning={warning} /> : <SpeedHero />}
+        footer={reportButtons}
+      >
+        {warning ? <WarningGauges warning={warning} /> : <CruiseCards />}
+      </Stage>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { LimitSign } from '../checks/LimitSign';
+import { Row } from '../common/Layout';
+
+const SIDE_BY_SIDE_SCALE = 0.72;
+const SMALLEST_SIZE = 36;
+
+/** No sign, one, or two where sections with different limits run side by side. */
+export function LimitSigns({
+  limitsKmh,
+  size,
+}: {
+  limitsKmh: readonly number[];
+  size: number;
+}) {
+  const each =
+    limitsKmh.length > 1
+      ? Math.max(SMALLEST_SIZE, size * SIDE_BY_SIDE_SCALE)
+      : size;
+  return limitsKmh.length === 0 ? null : (
+    <Row gap="xs">
+      {limitsKmh.map(kmh => (
+        <LimitSign key={kmh} kmh={kmh} size={each} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Check } from '../../../domain/records/check';
+import { headlineOf } from '../../utils/checkWording';
+import { RoadShield } from '../checks/RoadShield';
+import { AppText } from '../common/AppText';
+import { layout, Row } from '../common/Layout';
+
+interface Props {
+  check: Check;
+  color: string;
+  large?: boolean;
+}
+
+/** A check's road and direction, on one line. */
+export const PlaceLine = memo(({ check, color, large }: Props) => {
+  // The wording below follows the language.
+  useTranslation();
+  return (
+    <Row>
+      {check.roadNumber ? (
+        <RoadShield road={check.roadNumber} large={large} />
+      ) : null}
+      <AppText
+        variant={large ? 'section' : 'secondary'}
+        color={color}
+        numberOfLines={1}
+        style={layout.shrink}
+      >
+        {headlineOf(check).title}
+      </AppText>
+    </Row>
+  );
+});

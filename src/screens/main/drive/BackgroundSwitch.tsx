@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SwitchRow } from '../../../components/common/ActionRow';
+import { Button } from '../../../components/common/Button';
+import { Column } from '../../../components/common/Layout';
+import { Sheet } from '../../../components/modals/Sheet';
+import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
+import { switchBackground } from '../../../store/drive/driveActions';
+import { openSystemSettings } from '../../../store/phoneActions';
+import { BackgroundPoints } from '../../auth/BackgroundPoints';
+
+function DisclosureSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  function agree() {
+    onClose();
+    void dispatch(switchBackground(true));
+  }
+  const footer = (
+    <>
+      <Button label={t('welcome.background.allow')} onPress={agree} />
+      <Button label={t('welcome.notNow')} look="plain" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet
+      title={t('welcome.background.title')}
+      footer={footer}
+      onClose={onClose}
+    >
+      <BackgroundPoints />
+    </Sheet>
+  );
+}
+
+/** With `hasBanner`, the screen already offers a way to the system settings. */
+export function BackgroundSwitch({ hasBanner }: { hasBanner?: boolean }) {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const isOn = useStoreValue(state => state.preferences.background);
+  const hasAlways = useStoreValue(
+    state => state.phone.access?.location === 'always',
+  );
+  const [isDisclosing, setDisclosing] = useState(false);
+  const whenOn = hasAlways ? 'onText' : 'waitingText';
+  return (
+    <Column>
+      <SwitchRow
+        title={t('drive.background.title')}
+        subtitle={t(`drive.background.${isOn ? whenOn : 'offText'}`)}
+        value={isOn}
+        onChange={on =>
+          on && !hasAlways
+            ? setDisclosing(true)
+            : dispatch(switchBackground(on))
+        }
+      />
+      {isOn && !hasAlways && !hasBanner && (
+        <Button
+          label={t('common.openSystemSettings')}
+          look="plain"
+          onPress={() => dispatch(openSystemSettings())}
+        />
+      )}
+      {isDisclosing && <DisclosureSheet onClose={() => setDisclosing(false)} />}
+    </Column>
+  );
+}

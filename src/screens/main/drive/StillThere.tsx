@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { IconDisc } from '../../../components/common/IconDisc';
+import { CHECK_ICONS } from '../../../components/checks/checkIcons';
+import { Column, Row } from '../../../components/common/Layout';
+import { PlaceLine } from '../../../components/instruments/PlaceLine';
+import { usePalette } from '../../../contexts/PaletteContext';
+import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
+import { answerStillThere } from '../../../store/drive/afterPassing';
+import { selectQuestion } from '../../../store/drive/selectors';
+
+export function StillThere() {
+  const { t } = useTranslation();
+  const { text } = usePalette();
+  const dispatch = useStoreDispatch();
+  const check = useStoreValue(selectQuestion);
+  if (!check) {
+    return null;
+  }
+  return (
+    <Card edge={check.type}>
+      <Row gap="md">
+        <IconDisc
+          icon={CHECK_ICONS[check.type]}
+          accent={check.type}
+          size={52}
+        />
+        <Column fill>
+          <AppText variant="title" role="heading" aria-live="polite">
+            {t('drive.stillThere.title')}
+          </AppText>
+          <PlaceLine check={check} color={text} />
+        </Column>
+      </Row>
+      <Row gap="md">
+        <Button
+          label={t('drive.stillThere.yes')}
+          icon="thumb-up"
+          accent="good"
+          onPress={() => dispatch(answerStillThere('confirm'))}
+          style={styles.answer}
+        />
+        <Button
+          label={t('drive.stillThere.gone')}
+          icon="thumb-down"
+          accent="neutral"
+          onPress={() => dispatch(answerStillThere('gone'))}
+          style={styles.answer}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ answer: { flex: 1, minHeight: 72 } });

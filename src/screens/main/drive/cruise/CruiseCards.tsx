@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../../components/common/Card';
+import { useStoreValue } from '../../../../hooks/useStore';
+import { selectOutage } from '../../../../store/drive/healthSelectors';
+import { selectQuietWarning } from '../../../../store/drive/selectors';
+import { space } from '../../../../theme/metrics';
+import { BackgroundSwitch } from '../BackgroundSwitch';
+import { Hindrances } from '../health/Hindrances';
+import { ProblemBanner } from '../health/ProblemBanner';
+import { StillThere } from '../StillThere';
+import { WarningStrip } from '../warning/WarningStrip';
+import { DriveStats } from './DriveStats';
+import { NextCheckCard } from './NextCheckCard';
+import { SectionCard } from './SectionCard';
+import { SectionResultCard } from './SectionResultCard';
+
+function QuietWarning() {
+  const warning = useStoreValue(selectQuietWarning);
+  return warning ? <WarningStrip warning={warning} /> : null;
+}
+
+/** The Dashboard between warnings, with what matters most on top. */
+export function CruiseCards() {
+  const outage = useStoreValue(selectOutage);
+  return (
+    <>
+      <StillThere />
+      {outage && <ProblemBanner problem={outage} accent="danger" />}
+      <SectionResultCard />
+      <SectionCard />
+      {!outage && <NextCheckCard />}
+      <QuietWarning />
+      <Hindrances />
+      <DriveStats />
+      <Card style={styles.switchCard}>
+        <BackgroundSwitch hasBanner />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  switchCard: { paddingVertical: space.sm, marginBottom: space.xs },
+});

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StatsCard } from '../../../../components/common/StatsCard';
+import { usePreferences } from '../../../../hooks/usePreferences';
+import { useStoreValue } from '../../../../hooks/useStore';
+import { selectMobileCount } from '../../../../store/drive/selectors';
+import { selectNow } from '../../../../store/slices/phoneSlice';
+import { selectSyncedAt } from '../../../../store/sync/selectors';
+import { ageText, capitalised } from '../../../../utils/checkWording';
+
+const UNKNOWN = '–';
+
+export function DriveStats() {
+  const { t } = useTranslation();
+  const [{ provinces, warnDistanceM }] = usePreferences();
+  const count = useStoreValue(selectMobileCount);
+  const syncedAt = useStoreValue(selectSyncedAt);
+  const now = useStoreValue(selectNow);
+  const mobile = {
+    value: syncedAt === null ? UNKNOWN : count,
+    label:
+      provinces.length === 0
+        ? t('drive.stats.mobileEverywhere')
+        : t('drive.stats.mobileIn', {
+            count: provinces.length,
+            province: provinces[0],
+          }),
+  };
+  const distance = {
+    value:
+      warnDistanceM === 'auto'
+        ? t('drive.stats.automatic')
+        : `${warnDistanceM} m`,
+    label: t('drive.stats.warnsAt'),
+  };
+  const updated = {
+    value: syncedAt === null ? UNKNOWN : capitalised(ageText(syncedAt, now)),
+    label: t('drive.stats.updated'),
+  };
+  return <StatsCard stats={[mobile, distance, updated]} />;
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { HORIZON_M } from '../../../../../domain/drive/surroundings';
+import { CHECK_ICONS } from '../../../../components/checks/checkIcons';
+import { AppText } from '../../../../components/common/AppText';
+import { Card } from '../../../../components/common/Card';
+import { Icon } from '../../../../components/common/Icon';
+import { IconDisc } from '../../../../components/common/IconDisc';
+import { Column, layout, Row } from '../../../../components/common/Layout';
+import { LimitSigns } from '../../../../components/instruments/LimitSigns';
+import { DistanceNumeral } from '../../../../components/instruments/Numeral';
+import { PlaceLine } from '../../../../components/instruments/PlaceLine';
+import { usePalette } from '../../../../contexts/PaletteContext';
+import { useStoreValue } from '../../../../hooks/useStore';
+import {
+  selectKnowsRoadAhead,
+  selectNextCheck,
+  selectSection,
+} from '../../../../store/drive/selectors';
+import { numeralSize, signSize } from '../../../../theme/instruments';
+import { space } from '../../../../theme/metrics';
+
+function NothingAhead() {
+  const { t } = useTranslation();
+  const isClear = useStoreValue(selectKnowsRoadAhead);
+  const wording = isClear ? 'clear' : 'unknown';
+  return (
+    <Card edge={isClear ? 'good' : 'neutral'} style={[layout.row, styles.card]}>
+      <IconDisc
+        icon={isClear ? 'check' : 'explore'}
+        accent={isClear ? 'good' : 'neutral'}
+        size={52}
+      />
+      <Column fill>
+        <AppText variant="section">{t(`drive.next.${wording}`)}</AppText>
+        <AppText variant="secondary" muted>
+          {t(`drive.next.${wording}Text`, { km: HORIZON_M / 1000 })}
+        </AppText>
+      </Column>
+    </Card>
+  );
+}
+
+export function NextCheckCard() {
+  const { t } = useTranslation();
+  const { accents, text, caption } = usePalette();
+  const navigation = useNavigation();
+  const next = useStoreValue(selectNextCheck);
+  const isInSection = useStoreValue(state => selectSection(state) !== null);
+  if (!next) {
+    return isInSection ? null : <NothingAhead />;
+  }
+  const { check, distanceM, limitsKmh } = next;
+  const { ink } = accents[check.type];
+  return (
+    <Card
+      edge={check.type}
+      onPress={() => navigation.navigate('CheckDetail', { checkId: check.id })}
+      style={[layout.row, styles.card]}
+    >
+      <Column fill>
+        <Row>
+          <Icon name={CHECK_ICONS[check.type]} size={20} color={ink} />
+          <AppText variant="card" color={ink} style={layout.shrink}>
+            {t(`common.type.${check.type}`)}
+          </AppText>
+        </Row>
+        <DistanceNumeral
+          metres={distanceM}
+          size={numeralSize.card}
+          color={text}
+        />
+        <PlaceLine check={check} color={caption} />
+      </Column>
+      <LimitSigns limitsKmh={limitsKmh} size={signSize.card} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As high with a check as without, so that nothing jumps.
+  card: { minHeight: 108, paddingVertical: space.md },
+});

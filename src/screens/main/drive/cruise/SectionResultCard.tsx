@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { kmhOver } from '../../../../../domain/watch/speeding';
+import { AppText } from '../../../../components/common/AppText';
+import { Badge } from '../../../../components/common/Badge';
+import { Card } from '../../../../components/common/Card';
+import { Row } from '../../../../components/common/Layout';
+import { Numeral } from '../../../../components/instruments/Numeral';
+import { TooFast } from '../../../../components/instruments/TooFast';
+import { usePalette } from '../../../../contexts/PaletteContext';
+import { useStoreValue } from '../../../../hooks/useStore';
+import { numeralSize } from '../../../../theme/instruments';
+import { space } from '../../../../theme/metrics';
+
+export function SectionResultCard() {
+  const { t } = useTranslation();
+  const { accents, text } = usePalette();
+  const result = useStoreValue(state => state.drive.sectionResult);
+  if (!result) {
+    return null;
+  }
+  const { averageKmh, limitsKmh } = result;
+  const overKmh = kmhOver(averageKmh, limitsKmh);
+  return (
+    <Card edge="section" accessible role="status" style={styles.card}>
+      <AppText variant="card" color={accents.section.ink}>
+        {t('drive.section.ended')}
+      </AppText>
+      <Row wrap style={styles.verdict}>
+        <Numeral
+          value={Math.round(averageKmh)}
+          unit={t('common.kmh')}
+          size={numeralSize.card}
+          color={text}
+        />
+        {overKmh > 0 && <TooFast kmh={overKmh} />}
+        {overKmh === 0 && limitsKmh.length > 0 && (
+          <Badge
+            icon="check"
+            accent="good"
+            label={t('drive.section.withinLimit')}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: space.md },
+  verdict: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import type { Problem } from '../../../../../domain/watch/health';
+import { Banner } from '../../../../components/common/Banner';
+import { Button } from '../../../../components/common/Button';
+import type { IconName } from '../../../../components/common/Icon';
+import { useStoreDispatch, useStoreValue } from '../../../../hooks/useStore';
+import { askForWarnings } from '../../../../store/drive/driveActions';
+import { selectNow } from '../../../../store/slices/phoneSlice';
+import { selectSyncedAt } from '../../../../store/sync/selectors';
+import { momentText } from '../../../../utils/formatting';
+import { useRemedy } from './useRemedy';
+
+const ICONS: Record<Problem, IconName> = {
+  noPermission: 'location-off',
+  locationOff: 'location-off',
+  approximate: 'location-searching',
+  noGps: 'gps-off',
+  allTypesOff: 'volume-off',
+  noChecks: 'cloud-off',
+  serviceStopped: 'pause-circle-outline',
+  needsAlways: 'screen-lock-portrait',
+  oldData: 'cloud-off',
+  notificationsBlocked: 'notifications-off',
+};
+
+/** What is not working, and how to mend it. */
+export function ProblemBanner({
+  problem,
+  accent,
+}: {
+  problem: Problem;
+  accent: 'danger' | 'caution';
+}) {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const remedy = useRemedy(problem);
+  const time = momentText(
+    useStoreValue(selectSyncedAt) ?? 0,
+    useStoreValue(selectNow),
+  );
+  const mayAsk = useStoreValue(
+    ({ phone }) =>
+      problem === 'noPermission' && phone.access?.location === 'denied',
+  );
+  return (
+    <Banner
+      accent={accent}
+      icon={ICONS[problem]}
+      title={t(`drive.problems.${problem}.title`, { time })}
+      text={t(`drive.problems.${problem}.text`)}
+    >
+      {mayAsk && (
+        <Button
+          label={t('welcome.location.allow')}
+          accent={accent}
+          onPress={() => dispatch(askForWarnings())}
+        />
+      )}
+      {remedy && <Button look="outlined" accent={accent} {...remedy} />}
+    </Banner>
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { Icon, type IconName } from '../../../../components/common/Icon';
+import { layout, Row } from '../../../../components/common/Layout';
+import { useStoreValue } from '../../../../hooks/useStore';
+import { selectWatchStatus } from '../../../../store/drive/healthSelectors';
+import { instrumentPaint } from '../../../../theme/instruments';
+import { radius, space } from '../../../../theme/metrics';
+
+const ICONS: Record<ReturnType<typeof selectWatchStatus>, IconName> = {
+  on: 'check-circle',
+  whileOpen: 'check-circle-outline',
+  searching: 'gps-not-fixed',
+  loading: 'sync',
+  parked: 'local-parking',
+  off: 'warning',
+};
+
+/** Whether warnings are working. */
+export function StatusLine() {
+  const { t } = useTranslation();
+  const status = useStoreValue(selectWatchStatus);
+  const ink = status === 'off' ? instrumentPaint.onAlarm : instrumentPaint.ink;
+  return (
+    <Row
+      accessible
+      role="status"
+      style={[styles.pill, status === 'off' && styles.alarmed]}
+    >
+      <Icon name={ICONS[status]} size={18} color={ink} />
+      <AppText
+        variant="label"
+        color={ink}
+        maxFontSizeMultiplier={1.4}
+        style={layout.shrink}
+      >
+        {t(`drive.status.${status}`)}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.sheet,
+    backgroundColor: instrumentPaint.well,
+  },
+  alarmed: { backgroundColor: instrumentPaint.alarm },
+});

@@ -1,0 +1,31 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DIAL_HEIGHT_SHARE } from '../../../components/instruments/SpeedDial';
+
+/** The height that all but the dial takes, and at which a warning has scale 1. */
+const PORTRAIT = { besideDial: 490, warning: 616 };
+const LANDSCAPE = { besideDial: 130, warning: 400 };
+const USUAL_WIDTH = 360;
+
+const within = (least: number, value: number, most: number) =>
+  Math.max(least, Math.min(value, most));
+
+/** The instruments grow into the room that the screen has. */
+export function useInstrumentSizes() {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const isLandscape = width > height;
+  const needs = isLandscape ? LANDSCAPE : PORTRAIT;
+  const room = {
+    width: isLandscape ? width / 2.2 : width,
+    height: height - top - bottom,
+  };
+  return {
+    dial: within(
+      172,
+      (room.height - needs.besideDial) / DIAL_HEIGHT_SHARE,
+      room.width * 0.76,
+    ),
+    scale: within(0.8, room.height / needs.warning, room.width / USUAL_WIDTH),
+  };
+}

@@ -1,0 +1,73 @@
+import type {
+  Approach,
+  DriveEvent,
+} from '../../../../domain/drive/drive.types';
+import type { WarningType } from '../../../../domain/records/check';
+import { SECOND_MS } from '../../../../domain/time/durations';
+import { kmhOver } from '../../../../domain/watch/speeding';
+import { i18n } from '../../../content/i18n';
+import type { Tone } from '../../../types/device.types';
+import { approachSentence, limitSentence } from '../../../utils/warningWording';
+import type { SectionResult } from '../../slices/driveSlice';
+import type { StoreState } from '../../store.types';
+import { selectWarnings } from '../selectors';
+
+export interface Sound {
+  words: string;
+  tone: Tone;
+  /** The nearest sounds first; what is no warning is infinitely far. */
+  distanceM: number;
+}
+
+/** What there is to say by now; null once it has gone stale. */
+export type Announcement = (state: StoreState) => Sound | null;
+
+const REMARK_KEEPS_MS = 15 * SECOND_MS;
+
+const warningSound = (
+  type: WarningType,
+  { distanceM, limitsKmh }: Omit<Approach, 'check'>,
+): Sound => ({
+  words:
+    `${approachSentence(type, distanceM)}. ${limitSentence(limitsKmh)}`.trim(),
+  tone: type,
+  distanceM,
+});
+
+function remark(sound: Omit<Sound, 'distanceM'>): Announcement {
+  const staleAt = Date.now() + REMARK_KEEPS_MS;
+  return () =>
+    Date.now() < staleAt ? { ...sound, distanceM: Infinity } : null;
+}
+
+function resultWords({ averageKmh, limitsKmh }: SectionResult): string {
+  const over = kmhOver(averageKmh, limitsKmh);
+  return i18n.t(
+    over > 0 ? 'drive.speech.sectionOver' : 'drive.speech.sectionEnd',
+    {
+      kmh: Math.round(averageKmh),
+      limit: limitsKmh[0],
+    },
+  );
+}
+
+export function announceEvent(event: DriveEvent): Announcement {
+  if (event.kind === 'sectionEnd') {
+    return remark({ words: resultWords(event), tone: 'done' });
+  }
+  return state => {
+    const warning = selectWarnings(state).find(
+      ({ check }) => check.id === event.check.id,
+    );
+    return warning
+      ? warningSound(warning.check.type as WarningType, warning)
+      : null;
+  };
+}
+
+export const announceCue = (kind: 'sample' | 'reported') =>
+  remark(
+    kind === 'sample'
+      ? warningSound('fixed', { distanceM: 500, limitsKmh: [80] })
+      : { words: i18n.t('drive.speech.reported'), tone: 'done' },
+  );

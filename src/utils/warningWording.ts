@@ -1,0 +1,39 @@
+import type { CheckType } from '../../domain/records/check';
+import { i18n } from '../content/i18n';
+
+/** The car covers some 100 m while this is said, so finer would be false. */
+function roundedMetres(distanceM: number): number {
+  const stepM = distanceM < 200 ? 50 : 100;
+  return Math.max(stepM, Math.round(distanceM / stepM) * stepM);
+}
+
+/** "Fixed camera in 500 metres" */
+export function approachSentence(type: CheckType, distanceM: number): string {
+  const metres = roundedMetres(distanceM);
+  return i18n.t(
+    metres < 1000 ? 'drive.speech.inMetres' : 'drive.speech.inKilometre',
+    {
+      type: i18n.t(`common.type.${type}`),
+      metres,
+    },
+  );
+}
+
+/** "Limit 100.", "Limit 80 or 100." or, where none is known, nothing. */
+export const limitSentence = (limitsKmh: readonly number[]) =>
+  limitsKmh.length === 0
+    ? ''
+    : i18n.t('drive.speech.limit', {
+        kmh: limitsKmh.join(` ${i18n.t('drive.speech.or')} `),
+      });
+
+/** What a screen reader says of the speedometer. */
+export function speedLabel(speedKmh: number | null, overKmh: number): string {
+  if (speedKmh === null) {
+    return i18n.t('drive.speedUnknown');
+  }
+  const speed = i18n.t('drive.speed', { kmh: speedKmh });
+  return overKmh > 0
+    ? `${speed}, ${i18n.t('drive.tooFast', { kmh: overKmh })}`
+    : speed;
+}
