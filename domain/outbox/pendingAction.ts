@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { refusalSchema } from '../contracts/refusal';
 import { spotterPayloads } from '../contracts/spotterCalls';
 import { checkSchema } from '../records/check';
-import { countField, idField, instantField } from '../records/fields';
+import {
+  countField,
+  idField,
+  instantField,
+  provinceField,
+} from '../records/fields';
 import { voteSchema } from '../records/vote';
 
 const reportDraftSchema = spotterPayloads.submitReport.pick({
@@ -31,7 +36,7 @@ const envelope = z.object({
 
 const reportContent = z.object({
   kind: z.literal('report'),
-  payload: reportDraftSchema,
+  payload: reportDraftSchema.extend({ province: provinceField }),
 });
 
 const voteContent = z.object({

@@ -1,1 +1,70 @@
-export const detail = {};
+export const detail = {
+  title: 'Check detail',
+  numbered: '{{type}} #{{number}}',
+  share: 'Share',
+  shareFailed: 'Sharing did not work. Try again.',
+  vote: { confirm: 'Confirm', gone: 'Gone' },
+  voted: { confirm: 'Confirmed', gone: 'Voted gone' },
+  confirms: 'Confirms',
+  goneVotes: 'Gone votes',
+  distance: 'Distance',
+  unknown: 'Not given',
+  place: {
+    title: 'Location',
+    road: 'Road',
+    hectometre: 'Hectometre post',
+    direction: 'Direction',
+    province: 'Province',
+    length: 'Start to end',
+  },
+  limit: {
+    title: 'Speed limit',
+    always: 'All day',
+    day: 'Day, 06:00–19:00',
+    night: 'Night, 19:00–06:00',
+  },
+  description: 'Description',
+  origin: {
+    report: 'Report',
+    camera: 'Source',
+    reporter: 'Reported by',
+    reportedAt: 'Report time',
+    addedAt: 'Added',
+    confirmedAt: 'Last confirmed',
+    expiresAt: 'Expires',
+    data: 'Data',
+    openStreetMap: '© OpenStreetMap contributors (ODbL)',
+    anonymous: 'A spotter',
+    hidden: 'Hidden',
+  },
+  status: {
+    pending: {
+      title: 'Unconfirmed',
+      text: 'It gives no warning until two spotters or a moderator confirm it.',
+    },
+    expired: {
+      title: 'This check has expired',
+      text: 'Nobody has seen it for 3 hours.',
+    },
+    withdrawn: {
+      title: 'This check has been withdrawn',
+      text: 'It was reported as gone and no longer gives a warning.',
+    },
+    removed: {
+      title: 'This check has been removed',
+      text: 'It no longer gives a warning.',
+    },
+  },
+  missing: {
+    title: 'This check is no longer active',
+    text: 'It has expired or was taken off the list.',
+  },
+  userText: {
+    complain: 'Complain about this name or note',
+    complaint: 'About {{label}} ({{id}}), reported by “{{name}}”.',
+    complaintNote: 'Note: “{{note}}”',
+    complaintReason: 'What is wrong with it: ',
+    hide: 'Hide this reporter’s text',
+    hideHint: 'On this phone only. Their checks still warn you.',
+  },
+};

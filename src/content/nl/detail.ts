@@ -1,3 +1,72 @@
 import type { detail as english } from '../en/detail';
 
-export const detail: typeof english = {};
+export const detail: typeof english = {
+  title: 'Controle',
+  numbered: '{{type}} #{{number}}',
+  share: 'Delen',
+  shareFailed: 'Delen is niet gelukt. Probeer het opnieuw.',
+  vote: { confirm: 'Bevestig', gone: 'Is weg' },
+  voted: { confirm: 'Bevestigd', gone: 'Afgemeld' },
+  confirms: 'Bevestigd',
+  goneVotes: 'Afgemeld',
+  distance: 'Afstand',
+  unknown: 'Niet opgegeven',
+  place: {
+    title: 'Locatie',
+    road: 'Weg',
+    hectometre: 'Hectometerpaal',
+    direction: 'Richting',
+    province: 'Provincie',
+    length: 'Van begin tot eind',
+  },
+  limit: {
+    title: 'Maximumsnelheid',
+    always: 'Hele dag',
+    day: 'Overdag, 06:00–19:00',
+    night: '’s Nachts, 19:00–06:00',
+  },
+  description: 'Toelichting',
+  origin: {
+    report: 'Melding',
+    camera: 'Bron',
+    reporter: 'Gemeld door',
+    reportedAt: 'Tijdstip',
+    addedAt: 'Toegevoegd',
+    confirmedAt: 'Laatst bevestigd',
+    expiresAt: 'Verloopt',
+    data: 'Gegevens',
+    openStreetMap: '© OpenStreetMap-bijdragers (ODbL)',
+    anonymous: 'Een spotter',
+    hidden: 'Verborgen',
+  },
+  status: {
+    pending: {
+      title: 'Onbevestigd',
+      text: 'Geeft pas een waarschuwing als twee spotters of een moderator de melding bevestigen.',
+    },
+    expired: {
+      title: 'Deze controle is verlopen',
+      text: 'Al 3 uur heeft niemand hem gezien.',
+    },
+    withdrawn: {
+      title: 'Deze controle is ingetrokken',
+      text: 'Hij is afgemeld en geeft geen waarschuwing meer.',
+    },
+    removed: {
+      title: 'Deze controle is verwijderd',
+      text: 'Hij geeft geen waarschuwing meer.',
+    },
+  },
+  missing: {
+    title: 'Deze controle is niet meer actief',
+    text: 'Hij is verlopen of van de lijst gehaald.',
+  },
+  userText: {
+    complain: 'Klacht over deze naam of toelichting',
+    complaint: 'Over {{label}} ({{id}}), gemeld door ‘{{name}}’.',
+    complaintNote: 'Toelichting: ‘{{note}}’',
+    complaintReason: 'Wat er mis mee is: ',
+    hide: 'Tekst van deze melder verbergen',
+    hideHint: 'Alleen op deze telefoon. De waarschuwingen blijven.',
+  },
+};

@@ -1,11 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { metresToCheck } from '../../../domain/checks/placement';
+import type { Point } from '../../../domain/geo/sphere';
 import {
   reportObstacle,
   voteObstacle,
   type Circumstances,
   type VoteWish,
 } from '../../../domain/outbox/obstacles';
-import { isUnsent } from '../../../domain/outbox/pendingAction';
+import {
+  deedOf,
+  isUnsent,
+  type Deed,
+  type PendingAction,
+} from '../../../domain/outbox/pendingAction';
+import type { Check } from '../../../domain/records/check';
+import { mayWithdraw } from '../../../domain/votes/voteRefusal';
 import { selectIsMocked, selectMotion } from '../drive/selectors';
 import { selectNow } from '../slices/phoneSlice';
 import {
@@ -15,8 +24,10 @@ import {
 } from '../slices/sessionSlice';
 import type { StoreState } from '../store.types';
 
-/** Without a `position`, the vote is cast from where the phone is now. */
-export type VoteRequest = Pick<VoteWish, 'check' | 'kind'> & Partial<VoteWish>;
+export interface VoteRequest extends Pick<VoteWish, 'check' | 'kind'> {
+  /** Where the user first tapped, if they had to sign in since. */
+  heldAt?: Point | null;
+}
 
 export const selectUserId = (state: StoreState) =>
   selectAccount(state)?.id ?? null;
@@ -39,6 +50,43 @@ export const selectUnsentCount = (state: StoreState) =>
 export const selectHeldAction = (state: StoreState) =>
   selectOwnActions(state).find(action => action.state === 'held');
 
+/** What the screens call an action: never "pending" unless it is on disk. */
+export function selectShownState(
+  { outbox }: StoreState,
+  { id, state }: PendingAction,
+) {
+  if (state === 'failed' || state === 'refused') {
+    return state;
+  }
+  return outbox.unsavedIds.includes(id) ? 'unsaved' : 'pending';
+}
+
+export const selectActionsOnCheck = createSelector(
+  [selectOwnActions, (_state, checkId: string) => checkId],
+  (actions, checkId) =>
+    actions.filter(
+      action => action.kind !== 'report' && action.payload.checkId === checkId,
+    ),
+);
+
+/** Whether it has arrived or is still on its way. */
+export const selectHasDone = (state: StoreState, deed: Deed, id: string) =>
+  selectOwnReceipts(state).some(
+    ({ kind, checkId }) => kind === deed && checkId === id,
+  ) ||
+  selectActionsOnCheck(state, id).some(
+    action => isUnsent(action) && deedOf(action) === deed,
+  );
+
+export function selectMayWithdraw(state: StoreState, check: Check): boolean {
+  const userId = selectUserId(state);
+  return (
+    userId !== null &&
+    mayWithdraw(check, userId, selectNow(state)) &&
+    !selectHasDone(state, 'withdrawal', check.id)
+  );
+}
+
 const selectCircumstances = (state: StoreState): Circumstances => ({
   isSessionKnown: selectIsSessionKnown(state),
   userId: selectUserId(state),
@@ -50,6 +98,18 @@ const selectCircumstances = (state: StoreState): Circumstances => ({
   now: selectNow(state),
 });
 
+export function selectVotePosition(
+  state: StoreState,
+  { check, heldAt = null }: VoteRequest,
+): Point | null {
+  const current = selectMotion(state) ?? heldAt;
+  const wasNearer =
+    heldAt &&
+    current &&
+    metresToCheck(heldAt, check) < metresToCheck(current, check);
+  return wasNearer ? heldAt : current;
+}
+
 // Each obstacle is a new object: in React, select these two with `shallowEqual`.
 
 export const selectReportObstacle = (state: StoreState) =>
@@ -58,5 +118,5 @@ export const selectReportObstacle = (state: StoreState) =>
 export const selectVoteObstacle = (state: StoreState, request: VoteRequest) =>
   voteObstacle(selectCircumstances(state), {
     ...request,
-    position: request.position ?? selectMotion(state),
+    position: selectVotePosition(state, request),
   });

@@ -1,3 +1,4 @@
+import type { Motion } from '../../../domain/drive/drive.types';
 import { UNDO_MS } from '../../../domain/outbox/attempts';
 import type { Obstacle } from '../../../domain/outbox/obstacles';
 import type { ReportDraft } from '../../../domain/outbox/pendingAction';
@@ -14,6 +15,7 @@ import {
   selectReportObstacle,
   selectUserId,
   selectVoteObstacle,
+  selectVotePosition,
   type VoteRequest,
 } from './selectors';
 
@@ -30,19 +32,28 @@ const stateAtTap =
     return getState();
   };
 
-export const findReportObstacle = (): Thunk<Obstacle | null> => dispatch =>
-  selectReportObstacle(dispatch(stateAtTap()));
+/** Whether the user may report now, and where the car is at this tap. */
+export const beginReport =
+  (): Thunk<{ obstacle: Obstacle | null; heldAt: Motion | null }> =>
+  dispatch => {
+    const state = dispatch(stateAtTap());
+    return {
+      obstacle: selectReportObstacle(state),
+      heldAt: selectMotion(state),
+    };
+  };
 
 export const queueReport =
-  (payload: ReportDraft, holdMs?: number): Tap =>
+  (draft: ReportDraft, holdMs?: number): Tap =>
   async dispatch => {
-    const obstacle: Obstacle | null =
-      dispatch(findReportObstacle()) ??
-      (provinceAt(payload) ? null : { reason: 'outsideCountry' });
-    if (!obstacle) {
-      await dispatch(enqueue({ kind: 'report', payload }, holdMs));
+    const { obstacle } = dispatch(beginReport());
+    const provinceThere = provinceAt(draft);
+    if (obstacle || !provinceThere) {
+      return obstacle ?? { reason: 'outsideCountry' };
     }
-    return obstacle;
+    const payload = { ...draft, province: draft.province ?? provinceThere };
+    await dispatch(enqueue({ kind: 'report', payload }, holdMs));
+    return null;
   };
 
 /** A second tap while the first can still be undone is the same report. */
@@ -80,9 +91,7 @@ export const castVote =
     const obstacle = selectVoteObstacle(state, request);
     const isWithdrawal = check.reporterId === selectUserId(state);
     // A withdrawal has no need to tell where its sender has driven to.
-    const position = isWithdrawal
-      ? check
-      : (request.position ?? selectMotion(state));
+    const position = isWithdrawal ? check : selectVotePosition(state, request);
     if (!obstacle && position) {
       const payload = {
         checkId: check.id,

@@ -1,1 +1,80 @@
-export const CheckDetailScreen = () => null;
+import { useTranslation } from 'react-i18next';
+import { sectionEnd } from '../../../../domain/checks/placement';
+import { BlankState } from '../../../components/common/BlankState';
+import { Column } from '../../../components/common/Layout';
+import { Page } from '../../../components/common/Page';
+import { PlaceMap } from '../../../components/maps/PlaceMap';
+import { useStoreValue } from '../../../hooks/useStore';
+import { selectActionsOnCheck } from '../../../store/outbox/selectors';
+import { selectNow } from '../../../store/slices/phoneSlice';
+import { selectCheck } from '../../../store/sync/selectors';
+import { radius } from '../../../theme/metrics';
+import type { ScreenProps } from '../../../types/routes.types';
+import { OwnReportButtons } from '../report/OwnReportButtons';
+import { QueuedCard } from '../report/QueuedCard';
+import { SyncBanner } from '../SyncBanner';
+import { CheckButtons } from './CheckButtons';
+import { CheckFacts } from './CheckFacts';
+import { CheckSummary } from './CheckSummary';
+import { ReporterControls } from './ReporterControls';
+
+export function CheckDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'CheckDetail'>) {
+  const { t } = useTranslation();
+  const { checkId } = route.params;
+  const check = useStoreValue(state => selectCheck(state, checkId));
+  const actions = useStoreValue(state => selectActionsOnCheck(state, checkId));
+  const isTextHidden = useStoreValue(({ preferences }) =>
+    preferences.hiddenReporterIds.some(id => id === check?.reporterId),
+  );
+  const now = useStoreValue(selectNow);
+  const frame = { title: t('detail.title'), onBack: navigation.goBack };
+
+  if (!check) {
+    return (
+      <Page {...frame}>
+        <BlankState
+          icon="location-off"
+          accent="neutral"
+          title={t('detail.missing.title')}
+          text={t('detail.missing.text')}
+        />
+      </Page>
+    );
+  }
+  const shown = isTextHidden
+    ? {
+        ...check,
+        direction: '',
+        note: null,
+        reporterName: t('detail.origin.hidden'),
+      }
+    : check;
+  return (
+    <Page
+      {...frame}
+      hero={
+        <PlaceMap
+          type={check.type}
+          start={check}
+          end={sectionEnd(check)}
+          overlap={radius.hero}
+        />
+      }
+      footer={<CheckButtons check={shown} now={now} />}
+    >
+      <Column gap="lg">
+        <CheckSummary check={shown} now={now} />
+        <SyncBanner />
+        {actions.map(action => (
+          <QueuedCard key={action.id} action={action} />
+        ))}
+        <OwnReportButtons check={check} />
+        <CheckFacts check={shown} now={now} />
+        <ReporterControls check={check} />
+      </Column>
+    </Page>
+  );
+}

@@ -1,1 +1,68 @@
-export const AmendReportScreen = () => null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { roadDetailsSchema } from '../../../../domain/outbox/reportForm';
+import { Page } from '../../../components/common/Page';
+import { SubmitButton } from '../../../components/common/SubmitButton';
+import { toast } from '../../../components/common/Toasts';
+import { PlaceMap } from '../../../components/maps/PlaceMap';
+import { useRequest } from '../../../hooks/useRequest';
+import { useStoreDispatch } from '../../../hooks/useStore';
+import { amendReport } from '../../../store/outbox/ownReports';
+import { rememberRoad } from '../../../store/outbox/spotterActions';
+import { radius } from '../../../theme/metrics';
+import type { ScreenProps } from '../../../types/routes.types';
+import { decimalText } from '../../../utils/formatting';
+import { LeaveGuard } from '../../LeaveGuard';
+import { RoadFields } from './RoadFields';
+
+export function AmendReportScreen({
+  navigation,
+  route,
+}: ScreenProps<'AmendReport'>) {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const { check } = route.params;
+  const { send, ...request } = useRequest();
+  const [isSaved, setSaved] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(roadDetailsSchema),
+    defaultValues: {
+      roadNumber: check.roadNumber ?? '',
+      direction: check.direction,
+      hectometre:
+        check.hectometre === null ? '' : decimalText(check.hectometre),
+    },
+  });
+
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  const save = form.handleSubmit(async details => {
+    if (await send(amendReport({ ...details, checkId: check.id }))) {
+      dispatch(rememberRoad(details.roadNumber));
+      toast('good', t('report.amend.saved'));
+      setSaved(true);
+    }
+  });
+
+  return (
+    <Page
+      title={t('report.amend.title')}
+      onBack={navigation.goBack}
+      hero={<PlaceMap type="mobile" start={check} overlap={radius.hero} />}
+      footer={
+        <SubmitButton label={t('common.save')} {...request} onPress={save} />
+      }
+    >
+      <FormProvider {...form}>
+        <RoadFields place={check} towardsDeg={check.heading ?? check.course} />
+      </FormProvider>
+      <LeaveGuard hasUnsavedInput={form.formState.isDirty && !isSaved} />
+    </Page>
+  );
+}

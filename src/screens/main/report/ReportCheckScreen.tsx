@@ -1,1 +1,110 @@
-export const ReportCheckScreen = () => null;
+import { useEffect, useRef, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  courseAtPin,
+  draftFromForm,
+  headingOfSide,
+  SIDES,
+} from '../../../../domain/outbox/reportForm';
+import { TEXT_LIMITS } from '../../../../domain/records/fields';
+import { Choice } from '../../../components/common/Choice';
+import { FormField } from '../../../components/common/FormField';
+import { Page } from '../../../components/common/Page';
+import { PlaceMap } from '../../../components/maps/PlaceMap';
+import { useStoreDispatch } from '../../../hooks/useStore';
+import {
+  queueReport,
+  rememberRoad,
+} from '../../../store/outbox/spotterActions';
+import { radius } from '../../../theme/metrics';
+import type { ScreenProps } from '../../../types/routes.types';
+import { LeaveGuard } from '../../LeaveGuard';
+import { PinCaption } from './PinCaption';
+import { ProvinceField } from './ProvinceField';
+import { ReportFooter } from './ReportFooter';
+import { RoadFields } from './RoadFields';
+import { toastObstacle } from './toastObstacle';
+import { useReportForm } from './useReportForm';
+
+export function ReportCheckScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReportCheck'>) {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const { heldAt } = route.params;
+  const { form, pin, side, placePin } = useReportForm(heldAt);
+  const course = courseAtPin(pin, heldAt);
+  const isTaken = useRef(false);
+  const [isQueued, setQueued] = useState(false);
+
+  // Leaving waits a render, for the guard to stand down.
+  useEffect(() => {
+    if (isQueued) {
+      navigation.popTo('Tabs', { screen: 'Drive' });
+    }
+  }, [isQueued, navigation]);
+
+  const submit = form.handleSubmit(async values => {
+    // The screen still takes taps while it slides away.
+    if (isTaken.current) {
+      return;
+    }
+    isTaken.current = true;
+    const obstacle = await dispatch(queueReport(draftFromForm(values, heldAt)));
+    if (obstacle) {
+      isTaken.current = false;
+      toastObstacle(obstacle);
+    } else {
+      dispatch(rememberRoad(values.roadNumber));
+      setQueued(true);
+    }
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Page
+        title={t('report.title')}
+        onBack={navigation.goBack}
+        hero={
+          <PlaceMap
+            type="mobile"
+            start={pin}
+            overlap={radius.hero}
+            onPlace={(_end, point) => placePin(point)}
+          />
+        }
+        footer={<ReportFooter onSubmit={submit} />}
+      >
+        <PinCaption pin={pin} />
+        <RoadFields
+          place={pin}
+          towardsDeg={headingOfSide(side, course) ?? course}
+        >
+          {course !== null && (
+            <Choice
+              label={t('report.side.label')}
+              options={SIDES}
+              value={side}
+              labelOf={option => t(`report.side.${option}`)}
+              onChange={option => form.setValue('side', option)}
+            />
+          )}
+        </RoadFields>
+        <ProvinceField />
+        <FormField
+          control={form.control}
+          name="note"
+          label={t('report.note.label')}
+          placeholder={t('report.note.example')}
+          hint={t('report.note.hint')}
+          invalidText={t('report.tooLong', TEXT_LIMITS.note)}
+          countUpTo={TEXT_LIMITS.note.max}
+          multiline
+        />
+        <LeaveGuard hasUnsavedInput={form.formState.isDirty && !isQueued} />
+      </Page>
+    </FormProvider>
+  );
+}

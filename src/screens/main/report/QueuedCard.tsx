@@ -1,0 +1,130 @@
+import { useTranslation } from 'react-i18next';
+import { MAX_ATTEMPTS } from '../../../../domain/outbox/attempts';
+import {
+  deedOf,
+  type PendingAction,
+} from '../../../../domain/outbox/pendingAction';
+import { RoadShield } from '../../../components/checks/RoadShield';
+import { AppText } from '../../../components/common/AppText';
+import { Badge } from '../../../components/common/Badge';
+import { Button } from '../../../components/common/Button';
+import { Card, Divider } from '../../../components/common/Card';
+import { Column, layout, Row } from '../../../components/common/Layout';
+import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
+import { discardAction, retryAction } from '../../../store/outbox/queueActions';
+import { selectShownState } from '../../../store/outbox/selectors';
+import { selectIsOnline, selectNow } from '../../../store/slices/phoneSlice';
+import { headlineOf } from '../../../utils/checkWording';
+import { momentText } from '../../../utils/formatting';
+import { obstacleText } from '../../../utils/obstacleText';
+import { QUEUE_LOOKS } from './queueLooks';
+
+interface Props {
+  action: PendingAction;
+}
+
+function Subject({ action }: Props) {
+  const { t } = useTranslation();
+  const { roadNumber, title, subtitle } =
+    action.kind === 'report'
+      ? { ...action.payload, ...headlineOf(action.payload) }
+      : {
+          ...action.subject,
+          title: t('detail.numbered', {
+            type: t(`common.type.${action.subject.type}`),
+            number: action.subject.number,
+          }),
+          subtitle: null,
+        };
+  return (
+    <Column gap="xs">
+      <Row>
+        {roadNumber ? <RoadShield road={roadNumber} /> : null}
+        <AppText variant="card" style={layout.fill}>
+          {title}
+        </AppText>
+      </Row>
+      {subtitle ? (
+        <AppText variant="secondary" muted>
+          {subtitle}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+function Outlook({ action }: Props) {
+  const { t } = useTranslation();
+  const shown = useStoreValue(state => selectShownState(state, action));
+  const isOnline = useStoreValue(selectIsOnline);
+  const tries = { next: action.attempts + 1, max: MAX_ATTEMPTS };
+  const whileOnline =
+    action.attempts > 0
+      ? t('report.retrying', tries)
+      : t('report.news.sending.text');
+  const texts = {
+    pending: isOnline ? whileOnline : t('report.news.pending.text'),
+    unsaved: t('report.news.unsaved.text'),
+    failed: t('report.gaveUp', tries),
+    refused: action.refusal && obstacleText(action.refusal).text,
+  };
+  return (
+    <Column>
+      {action.refusal && (
+        <AppText variant="label">{obstacleText(action.refusal).title}</AppText>
+      )}
+      {texts[shown] ? (
+        <AppText variant="secondary" muted>
+          {texts[shown]}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+/** A report or vote that has not arrived: why not, and what can be done. */
+export function QueuedCard({ action }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const shown = useStoreValue(state => selectShownState(state, action));
+  const now = useStoreValue(selectNow);
+  const discard = () => dispatch(discardAction(action.id));
+  return (
+    <Card edge={QUEUE_LOOKS[shown].accent}>
+      <Row wrap>
+        <AppText variant="secondary" muted style={layout.grow}>
+          {t(`report.deed.${deedOf(action)}`)} ·{' '}
+          {momentText(action.createdAt, now)}
+        </AppText>
+        <Badge label={t(`report.state.${shown}`)} {...QUEUE_LOOKS[shown]} />
+      </Row>
+      <Subject action={action} />
+      <Divider />
+      <Outlook action={action} />
+      {shown === 'failed' && (
+        <Row wrap>
+          <Button
+            label={t('common.retry')}
+            onPress={() => dispatch(retryAction(action.id))}
+            style={layout.grow}
+          />
+          <Button
+            label={t('common.discard')}
+            look="outlined"
+            accent="danger"
+            onPress={discard}
+            style={layout.grow}
+          />
+        </Row>
+      )}
+      {shown === 'refused' && (
+        <Button
+          label={t('report.dismiss')}
+          look="outlined"
+          accent="neutral"
+          onPress={discard}
+        />
+      )}
+    </Card>
+  );
+}
