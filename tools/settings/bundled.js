@@ -1,0 +1,2 @@
+/** The only settings that may enter the JavaScript bundle. None is a secret. */
+exports.BUNDLED_SETTINGS = ['FIREBASE_API_KEY', 'FIREBASE_PROJECT_ID'];
