@@ -4,6 +4,7 @@ export type Unsubscribe = () => void;
 export type Language = 'nl' | 'en';
 
 export type PositionMode = 'driving' | 'parked';
+/** `unavailable` means switched off on the phone; a lost signal is no trouble. */
 export type PositionTrouble = 'denied' | 'unavailable';
 
 export interface PositionSource {
@@ -33,9 +34,9 @@ export interface AccessGate {
 export type Tone = 'mobile' | 'fixed' | 'section' | 'done';
 
 export interface Loudspeaker {
-  /** Resolves when spoken, with music ducked meanwhile; rejects without a voice. */
+  /** Resolves when spoken or hushed, with music ducked meanwhile; rejects without a voice. */
   speak(text: string, language: Language): Promise<void>;
-  /** Resolves when played. */
+  /** Resolves when played or hushed. */
   play(tone: Tone): Promise<void>;
   /** Cuts off whatever sounds and gives music its volume back. */
   hush(): Promise<void>;
