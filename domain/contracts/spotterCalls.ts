@@ -17,6 +17,8 @@ const queuedAction = {
   actionId: idField,
   /** How long ago the user tapped. */
   ageMs: orNull(z.number().min(0)),
+  /** Who tapped. The action is refused if another account sends it. */
+  madeBy: orNull(idField),
 };
 
 const reportDetails = checkSchema.pick({

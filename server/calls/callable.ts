@@ -18,13 +18,19 @@ import { moderatorOf, spotterOf, visitorOf } from './callers';
 /** Anyone can reach a callable, so this caps what a flood of calls can cost. */
 const MAX_INSTANCES = 10;
 
+/** Firestore fails on half an emoji, which a field's length limit can leave. */
+const wellFormed = (_key: string, value: unknown) =>
+  typeof value === 'string' ? Buffer.from(value).toString() : value;
+
 function payloadOf<Name extends CallName>(name: Name, data: unknown) {
   const parsed = payloadSchemas[name].safeParse(data ?? {});
   if (!parsed.success) {
     const field = parsed.error.issues[0]?.path.join('.') || 'payload';
     throw new RefusalError({ reason: 'invalidInput', field });
   }
-  return parsed.data as CallPayload<Name>;
+  return JSON.parse(
+    JSON.stringify(parsed.data, wellFormed),
+  ) as CallPayload<Name>;
 }
 
 function forCaller(error: unknown): unknown {

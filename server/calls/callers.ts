@@ -22,6 +22,13 @@ export function spotterOf({ auth }: CallableRequest) {
 
 export type Spotter = ReturnType<typeof spotterOf>;
 
+/** The phone's sign-in can change while a queued action is on its way out. */
+export function requireMaker({ userId }: Spotter, madeBy: string | null): void {
+  if (madeBy !== null && madeBy !== userId) {
+    throw new RefusalError({ reason: 'signInRequired' });
+  }
+}
+
 /** A claim lives on in a token for an hour, so the profile must agree. */
 export const isModerator = (
   { hasModeratorClaim }: Spotter,

@@ -7,6 +7,7 @@ import { MERGE_WITHIN_M, mergeTarget } from '../../domain/reports/merging';
 import type { Report } from '../../domain/reports/newMobileCheck';
 import { readAccount } from '../accounts/readAccount';
 import { spotterCallable } from '../calls/callable';
+import { requireMaker } from '../calls/callers';
 import { checks, mobileCounter, reportsOf, votes } from '../store/collections';
 import type { Writes } from '../store/commit';
 import { commitOnce } from '../store/commitOnce';
@@ -81,10 +82,11 @@ async function planReport(
 
 export const submitReport = spotterCallable(
   'submitReport',
-  async (report, { userId }) => {
+  async (report, caller) => {
+    requireMaker(caller, report.madeBy);
     const { checkId, status, merged } = await commitOnce(
-      reportsOf(userId).doc(report.actionId),
-      (writes, now) => planReport(writes, report, userId, now),
+      reportsOf(caller.userId).doc(report.actionId),
+      (writes, now) => planReport(writes, report, caller.userId, now),
     );
     return { checkId, status, merged };
   },

@@ -5,7 +5,7 @@ import { DAY_MS } from '../../domain/time/durations';
 import { decideVote } from '../../domain/votes/decideVote';
 import { readAccount } from '../accounts/readAccount';
 import { spotterCallable } from '../calls/callable';
-import { isModerator, type Spotter } from '../calls/callers';
+import { isModerator, requireMaker, type Spotter } from '../calls/callers';
 import { checks, receiptsOf, votes } from '../store/collections';
 import type { Writes } from '../store/commit';
 import { commitOnce } from '../store/commitOnce';
@@ -53,6 +53,7 @@ async function planVote(
 }
 
 export const vote = spotterCallable('vote', async (payload, caller) => {
+  requireMaker(caller, payload.madeBy);
   const { answer } = await commitOnce(
     receiptsOf(caller.userId).doc(payload.actionId),
     (writes, now) => planVote(writes, payload, caller, now),

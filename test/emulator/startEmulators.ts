@@ -58,14 +58,24 @@ async function runCli(folder: string, guardPort: number, logFile: string) {
   await Promise.all([log.close(), rm(scratch, { recursive: true })]);
 }
 
+/** Editors probe new ports, so only the caller that says "up" counts. */
+const tetherTo = (guard: Server) =>
+  new Promise<Socket>(resolve =>
+    guard.on('connection', socket =>
+      socket
+        .unref()
+        .on('error', () => socket.destroy())
+        .once('data', said =>
+          `${said}` === 'up' ? resolve(socket) : socket.destroy(),
+        ),
+    ),
+  );
+
 async function launch(firstPort: number, guard: Server): Promise<Emulators> {
   const folder = await prepareRunFolder(firstPort);
   const logFile = path.join(folder, 'emulators.log');
   const ended = runCli(folder, firstPort, logFile);
-  const tether = await Promise.race([
-    new Promise<Socket>(resolve => guard.once('connection', resolve)),
-    ended.then(() => null),
-  ]);
+  const tether = await Promise.race([tetherTo(guard), ended.then(() => null)]);
   const stop = async () => {
     tether?.destroy();
     await ended;

@@ -2,4 +2,4 @@
 // ends. It ends with its connection to the launcher, however the launcher dies.
 const [host, port] = process.argv.slice(2);
 
-require('node:net').connect(Number(port), host).resume();
+require('node:net').connect(Number(port), host).resume().write('up');

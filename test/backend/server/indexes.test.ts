@@ -1,0 +1,117 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import declared from '../../../firestore.indexes.json';
+import { expireChecks, forgetReporters } from '../../../server';
+import { db } from '../../../server/store/firebase';
+import { createCheckFeed } from '../../../src/api/checkFeed';
+import { createModerationReads } from '../../../src/api/moderationReads';
+import { readReportHistory } from '../../../src/api/reportHistory';
+import { clearEmulators } from '../../emulator/clearEmulators';
+import { closeClients, openClient } from '../../emulator/clients';
+import { ON_THE_A2 } from '../../support/checks';
+import { aModerator, aReport, call } from './harness';
+
+beforeAll(clearEmulators);
+afterAll(() => Promise.all([closeClients(), db.terminate()]));
+
+/** Calls every method of an adapter; one without arguments here fails. */
+const callAll = (adapter, argumentLists) =>
+  Promise.all(
+    Object.keys(adapter).flatMap(name =>
+      argumentLists[name].map(args => adapter[name](...args)),
+    ),
+  );
+
+/** How to run the queries of each file that has any. */
+const QUERIES = {
+  'server/accounts/eraseAccount.ts': () =>
+    call({ uid: 'leaver' }, 'deleteAccount', {}),
+  'server/cameras/catalogue.ts': (_, moderator) =>
+    call(moderator, 'importCameras', {
+      cameras: [
+        {
+          ...ON_THE_A2,
+          type: 'fixed',
+          province: 'Utrecht',
+          sourceId: 'node/1',
+        },
+      ],
+    }),
+  'server/moderation/usersNamed.ts': (_, moderator) =>
+    call(moderator, 'lookUpUsers', { query: 'test' }),
+  'server/reports/submitReport.ts': () => aReport(),
+  'server/upkeep/expireChecks.ts': () => expireChecks.run({}),
+  'server/upkeep/forgetReporters.ts': () => forgetReporters.run({}),
+  'src/api/checkFeed.ts': firestore =>
+    callAll(createCheckFeed(firestore), {
+      newestUpdate: [[]],
+      open: [['mobile'], ['cameras']],
+      changedAfter: [[0], [0, 'mobile'], [0, 'cameras']],
+      observeAfter: [[0, () => {}, () => {}]],
+      byIds: [[['one', 'two']]],
+    }),
+  'src/api/moderationReads.ts': firestore =>
+    callAll(createModerationReads(firestore), {
+      flaggedChecks: [[]],
+      users: [['newest'], ['banned']],
+      suggestions: [null, 'idea'].flatMap(category =>
+        [null, 'new'].map(status => [{ category, status }]),
+      ),
+      auditEvents: [[]],
+      profile: [['one']],
+    }),
+  'src/api/reportHistory.ts': (firestore, { uid }) =>
+    readReportHistory(firestore, uid, 10),
+};
+
+const spelled = (collection, fields) =>
+  `${collection}: ${fields
+    .filter(({ fieldPath }) => fieldPath !== '__name__')
+    .map(({ fieldPath, order }) => `${fieldPath} ${order}`)}`;
+
+/** The emulator answers any query, but it tallies the indexes that they need. */
+async function queriesByIndex() {
+  const project = `projects/${process.env.GCLOUD_PROJECT}`;
+  const response = await fetch(
+    `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/${project}:indexUsage?database=${project}/databases/(default)`,
+  );
+  const { reports = [] } = await response.json();
+  return Object.fromEntries(
+    reports.map(({ index, numQueries }) => [
+      spelled(index.name.split('/').at(-3), index.fields),
+      numQueries,
+    ]),
+  );
+}
+
+test('every file that builds a query is listed here', () => {
+  const files = ['server', 'src/api', 'tools']
+    .flatMap(folder =>
+      readdirSync(folder, { recursive: true }).map(
+        file => `${folder}/${file.replaceAll('\\', '/')}`,
+      ),
+    )
+    .filter(
+      file =>
+        file.endsWith('.ts') &&
+        /\b(where|orderBy)\(/.test(readFileSync(file, 'utf8')),
+    );
+  expect(files.sort()).toEqual(Object.keys(QUERIES));
+});
+
+test('firestore.indexes.json holds the indexes that the queries need, and no other', async () => {
+  const moderator = await aModerator();
+  const { firestore } = await openClient(moderator);
+  const present = declared.indexes.map(({ collectionGroup, fields }) =>
+    spelled(collectionGroup, fields),
+  );
+  const before = await queriesByIndex();
+  for (const run of Object.values(QUERIES)) {
+    await run(firestore, moderator);
+  }
+  const after = await queriesByIndex();
+
+  const needed = Object.keys(after).filter(
+    index => after[index] !== before[index],
+  );
+  expect(needed.sort()).toEqual(present.sort());
+});

@@ -1,0 +1,175 @@
+import { BANNED_FOR_GOOD } from '../../../domain/records/profile';
+import { DAY_MS, HOUR_MS } from '../../../domain/time/durations';
+import { aCamera, MORNING } from '../../support/checks';
+import {
+  aModerator,
+  aReport,
+  aSpotter,
+  auditTrail,
+  call,
+  checkOf,
+  gone,
+  outcome,
+  outvote,
+  profileOf,
+  report,
+  store,
+  trustOf,
+  wait,
+  withEmptyBackend,
+} from './harness';
+
+withEmptyBackend();
+
+let moderator;
+beforeEach(async () => {
+  moderator = await aModerator();
+});
+
+const review = (checkId, decision, by = moderator) =>
+  call(by, 'reviewReport', { checkId, decision });
+
+describe('Keep', () => {
+  test('approves an unconfirmed report, in the trail', async () => {
+    const { checkId } = await aReport({ trustScore: 5 }, { roadNumber: 'A2' });
+    expect(await review(checkId, 'keep')).toEqual({ status: 'active' });
+    expect((await checkOf(checkId)).flagReason).toBeNull();
+    expect(await auditTrail()).toMatchObject([
+      {
+        actorId: moderator.uid,
+        actorName: 'Test moderator',
+        action: 'keepReport',
+        targetId: checkId,
+        detail: '#1 A2',
+        at: MORNING,
+      },
+    ]);
+  });
+
+  test.each([50, 3])(
+    'restores a withdrawn report and a trust of %i',
+    async trustScore => {
+      const { reporter, checkId } = await aReport({ trustScore });
+      const [voter] = await outvote(checkId);
+      await review(checkId, 'keep');
+
+      expect(await trustOf(reporter)).toBe(trustScore);
+      expect(await outcome(gone(voter, checkId))).toBe('alreadyVoted');
+      expect(await gone(await aSpotter(), checkId)).toMatchObject({
+        status: 'active',
+        goneCount: 1,
+      });
+    },
+  );
+
+  test('gives the trust back, but not the check, once its time is up', async () => {
+    const { reporter, checkId } = await aReport();
+    await outvote(checkId);
+    wait(3 * HOUR_MS);
+    expect(await review(checkId, 'keep')).toEqual({ status: 'expired' });
+    expect(await trustOf(reporter)).toBe(50);
+  });
+
+  test('restores a camera each time that it is voted away', async () => {
+    await store(aCamera());
+    await outvote('camera');
+    wait(30 * DAY_MS);
+    expect(await review('camera', 'keep')).toEqual({ status: 'active' });
+    await gone(moderator, 'camera');
+    expect(await review('camera', 'keep')).toEqual({ status: 'active' });
+  });
+
+  test('does not bring back what its reporter withdrew', async () => {
+    const { reporter, checkId } = await aReport({ createdAt: MORNING });
+    await gone(reporter, checkId);
+    expect(await outcome(review(checkId, 'keep'))).toBe('checkClosed');
+  });
+});
+
+test('Remove closes a report, flagged or not, and keeps its document', async () => {
+  const { checkId } = await aReport();
+  await review(checkId, 'remove');
+  expect((await checkOf(checkId)).status).toBe('removed');
+  expect(await auditTrail()).toMatchObject([{ action: 'removeReport' }]);
+});
+
+test('two moderators at once get one outcome and one audit event', async () => {
+  const { checkId } = await aReport({ createdAt: MORNING });
+  const colleague = await aModerator();
+  const [kept, removed] = await Promise.all([
+    outcome(review(checkId, 'keep')),
+    outcome(review(checkId, 'remove', colleague)),
+  ]);
+
+  expect([kept, removed].sort()).toEqual(['accepted', 'alreadyHandled']);
+  expect((await checkOf(checkId)).status).toBe(
+    kept === 'accepted' ? 'active' : 'removed',
+  );
+  expect(await auditTrail()).toHaveLength(1);
+});
+
+describe('a ban', () => {
+  const ban = ({ uid }, until) =>
+    call(moderator, 'banUser', { userId: uid, reason: 'False reports', until });
+
+  test.each([
+    [MORNING + DAY_MS, MORNING + DAY_MS],
+    [null, BANNED_FOR_GOOD],
+  ])('until %s holds until it is lifted', async (until, bannedUntil) => {
+    const user = await aSpotter();
+    await ban(user, until);
+    await expect(report(user)).rejects.toMatchObject({
+      details: { reason: 'banned', banReason: 'False reports', bannedUntil },
+    });
+
+    await call(moderator, 'liftBan', { userId: user.uid });
+    expect(await outcome(report(user))).toBe('accepted');
+    expect((await auditTrail()).map(({ action }) => action).sort()).toEqual([
+      'banUser',
+      'liftBan',
+    ]);
+  });
+
+  test('is refused for a moderator, for nobody, and into the past', async () => {
+    expect(await outcome(ban(await aModerator(), null))).toBe(
+      'cannotBanModerator',
+    );
+    expect(await outcome(ban({ uid: 'nobody' }, null))).toBe('notFound');
+    expect(await outcome(ban(await aSpotter(), MORNING))).toBe('invalidInput');
+    expect(await auditTrail()).toEqual([]);
+  });
+});
+
+describe('looking up users', () => {
+  const lookUp = async query =>
+    (await call(moderator, 'lookUpUsers', { query })).users;
+
+  test('finds one by id or e-mail address', async () => {
+    const user = await aSpotter();
+    const found = [{ ...(await profileOf(user)), email: user.email }];
+    expect(await lookUp(user.uid)).toEqual(found);
+    expect(await lookUp(` ${user.email.toUpperCase()} `)).toEqual(found);
+    expect(await auditTrail()).toMatchObject([
+      { targetId: user.uid },
+      { targetId: user.uid },
+    ]);
+  });
+
+  test('finds names by their start, in any letter case', async () => {
+    const matching = ['ÉÉN TEST', 'Één tester', 'één TeSt 🚗'];
+    await Promise.all(
+      [...matching, 'Één proef'].map(displayName => aSpotter({ displayName })),
+    );
+    const found = await lookUp('éÉn tes');
+    expect(found.map(({ displayName }) => displayName).sort()).toEqual(
+      matching,
+    );
+  });
+
+  test.each(['nobody@example.com', 'a/b', '__x__', '@@', 'x'.repeat(254)])(
+    'finds nobody for odd query %#',
+    async query => {
+      expect(await lookUp(query)).toEqual([]);
+    },
+  );
+});

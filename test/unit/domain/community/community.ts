@@ -1,0 +1,97 @@
+import { newAccount } from '../../../../domain/accounts/account';
+import { payloadSchemas } from '../../../../domain/contracts/callables';
+import { decideBan } from '../../../../domain/moderation/decideBan';
+import { decideReview } from '../../../../domain/moderation/decideReview';
+import { settleVerdict } from '../../../../domain/moderation/settleVerdict';
+import { voteId } from '../../../../domain/records/vote';
+import { decideReport } from '../../../../domain/reports/decideReport';
+import { timingOf } from '../../../../domain/reports/lifetime';
+import { mergeTarget } from '../../../../domain/reports/merging';
+import { decideVote } from '../../../../domain/votes/decideVote';
+
+/** The domain's rules, with their decisions kept in memory. User 0 moderates. */
+export class Community {
+  checks = [];
+  votes = [];
+  counter;
+
+  constructor(trustScores, now) {
+    this.now = now;
+    this.users = trustScores.map((trustScore, index) => ({
+      ...newAccount({ id: `user${index}`, displayName: null }, now),
+      role: index === 0 ? 'moderator' : 'user',
+      trustScore,
+    }));
+  }
+
+  report({ user, place, direction, ageMs }) {
+    const reporter = this.users[user];
+    const report = payloadSchemas.submitReport.parse({
+      actionId: 'any',
+      ...place,
+      direction,
+    });
+    const target = mergeTarget(report, this.checks, this.now);
+    const decision = decideReport(report, {
+      ...timingOf(ageMs, this.now),
+      reporter,
+      counter: this.counter,
+      target,
+      hasConfirmedTarget:
+        !!target && this.hasVoted(target, reporter, 'confirm'),
+      newCheckId: `check${this.checks.length}`,
+    });
+    Object.assign(reporter, decision.reporterChanges);
+    if (decision.merged) {
+      this.apply(target, decision);
+    } else {
+      this.counter = decision.counter;
+      this.checks.push(decision.check);
+    }
+  }
+
+  vote({ user, check, kind, place, ageMs }) {
+    const voter = this.users[user];
+    const decision = decideVote({
+      ...timingOf(ageMs, this.now),
+      check,
+      kind,
+      voter,
+      position: place,
+      isByModerator: voter.role === 'moderator',
+      hasVoted: this.hasVoted(check, voter, kind),
+    });
+    Object.assign(voter, decision.voterChanges);
+    this.apply(check, decision);
+  }
+
+  review({ check, decision }) {
+    this.apply(check, { verdict: decideReview(check, decision, this.now) });
+  }
+
+  ban({ user, ms }) {
+    const order = { reason: 'Spam', until: this.now + ms };
+    Object.assign(
+      this.users[user],
+      decideBan(this.users[user], order, this.now),
+    );
+  }
+
+  wait({ ms }) {
+    this.now += ms;
+  }
+
+  hasVoted(check, user, kind) {
+    return this.votes.some(({ id }) => id === voteId(check.id, user.id, kind));
+  }
+
+  apply(check, { verdict, vote = null }) {
+    const reporter = this.users.find(({ id }) => id === check.reporterId);
+    const { changes, trustScore } = settleVerdict(verdict, reporter.trustScore);
+    Object.assign(check, changes);
+    Object.assign(reporter, { trustScore });
+    if (vote) {
+      this.votes.push(vote);
+    }
+  }
+}
