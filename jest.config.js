@@ -1,5 +1,5 @@
 const transformIgnorePatterns = [
-  'node_modules/(?!@?react-native|@react-navigation|@notifee|@?firebase/|immer|react-redux|(geo)?kdbush|tinyqueue|supercluster|uuid)',
+  'node_modules/(?!@?react-native|@react-navigation|@notifee|@sayem314|jail-monkey|@?firebase/|immer|react-redux|(geo)?kdbush|tinyqueue|supercluster|uuid)',
 ];
 
 const inNode = (displayName, options) => ({
@@ -20,6 +20,7 @@ const onPhone = platform => ({
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/failOnErrors.ts'],
   transform: {
     '\\.mjs$': 'babel-jest',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',

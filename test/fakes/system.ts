@@ -1,0 +1,75 @@
+import { randomBytes } from 'node:crypto';
+import { NativeModules } from 'react-native';
+import { emit, emitterOf, isIos } from './nativeSide';
+
+const NETWORK_EVENT = 'netInfo.networkStatusDidChange';
+
+export function fakeDisk() {
+  const disk = new Map<string, string>();
+  NativeModules.RNAsyncStorage = {
+    getValues: async (_name, keys) =>
+      keys.map(key => ({ key, value: disk.get(key) ?? null })),
+    setValues: async (_name, entries) =>
+      entries.forEach(({ key, value }) => disk.set(key, value)),
+    removeValues: async (_name, keys) => keys.forEach(key => disk.delete(key)),
+  };
+  return disk;
+}
+
+/** Only Android says itself whether the internet can be reached. */
+export function fakeNetwork() {
+  const stateOf = (isConnected: boolean | null) => ({
+    isConnected,
+    ...(!isIos && { isInternetReachable: isConnected }),
+  });
+  let state = stateOf(true);
+  NativeModules.RNCNetInfo = {
+    ...emitterOf(NETWORK_EVENT),
+    configure() {},
+    getCurrentState: async () => state,
+  };
+  return {
+    setConnected(isConnected: boolean | null) {
+      state = stateOf(isConnected);
+      emit(NETWORK_EVENT, state);
+    },
+  };
+}
+
+export function fakeSystem() {
+  const system = {
+    languages: ['en-GB'],
+    isRooted: false,
+    isAwake: false,
+    shared: [] as string[],
+  };
+  Object.assign(NativeModules, {
+    RNLocalize: {
+      getLocales: () =>
+        system.languages.map(languageTag => {
+          const [languageCode, countryCode] = languageTag.split('-');
+          return { languageTag, languageCode, countryCode };
+        }),
+    },
+    JailMonkey: {
+      isJailBroken: () => system.isRooted,
+      // As on any iPhone that takes its position from CarPlay.
+      canMockLocation: () => true,
+    },
+    ReactNativeKCKeepAwake: {
+      activate: () => (system.isAwake = true),
+      deactivate: () => (system.isAwake = false),
+    },
+    RNGetRandomValues: {
+      getRandomBase64: length => randomBytes(length).toString('base64'),
+    },
+    ShareModule: { share: async ({ message }) => system.shared.push(message) },
+    ActionSheetManager: {
+      showShareActionSheetWithOptions({ message }, _onError, onDone) {
+        system.shared.push(message);
+        onDone(true);
+      },
+    },
+  });
+  return system;
+}
