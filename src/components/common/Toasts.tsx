@@ -15,7 +15,10 @@ const config: ToastConfig = {
 };
 
 export function toast(tone: Tone, title: string, text?: string): void {
-  Toast.show({ type: 'banner', text1: title, text2: text, props: { tone } });
+  // A frame later, so that a sheet which is closing does not take it along.
+  requestAnimationFrame(() =>
+    Toast.show({ type: 'banner', text1: title, text2: text, props: { tone } }),
+  );
   AccessibilityInfo.announceForAccessibility(title);
 }
 

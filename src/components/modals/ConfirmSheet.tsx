@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../common/AppText';
-import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { SubmitButton } from '../common/SubmitButton';
 import { Sheet } from './Sheet';
 
 interface Props {
@@ -32,8 +32,8 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   const footer = (
     <>
-      {error ? <Banner accent="danger" text={error} /> : null}
-      <Button
+      <SubmitButton
+        error={error}
         label={confirmLabel}
         accent="danger"
         busy={busy}

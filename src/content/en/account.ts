@@ -1,1 +1,64 @@
-export const account = {};
+export const account = {
+  title: 'Account',
+  checking: 'Checking your sign-in…',
+  invite: {
+    title: 'Become a spotter',
+    text: 'Sign in to report and confirm checks. Warnings work without an account.',
+  },
+  mode: { signIn: 'I have an account', signUp: 'I am new' },
+  submit: { signIn: 'Sign in', signUp: 'Create account' },
+  email: 'E-mail address',
+  password: {
+    label: 'Password',
+    missing: 'Enter your password.',
+    rule: 'Use at least {{min}} characters.',
+    show: 'Show password',
+    hide: 'Hide password',
+    forgot: 'Forgot password',
+  },
+  name: {
+    label: 'Display name',
+    hint: 'Everyone sees this with your reports.',
+    rule: 'Use {{min}} to {{max}} characters.',
+    saved: 'Name changed',
+  },
+  mailed: {
+    title: 'Check your e-mail',
+    link: 'We sent a sign-in link to {{email}}. Open it on this phone.',
+    reset:
+      'If {{email}} has an account, a link to choose a new password is on its way.',
+  },
+  link: {
+    ask: 'E-mail me a sign-in link',
+    busy: 'Signing you in…',
+    confirm:
+      'To finish signing in, enter the address that this link was sent to.',
+    otherWay: 'Back to sign-in',
+    notNeeded: 'You are already signed in',
+  },
+  role: { user: 'Spotter', moderator: 'Moderator' },
+  stats: { trust: 'Trust', reports: 'Reports', since: 'Since' },
+  trustHint:
+    'Trust rises when others confirm your reports and falls when they withdraw them.',
+  lowTrust:
+    'With trust below {{least}}, your reports warn others only once they are confirmed.',
+  profileLoading: 'Fetching your profile…',
+  profileOffline: 'Your profile appears as soon as you are online.',
+  manage: 'Your account',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out anyway?',
+    unsent_one:
+      '1 report or vote has not been sent. It waits on this phone until you sign in again, and lapses after 3 hours.',
+    unsent_other:
+      '{{count}} reports or votes have not been sent. They wait on this phone until you sign in again, and lapse after 3 hours.',
+  },
+  delete: {
+    action: 'Delete account',
+    summary: 'Removes your sign-in, profile and history',
+    title: 'Delete your account?',
+    text: 'Your sign-in, profile, report history and votes are deleted, and your name is taken off your reports. This cannot be undone.',
+    confirm: 'Delete for good',
+    done: 'Your account has been deleted',
+  },
+};

@@ -1,5 +1,10 @@
+import { banRefusal } from '../../../domain/accounts/bans';
+import { RefusalError } from '../../../domain/contracts/refusal';
+import type { Profile } from '../../../domain/records/profile';
 import { currentLanguage } from '../../content/i18n';
 import type { Credentials } from '../../types/accounts.types';
+import { selectUserId } from '../outbox/selectors';
+import { accountErased } from '../slices/outboxSlice';
 import { sessionChanged } from '../slices/sessionSlice';
 import type { Thunk } from '../store.types';
 
@@ -39,15 +44,19 @@ export const mailSignInLink =
 
 export const signInByLink =
   (email: string, link: string): Request =>
-  async (dispatch, _getState, { backend }) => {
-    await backend.accounts.signInByLink(email, link);
-    dispatch(sessionChanged({ openedLink: null, linkEmail: null }));
-  };
+  (_dispatch, _getState, { backend }) =>
+    backend.accounts.signInByLink(email, link);
 
 export const rename =
-  (userId: string, displayName: string): Request =>
-  (_dispatch, _getState, { backend }) =>
-    backend.accounts.rename(userId, displayName);
+  (profile: Profile, displayName: string): Request =>
+  async (_dispatch, _getState, { backend }) => {
+    // The security rules refuse this too, but cannot say why.
+    const ban = banRefusal(profile, Date.now());
+    if (ban) {
+      throw new RefusalError(ban);
+    }
+    await backend.accounts.rename(profile.id, displayName);
+  };
 
 export const signOut =
   (): Request =>
@@ -56,7 +65,9 @@ export const signOut =
 
 export const deleteAccount =
   (): Request =>
-  async (dispatch, _getState, { backend }) => {
+  async (dispatch, getState, { backend }) => {
+    const userId = selectUserId(getState());
     await backend.call('deleteAccount', {});
+    dispatch(accountErased(userId));
     await dispatch(signOut());
   };

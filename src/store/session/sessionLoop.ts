@@ -2,6 +2,7 @@ import { RefusalError } from '../../../domain/contracts/refusal';
 import { SECOND_MS } from '../../../domain/time/durations';
 import type { Unsubscribe } from '../../types/device.types';
 import { serverData } from '../serverData';
+import { accountErased } from '../slices/outboxSlice';
 import {
   accountChanged,
   selectAccount,
@@ -29,7 +30,12 @@ function untilDone(attempt: () => Promise<boolean>): Unsubscribe {
 export const sessionLoop: Loop = (store, { backend, device }) => {
   const { accounts } = backend;
 
-  async function createProfile() {
+  function leaveDeletedAccount(userId: string) {
+    store.dispatch(accountErased(userId));
+    return accounts.signOut();
+  }
+
+  async function createProfile(userId: string) {
     try {
       await backend.call('openProfile', {
         displayName: store.getState().session.chosenName,
@@ -41,7 +47,7 @@ export const sessionLoop: Loop = (store, { backend, device }) => {
       )) {
         throw error;
       }
-      await accounts.signOut();
+      await leaveDeletedAccount(userId);
     }
     return true;
   }
@@ -53,10 +59,9 @@ export const sessionLoop: Loop = (store, { backend, device }) => {
         if (profile) {
           store.dispatch(sessionChanged({ profile, chosenName: null }));
         } else if (selectProfile(store.getState())) {
-          // It existed, so the account has been deleted.
-          void accounts.signOut();
+          void leaveDeletedAccount(userId);
         } else {
-          stopCreating ??= untilDone(createProfile);
+          stopCreating ??= untilDone(() => createProfile(userId));
         }
       }),
       () => stopCreating?.(),

@@ -35,6 +35,11 @@ const sessionSlice = createSlice({
   initialState,
   reducers: {
     accountChanged(state, { payload: account }: PayloadAction<Account | null>) {
+      const hasJustSignedIn = state.isKnown && account !== null;
+      if (hasJustSignedIn) {
+        state.openedLink = null;
+        state.linkEmail = null;
+      }
       state.isKnown = true;
       state.account = account;
       if (state.profile?.id !== account?.id) {
