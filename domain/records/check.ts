@@ -19,6 +19,7 @@ export const CAMERA_TYPES = ['fixed', 'section', 'local'] as const;
 export const CHECK_TYPES = ['mobile', ...CAMERA_TYPES] as const;
 export const WARNING_TYPES = ['mobile', 'fixed', 'section'] as const;
 
+export const FLAG_REASONS = ['goneVotes', 'newAccount', 'lowTrust'] as const;
 export const OPEN_STATUSES = ['pending', 'active'] as const;
 export const checkStatusField = z.enum([
   ...OPEN_STATUSES,
@@ -50,7 +51,7 @@ export const checkSchema = z.object({
   note: orNull(noteField),
   status: checkStatusField,
   /** Set while the check waits in the moderators' queue. */
-  flagReason: orNull(z.enum(['goneVotes', 'newAccount', 'lowTrust'])),
+  flagReason: orNull(z.enum(FLAG_REASONS)),
   reporterId: orNull(idField),
   reporterName: orNull(z.string()),
   reportedAt: instantField,

@@ -7,7 +7,7 @@ import {
   orderBy,
   query,
   startAfter,
-  Timestamp,
+  type Timestamp,
   where,
   type Firestore,
   type Query,
@@ -21,6 +21,7 @@ import {
 } from '../../domain/records/check';
 import type { CheckFeed } from '../types/backend.types';
 import { decodeAll } from './decoding';
+import { exactTimestamp } from './exactTimestamp';
 
 const PAGE_SIZE = 1000;
 const IDS_PER_QUERY = 30;
@@ -29,12 +30,6 @@ const IN_GROUP = {
   mobile: where('type', '==', 'mobile'),
   cameras: where('type', 'in', CAMERA_TYPES),
 };
-
-/** `Timestamp.fromMillis` rounds down, which would bring the cursor's own document back. */
-function exactTimestamp(ms: number): Timestamp {
-  const micros = Math.round(ms * 1000);
-  return new Timestamp(Math.floor(micros / 1e6), (micros % 1e6) * 1000);
-}
 
 /** Pages from a snapshot, so by the query's order and then by id. */
 async function readAll(rest: Query): Promise<Check[]> {

@@ -4,6 +4,7 @@ import { createAccounts } from './accounts';
 import { callServer } from './callables';
 import { createCheckFeed } from './checkFeed';
 import type { FirebaseClients } from './firebaseClients';
+import { createModerationReads } from './moderationReads';
 import { readReportHistory } from './reportHistory';
 
 export function createBackend(clients: FirebaseClients): Backend {
@@ -13,6 +14,7 @@ export function createBackend(clients: FirebaseClients): Backend {
     setOnline: online => (online ? enableNetwork(db) : disableNetwork(db)),
     checks: createCheckFeed(db),
     accounts: createAccounts(clients),
+    moderation: createModerationReads(db),
     reportHistory: (userId, count) => readReportHistory(db, userId, count),
   };
 }

@@ -12,6 +12,7 @@ import { CheckDetailScreen } from '../screens/main/detail/CheckDetailScreen';
 import { AmendReportScreen } from '../screens/main/report/AmendReportScreen';
 import { ReportCheckScreen } from '../screens/main/report/ReportCheckScreen';
 import { ModerationScreen } from '../screens/moderation/ModerationScreen';
+import { ModeratedUserScreen } from '../screens/moderation/users/ModeratedUserScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { SuggestionScreen } from '../screens/settings/SuggestionScreen';
 import { selectIsModerator } from '../store/slices/sessionSlice';
@@ -67,7 +68,13 @@ export function RootNavigator() {
             <Stack.Screen name="Suggestion" component={SuggestionScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             {isModerator && (
-              <Stack.Screen name="Moderation" component={ModerationScreen} />
+              <>
+                <Stack.Screen name="Moderation" component={ModerationScreen} />
+                <Stack.Screen
+                  name="ModeratedUser"
+                  component={ModeratedUserScreen}
+                />
+              </>
             )}
           </>
         ) : (

@@ -7,6 +7,7 @@ import type { Check } from '../../domain/records/check';
 import type { ReportEntry } from '../../domain/records/reportEntry';
 import type { Accounts } from './accounts.types';
 import type { Unsubscribe } from './device.types';
+import type { ModerationReads } from './moderation.types';
 
 /** Every method answers from the server or fails; none answers from a cache. */
 export interface CheckFeed {
@@ -36,6 +37,7 @@ export interface Backend {
   setOnline(online: boolean): Promise<void>;
   checks: CheckFeed;
   accounts: Accounts;
+  moderation: ModerationReads;
   /** A user's latest reports, newest first. */
   reportHistory(userId: string, count: number): Promise<PastReport[]>;
 }

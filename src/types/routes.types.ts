@@ -23,6 +23,7 @@ export type StackRoutes = {
   Suggestion: Pick<Suggestion, 'category' | 'text'> | undefined;
   About: undefined;
   Moderation: undefined;
+  ModeratedUser: { userId: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

@@ -1,1 +1,57 @@
-export const ModerationScreen = () => null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Chip, ChipRow } from '../../components/common/Chip';
+import { Column, layout } from '../../components/common/Layout';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { size, space } from '../../theme/metrics';
+import type { ScreenProps } from '../../types/routes.types';
+import { AuditSection } from './AuditSection';
+import { CamerasSection } from './cameras/CamerasSection';
+import { InboxSection } from './inbox/InboxSection';
+import { QueueSection } from './queue/QueueSection';
+import { UsersSection } from './users/UsersSection';
+
+const SECTIONS = {
+  queue: QueueSection,
+  cameras: CamerasSection,
+  users: UsersSection,
+  inbox: InboxSection,
+  audit: AuditSection,
+};
+
+type SectionName = keyof typeof SECTIONS;
+
+export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
+  const { t } = useTranslation();
+  const [shown, show] = useState<SectionName>('queue');
+  const Section = SECTIONS[shown];
+  return (
+    <Column fill>
+      <ScreenHeader title={t('moderation.title')} onBack={navigation.goBack} />
+      <SafeAreaView edges={['left', 'right']} style={layout.fill}>
+        <Column fill style={styles.column}>
+          <ChipRow role="tablist" style={styles.tabs}>
+            {(Object.keys(SECTIONS) as SectionName[]).map(name => (
+              <Chip
+                key={name}
+                role="tab"
+                label={t(`moderation.sections.${name}`)}
+                selected={name === shown}
+                onPress={() => show(name)}
+                style={layout.grow}
+              />
+            ))}
+          </ChipRow>
+          <Section />
+        </Column>
+      </SafeAreaView>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  tabs: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { BlankState } from '../../../components/common/BlankState';
+import { useFlaggedInfiniteQuery } from '../../../store/moderation/moderationData';
+import { PagedList } from '../PagedList';
+import { FlaggedCard } from './FlaggedCard';
+
+export function QueueSection() {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      pages={useFlaggedInfiniteQuery()}
+      renderEntry={check => <FlaggedCard check={check} />}
+      blank={
+        <BlankState
+          icon="task-alt"
+          accent="good"
+          {...t('moderation.queue.empty', { returnObjects: true })}
+        />
+      }
+    />
+  );
+}

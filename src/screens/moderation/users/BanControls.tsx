@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BANNED_FOR_GOOD,
+  isBanned,
+  type Profile,
+} from '../../../../domain/records/profile';
+import { Banner } from '../../../components/common/Banner';
+import { Button } from '../../../components/common/Button';
+import { useStoreValue } from '../../../hooks/useStore';
+import { moderate } from '../../../store/moderation/moderationData';
+import { dateTimeText } from '../../../utils/formatting';
+import { useModeration } from '../useModeration';
+import { BanSheet } from './BanSheet';
+
+export function BanControls({ user }: { user: Profile }) {
+  const { t } = useTranslation();
+  const { act, busy } = useModeration();
+  const [isBanning, setBanning] = useState(false);
+  const until = useStoreValue(state =>
+    isBanned(user, state.phone.now) ? user.bannedUntil : null,
+  );
+
+  if (until === null) {
+    return (
+      <>
+        <Button
+          look="outlined"
+          accent="danger"
+          icon="block"
+          label={t('moderation.ban.action')}
+          onPress={() => setBanning(true)}
+        />
+        {isBanning && (
+          <BanSheet user={user} onClose={() => setBanning(false)} />
+        )}
+      </>
+    );
+  }
+  return (
+    <Banner
+      accent="danger"
+      icon="block"
+      title={
+        until >= BANNED_FOR_GOOD
+          ? t('moderation.user.bannedForGood')
+          : t('moderation.user.bannedUntil', { until: dateTimeText(until) })
+      }
+      text={user.banReason ?? undefined}
+    >
+      <Button
+        label={t('moderation.ban.lift')}
+        busy={busy}
+        onPress={() =>
+          act(
+            moderate('liftBan', { userId: user.id }),
+            t('moderation.ban.lifted'),
+          )
+        }
+      />
+    </Banner>
+  );
+}

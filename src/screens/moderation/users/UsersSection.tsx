@@ -1,0 +1,115 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { moderatorPayloads } from '../../../../domain/contracts/moderatorCalls';
+import type { Profile } from '../../../../domain/records/profile';
+import { BlankState } from '../../../components/common/BlankState';
+import { Card } from '../../../components/common/Card';
+import { Choice } from '../../../components/common/Choice';
+import { FormField } from '../../../components/common/FormField';
+import { IconButton } from '../../../components/common/IconButton';
+import {
+  useUserSearchQuery,
+  useUsersInfiniteQuery,
+} from '../../../store/moderation/moderationData';
+import { space } from '../../../theme/metrics';
+import type { UserGroup } from '../../../types/moderation.types';
+import { CardList } from '../CardList';
+import { LoadState } from '../LoadState';
+import { PagedList } from '../PagedList';
+import { UserRow } from './UserRow';
+
+const userCard = (user: Profile) => (
+  <Card>
+    <UserRow user={user} />
+  </Card>
+);
+
+function NoUsers() {
+  const { t } = useTranslation();
+  return (
+    <BlankState
+      icon="person-search"
+      {...t('moderation.users.empty', { returnObjects: true })}
+    />
+  );
+}
+
+function FoundUsers({ query }: { query: string }) {
+  const search = useUserSearchQuery(query);
+  return (
+    <CardList
+      entries={search.currentData?.users ?? []}
+      renderEntry={userCard}
+      blank={
+        <LoadState of={search}>
+          <NoUsers />
+        </LoadState>
+      }
+    />
+  );
+}
+
+function ListedUsers() {
+  const { t } = useTranslation();
+  const [group, setGroup] = useState<UserGroup>('newest');
+  return (
+    <PagedList
+      pages={useUsersInfiniteQuery(group)}
+      renderEntry={userCard}
+      blank={<NoUsers />}
+      header={
+        <Choice<UserGroup>
+          label={t('moderation.users.show')}
+          options={['newest', 'banned']}
+          value={group}
+          labelOf={option => t(`moderation.users.groups.${option}`)}
+          onChange={setGroup}
+        />
+      }
+    />
+  );
+}
+
+export function UsersSection() {
+  const { t } = useTranslation();
+  const [asked, setAsked] = useState('');
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(moderatorPayloads.lookUpUsers),
+    defaultValues: { query: '' },
+  });
+  // On request only: each look-up is written to the audit trail.
+  const search = handleSubmit(({ query }) => setAsked(query));
+  return (
+    <>
+      <View style={styles.search}>
+        <FormField
+          control={control}
+          name="query"
+          label={t('moderation.users.search')}
+          placeholder={t('moderation.users.searchHint')}
+          invalidText={t('moderation.users.searchRule')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          onChange={({ nativeEvent }) => nativeEvent.text || setAsked('')}
+          onSubmitEditing={() => search()}
+          trailing={
+            <IconButton
+              icon="search"
+              label={t('moderation.users.searchAction')}
+              onPress={() => search()}
+            />
+          }
+        />
+      </View>
+      {asked ? <FoundUsers query={asked} /> : <ListedUsers />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

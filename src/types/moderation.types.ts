@@ -1,0 +1,27 @@
+import type { AuditEvent } from '../../domain/records/auditEvent';
+import type { Check } from '../../domain/records/check';
+import type { Profile } from '../../domain/records/profile';
+import type { Suggestion } from '../../domain/records/suggestion';
+
+/** The last entry of the page before; null asks for the first page. */
+export type Bookmark = { at: number; id: string } | null;
+
+export interface ListPage<Entry> {
+  entries: Entry[];
+  next: Bookmark;
+}
+
+export type InboxFilter = Partial<Pick<Suggestion, 'category' | 'status'>>;
+export type UserGroup = 'newest' | 'banned';
+
+/** Each list is newest first. */
+export interface ModerationReads {
+  flaggedChecks(after: Bookmark): Promise<ListPage<Check>>;
+  users(group: UserGroup, after: Bookmark): Promise<ListPage<Profile>>;
+  suggestions(
+    filter: InboxFilter,
+    after: Bookmark,
+  ): Promise<ListPage<Suggestion>>;
+  auditEvents(after: Bookmark): Promise<ListPage<AuditEvent>>;
+  profile(userId: string): Promise<Profile | null>;
+}
