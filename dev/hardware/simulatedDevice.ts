@@ -60,6 +60,11 @@ export function createSimulatedDevice({
     conditions,
     activity,
     set: conditions.set,
+    /** The user leaves the app for this, and so the app notices. */
+    changeInSettings(changes: Partial<Conditions>) {
+      conditions.set({ foreground: false });
+      conditions.set({ ...changes, foreground: true });
+    },
     emitFix,
     killService,
     pressStop,

@@ -4,6 +4,8 @@ import { FORMAT_VERSION } from '../../../src/store/persisted';
 import type { Accounts } from '../../../src/types/accounts.types';
 import type { Installation } from './setup';
 
+const PREFERENCES_KEY = `${KEY_PREFIX}preferences`;
+
 /** redux-persist encodes each field, and then the whole. */
 const asPersisted = (fields: object) =>
   JSON.stringify(
@@ -21,9 +23,14 @@ export async function installApp(
 ) {
   await storage.clear();
   if (preferences) {
-    await storage.setItem(`${KEY_PREFIX}preferences`, asPersisted(preferences));
+    await storage.setItem(PREFERENCES_KEY, asPersisted(preferences));
   }
   if (user) {
     await accounts.signIn(user);
   }
+}
+
+export async function isWelcomeFinished(storage: AsyncStorage) {
+  const stored = await storage.getItem(PREFERENCES_KEY);
+  return stored !== null && JSON.parse(stored).welcomeFinished === 'true';
 }

@@ -42,7 +42,6 @@ body,
   &::after {
     content: attr(data-icons);
     font: 17px MaterialIcons-Regular;
-    word-spacing: -13px;
   }
 }
 

@@ -11,9 +11,12 @@ export function createReceiver(emitFix: (reading: Reading) => boolean) {
   let position = readSetup().position;
   let at = 0;
 
-  function receive(reading: Reading) {
+  /** Null is a second without a fix. */
+  function receive(reading: Reading | null) {
     at = Math.max(Date.now(), at + SECOND_MS);
-    emitFix({ ...reading, at });
+    if (reading) {
+      emitFix({ ...reading, at });
+    }
   }
 
   function standAt(point: Point | null) {
@@ -32,12 +35,17 @@ export function createReceiver(emitFix: (reading: Reading) => boolean) {
   const repeatPosition = () => position && receive(position);
   setInterval(repeatPosition, SECOND_MS);
 
+  const jumpTo = ({ lat, lng }: Point) =>
+    Array<Point>(SETTLING_FIXES).fill({ lat, lng }).forEach(receive);
+
   return {
+    receive,
+    jumpTo,
     repeatPosition,
     drive,
-    async moveTo({ lat, lng }: Point) {
-      await drive(Array<Point>(SETTLING_FIXES).fill({ lat, lng }));
-      standAt({ lat, lng });
+    moveTo(point: Point) {
+      jumpTo(point);
+      standAt(point);
     },
   };
 }

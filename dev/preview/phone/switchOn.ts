@@ -3,7 +3,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { createBackend } from '../../../src/api/createBackend';
 import { createSimulatedDevice } from '../../hardware/simulatedDevice';
 import { openEmulatedFirebase } from '../emulatedFirebase';
-import { installApp } from './installApp';
+import { installApp, isWelcomeFinished } from './installApp';
 import { createReceiver } from './receiver';
 import { changeSetup, readSetup } from './setup';
 import { runStatusBar } from './statusBar';
@@ -34,7 +34,13 @@ export async function switchOn() {
     watch => watch && setTimeout(receiver.repeatPosition),
   );
   runStatusBar(hardware);
-  return { ...hardware, ...receiver, backend, changeSetup };
+  return {
+    ...hardware,
+    ...receiver,
+    backend,
+    changeSetup,
+    isWelcomeFinished: () => isWelcomeFinished(storage),
+  };
 }
 
 export type PhoneControls = Awaited<ReturnType<typeof switchOn>>;

@@ -1,48 +1,46 @@
-import { rm } from 'node:fs/promises';
+import { once } from 'node:events';
+import { rmSync } from 'node:fs';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import { build, preview, type Plugin } from 'vite';
+import express from 'express';
+import { build } from 'vite';
 import { LOOPBACK } from '../../../test/emulator/ports';
+import { requireJava } from '../../../test/emulator/prerequisites';
 import { startEmulators } from '../../../test/emulator/startEmulators';
 import { viteConfig } from './viteConfig';
 
-interface Options {
-  /** The next free one is taken if need be. */
-  port?: number;
-  plugins?: Plugin[];
-}
+const ANY_FREE_PORT = 0;
 
-async function serveBuild({ port = 0, plugins }: Options) {
-  const outDir = path.resolve('out/site', String(process.pid));
-  await build(viteConfig(outDir));
-  const server = await preview({
-    ...viteConfig(outDir),
-    plugins,
-    preview: { host: LOOPBACK, port },
-  });
-  return {
-    url: `http://${LOOPBACK}:${(server.httpServer.address() as AddressInfo).port}`,
-    async stop() {
-      await server.close();
-      await rm(outDir, { recursive: true });
-    },
-  };
+async function listen(server: Server, port: number): Promise<string> {
+  await once(server.listen(port, LOOPBACK), 'listening');
+  return `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`;
 }
 
 /**
  * Serves a production build of the app beside empty emulators, and points this
  * process at them. Import the server's code only afterwards.
  */
-export async function startPreview(options: Options = {}) {
-  const [emulators, site] = await Promise.all([
+export async function startPreview(preferredPort = ANY_FREE_PORT) {
+  requireJava();
+  const outDir = path.resolve('out/site', String(process.pid));
+  process.once('exit', () => rmSync(outDir, { recursive: true, force: true }));
+  const [emulators] = await Promise.all([
     startEmulators(),
-    serveBuild(options),
+    build(viteConfig(outDir)),
   ]);
   Object.assign(process.env, emulators.env);
+
+  const site = express().use(express.static(outDir));
+  const server = createServer(site);
   return {
-    url: site.url,
+    site,
+    url: await listen(server, preferredPort).catch(() =>
+      listen(server, ANY_FREE_PORT),
+    ),
     async stop() {
-      await Promise.all([site.stop(), emulators.stop()]);
+      server.close().closeAllConnections();
+      await emulators.stop();
     },
   };
 }

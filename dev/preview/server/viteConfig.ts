@@ -70,7 +70,7 @@ export const viteConfig = (outDir: string): InlineConfig => ({
     emptyOutDir: true,
     reportCompressedSize: false,
     rolldownOptions: {
-      input: ['phone.html'].map(page => path.join(ROOT, page)),
+      input: ['index.html', 'phone.html'].map(page => path.join(ROOT, page)),
       moduleTypes: { '.js': 'jsx' },
       output: { keepNames: true },
     },

@@ -6,7 +6,7 @@ const mounted = new Set<{ current: StatusBarProps['barStyle'] }>();
 
 /** As on a phone, the one mounted last decides. */
 function paint() {
-  statusBarData().barStyle = [...mounted].at(-1)?.current;
+  statusBarData().barStyle = [...mounted].at(-1)?.current ?? 'default';
 }
 
 export function StatusBar({ barStyle }: StatusBarProps) {

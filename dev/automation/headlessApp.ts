@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { inMemoryPersistence } from 'firebase/auth';
+import { createBackend } from '../../src/api/createBackend';
+import { createStore } from '../../src/store/createStore';
+import { startLoops } from '../../src/store/startLoops';
+import type { Loop, StoreState } from '../../src/store/store.types';
+import type { Credentials } from '../../src/types/accounts.types';
+import { createSimulatedDevice } from '../hardware/simulatedDevice';
+import { openEmulatedFirebase } from '../preview/emulatedFirebase';
+import { openRadioLink } from '../preview/server/radioLink';
+
+type Options = Parameters<typeof createSimulatedDevice>[0] & {
+  user?: Credentials;
+  loops?: Loop[];
+};
+
+/** The app without its screens, in Node, against the emulators. */
+export async function startHeadlessApp({
+  user,
+  loops,
+  ...conditions
+}: Options) {
+  const link = await openRadioLink();
+  const backend = createBackend(
+    openEmulatedFirebase(link.addresses, inMemoryPersistence, randomUUID()),
+  );
+  const hardware = createSimulatedDevice(conditions);
+  const adapters = { backend, device: hardware.device };
+  const store = createStore(adapters);
+
+  const until = (isSo: (state: StoreState) => unknown) =>
+    new Promise<void>(resolve => {
+      const unsubscribe = store.subscribe(look);
+      function look() {
+        if (isSo(store.getState())) {
+          unsubscribe();
+          resolve();
+        }
+      }
+      look();
+    });
+
+  if (user) {
+    await backend.accounts.signIn(user);
+  }
+  const stopLoops = await startLoops(store, adapters, loops);
+  if (user) {
+    await until(state => state.session.account);
+  }
+
+  function stop() {
+    stopLoops();
+    link.close();
+  }
+
+  return { store, backend, hardware, link, until, stop };
+}
+
+export type HeadlessApp = Awaited<ReturnType<typeof startHeadlessApp>>;

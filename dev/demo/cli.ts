@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+import { program } from 'commander';
+import { readAloud } from '../../tools/cameras/readAloud';
+import { openRadioLink } from '../preview/server/radioLink';
+import { startPreview } from '../preview/server/startPreview';
+import { demoEndpoints } from './demoEndpoints';
+import { planRoutes } from './planRoutes';
+
+const USUAL_PORT = 5180;
+
+const untilInterrupted = () =>
+  new Promise(resolve =>
+    ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach(signal =>
+      process.on(signal, resolve),
+    ),
+  );
+
+async function runDemo({ cameras: file }: { cameras?: string }) {
+  const cameras = file === undefined ? undefined : readAloud(file).cameras;
+  console.log('Building the app and starting the emulators…');
+  const { site, url, stop } = await startPreview(USUAL_PORT);
+  const { seedDemo } = await import('../seed/seedDemo');
+  const { checks, logins } = await seedDemo(cameras);
+  const link = await openRadioLink();
+  const dataLabel = file
+    ? `${checks.length} cameras from ${path.basename(file)}`
+    : `${checks.length} made-up checks, none of them real`;
+  const routes = planRoutes(checks, Date.now());
+  site.use(
+    demoEndpoints(
+      {
+        runId: randomUUID(),
+        dataLabel,
+        emulators: link.addresses,
+        routes,
+        logins,
+      },
+      link,
+    ),
+  );
+
+  console.log(
+    `Seeded ${dataLabel}.\n\nKiekuit is at ${url}\n\nCtrl-C stops it.`,
+  );
+  await untilInterrupted();
+  console.log('\nStopping the emulators…');
+  link.close();
+  await stop();
+}
+
+program
+  .name('npm run demo --')
+  .description('Runs the app in a browser, against local Firebase emulators.')
+  .option('--cameras <file>', 'import this file instead of made-up checks')
+  .action(runDemo)
+  .parseAsync()
+  .catch((error: Error) => program.error(error.message));

@@ -1,0 +1,79 @@
+import type { Conditions } from '../../hardware/hardware.types';
+import type { PhoneControls } from '../phone/switchOn';
+import { Flip, Group, Menu } from './controls';
+import { demoServer } from './demoServer';
+import { useObserved } from './hooks';
+
+const LOCATION_OPTIONS = {
+  denied: 'Not asked yet',
+  whileUsing: 'While using',
+  always: 'Always',
+  blocked: 'Never',
+};
+const LANGUAGE_OPTIONS = { en: 'English', nl: 'Nederlands' };
+const REFUSE_ALL: Conditions['refusals'] = {
+  whileUsing: 'blocked',
+  always: 'blocked',
+  notifications: 'blocked',
+};
+
+export function ConditionsGroup({ phone }: { phone: PhoneControls }) {
+  const { set, changeInSettings } = phone;
+  const now = useObserved(phone.conditions);
+
+  async function setOnline(online: boolean) {
+    await demoServer.setOnline(online);
+    set({ online });
+  }
+
+  return (
+    <Group icon="smartphone" title="Phone">
+      <div className="pairs">
+        <Flip label="Network" value={now.online} onChange={setOnline} />
+        <Flip
+          label="Screen locked"
+          value={!now.foreground}
+          onChange={isLocked => set({ foreground: !isLocked })}
+        />
+        <Flip label="GPS" value={now.gps} onChange={gps => set({ gps })} />
+        <Flip
+          label="Mock location"
+          value={now.mocked}
+          onChange={mocked => set({ mocked })}
+        />
+        <Flip
+          label="Precise location"
+          value={now.preciseLocation}
+          onChange={preciseLocation => changeInSettings({ preciseLocation })}
+        />
+        <Flip
+          label="Rooted"
+          value={now.rooted}
+          onChange={rooted => changeInSettings({ rooted })}
+        />
+        <Flip
+          label="Notifications"
+          value={now.notifications}
+          onChange={notifications => changeInSettings({ notifications })}
+        />
+        <Flip
+          label="Refuse prompts"
+          value={'always' in now.refusals}
+          onChange={refuses => set({ refusals: refuses ? REFUSE_ALL : {} })}
+        />
+      </div>
+      <Menu
+        label="Location permission"
+        value={now.location}
+        options={LOCATION_OPTIONS}
+        onChange={location => changeInSettings({ location })}
+      />
+      <Menu
+        label="Language"
+        value={now.language}
+        options={LANGUAGE_OPTIONS}
+        onChange={language => changeInSettings({ language })}
+      />
+    </Group>
+  );
+}

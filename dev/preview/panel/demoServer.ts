@@ -1,0 +1,11 @@
+import type { HeldMail } from '../../automation/heldMail';
+import type { Demo } from '../../demo/demo.types';
+
+const read = async (path: string) => (await fetch(path)).json();
+
+export const demoServer = {
+  describe: (): Promise<Demo> => read('/demo'),
+  mail: (): Promise<HeldMail[]> => read('/demo/mail'),
+  setOnline: (online: boolean) =>
+    fetch(`/demo/online/${online}`, { method: 'PUT' }),
+};
