@@ -87,7 +87,8 @@ export function gpxPoints(text: string): TrackPoint[] {
       lat: texts.lat,
       lng: texts.lon,
       speed: texts.speed,
-      heading: texts.course ?? texts.bearing ?? texts.heading,
+      // Not <heading>: OsmAnd keeps the phone's compass there.
+      heading: texts.course ?? texts.bearing,
       accuracy: texts.accuracy ?? texts.hacc,
     };
     return { line: lineOf(element), cells };

@@ -1,6 +1,8 @@
 import { metresToCheck } from '../../domain/checks/placement';
+import { chordDeg } from '../../domain/drive/sections/direction';
 import { KMH_PER_MPS } from '../../domain/geo/fix';
-import { pointAt } from '../../domain/geo/sphere';
+import { angleBetweenDeg, pointAt } from '../../domain/geo/sphere';
+import type { Check } from '../../domain/records/check';
 import { SECOND_MS } from '../../domain/time/durations';
 import { driveThrough } from './driveThrough';
 import { fixesAlong, momentAt } from './fixesAlong';
@@ -12,6 +14,8 @@ import { placeOn, routeThrough, type Place } from './route';
 
 const START_M = 2500;
 const WIDEST_STRAY_M = 450;
+const WIDEST_END_DEG = 60;
+const WIDEST_TURN_DEG = 120;
 const MEDIAN_M = 25;
 const JAM_CHANCE = 0.3;
 const TUNNEL_CHANCE = 0.2;
@@ -19,25 +23,32 @@ const TUNNEL_CHANCE = 0.2;
 const across = (place: Place) =>
   pointAt(place, place.headingDeg - 90, MEDIAN_M);
 
-/** Draws roads until one stays as close to its line as real sections do. */
+/** Real sections stay near their line, and do not loop or end side-on. */
+function isThroughRoad(section: Check, { route }: Road, lengthM: number) {
+  const offChordDeg = (metres: number) =>
+    angleBetweenDeg(placeOn(route, metres).headingDeg, chordDeg(section));
+  const endM = START_M + lengthM;
+  return (
+    Math.max(offChordDeg(START_M), offChordDeg(endM)) <= WIDEST_END_DEG &&
+    route.vertices.every(
+      vertex =>
+        vertex.alongM < START_M ||
+        (offChordDeg(vertex.alongM) <= WIDEST_TURN_DEG &&
+          (vertex.alongM > endM ||
+            metresToCheck(vertex, section) <= WIDEST_STRAY_M)),
+    )
+  );
+}
+
 function roadWithSection(random: Random) {
+  const kind = random.oneOf(ROAD_KINDS);
+  const lengthM = random.between(700, 6000);
   for (;;) {
-    const lengthM = random.between(700, 8000);
-    const road = randomRoad(
-      random,
-      random.oneOf(ROAD_KINDS),
-      lengthM + 2 * START_M,
-    );
+    const road = randomRoad(random, kind, lengthM + 2 * START_M);
     const start = placeOn(road.route, START_M);
     const end = placeOn(road.route, START_M + lengthM);
     const own = plantSection('own', start, end);
-    const strays = road.route.vertices.some(
-      vertex =>
-        vertex.alongM > START_M &&
-        vertex.alongM < START_M + lengthM &&
-        metresToCheck(vertex, own) > WIDEST_STRAY_M,
-    );
-    if (!strays) {
+    if (isThroughRoad(own, road, lengthM)) {
       const opposite = plantSection('opposite', across(end), across(start));
       return { road, lengthM, checks: [own, opposite] };
     }

@@ -1,6 +1,6 @@
 import { angleBetweenDeg } from '../geo/sphere';
 import type { Check } from '../records/check';
-import { currentRecord, type Scene } from './scene';
+import { currentRecord, turningDeg, type Scene } from './scene';
 import { entryDeg } from './sections/direction';
 import { sight, sightAhead, type Sighting } from './sightings';
 import { HORIZON_M } from './surroundings';
@@ -10,7 +10,7 @@ import type { Encounter } from './warnings/encounter';
 const TO_ENTER = { rangeM: HORIZON_M - 100, coneDeg: 20, offHeadingDeg: 45 };
 const TO_STAY = { rangeM: HORIZON_M, coneDeg: 60, offHeadingDeg: 75 };
 const NEARER_BY_M = 50;
-/** Further off its trend, the car is turning and its course sweeps the land. */
+/** In a sharper turn, the course sweeps over checks that are not on the way. */
 const TURNING_DEG = 20;
 
 function isForOtherTraffic(
@@ -42,18 +42,9 @@ function stillAhead(
   const stays =
     sighting.distanceM <= TO_STAY.rangeM &&
     (liesAlong(scene.car.courseDeg) ||
-      liesAlong(scene.leg.to.odometer.trendDeg)) &&
+      liesAlong(scene.leg.to.odometer.stride?.courseDeg ?? null)) &&
     !isForOtherTraffic(sighting, TO_STAY.offHeadingDeg, shown);
   return stays ? sighting : null;
-}
-
-function isTurning({ car: { courseDeg }, leg }: Scene): boolean {
-  const { trendDeg } = leg.to.odometer;
-  return (
-    courseDeg !== null &&
-    trendDeg !== null &&
-    angleBetweenDeg(courseDeg, trendDeg) > TURNING_DEG
-  );
 }
 
 /**
@@ -69,7 +60,7 @@ export function nextCheck(
     return shown[0];
   }
   const kept = previous ? stillAhead(previous, shown, scene) : null;
-  if (isTurning(scene)) {
+  if (Math.abs(turningDeg(scene)) > TURNING_DEG) {
     return kept;
   }
   const rangeM = kept

@@ -1,4 +1,5 @@
 import { isActive } from '../checks/liveness';
+import { turnDeg } from '../geo/sphere';
 import type { Check, CheckType } from '../records/check';
 import type { Motion, WarningSettings } from './drive.types';
 import type { Leg } from './fixes/tracker';
@@ -7,6 +8,7 @@ import type { Leg } from './fixes/tracker';
 export interface Scene {
   car: Motion;
   leg: Leg;
+  sureLegs: readonly Leg[];
   nearby: readonly Check[];
   settings: WarningSettings;
   now: number;
@@ -23,4 +25,12 @@ export function currentRecord(known: Check, scene: Scene): Check | null {
     ? known
     : scene.nearby.find(({ id }) => id === known.id);
   return check && isWatched(check, scene) ? check : null;
+}
+
+/** How far the car has turned since its last stride; negative is to the left. */
+export function turningDeg({ car: { courseDeg }, leg }: Scene): number {
+  const { stride } = leg.to.odometer;
+  return stride && courseDeg !== null
+    ? turnDeg(stride.courseDeg, courseDeg)
+    : 0;
 }

@@ -93,13 +93,14 @@ export function stepDrive(
   fix: Fix,
   { indexes, settings, now }: DriveContext,
 ): DriveStep {
-  const { tracker, leg } = trackFix(state.tracker, fix);
+  const { tracker, leg, sureLegs } = trackFix(state.tracker, fix);
   if (!leg) {
     return { state: { ...state, tracker }, view: state.view, events: [] };
   }
   const car = leg.to.motion;
   const surroundings = surroundingsAt(state.surroundings, car, indexes);
-  const scene = { car, leg, nearby: surroundings.checks, settings, now };
+  const nearby = surroundings.checks;
+  const scene = { car, leg, sureLegs, nearby, settings, now };
 
   const { sections, events: results } = stepSections(state.sections, scene);
   const followed = followEncounters(state.encounters, scene);

@@ -1,56 +1,68 @@
+import { KMH_PER_MPS } from '../../geo/fix';
 import {
+  angleBetweenDeg,
   bearingDeg,
   metresBetween,
   RAD_PER_DEG,
-  turnDeg,
 } from '../../geo/sphere';
 import type { Motion } from '../drive.types';
+import { speedBetweenMps } from './motionAt';
 
 /** Summing every fix would count GPS jitter as driving, most of all in a jam. */
 const STRIDE_M = 80;
-/** A longer stride spans missing fixes, so its bend has to be estimated. */
-const LONGEST_STRAIGHT_STRIDE_M = 200;
+const TUNNEL_M = 300;
+/** A sharper turn between strides is a junction, not a bend. */
 const SHARPEST_BEND_DEG = 75;
+
+/** The motion between two marks: steadier than a fix's, but behind it. */
+interface Stride {
+  chordM: number;
+  courseDeg: number;
+  speedKmh: number;
+}
 
 export interface Odometer {
   totalM: number;
-  /** Where the last whole stride ended, and the total there. */
+  /** The last whole stride, where it ended, and the total there. */
+  stride: Stride | null;
   mark: Motion;
   markM: number;
-  /** The direction of that stride: steadier than the course, but behind it. */
-  trendDeg: number | null;
 }
 
 export const startOdometer = (mark: Motion): Odometer => ({
   totalM: 0,
+  stride: null,
   mark,
   markM: 0,
-  trendDeg: null,
 });
 
-function slantRad(chordDeg: number, { courseDeg }: Motion): number {
-  const slantDeg = turnDeg(chordDeg, courseDeg ?? chordDeg);
-  const cappedDeg = Math.min(SHARPEST_BEND_DEG, Math.abs(slantDeg));
-  return Math.sign(slantDeg) * cappedDeg * RAD_PER_DEG;
+/**
+ * What a smooth curve through two strides adds to their chords. The longer
+ * takes more of the turn, so a tunnel bends to meet the road at both its ends.
+ */
+function bendM(before: Stride, chordM: number, courseDeg: number): number {
+  const bendDeg = angleBetweenDeg(before.courseDeg, courseDeg);
+  const radPerM =
+    (Math.min(SHARPEST_BEND_DEG, bendDeg) * RAD_PER_DEG) /
+    (before.chordM + chordM);
+  return ((before.chordM ** 3 + chordM ** 3) * radPerM ** 2) / 12;
 }
 
-/** How much longer than its chord a smooth curve with these two courses is. */
-function bendFactor(from: Motion, to: Motion): number {
-  const chordDeg = bearingDeg(from, to);
-  const entry = slantRad(chordDeg, from);
-  const exit = slantRad(chordDeg, to);
-  return 1 + (2 * entry * entry - entry * exit + 2 * exit * exit) / 30;
-}
-
-export function advanceOdometer(
-  { mark, markM, trendDeg }: Odometer,
-  to: Motion,
-): Odometer {
-  const chordM = metresBetween(mark, to);
-  if (chordM < STRIDE_M) {
-    return { totalM: markM + chordM, mark, markM, trendDeg };
+export function advanceOdometer(odometer: Odometer, to: Motion): Odometer {
+  let { stride, mark, markM } = odometer;
+  let chordM = metresBetween(mark, to);
+  if (chordM >= STRIDE_M) {
+    const courseDeg = bearingDeg(mark, to);
+    const speedKmh = speedBetweenMps(mark, to) * KMH_PER_MPS;
+    markM += chordM + (stride ? bendM(stride, chordM, courseDeg) : 0);
+    stride = { chordM, courseDeg, speedKmh };
+    mark = to;
+    chordM = 0;
   }
-  const factor = chordM > LONGEST_STRAIGHT_STRIDE_M ? bendFactor(mark, to) : 1;
-  const totalM = markM + chordM * factor;
-  return { totalM, mark: to, markM: totalM, trendDeg: bearingDeg(mark, to) };
+  // A section may end just outside a tunnel, before the next stride is whole.
+  const pendingM =
+    stride && stride.chordM > TUNNEL_M && to.courseDeg !== null
+      ? bendM(stride, chordM, to.courseDeg)
+      : 0;
+  return { totalM: markM + chordM + pendingM, stride, mark, markM };
 }

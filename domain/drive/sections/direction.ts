@@ -2,9 +2,8 @@ import { sectionEnd } from '../../checks/placement';
 import { angleBetweenDeg, bearingDeg, type Point } from '../../geo/sphere';
 import type { Check } from '../../records/check';
 
-const OFF_HEADING_DEG = 50;
-/** Wider, as a winding road can set off well away from the line to its end. */
-const OFF_CHORD_DEG = 75;
+/** Wide, as a winding road can set off well away from the line to its end. */
+const OFF_ENTRY_DEG = 75;
 
 export const endOf = (section: Check): Point => sectionEnd(section) ?? section;
 
@@ -16,5 +15,4 @@ export const entryDeg = (section: Check) =>
 
 /** Does traffic on this course drive into the section, not out or across? */
 export const leadsInto = (section: Check, courseDeg: number) =>
-  angleBetweenDeg(courseDeg, entryDeg(section)) <=
-  (section.heading === null ? OFF_CHORD_DEG : OFF_HEADING_DEG);
+  angleBetweenDeg(courseDeg, entryDeg(section)) <= OFF_ENTRY_DEG;

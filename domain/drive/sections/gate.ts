@@ -5,9 +5,8 @@ import {
   type Point,
 } from '../../geo/sphere';
 import { MINUTE_MS } from '../../time/durations';
-import { speedBetweenMps } from '../fixes/motionAt';
+import { isJump } from '../fixes/plausibility';
 import type { Leg } from '../fixes/tracker';
-import { TOP_SPEED_MPS } from '../fixes/trail';
 
 /** A wide carriageway, a loosely placed record and GPS error together. */
 const HALF_WIDTH_M = 70;
@@ -31,15 +30,9 @@ function offsetFrom(gate: Point, facingDeg: number, car: Point) {
   return { pastM: east * sin + north * cos, asideM: east * cos - north * sin };
 }
 
-function canBeTimed({ from, to, isLeap }: Leg): boolean {
-  const durationMs = to.motion.at - from.motion.at;
-  return (
-    !isLeap ||
-    (durationMs > 0 &&
-      durationMs <= LONGEST_GAP_MS &&
-      speedBetweenMps(from.motion, to.motion) <= TOP_SPEED_MPS)
-  );
-}
+const canBeTimed = ({ from, to }: Leg) =>
+  to.motion.at - from.motion.at <= LONGEST_GAP_MS &&
+  !isJump(from.motion, to.motion);
 
 /** Where a leg crosses the line across the road at `gate`, going forward. */
 export function passageThrough(

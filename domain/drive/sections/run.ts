@@ -3,8 +3,9 @@ import { KMH_PER_MPS } from '../../geo/fix';
 import { bearingDeg, M_PER_DEG_LAT, metresBetween } from '../../geo/sphere';
 import type { Check } from '../../records/check';
 import { HOUR_MS, SECOND_MS } from '../../time/durations';
-import { surely, type Leg } from '../fixes/tracker';
+import type { Leg } from '../fixes/tracker';
 import { isWatched, type Scene } from '../scene';
+import { isCrawling } from '../warnings/warningRule';
 import { chordDeg, endOf, entryDeg, leadsInto } from './direction';
 import { passageThrough, type Passage } from './gate';
 
@@ -17,7 +18,6 @@ const LONGEST_RUN_MS = 2 * HOUR_MS;
 const GATE_SEARCH_M = 100;
 /** A leg this long shows the direction better than the course at its end. */
 const TELLING_LEG_M = 100;
-const CRAWLING_KMH = 20;
 
 /** One section that the car is driving through. */
 export interface Run {
@@ -38,14 +38,13 @@ function directionDeg({ from, to }: Leg, legM: number): number | null {
   if (legM >= TELLING_LEG_M) {
     return bearingDeg(from.motion, to.motion);
   }
-  const { speedKmh, courseDeg } = to.motion;
-  const isCrawling = (speedKmh ?? 0) <= CRAWLING_KMH;
-  return isCrawling ? (to.odometer.trendDeg ?? courseDeg) : courseDeg;
+  const { stride } = to.odometer;
+  return (stride && isCrawling(to.motion) ? stride : to.motion).courseDeg;
 }
 
-/** The sections whose start the car drove through on the last leg. */
-export function runsEntered(scene: Scene): Run[] {
-  const { leg, car } = scene;
+/** The sections whose start the car drove through on this leg. */
+export function runsEntered(leg: Leg, scene: Scene): Run[] {
+  const car = leg.to.motion;
   const legM = metresBetween(leg.from.motion, car);
   const latReach = (legM + GATE_SEARCH_M) / M_PER_DEG_LAT;
   const isCandidate = (check: Check) =>
@@ -61,26 +60,21 @@ export function runsEntered(scene: Scene): Run[] {
   });
 }
 
-export function exitOf({ check, entry }: Run, { leg }: Scene): Passage | null {
+export function exitOf({ check, entry }: Run, leg: Leg): Passage | null {
   const exit = passageThrough(endOf(check), chordDeg(check), leg);
   return exit && exit.at > entry.at ? exit : null;
 }
 
 /** The run one leg later; null once the driver has left the section midway. */
-export function continueRun(run: Run, { leg, car }: Scene): Run | null {
+export function continueRun(run: Run, { from, to }: Leg): Run | null {
   const { check, entry } = run;
-  const end = endOf(check);
-  const closestToEndM = Math.min(
-    run.closestToEndM,
-    metresBetween(leg.from.motion, end),
-  );
-  const hasLeft = surely(
-    leg,
-    ({ motion }) =>
-      metresToCheck(motion, check) > CORRIDOR_M ||
-      metresBetween(motion, end) > closestToEndM + TURNED_AWAY_M,
-  );
+  const car = to.motion;
+  const toEndM = metresBetween(car, endOf(check));
+  const closestToEndM = Math.min(run.closestToEndM, toEndM);
+  const hasLeft =
+    metresToCheck(car, check) > CORRIDOR_M ||
+    toEndM > closestToEndM + TURNED_AWAY_M;
   const isTimeLost =
-    car.at < leg.from.motion.at || car.at - entry.at > LONGEST_RUN_MS;
+    car.at < from.motion.at || car.at - entry.at > LONGEST_RUN_MS;
   return hasLeft || isTimeLost ? null : { check, entry, closestToEndM };
 }

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '../../time/durations';
 import type { DriveEvent, SectionProgress } from '../drive.types';
+import type { Leg } from '../fixes/tracker';
 import { limitsOf } from '../limits';
 import { isWatched, type Scene } from '../scene';
 import type { Passage } from './gate';
@@ -45,24 +46,24 @@ function resultOf(
   };
 }
 
-export function stepSections(
-  before: Sections,
-  scene: Scene,
-): { sections: Sections; events: DriveEvent[] } {
-  const entered = runsEntered(scene).filter(
-    ({ check }) => !before.runs.some(run => run.check.id === check.id),
+interface SectionStep {
+  sections: Sections;
+  events: readonly DriveEvent[];
+}
+
+function driveLeg(before: SectionStep, leg: Leg, scene: Scene): SectionStep {
+  const open = before.sections.runs.filter(run => isWatched(run.check, scene));
+  const entered = runsEntered(leg, scene).filter(
+    ({ check }) => !open.some(run => run.check.id === check.id),
   );
   const runs: Run[] = [];
-  const events: DriveEvent[] = [];
-  let { lastExit } = before;
-  for (const run of before.runs.concat(entered)) {
-    if (!isWatched(run.check, scene)) {
-      continue;
-    }
-    const exit = exitOf(run, scene);
-    const continued = exit ? null : continueRun(run, scene);
+  const events = [...before.events];
+  let { lastExit } = before.sections;
+  for (const run of open.concat(entered)) {
+    const exit = exitOf(run, leg);
+    const continued = continueRun(run, leg);
     if (exit) {
-      events.push(resultOf(run, exit, { ...before, lastExit }, scene.now));
+      events.push(resultOf(run, exit, { runs: open, lastExit }, scene.now));
       lastExit = exit;
     } else if (continued) {
       runs.push(continued);
@@ -70,6 +71,12 @@ export function stepSections(
   }
   return { sections: { runs, lastExit }, events };
 }
+
+export const stepSections = (sections: Sections, scene: Scene) =>
+  scene.sureLegs.reduce<SectionStep>(
+    (step, leg) => driveLeg(step, leg, scene),
+    { sections, events: [] },
+  );
 
 export function sectionProgress(
   { runs }: Sections,

@@ -2,7 +2,7 @@ import { metresToCheck } from '../../checks/placement';
 import { angleBetweenDeg, bearingDeg, metresBetween } from '../../geo/sphere';
 import type { Check } from '../../records/check';
 import type { Motion, Warning } from '../drive.types';
-import { surely, type Leg } from '../fixes/tracker';
+import type { Leg } from '../fixes/tracker';
 
 /** Closer than this, the car went by the check rather than turned off. */
 const DROVE_BY_M = 40;
@@ -61,13 +61,13 @@ export function isPassed(
 export const isBackOnCourse = ({ isShown, distanceM, closestM }: Encounter) =>
   !isShown && closestM > DROVE_BY_M && distanceM < closestM;
 
-export const mayWarnAgain = (
+export function mayWarnAgain(
   { check, distanceM, closestM }: Encounter,
-  leg: Leg,
-) => {
+  sureLegs: readonly Leg[],
+): boolean {
   const awayM = Math.max(REARM_BEYOND_M, closestM + CLEARLY_RECEDED_M);
   return (
     distanceM > awayM &&
-    surely(leg, ({ motion }) => metresBetween(motion, check) > awayM)
+    sureLegs.some(({ to }) => metresBetween(to.motion, check) > awayM)
   );
-};
+}

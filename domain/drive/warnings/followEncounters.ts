@@ -20,7 +20,7 @@ export function followEncounters(
       encounter.check = current ?? known.check;
       encounter.isShown = current !== null;
     }
-    if (!mayWarnAgain(encounter, scene.leg)) {
+    if (!mayWarnAgain(encounter, scene.sureLegs)) {
       encounters.push(encounter);
     }
   }

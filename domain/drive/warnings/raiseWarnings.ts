@@ -1,9 +1,10 @@
 import { metresBetween } from '../../geo/sphere';
 import type { Check } from '../../records/check';
-import type { Scene } from '../scene';
+import { currentRecord, type Scene } from '../scene';
+import { sight, type Sighting } from '../sightings';
 import { isBackOnCourse, type Encounter } from './encounter';
-import { mayFaceCar } from './rightSide';
-import { checksInRange } from './warningRule';
+import { isRoundLoop, mayFaceCar } from './rightSide';
+import { checksInRange, isCrawling } from './warningRule';
 
 /** Checks of one type this close together, as at a junction, sound as one. */
 const NEIGHBOUR_M = 150;
@@ -14,6 +15,30 @@ const speaksFor = (neighbour: Encounter, check: Check) =>
   (neighbour.isShown || neighbour.distanceM <= NEIGHBOUR_M) &&
   metresBetween(neighbour.check, check) <= NEIGHBOUR_M;
 
+const encounterWith = (
+  { check, distanceM }: Sighting,
+  level: Encounter['level'],
+  others: readonly Encounter[],
+): Encounter => ({
+  check,
+  level,
+  wasAnnounced:
+    level === 'full' && !others.some(other => speaksFor(other, check)),
+  isShown: true,
+  distanceM,
+  closestM: distanceM,
+});
+
+/** Checks that warned quietly, and that the road is now looping round to. */
+const quietOnLoop = (encounters: readonly Encounter[], scene: Scene) =>
+  encounters
+    .filter(({ level }) => level === 'quiet')
+    .map(({ check }) => sight(scene.car, check))
+    .filter(
+      sighting =>
+        isRoundLoop(sighting, scene) && currentRecord(sighting.check, scene),
+    );
+
 /** A check warns once per approach, and once more if quiet turns full. */
 export function raiseWarnings(
   before: readonly Encounter[],
@@ -21,24 +46,23 @@ export function raiseWarnings(
 ): { encounters: readonly Encounter[]; raised: Encounter[] } {
   let encounters = before;
   const raised: Encounter[] = [];
+  if (isCrawling(scene.car)) {
+    return { encounters, raised };
+  }
   const replace = (known: Encounter | undefined, encounter: Encounter) => {
     encounters = encounters.filter(other => other !== known).concat(encounter);
   };
-  for (const sighting of checksInRange(scene)) {
-    const { check, distanceM } = sighting;
+  const onLoop = quietOnLoop(before, scene);
+  for (const sighting of onLoop.concat(checksInRange(scene))) {
+    const { check } = sighting;
     const known = encounters.find(other => other.check.id === check.id);
-    const isFull = known?.level === 'full' || mayFaceCar(sighting, scene.car);
+    const isFull =
+      known?.level === 'full' ||
+      onLoop.includes(sighting) ||
+      mayFaceCar(sighting, scene);
     const level = isFull ? 'full' : 'quiet';
     if (known?.level !== level) {
-      const encounter: Encounter = {
-        check,
-        level,
-        wasAnnounced:
-          isFull && !encounters.some(other => speaksFor(other, check)),
-        isShown: true,
-        distanceM,
-        closestM: distanceM,
-      };
+      const encounter = encounterWith(sighting, level, encounters);
       raised.push(encounter);
       replace(known, encounter);
     } else if (isBackOnCourse(known)) {

@@ -1,24 +1,89 @@
+import { KMH_PER_MPS } from '../../geo/fix';
 import { RAD_PER_DEG, turnDeg } from '../../geo/sphere';
-import type { Motion } from '../drive.types';
+import { turningDeg, type Scene } from '../scene';
 import { leadsInto } from '../sections/direction';
 import type { Sighting } from '../sightings';
 
-/** Could this check be meant for the car? In doubt, it is. */
-export function mayFaceCar(
+// There is no road map, so each rule asks whether some ordinary piece of road
+// could bring the car to the check, facing the way that the check faces.
+
+const BEND = { missM: 90, totalDeg: 65, arriveDeg: 28 };
+/** With little time left to find out, a sharper bend is believed too. */
+const LAST_CALL = { seconds: 11, arriveDeg: 50 };
+const CORNER = { distanceM: 150, arriveDeg: 70 };
+const LOOP = { distanceM: 180, missM: 50, leaveDeg: 80, turningDeg: 20 };
+/** Any nearer, a car bound for the check would already be pointing its way. */
+const COMMITTED_SECONDS = 6;
+const CORNERING_KMH = 30;
+const BRAKING_SHARE = 0.85;
+
+/** The circular arc from the car to a check. Turns to the left are negative. */
+interface Arc {
+  distanceM: number;
+  seconds: number;
+  /** From the car's course to the bearing of the check. */
+  leaveDeg: number;
+  /** From that bearing to the check's heading; on a true arc the same again. */
+  arriveDeg: number;
+  /** How far beside the check the best-fitting arc runs. */
+  missM: number;
+}
+
+function arcTo(
   { check, distanceM, bearingDeg }: Sighting,
-  car: Motion,
-): boolean {
-  const courseDeg = car.courseDeg ?? bearingDeg;
-  if (check.heading === null) {
-    return check.type !== 'section' || leadsInto(check, courseDeg);
+  { car }: Scene,
+): Arc {
+  const leaveDeg = turnDeg(car.courseDeg ?? bearingDeg, bearingDeg);
+  const arriveDeg = turnDeg(bearingDeg, check.heading ?? bearingDeg);
+  const skewRad = ((leaveDeg - arriveDeg) / 2) * RAD_PER_DEG;
+  return {
+    distanceM,
+    seconds: (distanceM * KMH_PER_MPS) / (car.speedKmh ?? 0),
+    leaveDeg,
+    arriveDeg,
+    missM: distanceM * Math.abs(Math.sin(skewRad)),
+  };
+}
+
+const isRoundBend = ({ seconds, leaveDeg, arriveDeg, missM }: Arc) =>
+  missM <= BEND.missM &&
+  Math.abs(leaveDeg + arriveDeg) <= BEND.totalDeg &&
+  Math.abs(arriveDeg) <=
+    (seconds <= LAST_CALL.seconds ? LAST_CALL : BEND).arriveDeg;
+
+function mayTurnOff({ car, leg }: Scene): boolean {
+  const brakingKmh = BRAKING_SHARE * (leg.to.odometer.stride?.speedKmh ?? 0);
+  return (car.speedKmh ?? 0) <= Math.max(CORNERING_KMH, brakingKmh);
+}
+
+const isRoundCorner = (arc: Arc, scene: Scene) =>
+  arc.distanceM <= CORNER.distanceM &&
+  arc.seconds >= COMMITTED_SECONDS &&
+  Math.abs(arc.arriveDeg) <= CORNER.arriveDeg &&
+  mayTurnOff(scene);
+
+/** Could a check ahead be meant for this car? Without a heading, it is. */
+export function mayFaceCar(sighting: Sighting, scene: Scene): boolean {
+  const { check, bearingDeg } = sighting;
+  if (check.type === 'section') {
+    return leadsInto(check, scene.car.courseDeg ?? bearingDeg);
   }
-  const leaveDeg = turnDeg(courseDeg, bearingDeg);
-  const arriveDeg = turnDeg(bearingDeg, check.heading);
-  const missM =
-    distanceM * Math.abs(Math.sin(((leaveDeg - arriveDeg) / 2) * RAD_PER_DEG));
-  const slackDeg = 25 + Math.atan(20 / distanceM) / RAD_PER_DEG;
+  if (check.heading === null) {
+    return true;
+  }
+  const arc = arcTo(sighting, scene);
+  return isRoundBend(arc) || isRoundCorner(arc, scene);
+}
+
+/** On a cloverleaf, a check lies off to the side until the last few seconds. */
+export function isRoundLoop(sighting: Sighting, scene: Scene): boolean {
+  const { distanceM, seconds, leaveDeg, missM } = arcTo(sighting, scene);
   return (
-    (missM <= 120 && Math.abs(arriveDeg) <= slackDeg) ||
-    (distanceM <= 180 && Math.abs(arriveDeg) <= 80)
+    sighting.check.heading !== null &&
+    distanceM <= LOOP.distanceM &&
+    seconds >= COMMITTED_SECONDS &&
+    missM <= LOOP.missM &&
+    Math.abs(leaveDeg) <= LOOP.leaveDeg &&
+    turningDeg(scene) * Math.sign(leaveDeg) >= LOOP.turningDeg
   );
 }
