@@ -1,4 +1,4 @@
-import Supercluster from 'supercluster';
+import Supercluster, { type PointFeature } from 'supercluster';
 import type { Point } from '../geo/sphere';
 import type { Check } from '../records/check';
 import { covers, grownByShare, holds, type Bounds } from './bounds';
@@ -19,20 +19,20 @@ export type Clusterer = (viewport: Viewport, atMost: number) => MapSpot[];
 
 type Index = Supercluster<Check, object>;
 
-const RADIUS_PT = { mobile: 30, cameras: 56 };
+export const RADIUS_PT = { mobile: 30, cameras: 56 };
 const MAX_ZOOM = 22;
 /** In screens on each side, so that most moves find their clusters ready. */
 const CLUSTERED_AHEAD = 1;
 
+export const featureOf = (check: Check): PointFeature<Check> => ({
+  type: 'Feature',
+  properties: check,
+  geometry: { type: 'Point', coordinates: [check.lng, check.lat] },
+});
+
 function clustered(checks: Check[], zoom: number, radius: number): Index {
   const options = { radius, extent: WORLD_PT, minZoom: zoom, maxZoom: zoom };
-  return new Supercluster<Check, object>(options).load(
-    checks.map(check => ({
-      type: 'Feature',
-      properties: check,
-      geometry: { type: 'Point', coordinates: [check.lng, check.lat] },
-    })),
-  );
+  return new Supercluster<Check, object>(options).load(checks.map(featureOf));
 }
 
 function spotsIn(

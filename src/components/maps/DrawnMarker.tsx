@@ -6,7 +6,7 @@ import type { Palette } from '../../theme/palettes';
 import { toLatLng } from './coordinates';
 
 /** From the bottom up. */
-const LAYERS = ['cameras', 'position', 'mobile'] as const;
+const LAYERS = ['position', 'cameras', 'mobile'] as const;
 const ANCHORS = { centre: { x: 0.5, y: 0.5 }, tip: { x: 0.5, y: 1 } };
 const DRAWN_WITHIN_MS = 500;
 

@@ -23,13 +23,12 @@ export const list = {
       number: 'Starts at 1 each day',
       nearest: 'From where you are now',
     },
-    locationOff: 'Needs your location, which Kiekuit may not use',
-    noPosition: 'Needs your location, which has not been found yet',
-    allowLocation: 'Allow location',
+    locationOff:
+      'Nearest needs your location, which Kiekuit is not allowed to use.',
+    noPosition: 'Nearest needs your location, which has not been found yet.',
     fallback: 'Without your location, the newest checks come first.',
   },
   filter: {
-    open: 'Filter',
     openActive: 'Filter, {{count}} active',
     title: 'Filter',
     provinces: 'Provinces',

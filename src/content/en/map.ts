@@ -17,7 +17,7 @@ export const map = {
   locate: 'Show my position',
   wholeCountry: 'Show the whole country',
   locating: 'Looking for your position…',
-  locationOff:
-    'Kiekuit may not use your location. Allow it to see where you are.',
+  locationOff: 'Allow location to see where you are on the map.',
+  allowLocation: 'Allow location',
   empty: 'No checks yet. New reports appear here at once.',
 };

@@ -25,13 +25,12 @@ export const list: typeof english = {
       number: 'Begint elke dag bij 1',
       nearest: 'Vanaf waar je nu bent',
     },
-    locationOff: 'Kan alleen als Kiekuit je locatie mag gebruiken',
-    noPosition: 'Kan pas als je locatie is gevonden',
-    allowLocation: 'Locatie toestaan',
+    locationOff:
+      'Sorteren op afstand kan alleen als Kiekuit je locatie mag gebruiken.',
+    noPosition: 'Sorteren op afstand kan zodra je locatie is gevonden.',
     fallback: 'Zonder je locatie staan de nieuwste controles bovenaan.',
   },
   filter: {
-    open: 'Filteren',
     openActive: 'Filteren, {{count}} actief',
     title: 'Filteren',
     provinces: 'Provincies',

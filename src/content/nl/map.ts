@@ -19,7 +19,7 @@ export const map: typeof english = {
   locate: 'Toon mijn positie',
   wholeCountry: 'Toon heel Nederland',
   locating: 'Je positie wordt gezocht…',
-  locationOff:
-    'Kiekuit mag je locatie niet gebruiken. Sta dat toe om te zien waar je bent.',
+  locationOff: 'Sta locatie toe om op de kaart te zien waar je bent.',
+  allowLocation: 'Locatie toestaan',
   empty: 'Nog geen controles. Nieuwe meldingen zie je hier meteen.',
 };

@@ -1,1 +1,111 @@
-export const CheckListScreen = () => null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { FILTER_PARTS, filterCount } from '../../../../domain/lists/filters';
+import type { CheckType } from '../../../../domain/records/check';
+import { Banner } from '../../../components/common/Banner';
+import { IconButton } from '../../../components/common/IconButton';
+import { Column, layout, Row } from '../../../components/common/Layout';
+import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { usePalette } from '../../../contexts/PaletteContext';
+import { space } from '../../../theme/metrics';
+import { SyncBanner } from '../SyncBanner';
+import { CheckRows } from './CheckRows';
+import { FilterChips } from './FilterChips';
+import { FilterSheet } from './FilterSheet';
+import { NoRows } from './NoRows';
+import { Segments } from './Segments';
+import { SortSheet } from './SortSheet';
+import { useFilters } from './useFilters';
+import { useSegmentRows } from './useSegmentRows';
+
+export function CheckListScreen() {
+  const { t } = useTranslation();
+  const { text, accents } = usePalette();
+  const [type, setType] = useState<CheckType>('mobile');
+  const [sheet, setSheet] = useState<'sort' | 'filter' | null>(null);
+  const { rows, counts, order, from, hiddenCount, isFallbackOrder } =
+    useSegmentRows(type);
+  const parts = FILTER_PARTS[type];
+  const filters = useFilters(parts);
+  const count = filterCount(filters);
+  const closeSheet = () => setSheet(null);
+
+  const actions = (
+    <Row gap="xs">
+      {type === 'mobile' && (
+        <IconButton
+          icon="swap-vert"
+          label={t('list.sort.open')}
+          color={text}
+          onPress={() => setSheet('sort')}
+        />
+      )}
+      {parts.length > 0 && (
+        <IconButton
+          icon="filter-list"
+          label={
+            count > 0
+              ? t('list.filter.openActive', { count })
+              : t('list.filter.title')
+          }
+          color={count > 0 ? accents.info.ink : text}
+          onPress={() => setSheet('filter')}
+          style={count > 0 && { backgroundColor: accents.info.tint }}
+        />
+      )}
+    </Row>
+  );
+
+  const notices = (
+    <>
+      <SyncBanner style={styles.notice} />
+      {isFallbackOrder && (
+        <View style={styles.notice}>
+          <Banner
+            accent="info"
+            icon="location-off"
+            text={t('list.sort.fallback')}
+          />
+        </View>
+      )}
+      <FilterChips parts={parts} style={styles.chips} />
+    </>
+  );
+
+  return (
+    <Column fill>
+      <ScreenHeader
+        icon="format-list-bulleted"
+        title={t('list.title')}
+        subtitle={t(`list.order.${order}`)}
+        actions={actions}
+      />
+      <SafeAreaView edges={['left', 'right']} style={layout.fill}>
+        <Segments counts={counts} value={type} onChange={setType} />
+        <CheckRows
+          // Another segment or order starts at the top.
+          key={`${type}:${order}`}
+          rows={rows}
+          from={from}
+          header={notices}
+          blank={
+            <NoRows
+              type={type}
+              hiddenCount={hiddenCount}
+              onClearFilters={filters.clear}
+            />
+          }
+        />
+      </SafeAreaView>
+      {sheet === 'sort' && <SortSheet order={order} onClose={closeSheet} />}
+      {sheet === 'filter' && <FilterSheet parts={parts} onClose={closeSheet} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingBottom: space.md },
+  chips: { marginTop: -space.xs, paddingBottom: space.sm },
+});

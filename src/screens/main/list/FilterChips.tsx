@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
 import { filterCount, type FilterPart } from '../../../../domain/lists/filters';
 import { Chip, ChipRow } from '../../../components/common/Chip';
 import { useFilters } from './useFilters';
 
+interface Props extends Pick<ViewProps, 'style'> {
+  parts: readonly FilterPart[];
+}
+
 /** The active filters; a tap removes one. */
-export function FilterChips({ parts }: { parts: readonly FilterPart[] }) {
+export function FilterChips({ parts, style }: Props) {
   const { t } = useTranslation();
   const filters = useFilters(parts);
   const chip = (name: string, remove: () => void) => (
@@ -18,7 +23,7 @@ export function FilterChips({ parts }: { parts: readonly FilterPart[] }) {
     />
   );
   return filterCount(filters) === 0 ? null : (
-    <ChipRow>
+    <ChipRow style={style}>
       {filters.provinces.map(name =>
         chip(name, () => filters.toggleProvince(name)),
       )}

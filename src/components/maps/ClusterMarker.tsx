@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Cluster } from '../../../domain/maps/clusterer';
+import { usePalette } from '../../contexts/PaletteContext';
+import { radius, space } from '../../theme/metrics';
+import { CHECK_ICONS } from '../checks/checkIcons';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Layout';
+import { DrawnMarker } from './DrawnMarker';
+
+interface Props {
+  cluster: Cluster;
+  onPress: (cluster: Cluster) => void;
+}
+
+/** Cameras cluster in a quiet colour, so that mobile checks stand out. */
+export function ClusterMarker({ cluster, onPress }: Props) {
+  const { t } = useTranslation();
+  const { accents, onPrimary, card, caption } = usePalette();
+  const { family, count } = cluster;
+  const { icon, ink, ...paint } =
+    family === 'mobile'
+      ? {
+          icon: CHECK_ICONS.mobile,
+          ink: onPrimary,
+          backgroundColor: accents.mobile.ink,
+          borderColor: onPrimary,
+        }
+      : {
+          icon: CHECK_ICONS.fixed,
+          ink: accents.neutral.ink,
+          backgroundColor: card,
+          borderColor: caption,
+        };
+  return (
+    <DrawnMarker
+      at={cluster}
+      anchor="centre"
+      layer={family}
+      aria-label={t(`map.cluster.${family}`, { count })}
+      onPress={() => onPress(cluster)}
+    >
+      <Row collapsable={false} style={[styles.pill, paint]}>
+        <Icon name={icon} size={14} color={ink} />
+        <AppText
+          variant="caption"
+          color={ink}
+          allowFontScaling={false}
+          style={styles.count}
+        >
+          {count}
+        </AppText>
+      </Row>
+    </DrawnMarker>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    gap: 2,
+    height: 30,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
+  count: { fontWeight: '700' },
+});

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
+import { askAccess, openSystemSettings } from '../../store/phoneActions';
+
+/** Asks while the phone still will, and opens its settings after that. */
+export function AllowLocationButton() {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const isBlocked = useStoreValue(
+    ({ phone }) => phone.access?.location === 'blocked',
+  );
+  return (
+    <Button
+      look="outlined"
+      label={t(isBlocked ? 'common.openSystemSettings' : 'map.allowLocation')}
+      onPress={() =>
+        isBlocked
+          ? dispatch(openSystemSettings())
+          : dispatch(askAccess('whileUsing'))
+      }
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { metresToCheck } from '../../../../domain/checks/placement';
+import type { Point } from '../../../../domain/geo/sphere';
+import type { Check } from '../../../../domain/records/check';
+import { CheckCard } from '../../../components/checks/CheckCard';
+import { usePalette } from '../../../contexts/PaletteContext';
+import { useOpenCheck } from '../../../hooks/useOpenCheck';
+import { useStoreDispatch } from '../../../hooks/useStore';
+import { useValueInView } from '../../../hooks/useValueInView';
+import { selectNow } from '../../../store/slices/phoneSlice';
+import { refreshChecks } from '../../../store/sync/refreshChecks';
+import { size, space } from '../../../theme/metrics';
+import { useHeldUnderFinger } from './useHeldUnderFinger';
+
+interface Props {
+  rows: readonly Check[];
+  /** Where distances are measured from; null shows none. */
+  from: Point | null;
+  header: ReactElement;
+  blank: ReactElement;
+}
+
+/** A row that arrives above those in view must not push them down. */
+const KEEP_PLACE = {
+  minIndexForVisible: 0,
+  autoscrollToTopThreshold: space.huge,
+};
+
+export function CheckRows({ rows, from, header, blank }: Props) {
+  const palette = usePalette();
+  const dispatch = useStoreDispatch();
+  const now = useValueInView(selectNow);
+  const open = useOpenCheck();
+  const { shown, handlers } = useHeldUnderFinger(rows);
+  const [isPulled, setPulled] = useState(false);
+  const list = useRef<FlatList<Check>>(null);
+  useScrollToTop(list);
+
+  async function refresh() {
+    setPulled(true);
+    await dispatch(refreshChecks());
+    setPulled(false);
+  }
+
+  const renderRow = useCallback(
+    ({ item }: { item: Check }) => (
+      <View style={styles.row}>
+        <CheckCard
+          check={item}
+          now={now}
+          distanceM={from ? metresToCheck(from, item) : undefined}
+          onOpen={open}
+        />
+      </View>
+    ),
+    [now, from, open],
+  );
+
+  return (
+    <FlatList
+      ref={list}
+      data={shown}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      ListEmptyComponent={blank}
+      initialNumToRender={6}
+      windowSize={5}
+      maintainVisibleContentPosition={KEEP_PLACE}
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <RefreshControl
+          refreshing={isPulled}
+          onRefresh={refresh}
+          tintColor={palette.primary}
+          colors={[palette.primary]}
+          progressBackgroundColor={palette.card}
+        />
+      }
+      {...handlers}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+  },
+  row: { paddingBottom: space.md },
+});
