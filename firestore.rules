@@ -20,11 +20,11 @@ service cloud.firestore {
         && profile.bannedUntil > request.time;
     }
 
+    // size() would count an emoji twice, where the app's form counts it once.
     function isDisplayName(name) {
       return name is string
         && name == name.trim()
-        && name.size() >= 3
-        && name.size() <= 20;
+        && name.matches('.{3,20}');
     }
 
     // Closed checks too: that is how phones learn that they closed.

@@ -39,8 +39,9 @@ async function planVote(
 
   if (decision.vote) {
     writes.create(earlierVote.ref, decision.vote);
-    writes.update(voter, decision.voterChanges);
   }
+  // Also for a withdrawal: no receipt may land once the account is deleted.
+  writes.update(voter, { id: voter.id, ...decision.voterChanges });
   const { status, confirmCount, goneCount } = await applyVerdict(
     writes,
     check,

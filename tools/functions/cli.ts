@@ -1,7 +1,6 @@
 import { execSync } from 'node:child_process';
 import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
-import config from '../../firebase.json';
 import { buildFunctions } from './buildFunctions';
 
 const LOCK_FILE = 'package-lock.json';
@@ -17,4 +16,4 @@ async function buildForDeployment(folder: string): Promise<void> {
   console.log(`The functions package is in ${folder}`);
 }
 
-void buildForDeployment(config.functions.source);
+void buildForDeployment('out/functions');

@@ -103,12 +103,12 @@ describe('the table notices a loosened rule', () => {
       'owner: set a paid flag',
     ],
     dropping(
-      /name is string\s+&& name == name.trim\(\)/,
+      'isDisplayName(request.resource.data.displayName)',
       'owner: a list as a name',
     ),
     dropping('name == name.trim()', 'owner: a name of spaces'),
-    dropping('name.size() >= 3', 'owner: a name of 2'),
-    dropping('name.size() <= 20', 'owner: a name of 21'),
+    ['{3,20}', '{2,20}', 'owner: a name of 2'],
+    ['{3,20}', '{3,21}', 'owner: a name of 21'],
     [
       'match /checks/{checkId}',
       'match /{any}/{id}',
