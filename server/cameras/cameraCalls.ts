@@ -1,6 +1,6 @@
 import {
   requireImportable,
-  requireInCountry,
+  requireSoundPlace,
 } from '../../domain/cameras/admission';
 import { moderatorCallable } from '../calls/callable';
 import { createCamera, editCamera, retire } from './editCameras';
@@ -9,7 +9,7 @@ import { runImport } from './importCameras';
 export const saveCamera = moderatorCallable(
   'saveCamera',
   async ({ checkId, camera }, moderator) => {
-    requireInCountry(camera);
+    requireSoundPlace(camera, 'camera');
     const { id, number } = await (checkId === null
       ? createCamera(camera, moderator)
       : editCamera(checkId, camera, moderator));

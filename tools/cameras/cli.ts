@@ -1,20 +1,11 @@
 import { program } from 'commander';
 import type { ImportOptions } from './backendCommands';
-import { readCameraFile, type CameraFile } from './readCameraFile';
+import { readAloud } from './readAloud';
 import { CAMERA_FORMATS } from './sources/entriesIn';
-import { describeCamera, describeFindings, summariseFile } from './wording';
+import { describeCamera, summariseFile } from './wording';
 
 /** Loaded when needed, so that `check` starts without Firebase. */
 const backend = () => import('./backendCommands');
-
-function readAloud(path: string): CameraFile {
-  const file = readCameraFile(path);
-  describeFindings(file).forEach(line => console.error(line));
-  if (file.cameras.length === 0) {
-    throw new Error(`${path}: the file holds no camera that can be imported`);
-  }
-  return file;
-}
 
 function check(path: string, { json }: { json: boolean }): void {
   const file = readAloud(path);

@@ -1,36 +1,58 @@
-import { printParseErrorCode, visit } from 'jsonc-parser';
+import {
+  printParseErrorCode,
+  visit,
+  type JSONPath,
+  type JSONVisitor,
+} from 'jsonc-parser';
 import { FileError } from './fileError';
 
 const MAX_DEPTH = 32;
+const MAX_ITEMS = 500_000;
+/** Inside the document and inside one of its lists. */
+const ITEM_DEPTH = 2;
 
 /** "CloseBraceExpected" becomes "close brace expected". */
 const inWords = (code: string) => code.replace(/\B[A-Z]/g, ' $&').toLowerCase();
 
-/** Parses JSON, and finds the line of each object in its top-level lists. */
+/** Parses JSON, and finds the line of each item in its top-level lists. */
 export function parseJson(text: string) {
   const lines = new Map<string, number>();
   let depth = 0;
 
-  function enter(line: number): void {
-    depth += 1;
+  function locate(linesAbove: number, path: () => JSONPath): void {
+    if (depth === ITEM_DEPTH) {
+      lines.set(path().join('/'), linesAbove + 1);
+    }
+    if (lines.size > MAX_ITEMS) {
+      throw new FileError(`the file lists more than ${MAX_ITEMS} items`);
+    }
     if (depth > MAX_DEPTH) {
-      throw new FileError(`line ${line}: nested more than ${MAX_DEPTH} deep`);
+      throw new FileError(
+        `line ${linesAbove + 1}: nested more than ${MAX_DEPTH} deep`,
+      );
     }
   }
-  function leave(): void {
+  const enter: JSONVisitor['onObjectBegin'] = (
+    _offset,
+    _length,
+    linesAbove,
+    _column,
+    path,
+  ) => {
+    locate(linesAbove, path);
+    depth += 1;
+  };
+  const leave = () => {
     depth -= 1;
-  }
+  };
 
   visit(
     text,
     {
-      onObjectBegin(_offset, _length, linesAbove, _column, path) {
-        if (depth === 2) {
-          lines.set(path().join('/'), linesAbove + 1);
-        }
-        enter(linesAbove + 1);
-      },
-      onArrayBegin: (_offset, _length, linesAbove) => enter(linesAbove + 1),
+      onLiteralValue: (_value, _offset, _length, linesAbove, _column, path) =>
+        locate(linesAbove, path),
+      onObjectBegin: enter,
+      onArrayBegin: enter,
       onObjectEnd: leave,
       onArrayEnd: leave,
       onError(code, _offset, _length, linesAbove) {

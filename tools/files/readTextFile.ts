@@ -35,8 +35,9 @@ export function readTextFile<Parsed>(
     return parse(text);
   } catch (error) {
     if (error instanceof FileError) {
-      const advice = error instanceof FormatError ? formats : '';
-      throw new FileError(`${path}: ${error.message}\n${advice}`.trimEnd());
+      const advice =
+        error instanceof FormatError && formats ? `. ${formats}` : '';
+      throw new FileError(`${path}: ${error.message}${advice}`);
     }
     throw error;
   }

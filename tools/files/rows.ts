@@ -13,7 +13,6 @@ const LINE_BREAK = /\r\n|\n|\r/;
 const MAX_PREAMBLE_LINES = 100;
 const MAX_LINES = 500_000;
 const MAX_LINE_CHARS = 20_000;
-const OVERLONG_LINE = new RegExp(`^.{${MAX_LINE_CHARS + 1}}`, 'm');
 
 const LENIENT = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -32,9 +31,6 @@ function splitRows(text: string, delimiter: string): Row[] {
     cell.startsWith('"') && LINE_BREAK.test(cell) && cell.includes(delimiter);
 
   function collect(cells: string[]): null {
-    if (line > MAX_LINES) {
-      throw new FileError(`the file has more than ${MAX_LINES} lines`);
-    }
     if (cells.some(hasSwallowedRows)) {
       throw unbalancedQuote(line);
     }
@@ -59,22 +55,24 @@ const cellsOfLine = (line: string, delimiter: string): string[] =>
   [];
 
 /**
- * The filled rows from the first that `isStart` accepts, split by whichever
- * separator makes it do so. None when there is no such row.
+ * The filled rows, split by whichever separator makes `isStart` accept one near
+ * the top. None when no separator does.
  */
-export function rowsFrom(
+export function readRows(
   text: string,
   isStart: (cells: string[]) => boolean,
 ): Row[] {
-  if (OVERLONG_LINE.test(text)) {
+  const lines = text.split(LINE_BREAK, MAX_LINES + 1);
+  if (lines.length > MAX_LINES) {
+    throw new FileError(`the file has more than ${MAX_LINES} lines`);
+  }
+  if (lines.some(({ length }) => length > MAX_LINE_CHARS)) {
     throw new FormatError(`a line has more than ${MAX_LINE_CHARS} characters`);
   }
-  for (const line of text.split(LINE_BREAK, MAX_PREAMBLE_LINES)) {
+  for (const line of lines.slice(0, MAX_PREAMBLE_LINES)) {
     const separator = SEPARATORS.find(each => isStart(cellsOfLine(line, each)));
     if (separator) {
-      const rows = splitRows(text, separator);
-      const start = rows.findIndex(({ cells }) => isStart(cells));
-      return start < 0 ? [] : rows.slice(start);
+      return splitRows(text, separator);
     }
   }
   return [];

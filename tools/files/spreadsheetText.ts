@@ -1,5 +1,5 @@
-/** What a spreadsheet would run as a formula, or turn into a number or date. */
-const NOT_TAKEN_AS_TEXT = /^'*([=+\-@＝＋－＠]|\d[\d\s.,:/%eE-]*$)/;
+/** What a spreadsheet would run, unquote, or turn into a number or date. */
+const NOT_TAKEN_AS_TEXT = /^'*(["=+\-@＝＋－＠]|\d[\d\s.,:/%eE-]*$)/;
 
 /** Marks text with the apostrophe that makes a spreadsheet leave it alone. */
 export const guardText = (text: string) =>

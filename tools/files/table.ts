@@ -1,6 +1,6 @@
 import { shown } from './cells';
 import { FileError, FormatError } from './fileError';
-import { rowsFrom, type Row } from './rows';
+import { readRows, type Row } from './rows';
 
 export interface Layout<Column extends string> {
   /** Each column's other titles, likeliest first. */
@@ -68,14 +68,14 @@ function refuseTwinTitles(header: Row, positions: Iterable<number>): void {
   }
 }
 
-export function underHeader<Column extends string>(
+/** Gives the function that puts a row's cells under the header's columns. */
+export function rowReader<Column extends string>(
   header: Row,
-  rows: Row[],
   layout: Layout<Column>,
-): TableRow<Column>[] {
+) {
   const positions = positionsIn(header.cells, layout);
   refuseTwinTitles(header, positions.values());
-  return rows.map(row => {
+  return (row: Row): TableRow<Column> => {
     const cells: TableRow<Column>['cells'] = {};
     for (const [column, position] of positions) {
       if (row.cells[position]) {
@@ -86,20 +86,29 @@ export function underHeader<Column extends string>(
       ? 'the row has more cells than the header; put quotes around a value that holds the separator'
       : null;
     return { line: row.line, cells, fault };
-  });
+  };
 }
 
-export const missingHeader = (required: readonly string[]) =>
-  new FormatError(`line 1: no header names the columns ${required.join(', ')}`);
+/** What stands above the header is a title or a comment. */
+export function splitAtHeader<Column extends string>(
+  rows: Row[],
+  layout: Layout<Column>,
+) {
+  const start = rows.findIndex(({ cells }) => isHeader(cells, layout));
+  const header = rows[start];
+  if (!header) {
+    const columns = layout.required.join(', ');
+    throw new FormatError(`line 1: no header names the columns ${columns}`);
+  }
+  return { header, body: rows.slice(start + 1) };
+}
 
 /** Reads CSV or TSV as people save it. */
 export function readTable<Column extends string>(
   text: string,
   layout: Layout<Column>,
 ): TableRow<Column>[] {
-  const [header, ...rows] = rowsFrom(text, cells => isHeader(cells, layout));
-  if (!header) {
-    throw missingHeader(layout.required);
-  }
-  return underHeader(header, rows, layout);
+  const rows = readRows(text, cells => isHeader(cells, layout));
+  const { header, body } = splitAtHeader(rows, layout);
+  return body.map(rowReader(header, layout));
 }

@@ -1,9 +1,16 @@
 import { z } from 'zod';
-import { underHeader } from '../../files/table';
+import type { Row } from '../../files/rows';
+import { rowReader } from '../../files/table';
 import { CAMERA_LAYOUT } from './columns';
 import type { Entry, Findings } from './entry';
 import { asTags, tagsSchema, wellFormed, type JsonItem } from './jsonItems';
-import type { OsmData, OsmNode, OsmRelation } from './osm.types';
+import {
+  addMember,
+  newRelation,
+  type OsmData,
+  type OsmNode,
+  type OsmRelation,
+} from './osmData';
 import { osmEntries, placeCells } from './osmEntries';
 
 const positionSchema = z
@@ -63,14 +70,8 @@ function osmData(features: Feature[], { skipped }: Findings): OsmData {
       const node = { id, line, tags, roads: [], ...geometry.coordinates };
       nodes.push(node);
       for (const { rel, role, reltags } of memberships) {
-        const relation = relations.get(rel) ?? {
-          id: `relation/${rel}`,
-          line,
-          tags: reltags,
-          roads: [],
-          members: [],
-        };
-        relation.members.push({ role, node });
+        const relation = relations.get(rel) ?? newRelation(rel, line, reltags);
+        addMember(relation, role, node);
         relations.set(rel, relation);
       }
     } else if (memberships.length === 0) {
@@ -82,23 +83,33 @@ function osmData(features: Feature[], { skipped }: Findings): OsmData {
 }
 
 /** Outside OpenStreetMap, properties are read as a table's columns. */
+function propertyReader() {
+  const readers = new Map<string, (row: Row) => Entry>();
+  return ({ line, tags }: Feature) => {
+    const header = { line, cells: Object.keys(tags) };
+    const key = JSON.stringify(header.cells);
+    const read = readers.get(key) ?? rowReader(header, CAMERA_LAYOUT);
+    readers.set(key, read);
+    const cells = header.cells.map(title => tags[title] ?? '');
+    return read({ line, cells }).cells;
+  };
+}
+
 function plainEntries(features: Feature[], { skipped }: Findings): Entry[] {
-  return features.flatMap(({ id, line, tags, geometry }) => {
+  const cellsOf = propertyReader();
+  return features.flatMap(feature => {
+    const { id, line, geometry } = feature;
     if (!('coordinates' in geometry)) {
       const reason = `a ${geometry.type} is neither a camera nor a section`;
       skipped.push({ line, id, reason });
       return [];
     }
-    const [row] = underHeader(
-      { line, cells: Object.keys(tags) },
-      [{ line, cells: Object.values(tags).map(value => value ?? '') }],
-      CAMERA_LAYOUT,
-    );
+
     const place =
       geometry.type === 'Point'
         ? placeCells(geometry.coordinates)
         : placeCells(geometry.coordinates[0], geometry.coordinates.at(-1));
-    return { line, cells: { id, ...row?.cells, ...place } };
+    return { line, cells: { id, ...cellsOf(feature), ...place } };
   });
 }
 

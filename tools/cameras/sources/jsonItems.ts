@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Findings } from './entry';
-import type { Tags } from './osm.types';
+import type { Tags } from './osmData';
 
 export interface JsonItem {
   line: number;

@@ -4,7 +4,7 @@ import {
   metresBetween,
   type Point,
 } from '../../../domain/geo/sphere';
-import type { OsmRelation } from './osm.types';
+import type { OsmRelation } from './osmData';
 
 interface Course {
   from: Point;
@@ -18,13 +18,10 @@ const MAX_ENDS = 16;
 const MIN_SURE_M = 10;
 const AGREE_WITHIN_DEG = 30;
 
-export const membersAs = ({ members }: OsmRelation, role: string) =>
-  members.filter(member => member.role === role).map(({ node }) => node);
-
 /** Every way from a relation's `from` to its `to`, longest first. */
 export function coursesOf(relation: OsmRelation): Course[] {
-  const ends = membersAs(relation, 'to').slice(0, MAX_ENDS);
-  return membersAs(relation, 'from')
+  const ends = relation.to.slice(0, MAX_ENDS);
+  return relation.from
     .slice(0, MAX_ENDS)
     .flatMap(from =>
       ends.map(to => ({ from, to, metres: metresBetween(from, to) })),

@@ -2,8 +2,8 @@ import type { Point } from '../../../domain/geo/sphere';
 import { roadNamedIn } from '../values/names';
 import type { Cells } from './columns';
 import type { Entry, Findings } from './entry';
-import type { OsmData, OsmNode, OsmRelation, Tags } from './osm.types';
-import { coursesOf, membersAs, sureHeading } from './osmCourses';
+import type { OsmData, OsmNode, OsmRelation, Tags } from './osmData';
+import { coursesOf, sureHeading } from './osmCourses';
 import { limitCells } from './osmLimits';
 
 export const placeCells = (start: Point, end?: Point): Cells => ({
@@ -76,7 +76,7 @@ function readNode(node: OsmNode, deviceOf: OsmRelation[]): Reading {
 function relationsByDevice(relations: OsmRelation[]) {
   const byDevice = new Map<OsmNode, OsmRelation[]>();
   for (const relation of relations) {
-    for (const device of membersAs(relation, 'device')) {
+    for (const device of relation.device) {
       const ofDevice = byDevice.get(device) ?? [];
       ofDevice.push(relation);
       byDevice.set(device, ofDevice);
@@ -100,11 +100,9 @@ export function osmEntries(
   }
 
   const byDevice = relationsByDevice(relations);
-  const members = new Set(
-    relations.flatMap(relation => relation.members.map(({ node }) => node)),
-  );
+  const ends = new Set(relations.flatMap(({ from, to }) => [...from, ...to]));
   const onlyGivesShape = (node: OsmNode) =>
-    members.has(node) ||
+    ends.has(node) ||
     node.roads.length > 0 ||
     Object.keys(node.tags).length === 0;
 
@@ -118,7 +116,7 @@ export function osmEntries(
       add(relation, readSection(relation));
     } else if (!isSpeedTrap(relation)) {
       add(relation, 'this relation does not enforce speed');
-    } else if (membersAs(relation, 'device').length === 0) {
+    } else if (relation.device.length === 0) {
       add(relation, 'the device node of this relation is not in the file');
     }
   }

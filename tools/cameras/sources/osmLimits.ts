@@ -1,5 +1,5 @@
 import type { Cells } from './columns';
-import type { Tags } from './osm.types';
+import type { Tags } from './osmData';
 
 const ZONE_LIMITS = new Map([
   ['NL:zone30', '30'],

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import type { Findings } from './entry';
 import { tagsSchema, wellFormed, type JsonItem } from './jsonItems';
-import type { OsmData, OsmNode, OsmRelation, Tags } from './osm.types';
+import {
+  addMember,
+  newRelation,
+  type OsmData,
+  type OsmNode,
+  type OsmRelation,
+  type Tags,
+} from './osmData';
 
 const common = z.object({ id: z.int(), tags: tagsSchema });
 const position = z.object({ lat: z.number(), lon: z.number() });
@@ -46,18 +53,17 @@ function relationOf(
   nodes: Map<number, OsmNode>,
   wayTags: Map<number, Tags>,
 ): OsmRelation {
-  return {
-    id: `relation/${id}`,
-    line,
-    tags,
-    roads: members
-      .filter(({ type }) => type === 'way')
-      .flatMap<Tags>(({ ref }) => wayTags.get(ref) ?? []),
-    members: members.flatMap(({ type, ref, role }) => {
-      const node = type === 'node' && nodes.get(ref);
-      return node ? { role, node } : [];
-    }),
-  };
+  const relation = newRelation(id, line, tags);
+  for (const { type, ref, role } of members) {
+    const node = type === 'node' && nodes.get(ref);
+    const road = type === 'way' && wayTags.get(ref);
+    if (node) {
+      addMember(relation, role, node);
+    } else if (road) {
+      relation.roads.push(road);
+    }
+  }
+  return relation;
 }
 
 export function overpassData(items: JsonItem[], findings: Findings): OsmData {

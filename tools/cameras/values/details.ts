@@ -8,7 +8,7 @@ import {
   speedLimitField,
   TEXT_LIMITS,
 } from '../../../domain/records/fields';
-import { shown } from '../../files/cells';
+import { numberIn, shown } from '../../files/cells';
 import { unguardText } from '../../files/spreadsheetText';
 import { bareWord } from '../../files/table';
 import type { Cells, Column } from '../sources/columns';
@@ -31,16 +31,19 @@ interface Rule<Value> {
   expected: string;
 }
 
+const numberWithout = (unit: RegExp) => (cell: string) =>
+  numberIn(cell.replace(unit, '').trim());
+const kmhIn = numberWithout(/(km ?(\/|p\/?)?(h|u|uur)?|kph)$/i);
+
 const LIMIT: Rule<number | null> = {
   schema: speedLimitField.nullable(),
   // Satnav lists write an unknown limit as 0.
-  tidy: cell =>
-    cell === '0' ? null : cell.replace(/(km ?(\/|p\/?)?(h|u|uur)?|kph)$/i, ''),
+  tidy: cell => (cell === '0' ? null : kmhIn(cell)),
   expected: 'a limit from 5 to 130 km/h',
 };
 const HEADING: Rule<number> = {
   schema: headingField,
-  tidy: cell => cell.replace(/°$/, ''),
+  tidy: numberWithout(/°$/),
   expected: 'an angle from 0 to 360',
 };
 const ROAD: Rule<string> = {
@@ -50,7 +53,7 @@ const ROAD: Rule<string> = {
 };
 const HECTOMETRE: Rule<number> = {
   schema: hectometreField,
-  tidy: cell => cell.replace(/^[hk]m/i, ''),
+  tidy: numberWithout(/^[hk]m/i),
   expected: 'a number from 0 to 999.9',
 };
 const PROVINCE = {

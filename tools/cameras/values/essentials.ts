@@ -1,4 +1,5 @@
-import { metresBetween, type Point } from '../../../domain/geo/sphere';
+import { endsAtStart } from '../../../domain/cameras/admission';
+import type { Point } from '../../../domain/geo/sphere';
 import { CHECK_TYPES, type CheckType } from '../../../domain/records/check';
 import { numberIn, shown } from '../../files/cells';
 import { bareWord } from '../../files/table';
@@ -7,8 +8,6 @@ import { filled } from './details';
 
 /** Thrown for an entry that gives no camera; the rest of its file still counts. */
 export class UnusableEntry extends Error {}
-
-const MIN_SECTION_M = 10;
 
 const TYPE_WORDS: Record<CheckType, RegExp> = {
   fixed:
@@ -64,7 +63,7 @@ export const hasEnd = ({ endLat, endLng }: Cells) =>
 export function readPlace(cells: Cells, isSection: boolean) {
   const start = readPoint(cells, 'lat', 'lng');
   const end = isSection ? readPoint(cells, 'endLat', 'endLng') : null;
-  if (end && metresBetween(start, end) < MIN_SECTION_M) {
+  if (endsAtStart(start, end)) {
     throw new UnusableEntry('this section ends where it starts');
   }
   return { ...start, endLat: end?.lat ?? null, endLng: end?.lng ?? null };

@@ -13,13 +13,35 @@ interface Element {
 
 export interface OsmNode extends Element, Point {}
 
+/** Of its members, only the nodes that the file holds. */
 export interface OsmRelation extends Element {
-  /** Only the nodes that the file holds. */
-  members: { role: string; node: OsmNode }[];
+  from: OsmNode[];
+  to: OsmNode[];
+  device: OsmNode[];
 }
 
 /** OpenStreetMap's data, whichever format it came in. */
 export interface OsmData {
   nodes: OsmNode[];
   relations: OsmRelation[];
+}
+
+export const newRelation = (
+  id: number,
+  line: number,
+  tags: Tags,
+): OsmRelation => ({
+  id: `relation/${id}`,
+  line,
+  tags,
+  roads: [],
+  from: [],
+  to: [],
+  device: [],
+});
+
+export function addMember(relation: OsmRelation, role: string, node: OsmNode) {
+  if (role === 'from' || role === 'to' || role === 'device') {
+    relation[role].push(node);
+  }
 }

@@ -1,0 +1,144 @@
+import { parseCameras } from '../../../tools/cameras/readCameraFile';
+
+const CLEAN = `id,type,lat,lng,endLat,endLng,heading,speedLimit,nightSpeedLimit,roadNumber,direction
+a,fixed,52.0,5.085,,,160,100,130,A2,Den Bosch
+b,section,52.0615,5.0883,52.0548,5.1346,,80,,A12,Arnhem
+`;
+const [HEADER, ...ROWS] = CLEAN.trim().split('\n');
+
+const only = text => parseCameras(text).cameras[0];
+
+test('a plain table gives its cameras, with their province', () => {
+  expect(parseCameras(CLEAN)).toMatchObject({
+    skipped: [],
+    remarks: [],
+    cameras: [
+      {
+        sourceId: 'a',
+        type: 'fixed',
+        lat: 52,
+        lng: 5.085,
+        endLat: null,
+        heading: 160,
+        speedLimit: 100,
+        nightSpeedLimit: 130,
+        roadNumber: 'A2',
+        direction: 'Den Bosch',
+        province: 'Utrecht',
+      },
+      { sourceId: 'b', type: 'section', endLng: 5.1346, heading: null },
+    ],
+  });
+});
+
+test.each(
+  Object.entries({
+    tabs: CLEAN.replaceAll(',', '\t'),
+    'semicolons and decimal commas': CLEAN.replaceAll(',', ';').replaceAll(
+      '.',
+      ',',
+    ),
+    'quoted decimal commas': CLEAN.replace(/(\d+)\.(\d+)/g, '"$1,$2"'),
+    'Windows line ends': CLEAN.replaceAll('\n', '\r\n'),
+    'a title and empty rows': `Flitsers "2027"; versie 2\n\n${CLEAN.replaceAll('\n', '\n,,,\n\n')}`,
+    'spaces around cells': CLEAN.replaceAll(',', ' , '),
+    'other letter case': [HEADER.toUpperCase(), ...ROWS]
+      .join('\n')
+      .replace('fixed', 'Fixed')
+      .replace('A2', 'a-2'),
+    units: CLEAN.replace(',80,', ',80 km/u,').replace(
+      ',160,100,',
+      ',160°,100km/h,',
+    ),
+    'swapped coordinates': CLEAN.replace(
+      'lat,lng,endLat,endLng',
+      'lng,lat,endLng,endLat',
+    ),
+    'dashes for empty cells': CLEAN.replace(/,(?=,)/g, ',-'),
+    Dutch: [
+      'Kenmerk,Soort,Breedtegraad,Lengtegraad,Eind breedtegraad,Eind lengtegraad,Koers,Max. snelheid (km/u),Nachtlimiet,Weg,Richting',
+      ...ROWS,
+    ]
+      .join('\n')
+      .replace('fixed', 'Flitspaal')
+      .replace('section', 'trajectcontrole'),
+  }),
+)('a table with %s gives the same cameras', (_, text) => {
+  expect(parseCameras(text)).toEqual(parseCameras(CLEAN));
+});
+
+test.each([
+  ['50,', 'local'],
+  ['50,S100', 'local'],
+  ['50,N201', 'fixed'],
+  ['60,', 'fixed'],
+  [',', 'fixed'],
+])('without a type, limit and road "%s" make it %s', (cells, type) => {
+  expect(only(`lat,lng,limit,road\n52.09,5.12,${cells}`).type).toBe(type);
+});
+
+test.each([
+  '5.1055,52.2109,"N201 Hilversum@80"',
+  '5.1055, 52.2109, "N201 Hilversum @80"',
+  '5,1055;52,2109;N201 Hilversum@80',
+  '52.2109\t5.1055\tN201 Hilversum@80',
+])('the satnav row %s is read', text => {
+  expect(only(text)).toMatchObject({
+    sourceId: 'at/52.21090/5.10550',
+    lat: 52.2109,
+    roadNumber: 'N201',
+    speedLimit: 80,
+    note: 'N201 Hilversum',
+  });
+});
+
+test('a broken first row of a satnav list is reported', () => {
+  expect(parseCameras('five,52.2,a@80\n5.1,52.1,b@0')).toMatchObject({
+    cameras: [{ speedLimit: null }],
+    skipped: [{ line: 1 }],
+  });
+});
+
+test.each([
+  ['c,fixed,,5.1', 'lat is missing'],
+  ['c,fixed,455000,136000', 'lat "455000" is not in decimal degrees'],
+  ['c,fixed,51.22,4.4', 'outside the Netherlands'],
+  ['c,section,52.1,5.1,51.22,4.4', 'outside the Netherlands'],
+  ['c,section,52.1,5.1', 'endLat is missing'],
+  ['c,section,52.1,5.1,52.1,5.1', 'ends where it starts'],
+  ['c,mobile,52.1,5.1', 'reported, not imported'],
+  ['c,RED_LIGHT,52.1,5.1', 'red lights'],
+  ['c,parking,52.1,5.1', 'type "parking"'],
+  ['a,fixed,52.1,5.1', 'line 2 has this id'],
+  ['c,fixed,52,1,5,1,,,,80,,A2,Zeist', 'more cells than the header'],
+])('the row %s is skipped: %s', (row, cause) => {
+  const { cameras, skipped } = parseCameras(CLEAN + row);
+  expect(cameras).toHaveLength(2);
+  expect(skipped).toMatchObject([
+    { line: 4, reason: expect.stringContaining(cause) },
+  ]);
+});
+
+test('a wrong detail is reported, and costs no camera', () => {
+  const { cameras, remarks } = parseCameras(
+    `lat,lng,speedLimit,heading,direction,note,colour\n52.1,5.1,800,NW,235,${'x'.repeat(200)},red`,
+  );
+  expect(cameras).toMatchObject([
+    { speedLimit: null, heading: null, direction: '', note: 'x'.repeat(140) },
+  ]);
+  expect(remarks.map(({ line }) => line)).toEqual([1, 2, 2, 2, 2]);
+});
+
+test('lines are counted through empty rows and cells of several lines', () => {
+  const text = 'lat,lng,note\r\n\r\n52.1,5.1,"one\r\ntwo"\r\nx,5.1,';
+  expect(parseCameras(text).skipped).toMatchObject([{ line: 5 }]);
+});
+
+test.each([
+  ['lat,lng,note\n52.1,5.1,"open\n52.2,5.1,', 'line 2: a quote'],
+  ['lat,lng,note\n52.1,5.1,"open\n52.2,5.1,"shut"', 'line 2: a quote'],
+  ['lat,lng,Lat\n52.1,5.1,52.2', 'line 1: two columns are named "lat"'],
+  ['place,limit\nUtrecht,50', 'no header names the columns lat, lng'],
+])('the table %j is refused', (text, cause) => {
+  expect(() => parseCameras(text)).toThrow(cause);
+});
