@@ -2,6 +2,9 @@ import KDBush from 'kdbush';
 import { M_PER_DEG_LAT, metresPerDegLng, type Point } from '../geo/sphere';
 import type { Check } from '../records/check';
 
+/** Without a JIT, scanning the library's default of 64 costs more than it saves. */
+const LEAF_SIZE = 16;
+
 export interface CheckIndex {
   checks: readonly Check[];
   tree: KDBush;
@@ -10,7 +13,7 @@ export interface CheckIndex {
 /** Indexes the checks that can warn; a section is found by its start. */
 export function indexChecks(all: readonly Check[]): CheckIndex {
   const checks = all.filter(({ type }) => type !== 'local');
-  const tree = new KDBush(checks.length);
+  const tree = new KDBush(checks.length, LEAF_SIZE);
   for (const { lng, lat } of checks) {
     tree.add(lng, lat);
   }

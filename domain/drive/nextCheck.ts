@@ -66,7 +66,12 @@ export function nextCheck(
   const rangeM = kept
     ? Math.max(0, kept.distanceM - NEARER_BY_M)
     : TO_ENTER.rangeM;
-  const nearer = sightAhead(scene, rangeM, TO_ENTER.coneDeg).find(
+  const nearer = sightAhead(
+    scene.nearby.checks,
+    scene,
+    rangeM,
+    TO_ENTER.coneDeg,
+  ).find(
     sighting => !isForOtherTraffic(sighting, TO_ENTER.offHeadingDeg, shown),
   );
   return nearer ?? kept;

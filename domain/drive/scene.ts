@@ -3,13 +3,14 @@ import { turnDeg } from '../geo/sphere';
 import type { Check, CheckType } from '../records/check';
 import type { Motion, WarningSettings } from './drive.types';
 import type { Leg } from './fixes/tracker';
+import type { Surroundings } from './surroundings';
 
 /** What every rule gets to see at one trusted fix. */
 export interface Scene {
   car: Motion;
   leg: Leg;
   sureLegs: readonly Leg[];
-  nearby: readonly Check[];
+  nearby: Surroundings;
   settings: WarningSettings;
   now: number;
 }
@@ -21,9 +22,9 @@ export function isWatched(check: Check, { settings, now }: Scene): boolean {
 
 /** A check as the last refresh has it; null once it should no longer warn. */
 export function currentRecord(known: Check, scene: Scene): Check | null {
-  const check = scene.nearby.includes(known)
+  const check = scene.nearby.checks.includes(known)
     ? known
-    : scene.nearby.find(({ id }) => id === known.id);
+    : scene.nearby.checks.find(({ id }) => id === known.id);
   return check && isWatched(check, scene) ? check : null;
 }
 

@@ -1,12 +1,12 @@
 import {
   bearingDeg,
   M_PER_DEG_LAT,
-  metresBetween,
   metresPerDegLng,
   RAD_PER_DEG,
   type Point,
 } from '../geo/sphere';
 import type { Check } from '../records/check';
+import { flatMetres } from './flatMetres';
 import { isWatched, type Scene } from './scene';
 
 /** A check as seen from the car. */
@@ -18,18 +18,19 @@ export interface Sighting {
 
 export const sight = (car: Point, check: Check): Sighting => ({
   check,
-  distanceM: metresBetween(car, check),
+  distanceM: flatMetres(car, check),
   bearingDeg: bearingDeg(car, check),
 });
 
 /** The watched checks within `rangeM` and `coneDeg` of the course, nearest first. */
 export function sightAhead(
+  checks: readonly Check[],
   scene: Scene,
   rangeM: number,
   coneDeg: number,
 ): Sighting[] {
   const { lat, lng, courseDeg } = scene.car;
-  if (courseDeg === null) {
+  if (courseDeg === null || checks.length === 0) {
     return [];
   }
   // This runs over every nearby check at every fix, so it does without angles.
@@ -49,7 +50,7 @@ export function sightAhead(
       isWatched(check, scene)
     );
   };
-  return scene.nearby
+  return checks
     .filter(isAhead)
     .map(check => sight(scene.car, check))
     .sort((a, b) => a.distanceM - b.distanceM);

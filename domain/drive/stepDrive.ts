@@ -24,7 +24,7 @@ import { raiseWarnings } from './warnings/raiseWarnings';
 /** Working memory between fixes. It holds the indexes, so it is never stored. */
 export interface DriveState {
   tracker: Tracker;
-  surroundings: Surroundings | null;
+  nearby: Surroundings | null;
   encounters: readonly Encounter[];
   sections: Sections;
   view: DriveView;
@@ -46,7 +46,7 @@ export interface DriveStep {
 
 export const initialDriveState: DriveState = {
   tracker: initialTracker,
-  surroundings: null,
+  nearby: null,
   encounters: [],
   sections: noSections,
   view: { motion: null, next: null, warnings: [], section: null },
@@ -98,8 +98,7 @@ export function stepDrive(
     return { state: { ...state, tracker }, view: state.view, events: [] };
   }
   const car = leg.to.motion;
-  const surroundings = surroundingsAt(state.surroundings, car, indexes);
-  const nearby = surroundings.checks;
+  const nearby = surroundingsAt(state.nearby, car, indexes);
   const scene = { car, leg, sureLegs, nearby, settings, now };
 
   const { sections, events: results } = stepSections(state.sections, scene);
@@ -112,7 +111,7 @@ export function stepDrive(
   }));
   const view = viewOf(state.view, encounters, sections, scene);
   return {
-    state: { tracker, surroundings, encounters, sections, view },
+    state: { tracker, nearby, encounters, sections, view },
     view,
     events: followed.events.concat(results, warnings),
   };

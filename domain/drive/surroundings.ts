@@ -1,9 +1,11 @@
-import { metresBetween, type Point } from '../geo/sphere';
+import type { Point } from '../geo/sphere';
 import type { Check } from '../records/check';
 import { checksAround, type CheckIndex } from './checkIndex';
+import { flatMetres } from './flatMetres';
 
 /** How far ahead the Dashboard looks. */
 export const HORIZON_M = 3000;
+const LONGEST_WARNING_M = 1000;
 const REFRESH_AFTER_M = 400;
 /** After a tunnel, a section may have begun this far back. */
 const LONGEST_TUNNEL_M = 12_000;
@@ -13,6 +15,9 @@ export interface Surroundings {
   centre: Point;
   indexes: readonly CheckIndex[];
   checks: readonly Check[];
+  /** Those of them that may come within warning distance before a refresh. */
+  close: readonly Check[];
+  sections: readonly Check[];
 }
 
 const areSame = (a: readonly CheckIndex[], b: readonly CheckIndex[]) =>
@@ -23,12 +28,22 @@ export function surroundingsAt(
   centre: Point,
   indexes: readonly CheckIndex[],
 ): Surroundings {
-  const movedM = known ? metresBetween(known.centre, centre) : 0;
+  const movedM = known ? flatMetres(known.centre, centre) : 0;
   if (known && movedM < REFRESH_AFTER_M && areSame(known.indexes, indexes)) {
     return known;
   }
-  const reachM =
-    Math.max(HORIZON_M, Math.min(movedM, LONGEST_TUNNEL_M)) + REFRESH_AFTER_M;
-  const checks = indexes.flatMap(index => checksAround(index, centre, reachM));
-  return { centre, indexes, checks };
+  const within = (reachM: number) =>
+    indexes.flatMap(index =>
+      checksAround(index, centre, reachM + REFRESH_AFTER_M),
+    );
+  const checks = within(
+    Math.max(HORIZON_M, Math.min(movedM, LONGEST_TUNNEL_M)),
+  );
+  return {
+    centre,
+    indexes,
+    checks,
+    close: within(LONGEST_WARNING_M),
+    sections: checks.filter(({ type }) => type === 'section'),
+  };
 }

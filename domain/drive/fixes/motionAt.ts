@@ -1,7 +1,8 @@
 import { KMH_PER_MPS, type Fix } from '../../geo/fix';
-import { bearingDeg, metresBetween } from '../../geo/sphere';
+import { bearingDeg } from '../../geo/sphere';
 import { SECOND_MS } from '../../time/durations';
 import type { Motion } from '../drive.types';
+import { flatMetres } from '../flatMetres';
 
 /** Over less than this, position noise swamps a derived speed and course. */
 const BASELINE_M = 50;
@@ -13,11 +14,12 @@ const LARGEST_HOP_SHARE = 0.75;
 const STANDING_AFTER_MS = 4 * SECOND_MS;
 /** Below this, the heading that a phone gives is noise. */
 const WALKING_MPS = 2;
+const ABSURD_MPS = 120;
 
 type Timed = Pick<Fix, 'lat' | 'lng' | 'at'>;
 
 export const speedBetweenMps = (from: Timed, to: Timed) =>
-  (metresBetween(from, to) * SECOND_MS) / (to.at - from.at);
+  (flatMetres(from, to) * SECOND_MS) / (to.at - from.at);
 
 /** Walks back through the earlier fixes until they span a usable baseline. */
 function baselineOf(fix: Fix, earlier: readonly Fix[]) {
@@ -27,7 +29,7 @@ function baselineOf(fix: Fix, earlier: readonly Fix[]) {
   let pathM = 0;
   let longestHopM = 0;
   for (const previous of earlier) {
-    const hopM = metresBetween(previous, start);
+    const hopM = flatMetres(previous, start);
     start = previous;
     hops += 1;
     pathM += hopM;
@@ -36,7 +38,7 @@ function baselineOf(fix: Fix, earlier: readonly Fix[]) {
       break;
     }
   }
-  const chordM = metresBetween(start, fix);
+  const chordM = flatMetres(start, fix);
   const isJitter =
     chordM < Math.max(JITTER_M, fix.accuracyM ?? 0) ||
     chordM < LEAST_STRAIGHTNESS * pathM ||
@@ -56,17 +58,16 @@ function derive(fix: Fix, earlier: readonly Fix[]) {
   };
 }
 
-// For "unknown", iOS gives a negative speed and heading, and Android gives 0.
+/** For "unknown", iOS gives a negative speed and heading, and Android gives 0. */
+const ifKnown = (reading: number | null, bound: number) =>
+  reading !== null && reading > 0 && reading < bound ? reading : null;
 
 function givenSpeedMps(fix: Fix, previous: Fix | undefined): number | null {
   if (fix.speedMps === 0) {
     return previous && speedBetweenMps(previous, fix) > WALKING_MPS ? null : 0;
   }
-  return fix.speedMps !== null && fix.speedMps > 0 ? fix.speedMps : null;
+  return ifKnown(fix.speedMps, ABSURD_MPS);
 }
-
-const givenCourseDeg = ({ headingDeg }: Fix) =>
-  headingDeg !== null && headingDeg > 0 ? headingDeg % 360 : null;
 
 /**
  * A fix's own speed and course, or else those that the fixes before it (newest
@@ -78,7 +79,7 @@ export function motionAt(
   lastCourseDeg: number | null,
 ): Motion {
   let speedMps = givenSpeedMps(fix, earlier[0]);
-  let courseDeg = givenCourseDeg(fix);
+  let courseDeg = ifKnown(fix.headingDeg, 360);
   if (speedMps === null || courseDeg === null) {
     const derived = derive(fix, earlier);
     speedMps ??= derived.speedMps;

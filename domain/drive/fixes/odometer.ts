@@ -1,11 +1,7 @@
 import { KMH_PER_MPS } from '../../geo/fix';
-import {
-  angleBetweenDeg,
-  bearingDeg,
-  metresBetween,
-  RAD_PER_DEG,
-} from '../../geo/sphere';
+import { angleBetweenDeg, bearingDeg, RAD_PER_DEG } from '../../geo/sphere';
 import type { Motion } from '../drive.types';
+import { flatMetres } from '../flatMetres';
 import { speedBetweenMps } from './motionAt';
 
 /** Summing every fix would count GPS jitter as driving, most of all in a jam. */
@@ -50,7 +46,7 @@ function bendM(before: Stride, chordM: number, courseDeg: number): number {
 
 export function advanceOdometer(odometer: Odometer, to: Motion): Odometer {
   let { stride, mark, markM } = odometer;
-  let chordM = metresBetween(mark, to);
+  let chordM = flatMetres(mark, to);
   if (chordM >= STRIDE_M) {
     const courseDeg = bearingDeg(mark, to);
     const speedKmh = speedBetweenMps(mark, to) * KMH_PER_MPS;

@@ -1,7 +1,8 @@
 import { KMH_PER_MPS, type Fix } from '../../geo/fix';
-import { metresBetween, pointAt } from '../../geo/sphere';
+import { pointAt } from '../../geo/sphere';
 import { SECOND_MS } from '../../time/durations';
 import type { Motion } from '../drive.types';
+import { flatMetres } from '../flatMetres';
 
 const TOP_SPEED_MPS = 70;
 const FAST_TRAFFIC_MPS = 42;
@@ -38,7 +39,7 @@ export function canReach(
     POSITION_MARGIN_M +
     accuracyM +
     accuracyOf(fix);
-  return seconds > 0 && metresBetween(motion, fix) <= reachM;
+  return seconds > 0 && flatMetres(motion, fix) <= reachM;
 }
 
 /** After a gap, is this fix far from where driving straight on would lead? */
@@ -49,10 +50,10 @@ export function isSurprising(last: Motion, fix: Fix): boolean {
   }
   const drivenM = ((last.speedKmh ?? 0) / KMH_PER_MPS) * seconds;
   const expected = pointAt(last, last.courseDeg ?? 0, drivenM);
-  return metresBetween(expected, fix) > SURPRISE_M;
+  return flatMetres(expected, fix) > SURPRISE_M;
 }
 
 /** No car drives this fast: the position was corrected, so times mean nothing. */
 export const isJump = (from: Motion, to: Motion) =>
-  metresBetween(from, to) >
+  flatMetres(from, to) >
   TOP_SPEED_MPS * secondsBetween(from, to) + POSITION_MARGIN_M;

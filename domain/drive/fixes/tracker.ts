@@ -4,6 +4,7 @@ import { accuracyOf, canReach, isSurprising } from './plausibility';
 import {
   ageMs,
   extendTrail,
+  isUnderWay,
   startTrail,
   waypointOf,
   type Trail,
@@ -107,7 +108,7 @@ function challenge(trusted: Trail, tracker: Tracker, fix: Fix): Tracked {
     tracker.rival && canReach(tracker.rival, fix)
       ? extendTrail(tracker.rival, fix)
       : startTrail(fix, lastSure);
-  const patienceMs = rival.motion.speedKmh ? MOVING_RIVAL_WINS_MS : SETTLED_MS;
+  const patienceMs = isUnderWay(rival) ? MOVING_RIVAL_WINS_MS : SETTLED_MS;
   return ageMs(rival) > Math.min(ageMs(trusted), patienceMs)
     ? trust(lastSure, rival, null)
     : ignore({ ...tracker, rival });

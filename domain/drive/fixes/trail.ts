@@ -1,6 +1,7 @@
 import type { Fix } from '../../geo/fix';
 import { SECOND_MS } from '../../time/durations';
 import type { Motion } from '../drive.types';
+import { flatMetres } from '../flatMetres';
 import { motionAt } from './motionAt';
 import { advanceOdometer, startOdometer, type Odometer } from './odometer';
 import { accuracyOf } from './plausibility';
@@ -8,6 +9,7 @@ import { accuracyOf } from './plausibility';
 const MEMORY_MS = 4.5 * SECOND_MS;
 /** A fix that comes sooner than this after another says little that is new. */
 const LEAST_SPACING_MS = 0.7 * SECOND_MS;
+const UNDER_WAY_M = 15;
 
 export interface Waypoint {
   motion: Motion;
@@ -25,6 +27,9 @@ export interface Trail extends Waypoint {
 }
 
 export const ageMs = (trail: Trail) => trail.motion.at - trail.since;
+
+export const isUnderWay = ({ motion, recent }: Trail) =>
+  recent.some(fix => flatMetres(fix, motion) > UNDER_WAY_M);
 
 export const waypointOf = ({ motion, odometer }: Waypoint): Waypoint => ({
   motion,

@@ -1,9 +1,10 @@
 import { metresToCheck } from '../../checks/placement';
 import { KMH_PER_MPS } from '../../geo/fix';
-import { bearingDeg, M_PER_DEG_LAT, metresBetween } from '../../geo/sphere';
+import { bearingDeg, M_PER_DEG_LAT } from '../../geo/sphere';
 import type { Check } from '../../records/check';
 import { HOUR_MS, SECOND_MS } from '../../time/durations';
 import type { Leg } from '../fixes/tracker';
+import { flatMetres } from '../flatMetres';
 import { isWatched, type Scene } from '../scene';
 import { isCrawling } from '../warnings/warningRule';
 import { chordDeg, endOf, entryDeg, leadsInto } from './direction';
@@ -27,7 +28,7 @@ export interface Run {
 }
 
 export const metresLeft = ({ check }: Run, { car }: Scene) =>
-  metresBetween(car, endOf(check));
+  flatMetres(car, endOf(check));
 
 export const averageKmh = (from: Passage, to: Passage) =>
   ((to.odometerM - from.odometerM) / (to.at - from.at)) *
@@ -45,17 +46,15 @@ function directionDeg({ from, to }: Leg, legM: number): number | null {
 /** The sections whose start the car drove through on this leg. */
 export function runsEntered(leg: Leg, scene: Scene): Run[] {
   const car = leg.to.motion;
-  const legM = metresBetween(leg.from.motion, car);
+  const legM = flatMetres(leg.from.motion, car);
   const latReach = (legM + GATE_SEARCH_M) / M_PER_DEG_LAT;
   const isCandidate = (check: Check) =>
-    check.type === 'section' &&
-    Math.abs(check.lat - car.lat) <= latReach &&
-    isWatched(check, scene);
-  return scene.nearby.filter(isCandidate).flatMap(check => {
+    Math.abs(check.lat - car.lat) <= latReach && isWatched(check, scene);
+  return scene.nearby.sections.filter(isCandidate).flatMap(check => {
     const entry = passageThrough(check, entryDeg(check), leg);
     const courseDeg = directionDeg(leg, legM);
     return entry && courseDeg !== null && leadsInto(check, courseDeg)
-      ? { check, entry, closestToEndM: metresBetween(check, endOf(check)) }
+      ? { check, entry, closestToEndM: flatMetres(check, endOf(check)) }
       : [];
   });
 }
@@ -69,7 +68,7 @@ export function exitOf({ check, entry }: Run, leg: Leg): Passage | null {
 export function continueRun(run: Run, { from, to }: Leg): Run | null {
   const { check, entry } = run;
   const car = to.motion;
-  const toEndM = metresBetween(car, endOf(check));
+  const toEndM = flatMetres(car, endOf(check));
   const closestToEndM = Math.min(run.closestToEndM, toEndM);
   const hasLeft =
     metresToCheck(car, check) > CORRIDOR_M ||

@@ -1,5 +1,5 @@
-import { metresBetween } from '../../geo/sphere';
 import type { Check } from '../../records/check';
+import { flatMetres } from '../flatMetres';
 import { limitsOf } from '../limits';
 import { isWatched, type Scene } from '../scene';
 import { entryDeg, leadsInto } from './direction';
@@ -9,9 +9,8 @@ import { metresLeft, type Run } from './run';
 export const SAME_GANTRY_M = 150;
 
 const startsBeside = (section: Check, other: Check) =>
-  other.type === 'section' &&
   other !== section &&
-  metresBetween(section, other) <= SAME_GANTRY_M &&
+  flatMetres(section, other) <= SAME_GANTRY_M &&
   leadsInto(other, entryDeg(section));
 
 /**
@@ -26,11 +25,11 @@ export function limitsAhead(
   if (check.type !== 'section') {
     return limitsOf([check], scene.now);
   }
-  const beyondM = metresBetween(scene.car, check) + SAME_GANTRY_M;
+  const beyondM = flatMetres(scene.car, check) + SAME_GANTRY_M;
   const continuing = runs
     .filter(run => metresLeft(run, scene) > beyondM)
     .map(run => run.check);
-  const starting = scene.nearby.filter(
+  const starting = scene.nearby.sections.filter(
     other => startsBeside(check, other) && isWatched(other, scene),
   );
   return limitsOf([check, ...continuing, ...starting], scene.now);

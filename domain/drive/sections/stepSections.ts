@@ -12,7 +12,7 @@ import {
   runsEntered,
   type Run,
 } from './run';
-import { SAME_GANTRY_M } from './sideBySide';
+import { limitsAhead, SAME_GANTRY_M } from './sideBySide';
 
 /** Until then the average is mostly GPS noise, and the speed stands in. */
 const AVERAGE_SETTLES_MS = 4 * SECOND_MS;
@@ -72,11 +72,15 @@ function driveLeg(before: SectionStep, leg: Leg, scene: Scene): SectionStep {
   return { sections: { runs, lastExit }, events };
 }
 
-export const stepSections = (sections: Sections, scene: Scene) =>
-  scene.sureLegs.reduce<SectionStep>(
-    (step, leg) => driveLeg(step, leg, scene),
-    { sections, events: [] },
-  );
+export function stepSections(sections: Sections, scene: Scene): SectionStep {
+  let step: SectionStep = { sections, events: [] };
+  if (sections.runs.length > 0 || scene.nearby.sections.length > 0) {
+    for (const leg of scene.sureLegs) {
+      step = driveLeg(step, leg, scene);
+    }
+  }
+  return step;
+}
 
 export function sectionProgress(
   { runs }: Sections,
@@ -92,7 +96,10 @@ export function sectionProgress(
   const checks = runs.map(({ check }) => check);
   return {
     check: run.check,
-    limitsKmh: limitsOf(checks, now),
+    // Just past the start, a section beside this one may be yet to begin.
+    limitsKmh: areApart(run.entry, here)
+      ? limitsOf(checks, now)
+      : limitsAhead(run.check, runs, scene),
     averageKmh: hasSettled
       ? Math.max(0, averageKmh(run.entry, here))
       : (car.speedKmh ?? 0),

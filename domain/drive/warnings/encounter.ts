@@ -1,8 +1,9 @@
 import { metresToCheck } from '../../checks/placement';
-import { angleBetweenDeg, bearingDeg, metresBetween } from '../../geo/sphere';
+import { angleBetweenDeg, bearingDeg } from '../../geo/sphere';
 import type { Check } from '../../records/check';
 import type { Motion, Warning } from '../drive.types';
 import type { Leg } from '../fixes/tracker';
+import { flatMetres } from '../flatMetres';
 
 /** Closer than this, the car went by the check rather than turned off. */
 const DROVE_BY_M = 40;
@@ -31,16 +32,19 @@ const closestOnLegM = (check: Check, { from, to }: Leg) =>
     endLng: to.motion.lng,
   });
 
-export const remeasure = (encounter: Encounter, leg: Leg): Encounter => ({
-  check: encounter.check,
-  level: encounter.level,
-  wasAnnounced: encounter.wasAnnounced,
-  isShown: encounter.isShown,
-  distanceM: metresBetween(leg.to.motion, encounter.check),
-  closestM: encounter.isShown
-    ? Math.min(encounter.closestM, closestOnLegM(encounter.check, leg))
-    : encounter.closestM,
-});
+export function remeasure(encounter: Encounter, leg: Leg): Encounter {
+  const { check, level, wasAnnounced, isShown, closestM } = encounter;
+  return {
+    check,
+    level,
+    wasAnnounced,
+    isShown,
+    distanceM: flatMetres(leg.to.motion, check),
+    closestM: isShown
+      ? Math.min(closestM, closestOnLegM(check, leg))
+      : closestM,
+  };
+}
 
 export function isPassed(
   { check, distanceM, closestM }: Encounter,
@@ -68,6 +72,6 @@ export function mayWarnAgain(
   const awayM = Math.max(REARM_BEYOND_M, closestM + CLEARLY_RECEDED_M);
   return (
     distanceM > awayM &&
-    sureLegs.some(({ to }) => metresBetween(to.motion, check) > awayM)
+    sureLegs.some(({ to }) => flatMetres(to.motion, check) > awayM)
   );
 }

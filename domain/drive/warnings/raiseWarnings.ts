@@ -1,9 +1,9 @@
-import { metresBetween } from '../../geo/sphere';
 import type { Check } from '../../records/check';
-import { currentRecord, type Scene } from '../scene';
-import { sight, type Sighting } from '../sightings';
+import { flatMetres } from '../flatMetres';
+import type { Scene } from '../scene';
+import type { Sighting } from '../sightings';
 import { isBackOnCourse, type Encounter } from './encounter';
-import { isRoundLoop, mayFaceCar } from './rightSide';
+import { checksRoundLoop, mayFaceCar } from './rightSide';
 import { checksInRange, isCrawling } from './warningRule';
 
 /** Checks of one type this close together, as at a junction, sound as one. */
@@ -13,7 +13,7 @@ const speaksFor = (neighbour: Encounter, check: Check) =>
   neighbour.wasAnnounced &&
   neighbour.check.type === check.type &&
   (neighbour.isShown || neighbour.distanceM <= NEIGHBOUR_M) &&
-  metresBetween(neighbour.check, check) <= NEIGHBOUR_M;
+  flatMetres(neighbour.check, check) <= NEIGHBOUR_M;
 
 const encounterWith = (
   { check, distanceM }: Sighting,
@@ -31,13 +31,11 @@ const encounterWith = (
 
 /** Checks that warned quietly, and that the road is now looping round to. */
 const quietOnLoop = (encounters: readonly Encounter[], scene: Scene) =>
-  encounters
-    .filter(({ level }) => level === 'quiet')
-    .map(({ check }) => sight(scene.car, check))
-    .filter(
-      sighting =>
-        isRoundLoop(sighting, scene) && currentRecord(sighting.check, scene),
-    );
+  checksRoundLoop(scene).filter(({ check }) =>
+    encounters.some(
+      known => known.level === 'quiet' && known.check.id === check.id,
+    ),
+  );
 
 /** A check warns once per approach, and once more if quiet turns full. */
 export function raiseWarnings(
@@ -46,7 +44,7 @@ export function raiseWarnings(
 ): { encounters: readonly Encounter[]; raised: Encounter[] } {
   let encounters = before;
   const raised: Encounter[] = [];
-  if (isCrawling(scene.car)) {
+  if (scene.nearby.close.length === 0 || isCrawling(scene.car)) {
     return { encounters, raised };
   }
   const replace = (known: Encounter | undefined, encounter: Encounter) => {

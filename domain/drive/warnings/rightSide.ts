@@ -2,7 +2,7 @@ import { KMH_PER_MPS } from '../../geo/fix';
 import { RAD_PER_DEG, turnDeg } from '../../geo/sphere';
 import { turningDeg, type Scene } from '../scene';
 import { leadsInto } from '../sections/direction';
-import type { Sighting } from '../sightings';
+import { sightAhead, type Sighting } from '../sightings';
 
 // There is no road map, so each rule asks whether some ordinary piece of road
 // could bring the car to the check, facing the way that the check faces.
@@ -75,15 +75,21 @@ export function mayFaceCar(sighting: Sighting, scene: Scene): boolean {
   return isRoundBend(arc) || isRoundCorner(arc, scene);
 }
 
+const isRoundLoop = (arc: Arc, turnedDeg: number) =>
+  arc.seconds >= COMMITTED_SECONDS &&
+  arc.missM <= LOOP.missM &&
+  Math.sign(arc.leaveDeg) === Math.sign(turnedDeg);
+
 /** On a cloverleaf, a check lies off to the side until the last few seconds. */
-export function isRoundLoop(sighting: Sighting, scene: Scene): boolean {
-  const { distanceM, seconds, leaveDeg, missM } = arcTo(sighting, scene);
-  return (
-    sighting.check.heading !== null &&
-    distanceM <= LOOP.distanceM &&
-    seconds >= COMMITTED_SECONDS &&
-    missM <= LOOP.missM &&
-    Math.abs(leaveDeg) <= LOOP.leaveDeg &&
-    turningDeg(scene) * Math.sign(leaveDeg) >= LOOP.turningDeg
-  );
+export function checksRoundLoop(scene: Scene): Sighting[] {
+  const turnedDeg = turningDeg(scene);
+  if (Math.abs(turnedDeg) < LOOP.turningDeg) {
+    return [];
+  }
+  return sightAhead(
+    scene.nearby.close,
+    scene,
+    LOOP.distanceM,
+    LOOP.leaveDeg,
+  ).filter(sighting => isRoundLoop(arcTo(sighting, scene), turnedDeg));
 }

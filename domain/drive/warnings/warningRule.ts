@@ -21,4 +21,4 @@ function rangeM({ car, settings }: Scene): number {
 
 /** The checks close enough ahead to warn of, nearest first. */
 export const checksInRange = (scene: Scene) =>
-  sightAhead(scene, rangeM(scene), CONE_DEG);
+  sightAhead(scene.nearby.close, scene, rangeM(scene), CONE_DEG);
