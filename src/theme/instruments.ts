@@ -4,14 +4,14 @@ const { accents, hero, onHero } = palettes.light;
 
 /** Sizes of the figures that are read at arm's length. */
 export const numeralSize = {
-  strip: 28,
-  card: 34,
+  aside: 28,
+  card: 38,
   average: 48,
   speed: 60,
   countdown: 104,
 };
 
-export const signSize = { strip: 44, card: 60, warning: 112 };
+export const signSize = { aside: 36, card: 58, warning: 112 };
 
 /** The same deep colours by day and by night: a pale screen would dazzle. */
 export const instrumentPaint = {

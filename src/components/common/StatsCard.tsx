@@ -25,11 +25,11 @@ export function StatsCard({ stats }: Props) {
           {typeof value === 'object' ? (
             value
           ) : (
-            <AppText variant="title" centred>
+            <AppText variant="title" centred maxFontSizeMultiplier={1.15}>
               {value}
             </AppText>
           )}
-          <AppText variant="badge" muted centred>
+          <AppText variant="badge" muted centred maxFontSizeMultiplier={1.15}>
             {label}
           </AppText>
         </Column>

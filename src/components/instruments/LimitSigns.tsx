@@ -1,8 +1,8 @@
+import { signSize } from '../../theme/instruments';
 import { LimitSign } from '../checks/LimitSign';
 import { Row } from '../common/Layout';
 
 const SIDE_BY_SIDE_SCALE = 0.72;
-const SMALLEST_SIZE = 36;
 
 /** No sign, one, or two where sections with different limits run side by side. */
 export function LimitSigns({
@@ -14,7 +14,7 @@ export function LimitSigns({
 }) {
   const each =
     limitsKmh.length > 1
-      ? Math.max(SMALLEST_SIZE, size * SIDE_BY_SIDE_SCALE)
+      ? Math.max(signSize.aside, size * SIDE_BY_SIDE_SCALE)
       : size;
   return limitsKmh.length === 0 ? null : (
     <Row gap="xs">

@@ -1,4 +1,4 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { distanceText } from '../../utils/formatting';
 
 interface Look {
@@ -19,16 +19,19 @@ export function Numeral({
     lineHeight: size * 1.12,
     letterSpacing: size * -0.02,
   };
+  const small = { color, fontSize: Math.max(16, size * 0.38) };
   return (
-    <Text allowFontScaling={false} style={[styles.figure, figure]}>
-      {value}
+    <View accessible style={styles.reading}>
+      <Text allowFontScaling={false} style={[styles.figure, figure]}>
+        {value}
+      </Text>
       {unit ? (
-        <Text style={[styles.unit, { fontSize: Math.max(16, size * 0.38) }]}>
-          {' '}
-          {unit}
-        </Text>
+        <Text
+          allowFontScaling={false}
+          style={[styles.unit, small]}
+        >{` ${unit}`}</Text>
       ) : null}
-    </Text>
+    </View>
   );
 }
 
@@ -41,10 +44,11 @@ export function DistanceNumeral({
 }
 
 const styles = StyleSheet.create({
+  reading: { flexDirection: 'row', alignItems: 'baseline' },
   figure: {
     fontWeight: '800',
     fontVariant: ['tabular-nums'],
     includeFontPadding: false,
   },
-  unit: { fontWeight: '600', letterSpacing: 0 },
+  unit: { fontWeight: '600' },
 });

@@ -1,7 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Check } from '../../../domain/records/check';
-import { headlineOf } from '../../utils/checkWording';
+import {
+  capitalised,
+  directionText,
+  locationText,
+} from '../../utils/checkWording';
 import { RoadShield } from '../checks/RoadShield';
 import { AppText } from '../common/AppText';
 import { layout, Row } from '../common/Layout';
@@ -27,7 +31,7 @@ export const PlaceLine = memo(({ check, color, large }: Props) => {
         numberOfLines={1}
         style={layout.shrink}
       >
-        {headlineOf(check).title}
+        {capitalised(directionText(check) ?? locationText(check))}
       </AppText>
     </Row>
   );

@@ -8,11 +8,11 @@ export const drive = {
     searching: 'Waiting for GPS…',
     loading: 'Fetching checks…',
     parked: 'Parked · resumes when you drive',
-    off: 'No warnings',
+    off: 'Warnings are not working',
   },
   next: {
     clear: 'No checks ahead',
-    clearText: 'None known in the next {{km}} km.',
+    clearText: 'None known in the next {{km}}\u00a0km.',
     unknown: 'Next check',
     unknownText: 'Shows here once you are driving.',
   },
@@ -24,6 +24,7 @@ export const drive = {
   },
   section: {
     average: 'Section average',
+    averageShort: 'Average',
     left: '{{distance}} left',
     ended: 'Section ended · your average',
     withinLimit: 'Within the limit',
@@ -93,6 +94,7 @@ export const drive = {
     },
   },
   mend: {
+    allow: 'Allow',
     notifications: 'Allow notifications',
     chooseTypes: 'Choose warnings',
     restart: 'Restart',

@@ -10,11 +10,11 @@ export const drive: typeof english = {
     searching: 'Wacht op gps…',
     loading: 'Controles ophalen…',
     parked: 'Geparkeerd · hervat als je rijdt',
-    off: 'Geen waarschuwingen',
+    off: 'Je wordt niet gewaarschuwd',
   },
   next: {
     clear: 'Geen controles in zicht',
-    clearText: 'Niets bekend in de komende {{km}} km.',
+    clearText: 'Niets bekend in de komende {{km}}\u00a0km.',
     unknown: 'Volgende controle',
     unknownText: 'Verschijnt hier zodra je rijdt.',
   },
@@ -26,6 +26,7 @@ export const drive: typeof english = {
   },
   section: {
     average: 'Trajectgemiddelde',
+    averageShort: 'Gemiddeld',
     left: 'nog {{distance}}',
     ended: 'Einde traject · je gemiddelde',
     withinLimit: 'Binnen de limiet',
@@ -39,7 +40,7 @@ export const drive: typeof english = {
     mobileEverywhere: 'Mobiele controles',
     mobileIn_one: 'Mobiel in {{province}}',
     mobileIn_other: 'Mobiel in {{count}} provincies',
-    warnsAt: 'Waarschuwt op',
+    warnsAt: 'Seintje op',
     automatic: 'Auto',
     updated: 'Bijgewerkt',
   },
@@ -95,6 +96,7 @@ export const drive: typeof english = {
     },
   },
   mend: {
+    allow: 'Sta toe',
     notifications: 'Notificaties toestaan',
     chooseTypes: 'Kies waarschuwingen',
     restart: 'Opnieuw starten',

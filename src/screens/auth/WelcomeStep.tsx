@@ -86,7 +86,7 @@ const useStyles = themedStyles(palette => ({
     borderRadius: radius.pill,
     backgroundColor: palette.heroWash,
   },
-  points: { paddingHorizontal: space.xs, paddingTop: space.sm },
+  points: { paddingHorizontal: space.xs, paddingVertical: space.sm },
   dots: { justifyContent: 'center', paddingBottom: space.md },
   dot: {
     width: 8,

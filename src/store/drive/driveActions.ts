@@ -5,6 +5,7 @@ import { driveChanged } from '../slices/driveSlice';
 import { phoneChanged, selectMayLocate } from '../slices/phoneSlice';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import type { Thunk } from '../store.types';
+import { selectExpectsService } from './selectors';
 
 export const playSample = () => driveChanged({ cue: { kind: 'sample' } });
 
@@ -53,17 +54,24 @@ export const allowNotifications =
     }
   };
 
+export const checkService =
+  (): Thunk<Promise<void>> =>
+  (dispatch, getState, { device }) =>
+    device.background.isRunning().then(isRunning => {
+      if (selectExpectsService(getState())) {
+        dispatch(driveChanged({ service: isRunning ? 'running' : 'failed' }));
+      }
+    }, console.warn);
+
 export const startService =
   (): Thunk<Promise<void>> =>
   async (dispatch, _getState, { device }) => {
     // Set first, so that locking the phone at once does not end the watch.
     dispatch(driveChanged({ service: 'running' }));
-    try {
-      await device.background.start(
-        i18n.t('drive.service', { returnObjects: true }),
+    await device.background
+      .start(i18n.t('drive.service', { returnObjects: true }))
+      .catch(error =>
+        console.warn('The background service did not start', error),
       );
-    } catch (error) {
-      console.warn('The background service did not start', error);
-      dispatch(driveChanged({ service: 'failed' }));
-    }
+    await dispatch(checkService());
   };

@@ -28,7 +28,7 @@ export const driveLoop: Loop = (store, { device }) => {
   return together(
     runService(store, device),
     watchPosition(store, device, takeFix),
-    runCheckUps(store, device),
+    runCheckUps(store),
     notifyWarnings(store, device.notifier),
     notifyStoppages(store, device.notifier),
     clearAfterPassing(store),

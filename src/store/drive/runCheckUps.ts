@@ -1,10 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/durations';
-import type { Device, Unsubscribe } from '../../types/device.types';
-import { driveChanged } from '../slices/driveSlice';
+import type { Unsubscribe } from '../../types/device.types';
 import type { AppStore, StoreState } from '../store.types';
 import { every, follow } from '../subscriptions';
-import { rereadAccess } from './driveActions';
-import { selectExpectsService, selectIsOnDuty } from './selectors';
+import { checkService, rereadAccess } from './driveActions';
+import { selectIsOnDuty } from './selectors';
 
 function selectIntervalMs(state: StoreState): number | null {
   if (!selectIsOnDuty(state)) {
@@ -14,23 +13,10 @@ function selectIntervalMs(state: StoreState): number | null {
 }
 
 /** The system can take a permission or the service away without telling the app. */
-export function runCheckUps(
-  store: AppStore,
-  { background }: Device,
-): Unsubscribe {
-  function noteService(isRunning: boolean) {
-    if (selectExpectsService(store.getState())) {
-      store.dispatch(
-        driveChanged({ service: isRunning ? 'running' : 'failed' }),
-      );
-    }
-  }
-
+export function runCheckUps(store: AppStore): Unsubscribe {
   function checkUp() {
     void store.dispatch(rereadAccess());
-    if (selectExpectsService(store.getState())) {
-      background.isRunning().then(noteService, console.warn);
-    }
+    void store.dispatch(checkService());
   }
 
   return follow(store, selectIntervalMs, intervalMs =>

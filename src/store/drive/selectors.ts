@@ -25,12 +25,16 @@ export const selectWarnings = ({ drive }: StoreState) => drive.view.warnings;
 export const selectFullWarning = (state: StoreState) =>
   selectWarnings(state).find(({ level }) => level === 'full');
 
-/** A second full warning. One of the same type would tell the driver nothing new. */
-export const selectFollowingWarning = (state: StoreState) =>
-  selectWarnings(state).find(
-    ({ level, check }) =>
-      level === 'full' && check.type !== selectFullWarning(state)?.check.type,
+/** What a full warning would hide: a section's average, or else a check of another type. */
+export function selectAside(state: StoreState) {
+  const shownType = selectFullWarning(state)?.check.type;
+  return (
+    selectSection(state) ??
+    selectWarnings(state).find(
+      ({ level, check }) => level === 'full' && check.type !== shownType,
+    )
   );
+}
 
 /** A closed warning comes back when it turns from quiet to full. */
 export function selectOverlayWarning(state: StoreState) {

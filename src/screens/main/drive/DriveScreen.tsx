@@ -27,13 +27,14 @@ const reportButtons = <ReportButtons />;
 
 export function DriveScreen() {
   const isFocused = useIsFocused();
+  const pace = useStoreValue(state => state.drive.pace);
   const warning = useStoreValue(selectFullWarning);
   return (
     <>
       {isFocused && <WhileInView />}
       <Stage
         isAboveTabs
-        scene={warning ? 'warning' : 'cruise'}
+        scene={warning ? 'warning' : pace}
         ground={instrumentPaint.ground[warning?.check.type ?? 'cruise']}
         isBare={warning !== undefined}
         lead={warning ? <Countdown warning={warning} /> : <SpeedHero />}

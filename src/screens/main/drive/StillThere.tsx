@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
@@ -7,13 +6,14 @@ import { IconDisc } from '../../../components/common/IconDisc';
 import { CHECK_ICONS } from '../../../components/checks/checkIcons';
 import { Column, Row } from '../../../components/common/Layout';
 import { PlaceLine } from '../../../components/instruments/PlaceLine';
-import { usePalette } from '../../../contexts/PaletteContext';
+import { themedStyles, usePalette } from '../../../contexts/PaletteContext';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
 import { answerStillThere } from '../../../store/drive/afterPassing';
 import { selectQuestion } from '../../../store/drive/selectors';
 
 export function StillThere() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { text } = usePalette();
   const dispatch = useStoreDispatch();
   const check = useStoreValue(selectQuestion);
@@ -21,7 +21,7 @@ export function StillThere() {
     return null;
   }
   return (
-    <Card edge={check.type}>
+    <Card style={styles.card}>
       <Row gap="md">
         <IconDisc
           icon={CHECK_ICONS[check.type]}
@@ -29,7 +29,12 @@ export function StillThere() {
           size={52}
         />
         <Column fill>
-          <AppText variant="title" role="heading" aria-live="polite">
+          <AppText
+            variant="title"
+            role="heading"
+            aria-live="polite"
+            maxFontSizeMultiplier={1.15}
+          >
             {t('drive.stillThere.title')}
           </AppText>
           <PlaceLine check={check} color={text} />
@@ -55,4 +60,7 @@ export function StillThere() {
   );
 }
 
-const styles = StyleSheet.create({ answer: { flex: 1, minHeight: 72 } });
+const useStyles = themedStyles(palette => ({
+  card: { borderWidth: 2, borderColor: palette.accents.mobile.ink },
+  answer: { flex: 1, minHeight: 72 },
+}));

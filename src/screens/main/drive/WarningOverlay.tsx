@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Warning } from '../../../../domain/drive/drive.types';
-import { kmhOver } from '../../../../domain/watch/speeding';
 import { IconButton } from '../../../components/common/IconButton';
-import { TooFast } from '../../../components/instruments/TooFast';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
 import {
   selectOverlayWarning,
   selectQuestion,
-  selectSpeedKmh,
 } from '../../../store/drive/selectors';
 import { driveChanged } from '../../../store/slices/driveSlice';
 import { instrumentPaint } from '../../../theme/instruments';
@@ -22,7 +19,6 @@ import { WarningStrip } from './warning/WarningStrip';
 function ClosableWarning({ warning }: { warning: Warning }) {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const overKmh = kmhOver(useStoreValue(selectSpeedKmh), warning.limitsKmh);
   // In a jam it would otherwise cover a screen's header for minutes.
   const close = (
     <IconButton
@@ -32,13 +28,7 @@ function ClosableWarning({ warning }: { warning: Warning }) {
       onPress={() => dispatch(driveChanged({ closedOverlay: warning }))}
     />
   );
-  return (
-    <WarningStrip
-      warning={warning}
-      remark={overKmh > 0 && <TooFast kmh={overKmh} />}
-      action={close}
-    />
-  );
+  return <WarningStrip warning={warning} action={close} />;
 }
 
 const Floating = ({ children }: { children: ReactNode }) => (

@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { amsterdamTime } from '../../../../../domain/time/amsterdam';
+import { DAY_MS } from '../../../../../domain/time/durations';
 import { StatsCard } from '../../../../components/common/StatsCard';
 import { usePreferences } from '../../../../hooks/usePreferences';
 import { useStoreValue } from '../../../../hooks/useStore';
 import { selectMobileCount } from '../../../../store/drive/selectors';
 import { selectNow } from '../../../../store/slices/phoneSlice';
 import { selectSyncedAt } from '../../../../store/sync/selectors';
-import { ageText, capitalised } from '../../../../utils/checkWording';
+import { ageText } from '../../../../utils/checkWording';
 
 const UNKNOWN = '–';
+
+const updatedText = (at: number, now: number) =>
+  now - at < DAY_MS ? amsterdamTime(at) : ageText(at, now);
 
 export function DriveStats() {
   const { t } = useTranslation();
@@ -33,7 +38,7 @@ export function DriveStats() {
     label: t('drive.stats.warnsAt'),
   };
   const updated = {
-    value: syncedAt === null ? UNKNOWN : capitalised(ageText(syncedAt, now)),
+    value: syncedAt === null ? UNKNOWN : updatedText(syncedAt, now),
     label: t('drive.stats.updated'),
   };
   return <StatsCard stats={[mobile, distance, updated]} />;

@@ -3,6 +3,7 @@ import type { Problem } from '../../../../../domain/watch/health';
 import { Banner } from '../../../../components/common/Banner';
 import { Button } from '../../../../components/common/Button';
 import type { IconName } from '../../../../components/common/Icon';
+import { layout, Row } from '../../../../components/common/Layout';
 import { useStoreDispatch, useStoreValue } from '../../../../hooks/useStore';
 import { askForWarnings } from '../../../../store/drive/driveActions';
 import { selectNow } from '../../../../store/slices/phoneSlice';
@@ -49,14 +50,24 @@ export function ProblemBanner({
       title={t(`drive.problems.${problem}.title`, { time })}
       text={t(`drive.problems.${problem}.text`)}
     >
-      {mayAsk && (
-        <Button
-          label={t('welcome.location.allow')}
-          accent={accent}
-          onPress={() => dispatch(askForWarnings())}
-        />
+      {remedy && (
+        <Row wrap>
+          <Button
+            look="outlined"
+            accent={accent}
+            style={layout.grow}
+            {...remedy}
+          />
+          {mayAsk && (
+            <Button
+              label={t('drive.mend.allow')}
+              accent={accent}
+              onPress={() => dispatch(askForWarnings())}
+              style={layout.grow}
+            />
+          )}
+        </Row>
       )}
-      {remedy && <Button look="outlined" accent={accent} {...remedy} />}
     </Banner>
   );
 }

@@ -9,6 +9,8 @@ import { Column } from '../../../../components/common/Layout';
 import { DistanceNumeral } from '../../../../components/instruments/Numeral';
 import { PlaceLine } from '../../../../components/instruments/PlaceLine';
 import { ProgressBar } from '../../../../components/instruments/ProgressBar';
+import { useStoreValue } from '../../../../hooks/useStore';
+import { selectAside } from '../../../../store/drive/selectors';
 import { instrumentPaint, numeralSize } from '../../../../theme/instruments';
 import { useInstrumentSizes } from '../useInstrumentSizes';
 
@@ -22,10 +24,15 @@ export function Countdown({
 }) {
   const { t } = useTranslation();
   const { scale } = useInstrumentSizes();
+  const hasRoomForSymbol = useStoreValue(
+    state => scale > 1 || !selectAside(state),
+  );
   const [firstM] = useState(Math.max(1, distanceM));
   return (
     <Column gap="xs" style={styles.countdown}>
-      <Icon name={CHECK_ICONS[check.type]} size={56 * scale} color={ink} />
+      {hasRoomForSymbol && (
+        <Icon name={CHECK_ICONS[check.type]} size={56 * scale} color={ink} />
+      )}
       <AppText
         role="alert"
         aria-live="assertive"

@@ -1,77 +1,14 @@
-import { useTranslation } from 'react-i18next';
-import type {
-  SectionProgress,
-  Warning,
-} from '../../../../../domain/drive/drive.types';
-import { kmhOver } from '../../../../../domain/watch/speeding';
-import { CHECK_ICONS } from '../../../../components/checks/checkIcons';
+import type { Warning } from '../../../../../domain/drive/drive.types';
 import { Row } from '../../../../components/common/Layout';
 import { LimitSigns } from '../../../../components/instruments/LimitSigns';
-import {
-  DistanceNumeral,
-  Numeral,
-} from '../../../../components/instruments/Numeral';
 import { SpeedTile } from '../../../../components/instruments/SpeedTile';
-import { Strip } from '../../../../components/instruments/Strip';
-import { TooFast } from '../../../../components/instruments/TooFast';
 import { useStoreValue } from '../../../../hooks/useStore';
-import {
-  selectFollowingWarning,
-  selectSection,
-  selectSpeedKmh,
-} from '../../../../store/drive/selectors';
-import {
-  instrumentPaint,
-  numeralSize,
-  signSize,
-} from '../../../../theme/instruments';
+import { selectSpeedKmh } from '../../../../store/drive/selectors';
+import { numeralSize, signSize } from '../../../../theme/instruments';
 import { useInstrumentSizes } from '../useInstrumentSizes';
+import { Aside } from './Aside';
 
-const { ink, well } = instrumentPaint;
-
-function AverageStrip({ averageKmh, limitsKmh }: SectionProgress) {
-  const { t } = useTranslation();
-  const overKmh = kmhOver(averageKmh, limitsKmh);
-  return (
-    <Strip
-      ground={well}
-      icon={CHECK_ICONS.section}
-      title={t('drive.section.average')}
-      limitsKmh={limitsKmh}
-    >
-      <Numeral
-        value={Math.round(averageKmh)}
-        unit={overKmh > 0 ? undefined : t('common.kmh')}
-        size={numeralSize.strip}
-        color={ink}
-      />
-      {overKmh > 0 && <TooFast kmh={overKmh} />}
-    </Strip>
-  );
-}
-
-function FollowingStrip({ check, distanceM, limitsKmh }: Warning) {
-  const { t } = useTranslation();
-  const title = t('drive.warning.then', {
-    type: t(`common.type.${check.type}`).toLowerCase(),
-  });
-  return (
-    <Strip
-      ground={well}
-      icon={CHECK_ICONS[check.type]}
-      title={title}
-      limitsKmh={limitsKmh}
-    >
-      <DistanceNumeral
-        metres={distanceM}
-        size={numeralSize.strip}
-        color={ink}
-      />
-    </Strip>
-  );
-}
-
-/** The limit beside the car's speed, and whatever else must stay in view. */
+/** The check's limit beside the car's speed. */
 export function WarningGauges({
   warning: { limitsKmh },
 }: {
@@ -79,8 +16,6 @@ export function WarningGauges({
 }) {
   const { scale } = useInstrumentSizes();
   const speedKmh = useStoreValue(selectSpeedKmh);
-  const section = useStoreValue(selectSection);
-  const following = useStoreValue(selectFollowingWarning);
   return (
     <>
       <Row gap="md">
@@ -91,8 +26,7 @@ export function WarningGauges({
           size={numeralSize.speed * scale}
         />
       </Row>
-      {section && <AverageStrip {...section} />}
-      {following && <FollowingStrip {...following} />}
+      <Aside />
     </>
   );
 }

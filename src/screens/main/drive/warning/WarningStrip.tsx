@@ -1,40 +1,100 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Warning } from '../../../../../domain/drive/drive.types';
+import { kmhOver } from '../../../../../domain/watch/speeding';
 import { CHECK_ICONS } from '../../../../components/checks/checkIcons';
 import { AppText } from '../../../../components/common/AppText';
+import { Icon, type IconName } from '../../../../components/common/Icon';
+import { Column, layout, Row } from '../../../../components/common/Layout';
+import { LimitSigns } from '../../../../components/instruments/LimitSigns';
 import { DistanceNumeral } from '../../../../components/instruments/Numeral';
-import { Strip } from '../../../../components/instruments/Strip';
-import { instrumentPaint, numeralSize } from '../../../../theme/instruments';
+import { TooFast } from '../../../../components/instruments/TooFast';
+import { useStoreValue } from '../../../../hooks/useStore';
+import { selectSpeedKmh } from '../../../../store/drive/selectors';
+import {
+  instrumentPaint,
+  numeralSize,
+  signSize,
+} from '../../../../theme/instruments';
+import { radius, space } from '../../../../theme/metrics';
 import { distanceText } from '../../../../utils/formatting';
 
 const { ink, ground } = instrumentPaint;
 
-interface Props {
-  warning: Warning;
-  /** Goes beside the distance. */
-  remark?: ReactNode;
-  action?: ReactNode;
+const Heading = ({ icon, title }: { icon: IconName; title: string }) => (
+  <Row>
+    <Icon name={icon} size={20} color={ink} />
+    <AppText
+      variant="card"
+      color={ink}
+      maxFontSizeMultiplier={1.15}
+      style={layout.shrink}
+    >
+      {title}
+    </AppText>
+  </Row>
+);
+
+function ForOthers({ check, distanceM }: Warning) {
+  const { t } = useTranslation();
+  return (
+    <Column fill accessible>
+      <Heading icon="swap-vert" title={t('drive.warning.otherTraffic')} />
+      <AppText color={ink} maxFontSizeMultiplier={1.15}>
+        {t(`common.type.${check.type}`)} · {distanceText(distanceM)}
+      </AppText>
+    </Column>
+  );
+}
+
+function ForDriver({ check, distanceM, limitsKmh }: Warning) {
+  const { t } = useTranslation();
+  const overKmh = kmhOver(useStoreValue(selectSpeedKmh), limitsKmh);
+  return (
+    <Column fill accessible>
+      <Heading
+        icon={CHECK_ICONS[check.type]}
+        title={t(`common.type.${check.type}`)}
+      />
+      <Row wrap style={styles.reading}>
+        <DistanceNumeral
+          metres={distanceM}
+          size={numeralSize.card}
+          color={ink}
+        />
+        {overKmh > 0 && <TooFast kmh={overKmh} />}
+      </Row>
+    </Column>
+  );
 }
 
 /** A warning that does not fill the screen. */
-export function WarningStrip({ warning, remark, action }: Props) {
-  const { t } = useTranslation();
-  const { check, level, distanceM, limitsKmh } = warning;
-  const type = t(`common.type.${check.type}`);
-  const shared = { icon: CHECK_ICONS[check.type], limitsKmh, action };
-  return level === 'quiet' ? (
-    <Strip
-      {...shared}
-      ground={ground.quiet}
-      title={t('drive.warning.otherTraffic')}
-    >
-      <AppText color={ink}>{`${type} · ${distanceText(distanceM)}`}</AppText>
-    </Strip>
-  ) : (
-    <Strip {...shared} ground={ground[check.type]} title={type}>
-      <DistanceNumeral metres={distanceM} size={numeralSize.card} color={ink} />
-      {remark}
-    </Strip>
+export function WarningStrip({
+  warning,
+  action,
+}: {
+  warning: Warning;
+  action?: ReactNode;
+}) {
+  const isQuiet = warning.level === 'quiet';
+  const paint = {
+    backgroundColor: ground[isQuiet ? 'quiet' : warning.check.type],
+  };
+  return (
+    <Row gap="xs" style={[styles.strip, paint]}>
+      {isQuiet ? <ForOthers {...warning} /> : <ForDriver {...warning} />}
+      <LimitSigns limitsKmh={warning.limitsKmh} size={signSize.card} />
+      {action}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: {
+    paddingLeft: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+  },
+  reading: { rowGap: 0 },
+});
