@@ -10,6 +10,10 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, () => interruption.abort());
 }
 
+// A signal sent to npm alone ends the shell between us, and gets no further.
+const parent = process.ppid;
+setInterval(() => process.ppid !== parent && interruption.abort(), 250).unref();
+
 async function exitCodeOf(command: string, env: object): Promise<number> {
   if (interruption.signal.aborted) {
     return INTERRUPTED_EXIT_CODE;
