@@ -123,9 +123,9 @@ export class Phone {
     return accessProblems(this.page);
   }
 
-  async screenshot(path: string) {
+  async screenshot(path?: string) {
     await this.untilStill();
-    await this.page.screenshot({ path });
+    return this.page.screenshot({ path });
   }
 
   async close() {

@@ -6,15 +6,9 @@ import { openRadioLink } from '../preview/server/radioLink';
 import { startPreview } from '../preview/server/startPreview';
 import { demoEndpoints } from './demoEndpoints';
 import { planRoutes } from './planRoutes';
+import { untilInterrupted } from './untilInterrupted';
 
 const USUAL_PORT = 5180;
-
-const untilInterrupted = () =>
-  new Promise(resolve =>
-    ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach(signal =>
-      process.on(signal, resolve),
-    ),
-  );
 
 async function runDemo({ cameras: file }: { cameras?: string }) {
   const cameras = file === undefined ? undefined : readAloud(file).cameras;

@@ -31,15 +31,24 @@ export function simulateNotifier({
 }: Chassis): Notifier {
   const allBut = (id: string) =>
     activity.get().notices.filter(notice => notice.id !== id);
-  return {
+  const timers = new Map<string, ReturnType<typeof setTimeout>>();
+  const notifier: Notifier = {
     async show(notice) {
       if (conditions.get().notifications) {
         activity.set({ notices: [...allBut(notice.id), notice] });
         events.emit({ kind: 'notified', ...notice });
       }
     },
-    dismiss: async id => activity.set({ notices: allBut(id) }),
+    async showLater(notice, delayMs) {
+      clearTimeout(timers.get(notice.id));
+      timers.set(notice.id, setTimeout(notifier.show, delayMs, notice));
+    },
+    async dismiss(id) {
+      clearTimeout(timers.get(id));
+      activity.set({ notices: allBut(id) });
+    },
   };
+  return notifier;
 }
 
 export function simulateService({ conditions, activity }: Chassis) {

@@ -20,7 +20,7 @@ function corridor(
   return { road, from, to, route: routeThrough(points) };
 }
 
-/** Rough courses of real roads: near enough for made-up checks, not for a map. */
+/** Rough courses of real roads: near enough for made-up checks and a sketch. */
 // prettier-ignore
 export const CORRIDORS = [
   corridor('A1', 'Amsterdam', 'Hengelo', '52.345,4.98 52.30,5.16 52.22,5.28 52.19,5.43 52.17,5.60 52.19,5.80 52.17,6.00 52.235,6.17 52.28,6.58 52.29,6.80'),

@@ -29,9 +29,9 @@ const SUGGESTIONS: Pick<Suggestion, 'category' | 'status' | 'text'>[] = [
   },
 ];
 
-const reportedBy = ({ uid, label }: TestLogin) => ({
+const reportedBy = ({ uid, displayName }: TestLogin) => ({
   reporterId: uid,
-  reporterName: `Test ${label.toLowerCase()}`,
+  reporterName: displayName,
 });
 
 /** Gives the reports to the test accounts, and three to the moderators' queue. */

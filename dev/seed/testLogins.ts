@@ -1,10 +1,10 @@
 import type { Account } from '../../domain/accounts/account';
 import { DAY_MS } from '../../domain/time/durations';
-import { auth } from '../../server/store/firebase';
 import { createTestUser, type TestUser } from '../../test/emulator/testUsers';
 
 export interface TestLogin extends TestUser {
   label: string;
+  displayName: string;
 }
 
 const PASSWORD = 'kiekuit-test';
@@ -15,16 +15,14 @@ async function createLogin(
   fields: Partial<Account> = {},
 ): Promise<TestLogin> {
   const name = label.toLowerCase();
-  const { uid } = await createTestUser({
-    displayName: `Test ${name}`,
-    ...fields,
-  });
-  const credentials = {
-    email: `${name.replace(' ', '')}@example.com`,
-    password: PASSWORD,
-  };
-  await auth.updateUser(uid, credentials);
-  return { uid, label, ...credentials };
+  const displayName = `Test ${name}`;
+  const email = `${name.replace(' ', '')}@example.com`;
+  const user = await createTestUser(
+    { displayName, ...fields },
+    email,
+    PASSWORD,
+  );
+  return { ...user, label, displayName };
 }
 
 export const createTestLogins = async (now: number) => ({

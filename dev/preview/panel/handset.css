@@ -2,13 +2,14 @@
   position: sticky;
   top: 0;
   display: flex;
-  flex: 0.15 0 auto;
+  flex: 1 0 auto;
   align-items: center;
   justify-content: center;
   gap: 12px;
   min-height: 100vh;
   padding: 16px 12px 16px 24px;
   background: var(--hero);
+
   @media (width < 900px) {
     position: static;
     flex-direction: column;
@@ -28,10 +29,12 @@
   box-shadow:
     0 0 0 2px #64748b,
     0 24px 48px #02061780;
+
   &[data-rotated='true'] {
     width: min(760px, 100vw - 28px);
     height: 390px;
   }
+
   /* A framed page takes this for the system's colour scheme. */
   iframe {
     display: block;
@@ -40,6 +43,7 @@
     border: 0;
     color-scheme: light;
   }
+
   &[data-dark='true'] iframe {
     color-scheme: dark;
   }
@@ -48,9 +52,11 @@
 .tools {
   display: grid;
   gap: 4px;
+
   @media (width < 900px) {
     grid-auto-flow: column;
   }
+
   button {
     flex-direction: column;
     padding: 10px 6px 6px;
@@ -60,6 +66,7 @@
     font-size: 12px;
     outline-color: var(--onHero);
   }
+
   button:hover,
   button[aria-pressed='true'] {
     background: var(--heroWash);
@@ -76,15 +83,18 @@
   padding: 48px 12px 32px;
   background: #020617;
   color: var(--onHero);
+
   > .glyph {
     font-size: 32px;
   }
+
   ul {
     flex: 1;
     width: 100%;
     padding: 0;
     overflow-y: auto;
   }
+
   li {
     display: grid;
     justify-items: start;

@@ -2,10 +2,12 @@
 :root {
   color-scheme: light dark;
 }
+
 * {
   box-sizing: border-box;
   margin: 0;
 }
+
 body {
   background: var(--page);
   color: var(--text);
@@ -14,9 +16,11 @@ body {
     sans-serif;
   accent-color: var(--primary);
 }
+
 p {
   color: var(--caption);
 }
+
 :focus-visible {
   outline: 2px solid var(--primary);
   outline-offset: 2px;
@@ -24,6 +28,7 @@ p {
 
 .glyph {
   font: 20px/1 MaterialIcons-Regular;
+
   &::before {
     content: attr(data-name);
   }
@@ -32,16 +37,17 @@ p {
 .workbench {
   display: flex;
   align-items: start;
+
   @media (width < 900px) {
     display: block;
   }
 }
 
 .panel {
-  flex: 1;
+  flex: 0 1 max(860px, 52%);
   min-width: min(380px, 100%);
-  max-width: 960px;
   padding: 24px;
+
   header {
     display: flex;
     flex-wrap: wrap;
@@ -49,17 +55,20 @@ p {
     gap: 4px 16px;
     margin-bottom: 16px;
   }
+
   h1 {
     font-size: 32px;
     line-height: 38px;
     letter-spacing: -0.5px;
   }
+
   header strong {
     padding: 4px 12px;
     border-radius: 16px;
     background: var(--divider);
     font-weight: 500;
   }
+
   header p {
     width: 100%;
   }
@@ -67,8 +76,9 @@ p {
 
 .columns {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(330px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(320px, 100%), 1fr));
   gap: 16px;
+
   > div {
     display: flex;
     flex-direction: column;
@@ -84,6 +94,7 @@ p {
   border: 1px solid var(--divider);
   border-radius: 16px;
   background: var(--card);
+
   h2 {
     display: flex;
     align-items: center;
@@ -92,6 +103,7 @@ p {
     font-size: 16px;
     font-weight: 600;
   }
+
   h2 .glyph {
     color: var(--primary);
   }
@@ -102,6 +114,7 @@ p {
   grid-template-columns: 1fr 1fr;
   gap: 8px 16px;
 }
+
 .setting {
   display: flex;
   align-items: center;
@@ -110,6 +123,7 @@ p {
   min-height: 28px;
   white-space: nowrap;
 }
+
 .buttons {
   display: flex;
   flex-wrap: wrap;
@@ -128,6 +142,7 @@ form input {
   color: var(--text);
   font: inherit;
 }
+
 select {
   min-width: 140px;
   text-overflow: ellipsis;
@@ -140,21 +155,26 @@ button {
   gap: 4px;
   font-weight: 500;
   cursor: pointer;
+
   &:hover {
     border-color: var(--primary);
   }
+
   &:active {
     opacity: 0.7;
   }
+
   &.main,
   &[aria-pressed='true'] {
     border-color: var(--primary);
     background: var(--primary);
     color: var(--onPrimary);
   }
+
   &.main {
     flex: 1;
   }
+
   .chips & {
     padding: 0 12px;
     border-radius: 18px;
@@ -176,6 +196,7 @@ button {
   transition: background 0.15s;
   background: radial-gradient(circle, var(--card) 7px, transparent 8px) left /
     20px 20px no-repeat var(--caption);
+
   &:checked {
     background-color: var(--primary);
     background-position: right;
@@ -198,6 +219,7 @@ progress {
   max-height: max(180px, 100vh - 530px);
   overflow-y: auto;
   white-space: pre-line;
+
   article {
     display: flex;
     align-items: center;
@@ -205,10 +227,12 @@ progress {
     padding: 8px 0;
     border-top: 1px solid var(--divider);
   }
+
   article p {
     font-size: 12px;
     line-height: 16px;
   }
+
   .glyph {
     color: var(--caption);
   }

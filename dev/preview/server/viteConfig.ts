@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { transformAsync } from '@babel/core';
 import type { InlineConfig, Plugin } from 'vite';
+import { worklets } from './worklets';
 
 const ROOT = path.resolve('dev/preview');
 const PLATFORM = path.join(ROOT, 'phone/platform');
@@ -23,26 +23,6 @@ const phonePlatform: Plugin = {
       const { web, ours } = EXTENDED[name]!;
       const isOurs = path.resolve(importer, '..') === PLATFORM;
       return this.resolve(isOurs ? web : path.join(PLATFORM, ours), importer);
-    },
-  },
-};
-
-/** Without it, animations silently stand still. */
-const worklets: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: {
-      id: /\.[jt]sx?$/,
-      code: /react-native-reanimated|["']worklet["']/,
-    },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        configFile: false,
-        parserOpts: { plugins: ['jsx'] },
-        plugins: ['react-native-worklets/plugin'],
-      });
-      return result?.code;
     },
   },
 };

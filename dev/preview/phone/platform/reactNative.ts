@@ -3,4 +3,5 @@
 export * from 'react-native';
 export { BackHandler } from './BackHandler';
 export { Text, TextInput, useWindowDimensions } from './largeText';
+export { Modal } from './Modal';
 export { StatusBar } from './StatusBar';
