@@ -38,7 +38,7 @@ export function TextField({
       <Row
         style={[
           styles.box,
-          isFocused && styles.focused,
+          isFocused && !error && styles.focused,
           Boolean(error) && styles.invalid,
         ]}
       >

@@ -78,7 +78,12 @@ export function Sheet({
       onClose={onClose}
     >
       <Row style={styles.header}>
-        <AppText variant="section" role="heading" style={layout.fill}>
+        <AppText
+          id="sheet-title"
+          variant="section"
+          role="heading"
+          style={layout.fill}
+        >
           {title}
         </AppText>
         <IconButton

@@ -42,9 +42,10 @@ function AuditCard({ event }: { event: AuditEvent }) {
 
 export function AuditSection() {
   const { t } = useTranslation();
+  const pages = useAuditInfiniteQuery();
   return (
     <PagedList
-      pages={useAuditInfiniteQuery()}
+      pages={pages}
       renderEntry={event => <AuditCard event={event} />}
       blank={
         <BlankState

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Chip, ChipRow } from '../../components/common/Chip';
-import { Column, layout } from '../../components/common/Layout';
+import { Chip } from '../../components/common/Chip';
+import { Column, layout, Row } from '../../components/common/Layout';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { size, space } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/routes.types';
@@ -32,18 +32,23 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
       <ScreenHeader title={t('moderation.title')} onBack={navigation.goBack} />
       <SafeAreaView edges={['left', 'right']} style={layout.fill}>
         <Column fill style={styles.column}>
-          <ChipRow role="tablist" style={styles.tabs}>
-            {(Object.keys(SECTIONS) as SectionName[]).map(name => (
-              <Chip
-                key={name}
-                role="tab"
-                label={t(`moderation.sections.${name}`)}
-                selected={name === shown}
-                onPress={() => show(name)}
-                style={layout.grow}
-              />
-            ))}
-          </ChipRow>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.scroller}
+          >
+            <Row role="tablist" style={styles.tabs}>
+              {(Object.keys(SECTIONS) as SectionName[]).map(name => (
+                <Chip
+                  key={name}
+                  role="tab"
+                  label={t(`moderation.sections.${name}`)}
+                  selected={name === shown}
+                  onPress={() => show(name)}
+                />
+              ))}
+            </Row>
+          </ScrollView>
           <Section />
         </Column>
       </SafeAreaView>
@@ -53,5 +58,6 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  scroller: { flexGrow: 0, flexShrink: 0 },
   tabs: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

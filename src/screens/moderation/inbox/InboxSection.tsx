@@ -48,9 +48,10 @@ export function InboxSection() {
       />
     </Column>
   );
+  const pages = useInboxInfiniteQuery(filter);
   return (
     <PagedList
-      pages={useInboxInfiniteQuery(filter)}
+      pages={pages}
       header={filters}
       renderEntry={suggestion => <SuggestionCard suggestion={suggestion} />}
       blank={

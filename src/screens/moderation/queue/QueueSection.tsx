@@ -6,9 +6,10 @@ import { FlaggedCard } from './FlaggedCard';
 
 export function QueueSection() {
   const { t } = useTranslation();
+  const pages = useFlaggedInfiniteQuery();
   return (
     <PagedList
-      pages={useFlaggedInfiniteQuery()}
+      pages={pages}
       renderEntry={check => <FlaggedCard check={check} />}
       blank={
         <BlankState
