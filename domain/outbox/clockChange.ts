@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../time/durations';
+import type { PendingAction, Receipt } from './pendingAction';
 
 export interface ClockReading {
   clockMs: number;
@@ -26,3 +27,33 @@ export function clockChangeMs(
     ? 0
     : Math.round(driftMs);
 }
+
+/** Uptime restarts with the app, so only a clock that went back gives itself away. */
+export const changeWhileClosedMs = (
+  lastSeenAt: number,
+  { clockMs }: ClockReading,
+) => Math.min(0, clockMs - lastSeenAt);
+
+interface Dated {
+  actions: PendingAction[];
+  receipts: Receipt[];
+}
+
+/** The same moments, by a clock that has been changed. */
+export const movedBy = (
+  changeMs: number,
+  { actions, receipts }: Dated,
+): Dated =>
+  changeMs === 0
+    ? { actions, receipts }
+    : {
+        actions: actions.map(action => ({
+          ...action,
+          createdAt: action.createdAt + changeMs,
+          dueAt: action.dueAt + changeMs,
+        })),
+        receipts: receipts.map(receipt => ({
+          ...receipt,
+          at: receipt.at + changeMs,
+        })),
+      };

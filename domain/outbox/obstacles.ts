@@ -56,13 +56,10 @@ const timesOfDeeds = (circumstances: Circumstances, ...kinds: Deed[]) =>
     .filter(({ kind }) => kinds.includes(kind))
     .map(({ at }) => at);
 
-/** A report that was merged into a check has confirmed it. */
-const hasVoted = (circumstances: Circumstances, wish: VoteWish) =>
-  doneSoFar(circumstances).some(
-    ({ kind, checkId }) =>
-      checkId === wish.check.id &&
-      (kind === 'report' ? 'confirm' : kind) === wish.kind,
-  );
+const deedsOn = (circumstances: Circumstances, { id }: Check) =>
+  doneSoFar(circumstances)
+    .filter(({ checkId }) => checkId === id)
+    .map(({ kind }) => kind);
 
 function phoneObstacle(circumstances: Circumstances): Obstacle | null {
   const { isSessionKnown, isRooted, isMocked, userId, actions } = circumstances;
@@ -98,6 +95,10 @@ export function voteObstacle(
   if (obstacle || userId === null) {
     return obstacle;
   }
+  const deeds = deedsOn(circumstances, check);
+  if (deeds.includes('withdrawal')) {
+    return { reason: 'checkClosed' };
+  }
   const lacksPosition = position === null && check.reporterId !== userId;
   return (
     voteRefusal({
@@ -105,7 +106,10 @@ export function voteObstacle(
       kind,
       voter: { ...(ban ?? NO_BAN), id: userId },
       position: position ?? check,
-      hasVoted: hasVoted(circumstances, wish),
+      // A report that was merged into the check has confirmed it.
+      hasVoted:
+        deeds.includes(kind) ||
+        (kind === 'confirm' && deeds.includes('report')),
       voteTimes: timesOfDeeds(circumstances, 'confirm', 'gone'),
       tappedAt: now,
       now,

@@ -6,12 +6,13 @@ export const report = {
   undo: 'Undo',
   undone: 'Report undone',
   title: 'Report a check',
+  blocked: 'You cannot report now',
   submit: 'Submit',
   signInToSubmit: 'Sign in to submit',
   tooLong: 'Use at most {{max}} characters.',
   pin: {
     adjust: 'Tap the map, or hold and drag the pin.',
-    place: 'No position yet. Tap the map where the check is.',
+    place: 'No position yet. Zoom in and tap where the check is.',
     missing: 'Tap the map to place the pin first.',
   },
   road: {
@@ -33,7 +34,7 @@ export const report = {
   },
   hectometre: {
     label: 'Hectometre post (optional)',
-    example: 'On the green sign, such as 45.3',
+    example: 'Such as 45.3',
     rule: 'Enter a number from 0 to 999.9.',
   },
   province: {
@@ -76,7 +77,7 @@ export const report = {
     queueFull: 'Go online, or discard some of it in Account.',
     reportLimit: 'You can send 5 reports an hour. Try again later.',
     voteLimit: 'You can cast 30 votes an hour. Try again later.',
-    tooFar: 'Confirm and Gone work within 5 km of a check.',
+    tooFar: 'Confirm and Gone work within 5 km.',
     tooOld: 'It reached the server too late to be of use.',
     ownReport:
       'Others confirm your report. You can withdraw it within 10 minutes.',
@@ -125,7 +126,7 @@ export const report = {
     failed: 'Failed',
     refused: 'Refused',
   },
-  hint: '{{state}}: {{count}}. Open Account',
+  hint: '{{count}} {{state}}. Open Account',
   retrying: 'No answer yet. Attempt {{next}} of {{max}} follows.',
   gaveUp: 'The server did not answer after {{max}} attempts.',
   dismiss: 'Dismiss',

@@ -8,12 +8,13 @@ export const report: typeof english = {
   undo: 'Toch niet',
   undone: 'Melding ongedaan gemaakt',
   title: 'Controle melden',
+  blocked: 'Je kunt nu niet melden',
   submit: 'Versturen',
   signInToSubmit: 'Log in om te versturen',
   tooLong: 'Gebruik hooguit {{max}} tekens.',
   pin: {
     adjust: 'Tik op de kaart, of houd de pin vast en sleep.',
-    place: 'Nog geen locatie. Tik op de kaart waar de controle staat.',
+    place: 'Nog geen locatie. Zoom in en tik waar de controle staat.',
     missing: 'Tik eerst op de kaart om de pin te plaatsen.',
   },
   road: {
@@ -35,7 +36,7 @@ export const report: typeof english = {
   },
   hectometre: {
     label: 'Hectometerpaal (optioneel)',
-    example: 'Op het groene bordje, zoals 45,3',
+    example: 'Zoals 45,3',
     rule: 'Vul een getal in van 0 tot en met 999,9.',
   },
   province: {
@@ -57,7 +58,7 @@ export const report: typeof english = {
   withdraw: {
     open: 'Intrekken',
     title: 'Je melding intrekken?',
-    text: 'Andere bestuurders krijgen er dan geen waarschuwing meer voor. Het kost je geen vertrouwen.',
+    text: 'Andere bestuurders krijgen er dan geen waarschuwing meer voor. Je reputatie blijft gelijk.',
     confirm: 'Melding intrekken',
   },
   obstacle: {
@@ -128,7 +129,7 @@ export const report: typeof english = {
     failed: 'Mislukt',
     refused: 'Geweigerd',
   },
-  hint: '{{state}}: {{count}}. Open Account',
+  hint: '{{count}} {{state}}. Open Account',
   retrying: 'Nog geen antwoord. Poging {{next}} van {{max}} volgt.',
   gaveUp: 'De server gaf na {{max}} pogingen geen antwoord.',
   dismiss: 'Begrepen',

@@ -10,6 +10,7 @@ import {
 import {
   deedOf,
   isUnsent,
+  isWaiting,
   type Deed,
   type PendingAction,
 } from '../../../domain/outbox/pendingAction';
@@ -60,6 +61,15 @@ export function selectShownState(
   }
   return outbox.unsavedIds.includes(id) ? 'unsaved' : 'pending';
 }
+
+/** The shown states, but for actions that are simply on their way. */
+export const selectHoldUps = (state: StoreState) =>
+  selectOwnActions(state)
+    .filter(
+      action =>
+        !(state.phone.online && isWaiting(action) && action.attempts === 0),
+    )
+    .map(action => selectShownState(state, action));
 
 export const selectActionsOnCheck = createSelector(
   [selectOwnActions, (_state, checkId: string) => checkId],

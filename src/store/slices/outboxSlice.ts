@@ -9,7 +9,9 @@ import { z } from 'zod';
 import type { Refusal } from '../../../domain/contracts/refusal';
 import { afterFault, unattempted } from '../../../domain/outbox/attempts';
 import {
+  changeWhileClosedMs,
   clockChangeMs,
+  movedBy,
   type ClockReading,
 } from '../../../domain/outbox/clockChange';
 import {
@@ -71,16 +73,6 @@ const initialState: OutboxState = {
   news: null,
 };
 
-function moveTimes({ actions, receipts }: Stored, byMs: number) {
-  for (const action of actions) {
-    action.createdAt += byMs;
-    action.dueAt += byMs;
-  }
-  for (const receipt of receipts) {
-    receipt.at += byMs;
-  }
-}
-
 function forget(state: Stored, id: string) {
   state.actions = state.actions.filter(action => action.id !== id);
 }
@@ -109,11 +101,10 @@ export const outboxSlice = createSlice({
   initialState,
   reducers: {
     clockRead(state, { payload: clock }: PayloadAction<ClockReading>) {
-      // While the app was closed, only a clock that went back gives itself away.
       const changeMs = state.clock
         ? clockChangeMs(state.clock, clock)
-        : Math.min(0, clock.clockMs - state.seenAt);
-      moveTimes(state, changeMs);
+        : changeWhileClosedMs(state.seenAt, clock);
+      Object.assign(state, movedBy(changeMs, state));
       state.clock = clock;
       state.seenAt = clock.clockMs;
     },
@@ -189,8 +180,12 @@ export const outboxSlice = createSlice({
   extraReducers: builder =>
     // If the disk answers late, the user may already have queued something.
     builder.addMatcher(isLoadedQueue, (state, { payload }) => {
-      state.actions = [...payload.actions, ...state.actions];
-      state.receipts = [...payload.receipts, ...state.receipts];
+      const changeMs = state.clock
+        ? changeWhileClosedMs(payload.seenAt, state.clock)
+        : 0;
+      const { actions, receipts } = movedBy(changeMs, payload);
+      state.actions = [...actions, ...state.actions];
+      state.receipts = [...receipts, ...state.receipts];
     }),
 });
 

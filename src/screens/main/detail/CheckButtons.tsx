@@ -30,12 +30,11 @@ const VOTE_LOOKS = {
 interface VoteButtonProps {
   check: Check;
   kind: VoteKind;
-  isClosed: boolean;
   onPress: () => void;
 }
 
 /** Stays tappable when a vote would be refused, so that a tap can say why. */
-function VoteButton({ check, kind, isClosed, onPress }: VoteButtonProps) {
+function VoteButton({ check, kind, onPress }: VoteButtonProps) {
   const { t } = useTranslation();
   const isSessionKnown = useStoreValue(selectIsSessionKnown);
   const isCast = useStoreValue(state => selectHasDone(state, kind, check.id));
@@ -44,7 +43,7 @@ function VoteButton({ check, kind, isClosed, onPress }: VoteButtonProps) {
       {...VOTE_LOOKS[kind]}
       stacked
       label={t(`detail.${isCast ? 'voted' : 'vote'}.${kind}`)}
-      disabled={isClosed || isCast || !isSessionKnown}
+      disabled={isCast || !isSessionKnown}
       onPress={onPress}
       style={styles.button}
     />
@@ -77,37 +76,35 @@ export function CheckButtons({ check, now }: { check: Check; now: number }) {
   const mayWithdraw = useStoreValue(state => selectMayWithdraw(state, check));
   const [isWithdrawing, setWithdrawing] = useState(false);
   const status = statusAt(check, now);
-  const isClosed = status !== 'active' && status !== 'pending';
   const share = () =>
     dispatch(openShareSheet(shareText(check, now))).catch(() =>
       toast('danger', t('detail.shareFailed')),
     );
 
+  if (status !== 'active' && status !== 'pending') {
+    return (
+      <Banner
+        accent="caution"
+        icon="location-off"
+        title={t(`detail.status.${status}.title`)}
+        text={t(`detail.status.${status}.text`)}
+      />
+    );
+  }
   return (
     <>
-      {isClosed ? (
-        <Banner
-          accent="caution"
-          icon="location-off"
-          title={t(`detail.status.${status}.title`)}
-          text={t(`detail.status.${status}.text`)}
-        />
-      ) : (
-        obstacle && (
-          <ObstacleNotice obstacle={obstacle} wasRunInto={wasRunInto} />
-        )
+      {obstacle && (
+        <ObstacleNotice obstacle={obstacle} wasRunInto={wasRunInto} />
       )}
       <Row wrap style={styles.buttons}>
         <VoteButton
           check={check}
           kind="confirm"
-          isClosed={isClosed}
           onPress={() => vote('confirm')}
         />
         <VoteButton
           check={check}
           kind="gone"
-          isClosed={isClosed}
           onPress={() => (mayWithdraw ? setWithdrawing(true) : vote('gone'))}
         />
         <Button
@@ -115,7 +112,6 @@ export function CheckButtons({ check, now }: { check: Check; now: number }) {
           look="outlined"
           icon="share"
           label={t('detail.share')}
-          disabled={isClosed}
           onPress={share}
           style={styles.button}
         />

@@ -15,6 +15,8 @@ import { selectMotion } from '../../../store/drive/selectors';
 import { headlineOf } from '../../../utils/checkWording';
 import { distanceText } from '../../../utils/formatting';
 
+const LONG_TITLE = 30;
+
 /** What and where a check is, and how it stands. */
 export function CheckSummary({ check, now }: { check: Check; now: number }) {
   const { t } = useTranslation();
@@ -40,9 +42,14 @@ export function CheckSummary({ check, now }: { check: Check; now: number }) {
           {check.roadNumber ? (
             <RoadShield road={check.roadNumber} large />
           ) : null}
-          <AppText variant="title" role="heading" style={layout.fill}>
-            {title}
-          </AppText>
+          <Column fill>
+            <AppText
+              variant={title.length > LONG_TITLE ? 'section' : 'title'}
+              role="heading"
+            >
+              {title}
+            </AppText>
+          </Column>
         </Row>
         {subtitle ? <AppText muted>{subtitle}</AppText> : null}
       </Column>

@@ -8,10 +8,7 @@ import { Row } from '../../../components/common/Layout';
 import { Tappable } from '../../../components/common/Tappable';
 import { usePalette } from '../../../contexts/PaletteContext';
 import { useStoreValue } from '../../../hooks/useStore';
-import {
-  selectOwnActions,
-  selectShownState,
-} from '../../../store/outbox/selectors';
+import { selectHoldUps } from '../../../store/outbox/selectors';
 import { radius, size, space } from '../../../theme/metrics';
 import { QUEUE_LOOKS, QUEUE_STATES } from './queueLooks';
 
@@ -20,11 +17,7 @@ export function QueueHint() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { accents, isDark } = usePalette();
-  const states = useStoreValue(
-    state =>
-      selectOwnActions(state).map(action => selectShownState(state, action)),
-    shallowEqual,
-  );
+  const states = useStoreValue(selectHoldUps, shallowEqual);
   const worst = QUEUE_STATES.find(state => states.includes(state));
   if (!worst) {
     return null;

@@ -82,13 +82,42 @@ function Outlook({ action }: Props) {
   );
 }
 
+function Remedies({ action: { id, state } }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const isOnline = useStoreValue(selectIsOnline);
+  const discard = {
+    look: 'outlined',
+    onPress: () => dispatch(discardAction(id)),
+  } as const;
+  if (state === 'refused') {
+    return <Button {...discard} label={t('report.dismiss')} accent="neutral" />;
+  }
+  // While it is being sent, discarding it would not stop it.
+  return state === 'failed' || !isOnline ? (
+    <Row wrap>
+      {state === 'failed' && (
+        <Button
+          label={t('common.retry')}
+          onPress={() => dispatch(retryAction(id))}
+          style={layout.grow}
+        />
+      )}
+      <Button
+        {...discard}
+        label={t('common.discard')}
+        accent="danger"
+        style={layout.grow}
+      />
+    </Row>
+  ) : null;
+}
+
 /** A report or vote that has not arrived: why not, and what can be done. */
 export function QueuedCard({ action }: Props) {
   const { t } = useTranslation();
-  const dispatch = useStoreDispatch();
   const shown = useStoreValue(state => selectShownState(state, action));
   const now = useStoreValue(selectNow);
-  const discard = () => dispatch(discardAction(action.id));
   return (
     <Card edge={QUEUE_LOOKS[shown].accent}>
       <Row wrap>
@@ -101,30 +130,7 @@ export function QueuedCard({ action }: Props) {
       <Subject action={action} />
       <Divider />
       <Outlook action={action} />
-      {shown === 'failed' && (
-        <Row wrap>
-          <Button
-            label={t('common.retry')}
-            onPress={() => dispatch(retryAction(action.id))}
-            style={layout.grow}
-          />
-          <Button
-            label={t('common.discard')}
-            look="outlined"
-            accent="danger"
-            onPress={discard}
-            style={layout.grow}
-          />
-        </Row>
-      )}
-      {shown === 'refused' && (
-        <Button
-          label={t('report.dismiss')}
-          look="outlined"
-          accent="neutral"
-          onPress={discard}
-        />
-      )}
+      <Remedies action={action} />
     </Card>
   );
 }

@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Obstacle } from '../../../../domain/outbox/obstacles';
 import { isDrivingSpeed } from '../../../../domain/watch/parking';
-import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { layout, Row } from '../../../components/common/Layout';
-import { Sheet } from '../../../components/modals/Sheet';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
 import { selectMotion } from '../../../store/drive/selectors';
 import { selectHeldAction } from '../../../store/outbox/selectors';
 import { beginReport, reportHere } from '../../../store/outbox/spotterActions';
 import { selectIsSessionKnown } from '../../../store/slices/sessionSlice';
-import { obstacleText } from '../../../utils/obstacleText';
+import { BlockedSheet } from './BlockedSheet';
 import { QueueHint } from './QueueHint';
 import { toastObstacle } from './toastObstacle';
 import { UndoOffer } from './UndoOffer';
@@ -29,7 +27,6 @@ export function ReportButtons() {
   );
   const canUndo = useStoreValue(state => Boolean(selectHeldAction(state)));
   const [blocker, setBlocker] = useState<Obstacle | null>(null);
-  const explanation = blocker && obstacleText(blocker);
 
   function openForm() {
     const { obstacle, heldAt } = dispatch(beginReport());
@@ -92,10 +89,8 @@ export function ReportButtons() {
           </>
         )}
       </Row>
-      {explanation && (
-        <Sheet title={explanation.title} onClose={() => setBlocker(null)}>
-          <AppText role="alert">{explanation.text}</AppText>
-        </Sheet>
+      {blocker && (
+        <BlockedSheet obstacle={blocker} onClose={() => setBlocker(null)} />
       )}
     </>
   );

@@ -27,6 +27,8 @@ import { RoadFields } from './RoadFields';
 import { toastObstacle } from './toastObstacle';
 import { useReportForm } from './useReportForm';
 
+const SEARCH_MAP_HEIGHT = 280;
+
 export function ReportCheckScreen({
   navigation,
   route,
@@ -69,6 +71,9 @@ export function ReportCheckScreen({
         onBack={navigation.goBack}
         hero={
           <PlaceMap
+            // Opens afresh on a first pin, which may be kilometres off.
+            key={pin ? 'placed' : 'searching'}
+            height={heldAt ? undefined : SEARCH_MAP_HEIGHT}
             type="mobile"
             start={pin}
             overlap={radius.hero}
