@@ -1,0 +1,172 @@
+import { startHeadlessApp } from '../../../dev/automation/headlessApp';
+import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
+import { HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
+import { checks, users, votes } from '../../../server/store/collections';
+import { db } from '../../../server/store/firebase';
+import { outboxLoop } from '../../../src/store/outbox/outboxLoop';
+import {
+  selectOwnActions,
+  selectUnsentCount,
+} from '../../../src/store/outbox/selectors';
+import {
+  castVote,
+  queueReport,
+} from '../../../src/store/outbox/spotterActions';
+import { phoneLoop } from '../../../src/store/phoneLoop';
+import { deleteAccount } from '../../../src/store/session/accountActions';
+import { accountChanged } from '../../../src/store/slices/sessionSlice';
+import { clearEmulators } from '../../emulator/clearEmulators';
+import { closeClients } from '../../emulator/clients';
+import { createTestUser } from '../../emulator/testUsers';
+import { aCamera, ON_THE_A2 } from '../../support/checks';
+
+const REPORT = queueReport({ ...ON_THE_A2, direction: 'Eindhoven' });
+const VOTE = castVote({ check: aCamera(), kind: 'gone', heldAt: ON_THE_A2 });
+
+let user;
+let apps;
+
+beforeEach(async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  await clearEmulators();
+  await checks.doc('camera').set(aCamera());
+  user = await createTestUser();
+  apps = [];
+});
+afterEach(async () => {
+  apps.forEach(app => app.stop());
+  await closeClients();
+  jest.restoreAllMocks();
+});
+afterAll(() => db.terminate());
+
+async function start({ disk = new Map(), ...options } = {}) {
+  const app = await startHeadlessApp({
+    user,
+    storage: createMemoryStorage(disk),
+    ...options,
+  });
+  apps.push(app);
+  return { ...app, disk };
+}
+
+const drained = app => app.until(state => selectUnsentCount(state) === 0);
+const leftIn = app => selectOwnActions(app.store.getState());
+const reports = async () =>
+  (await checks.where('type', '==', 'mobile').get()).docs.map(found =>
+    found.data(),
+  );
+const effects = async () =>
+  (await users.doc(user.uid).get()).data().reportCount +
+  (await votes.get()).size;
+
+/** Lets the next call reach the server, and gives `instead` its answer's place. */
+function replaceNextAnswer({ backend }, instead) {
+  const { call } = backend;
+  return jest
+    .spyOn(backend, 'call')
+    .mockImplementationOnce((...request) => call(...request).then(instead));
+}
+
+describe.each([
+  ['a report', REPORT],
+  ['a vote', VOTE],
+])('%s takes effect once', (_name, action) => {
+  test('when the answer is lost', async () => {
+    const app = await start();
+    const calls = replaceNextAnswer(app, () =>
+      Promise.reject(new Error('No answer')),
+    );
+    await app.store.dispatch(action);
+    await drained(app);
+
+    expect(calls).toHaveBeenCalledTimes(2);
+    expect(app.store.getState().outbox.news.event).toBe('accepted');
+    expect(await effects()).toBe(1);
+  });
+
+  test('when the app is killed before it is sent', async () => {
+    const app = await start({ online: false });
+    await app.store.dispatch(action);
+    const restarted = await start({ disk: new Map(app.disk) });
+    await drained(restarted);
+
+    expect([await effects(), leftIn(restarted)]).toEqual([1, []]);
+  });
+
+  test('when the app is killed after the server wrote', async () => {
+    const app = await start();
+    const written = new Promise(resolve =>
+      replaceNextAnswer(app, () => new Promise(() => resolve())),
+    );
+    await app.store.dispatch(action);
+    await written;
+    const restarted = await start({ disk: new Map(app.disk) });
+    await restarted.until(state => state.outbox.news);
+
+    expect([await effects(), leftIn(restarted)]).toEqual([1, []]);
+  });
+});
+
+describe('Scenario 13: a report queued offline', () => {
+  async function reconnectAfter(ms) {
+    const tappedAt = Date.now() - ms;
+    const app = await start({ online: false, foreground: false });
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(tappedAt);
+    await app.store.dispatch(REPORT);
+    clock.mockRestore();
+    app.hardware.set({ online: true });
+    await drained(app);
+    return { app, tappedAt };
+  }
+
+  test('is published 2 h 59 later, at its own place and time', async () => {
+    const { tappedAt } = await reconnectAfter(3 * HOUR_MS - MINUTE_MS);
+    const [report] = await reports();
+    expect(report).toMatchObject({ ...ON_THE_A2, status: 'active' });
+    expect(Math.abs(report.reportedAt - tappedAt)).toBeLessThan(MINUTE_MS);
+  });
+
+  test('is not published 3 h 01 later, and the reporter sees why', async () => {
+    const { app } = await reconnectAfter(3 * HOUR_MS + MINUTE_MS);
+    expect(await reports()).toEqual([]);
+    expect(leftIn(app)).toMatchObject([
+      { state: 'refused', refusal: { reason: 'tooOld' } },
+    ]);
+  });
+});
+
+test('an action is not taken from another account, even before the app knows of the switch', async () => {
+  const app = await start({
+    online: false,
+    loops: [phoneLoop, outboxLoop],
+    user: undefined,
+  });
+  app.store.dispatch(accountChanged({ id: user.uid, email: user.email }));
+  await app.store.dispatch(REPORT);
+  await app.backend.accounts.signIn(await createTestUser());
+  app.hardware.set({ online: true });
+  await app.until(() => leftIn(app)[0]?.attempts !== 0);
+
+  expect(await reports()).toEqual([]);
+  expect(leftIn(app)).toMatchObject([{ state: 'queued' }]);
+});
+
+test('without a listener, an accepted report is fetched', async () => {
+  const app = await start({ foreground: false });
+  await app.until(state => state.checks.syncedAt);
+  await app.store.dispatch(REPORT);
+  await app.until(state => state.checks.mobile.length > 0);
+
+  expect(app.store.getState().checks.mobile).toMatchObject([
+    { direction: 'Eindhoven' },
+  ]);
+});
+
+test('deleting the account drops what it had not sent', async () => {
+  const app = await start({ online: false });
+  await app.store.dispatch(REPORT);
+  await app.store.dispatch(deleteAccount());
+
+  expect(app.store.getState().outbox.actions).toEqual([]);
+});
