@@ -1,25 +1,32 @@
-import { metresBetween } from '../geo/sphere';
+import { metresBetween, type Point } from '../geo/sphere';
 import { nearestFinder } from '../places/nearestFinder';
 import type { ImportedCamera } from '../records/camera';
 import { isOsmId, isPlaceId } from './sourceIds';
 import type { StoredCamera } from './storedCamera';
 
 /** For each stored camera that a file names, the file's version of it. */
-export type Matches = Map<StoredCamera, ImportedCamera>;
+type Matches = Map<StoredCamera, ImportedCamera>;
 
-/** Two lists do not put the same id this close together by chance. */
+interface Pair {
+  camera: ImportedCamera;
+  stored: StoredCamera;
+  metres: number;
+}
+
 const SAME_ID_WITHIN_M = 500;
 /** Without an id, only a small correction can be told from another camera. */
 const NUDGED_WITHIN_M = 30;
 
-const metresApart = (camera: ImportedCamera, stored: StoredCamera) =>
-  Math.min(
-    metresBetween(camera, stored),
-    metresBetween(camera, stored.movedFrom ?? stored),
-  );
+const listedPlace = (stored: StoredCamera): Point => stored.movedFrom ?? stored;
 
-const isClose = (camera: ImportedCamera, stored: StoredCamera) =>
-  metresApart(camera, stored) <= SAME_ID_WITHIN_M;
+const pairOf = (camera: ImportedCamera, stored: StoredCamera): Pair => ({
+  camera,
+  stored,
+  metres: Math.min(
+    metresBetween(camera, stored),
+    metresBetween(camera, listedPlace(stored)),
+  ),
+});
 
 /** Finds the cameras that go by an id: their own, or the one in their file. */
 export function namesakeFinder(catalogue: StoredCamera[]) {
@@ -34,80 +41,75 @@ export function namesakeFinder(catalogue: StoredCamera[]) {
 }
 
 /**
- * Many tables number their rows 1, 2, 3, and a file's name changes with each
- * edition. So a file continues a list when at least half of the ids that they
- * share stand in the same place; the other ids are then cameras that moved.
+ * The cameras of the tables that a file is a newer edition of. Many tables
+ * number their rows 1, 2, 3 and a file's name changes, so places decide: at
+ * least half of the rows that use a table's ids must stand where it has them.
  */
-function matchById(cameras: ImportedCamera[], catalogue: StoredCamera[]) {
-  const namesakes = namesakeFinder(catalogue);
-  const pairs = cameras.flatMap(camera =>
-    namesakes(camera.sourceId)
-      .sort((a, b) => metresApart(camera, a) - metresApart(camera, b))
-      .map(stored => ({ camera, stored })),
+function earlierEditions(sameId: Pair[], catalogue: StoredCamera[]) {
+  const spot = ({ sourceList }: StoredCamera, { lat, lng }: Point) =>
+    `${sourceList} ${lat} ${lng}`;
+  const tabled = catalogue.filter(
+    ({ sourceId }) => sourceId && !isOsmId(sourceId),
   );
-
+  const spots = new Set(tabled.map(each => spot(each, listedPlace(each))));
   const votes = new Map<string | undefined, number>();
-  const votesFor = ({ sourceList }: StoredCamera) => votes.get(sourceList) ?? 0;
-  for (const { camera, stored } of pairs) {
-    const vote = isClose(camera, stored) ? 1 : -1;
-    votes.set(stored.sourceList, votesFor(stored) + vote);
+  for (const { camera, stored, metres } of sameId) {
+    const fits = metres <= SAME_ID_WITHIN_M || spots.has(spot(stored, camera));
+    const { sourceList } = stored;
+    votes.set(sourceList, (votes.get(sourceList) ?? 0) + (fits ? 1 : -1));
   }
-
-  const matches: Matches = new Map();
-  const matched = new Set<ImportedCamera>();
-  for (const { camera, stored } of pairs) {
-    const isIdUnique =
-      isOsmId(camera.sourceId) || camera.sourceId === stored.id;
-    const isSame =
-      isIdUnique || isClose(camera, stored) || votesFor(stored) >= 0;
-    if (isSame && !matches.has(stored) && !matched.has(camera)) {
-      matches.set(stored, camera);
-      matched.add(camera);
-    }
-  }
-  return matches;
+  return new Set(
+    tabled.filter(each => (votes.get(each.sourceList) ?? -1) >= 0),
+  );
 }
 
-export const listsOf = (matches: Matches) =>
-  new Set([...matches.keys()].flatMap(({ sourceList }) => sourceList ?? []));
-
-function matchNudged(
-  cameras: ImportedCamera[],
-  catalogue: StoredCamera[],
-  matches: Matches,
-): void {
-  const lists = listsOf(matches);
-  const unclaimed = catalogue.filter(
-    stored =>
-      isPlaceId(stored.sourceId ?? '') &&
-      lists.has(stored.sourceList ?? '') &&
-      !matches.has(stored),
-  );
-  if (unclaimed.length === 0) {
-    return;
+/** Rows that were renumbered, and rows without an id that were nudged. */
+function pairsByPlace(cameras: ImportedCamera[], candidates: StoredCamera[]) {
+  if (candidates.length === 0) {
+    return [];
   }
-  const nearestUnclaimed = nearestFinder(
-    unclaimed.map(stored => ({ ...(stored.movedFrom ?? stored), stored })),
+  const nearest = nearestFinder(
+    candidates.map(stored => ({ ...listedPlace(stored), stored })),
   );
-  const matched = new Set(matches.values());
-  for (const camera of cameras) {
-    if (isPlaceId(camera.sourceId) && !matched.has(camera)) {
-      const { stored } = nearestUnclaimed(camera);
-      if (
-        !matches.has(stored) &&
-        metresApart(camera, stored) <= NUDGED_WITHIN_M
-      ) {
-        matches.set(stored, camera);
-      }
-    }
-  }
+  return cameras
+    .filter(({ sourceId }) => !isOsmId(sourceId))
+    .map(camera => pairOf(camera, nearest(camera).stored))
+    .filter(
+      ({ camera, metres }) =>
+        metres <= (isPlaceId(camera.sourceId) ? NUDGED_WITHIN_M : 0),
+    );
 }
 
+const hasUniqueId = ({ camera, stored }: Pair) =>
+  isOsmId(camera.sourceId) || camera.sourceId === stored.id;
+
+/** Pairs each camera at most once, by the surest sign first. */
 export function matchCameras(
   cameras: ImportedCamera[],
   catalogue: StoredCamera[],
 ): Matches {
-  const matches = matchById(cameras, catalogue);
-  matchNudged(cameras, catalogue, matches);
+  const matches: Matches = new Map();
+  const unmatched = new Set(cameras);
+  function accept({ camera, stored }: Pair): void {
+    if (!matches.has(stored) && unmatched.delete(camera)) {
+      matches.set(stored, camera);
+    }
+  }
+
+  const namesakes = namesakeFinder(catalogue);
+  const sameId = cameras
+    .flatMap(camera =>
+      namesakes(camera.sourceId).map(stored => pairOf(camera, stored)),
+    )
+    .sort((a, b) => a.metres - b.metres);
+  const earlier = earlierEditions(sameId, catalogue);
+
+  const sameRow = sameId.filter(({ stored }) => earlier.has(stored));
+
+  sameId.filter(hasUniqueId).forEach(accept);
+  sameRow.filter(({ metres }) => metres === 0).forEach(accept);
+  const unclaimed = [...earlier].filter(stored => !matches.has(stored));
+  pairsByPlace([...unmatched], unclaimed).forEach(accept);
+  sameRow.forEach(accept);
   return matches;
 }

@@ -1,7 +1,7 @@
 import type { ImportedCamera } from '../records/camera';
-import { listsOf, matchCameras } from './matchCameras';
+import { matchCameras } from './matchCameras';
 import { heldFields, RETIRED } from './moderatorEdits';
-import { isOsmId, isPlaceId } from './sourceIds';
+import { isOsmId } from './sourceIds';
 import {
   differingFields,
   valuesOf,
@@ -45,12 +45,13 @@ function planKnown(
   const differing = differingFields(stored, camera);
   const fields = differing.filter(field => held.includes(field));
   const { sourceId } = camera;
+  const hasNewId = sourceId !== stored.sourceId && sourceId !== stored.id;
   const changes: CameraUpdate['changes'] = {
     ...valuesOf(
       camera,
       differing.filter(field => !held.includes(field)),
     ),
-    ...(isPlaceId(sourceId) && sourceId !== stored.sourceId && { sourceId }),
+    ...(hasNewId && { sourceId }),
     ...(stored.isDelisted && {
       status: 'active',
       goneCount: 0,
@@ -72,7 +73,9 @@ export function planImport(
   newList: string,
 ): ImportPlan {
   const matches = matchCameras(cameras, catalogue);
-  const lists = listsOf(matches);
+  const lists = new Set(
+    [...matches.keys()].flatMap(({ sourceList }) => sourceList ?? []),
+  );
   const tableList = [...lists].find(list => list !== OSM_LIST) ?? newList;
 
   const matched = new Set(matches.values());

@@ -39,7 +39,7 @@ const label = ({ number, sourceId }: StoredCamera) =>
   sourceId ? `#${number} ${shown(sourceId)}` : `#${number}`;
 
 function describeUpdate({ stored, changes }: CameraUpdate): string {
-  const differences = [...CAMERA_FIELDS, 'status' as const]
+  const differences = ([...CAMERA_FIELDS, 'status', 'sourceId'] as const)
     .filter(field => field in changes)
     .map(field => {
       const values = [stored, changes].map(each => JSON.stringify(each[field]));

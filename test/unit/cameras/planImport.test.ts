@@ -46,6 +46,26 @@ test.each([
   });
 });
 
+test('one row that is the same by chance does not join two tables', () => {
+  const other = table('1,52.00,5.1,60', '2,51.55,5.1,80', '3,51.6,5.1,80');
+  expect(planFor(other, imported(UTRECHT))).toMatchObject({
+    ...NOTHING_TO_DO,
+    additions: [{}, {}, {}],
+  });
+});
+
+test('rows that are renumbered stay the cameras that they were', () => {
+  const newer = table(
+    '1,51.95,5.1,80',
+    '2,52.00,5.1,80',
+    '3,52.05,5.1,80',
+    '4,52.10,5.1,80',
+  );
+  const catalogue = imported(newer, imported(UTRECHT));
+  expect(catalogue.map(({ lat }) => lat)).toEqual([52, 52.05, 52.1, 51.95]);
+  expect(planFor(newer, catalogue)).toMatchObject(NOTHING_TO_DO);
+});
+
 test('rows without an id are known again after sorting, a new limit or a nudge', () => {
   const newer = '5.1,52.1001,c@80\n5.1,52.05,b@60\n5.1,52.0,a@80';
   const catalogue = imported(
