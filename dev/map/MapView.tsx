@@ -2,11 +2,13 @@ import {
   control,
   latLngBounds,
   map as createMap,
+  svg,
   type FitBoundsOptions,
   type Map,
 } from 'leaflet';
 import {
   useEffectEvent,
+  useId,
   useImperativeHandle,
   useLayoutEffect,
   useRef,
@@ -18,7 +20,7 @@ import type { MapViewProps, Region } from 'react-native-maps';
 import { toBounds, toRegion } from '../../src/components/maps/coordinates';
 import { MapContext } from './contexts';
 import { emit } from './events';
-import { addLand } from './land';
+import { addLand, addMainRoads } from './land';
 import { paintOf } from './paint';
 import { addTowns } from './towns';
 
@@ -54,6 +56,7 @@ function openMap(element: HTMLElement, props: Props): Map {
     attributionControl: false,
     zoomControl: false,
     trackResize: false,
+    renderer: svg({ padding: 1 }),
     zoomSnap: 0,
     wheelPxPerZoomLevel: 40,
     minZoom: props.minZoomLevel,
@@ -77,6 +80,7 @@ export function MapView({ ref, ...props }: Props) {
     const element = container.current as HTMLElement;
     const opened = openMap(element, latest());
     const stopTowns = addTowns(opened, addLand(opened));
+    addMainRoads(opened);
     const reportRegion = () =>
       latest().onRegionChangeComplete?.(regionOf(opened), {});
     opened.on('moveend', reportRegion);
@@ -103,7 +107,9 @@ export function MapView({ ref, ...props }: Props) {
       }),
   }));
 
+  const townFade = useId();
   const variables = {
+    '--town-fade': `url(#${townFade})`,
     ...paintOf(props.customMapStyle ?? []),
     '--covered': `${props.mapPadding?.bottom ?? 0}px`,
   };
@@ -112,10 +118,20 @@ export function MapView({ ref, ...props }: Props) {
       <div
         ref={container}
         role="region"
-        aria-label={props['aria-label']}
+        aria-label={props.accessibilityLabel}
         className="map"
         style={variables}
       />
+      <svg aria-hidden width={0} height={0}>
+        <radialGradient
+          id={townFade}
+          className="map-town-fade"
+          style={variables}
+        >
+          <stop offset={0.45} />
+          <stop offset={1} stopOpacity={0} />
+        </radialGradient>
+      </svg>
       {map && <MapContext value={map}>{props.children}</MapContext>}
     </View>
   );

@@ -12,7 +12,7 @@ const LAYER_STEP = 10_000;
 export function Marker(props: MapMarkerProps) {
   const { coordinate, anchor, draggable, zIndex = 0, children } = props;
   const { latitude, longitude } = coordinate;
-  const label = props['aria-label'] ?? '';
+  const label = props.accessibilityLabel ?? '';
   const map = useContext(MapContext);
   const latest = useEffectEvent(() => props);
   const [face] = useState(() => document.createElement('div'));

@@ -2,12 +2,12 @@
   flex: 1;
   background: var(--water);
   font:
-    500 11.5px/16px system-ui,
+    500 12px/16px Roboto,
     sans-serif;
 }
 
 .map-abroad {
-  fill: color-mix(in srgb, var(--built-up) 80%, var(--water));
+  fill: color-mix(in srgb, var(--built-up) 70%, var(--land));
   fill-opacity: 1;
   stroke: none;
 }
@@ -18,9 +18,16 @@
   stroke-width: 1;
 }
 .map-built-up {
-  fill: var(--built-up);
+  fill: var(--town-fade);
   fill-opacity: 1;
   stroke: none;
+}
+
+.map-town-fade stop {
+  stop-color: var(--built-up);
+}
+.map-road {
+  stroke: var(--motorway);
 }
 
 .map-town {

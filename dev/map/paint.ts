@@ -6,6 +6,7 @@ const VARIABLES: Record<string, string> = {
   'water geometry': '--water',
   'landscape geometry': '--land',
   'landscape.man_made geometry': '--built-up',
+  'road.highway geometry.fill': '--motorway',
   'administrative geometry.stroke': '--border',
   'all labels.text.fill': '--label',
 };

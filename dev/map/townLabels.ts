@@ -2,7 +2,7 @@ import { bounds, point, type Bounds, type Map, type Point } from 'leaflet';
 import type { Town } from '../../domain/places/towns';
 
 const CITY_POPULATION = 150_000;
-const LETTER_PX = 6.8;
+const LETTER_PX = 6.6;
 const LINE_PX = 16;
 const GAP_PX = 5;
 /** Keeps the map airy: labels stay this far apart. */

@@ -13,10 +13,10 @@ import { placeLabels, type TownLabel } from './townLabels';
 /** Fired on the map when a marker comes, goes or moves. */
 export const MARKERS_CHANGED = 'markerschanged';
 
-const PEOPLE_PER_M2 = 0.005;
+const PEOPLE_PER_M2 = 0.003;
 const MAX_TOWNS = 120;
 
-const smallestShownAt = (zoom: number) => 40_000 / 3 ** (zoom - 7);
+const smallestShownAt = (zoom: number) => 75_000 / 3.2 ** (zoom - 7);
 
 function townsAround(map: Map): Town[] {
   const area = map.getBounds().pad(0.3);

@@ -12,22 +12,19 @@ export const FILTER_PARTS: Record<CheckType, readonly FilterPart[]> = {
   local: [],
 };
 
-/** Choosing nothing means all. */
-function having<Field extends 'province' | 'roadNumber'>(
-  checks: readonly Check[],
-  field: Field,
-  chosen: readonly Check[Field][],
-) {
-  const wanted = new Set(chosen);
-  return wanted.size === 0
-    ? checks
-    : checks.filter(check => wanted.has(check[field]));
-}
-
+/** Choosing none means all, for provinces as for roads. */
 export const inProvinces = (
   checks: readonly Check[],
   provinces: readonly Province[],
-) => having(checks, 'province', provinces);
+) =>
+  provinces.length === 0
+    ? checks
+    : checks.filter(check => provinces.includes(check.province));
+
+const onRoads = (checks: readonly Check[], roads: Check['roadNumber'][]) =>
+  roads.length === 0
+    ? checks
+    : checks.filter(check => roads.includes(check.roadNumber));
 
 /** The stored filters, less those outside `parts`. */
 export const filtersIn = (
@@ -54,5 +51,5 @@ export function filterChecks(
   stored: Filters,
 ) {
   const { provinces, roadFilter } = filtersIn(FILTER_PARTS[type], stored);
-  return having(inProvinces(checks, provinces), 'roadNumber', roadFilter);
+  return onRoads(inProvinces(checks, provinces), roadFilter);
 }

@@ -9,9 +9,9 @@ export interface Bounds {
 
 export const WHOLE_COUNTRY: Bounds = {
   south: 50.7,
-  west: 3.2,
+  west: 3.3,
   north: 53.6,
-  east: 7.4,
+  east: 7.3,
 };
 
 export function boundsOf(points: readonly Point[]): Bounds {

@@ -1,7 +1,8 @@
-import Supercluster, { type PointFeature } from 'supercluster';
+import Supercluster from 'supercluster';
 import type { Point } from '../geo/sphere';
 import type { Check } from '../records/check';
-import { covers, grownByShare, holds, type Bounds } from './bounds';
+import { covers, grownByShare, type Bounds } from './bounds';
+import { pilesIn, type Pile } from './piles';
 import { WORLD_PT, type Viewport } from './viewport';
 
 export interface Cluster extends Point {
@@ -17,22 +18,32 @@ export type MapSpot = { key: string } & (
 
 export type Clusterer = (viewport: Viewport, atMost: number) => MapSpot[];
 
-type Index = Supercluster<Check, object>;
+type Index = Supercluster<{ pile: Pile; count: number }, { count: number }>;
 
-export const RADIUS_PT = { mobile: 30, cameras: 56 };
+export const RADIUS_PT = { mobile: 36, cameras: 56 };
 const MAX_ZOOM = 22;
 /** In screens on each side, so that most moves find their clusters ready. */
 const CLUSTERED_AHEAD = 1;
 
-export const featureOf = (check: Check): PointFeature<Check> => ({
-  type: 'Feature',
-  properties: check,
-  geometry: { type: 'Point', coordinates: [check.lng, check.lat] },
-});
-
-function clustered(checks: Check[], zoom: number, radius: number): Index {
-  const options = { radius, extent: WORLD_PT, minZoom: zoom, maxZoom: zoom };
-  return new Supercluster<Check, object>(options).load(checks.map(featureOf));
+/** Piling up first leaves the library few points, however large the catalogue. */
+function clustered(checks: readonly Check[], area: Viewport, radius: number) {
+  const index: Index = new Supercluster({
+    radius,
+    extent: WORLD_PT,
+    minZoom: area.zoom,
+    maxZoom: area.zoom,
+    map: ({ count }) => ({ count }),
+    reduce(total, { count }) {
+      total.count += count;
+    },
+  });
+  return index.load(
+    pilesIn(checks, area, radius / 2).map(pile => ({
+      type: 'Feature',
+      properties: { pile, count: pile.length },
+      geometry: { type: 'Point', coordinates: [pile[0].lng, pile[0].lat] },
+    })),
+  );
 }
 
 function spotsIn(
@@ -44,18 +55,18 @@ function spotsIn(
   return index
     .getClusters([west, south, east, north], zoom)
     .map(({ geometry, properties }) => {
-      if (!('cluster' in properties)) {
-        return {
-          key: `${properties.type}:${properties.id}`,
-          check: properties,
-        };
+      const { count } = properties;
+      if ('pile' in properties && count === 1) {
+        const [check] = properties.pile;
+        return { key: `${check.type}:${check.id}`, check };
       }
       const [lng = 0, lat = 0] = geometry.coordinates;
-      const count = properties.point_count;
       const members = () =>
-        index
-          .getLeaves(properties.cluster_id, count)
-          .map(leaf => leaf.properties);
+        'pile' in properties
+          ? properties.pile
+          : index
+              .getLeaves(properties.cluster_id, Infinity)
+              .flatMap(leaf => leaf.properties.pile);
       return {
         key: `${family}:${count}@${lat},${lng}`,
         cluster: { family, lat, lng, count, members },
@@ -76,17 +87,17 @@ export function clustererOf(
       return level.index;
     }
     const area = grownByShare(bounds, CLUSTERED_AHEAD);
-    const inArea = checks.filter(check => holds(area, check));
-    const index = clustered(inArea, zoom, RADIUS_PT[family]);
+    const index = clustered(checks, { bounds: area, zoom }, RADIUS_PT[family]);
     levels.set(zoom, { area, index });
     return index;
   }
 
   return function spotsFor({ bounds, zoom }, atMost): MapSpot[] {
-    const viewport = { bounds, zoom: Math.max(0, Math.min(zoom, MAX_ZOOM)) };
+    const level = Math.max(0, Math.min(Math.round(zoom), MAX_ZOOM));
+    const viewport = { bounds, zoom: level };
     const spots = spotsIn(indexFor(viewport), viewport, family);
-    return spots.length > atMost && viewport.zoom > 0
-      ? spotsFor({ bounds, zoom: viewport.zoom - 1 }, atMost)
+    return spots.length > atMost && level > 0
+      ? spotsFor({ bounds, zoom: level - 1 }, atMost)
       : spots;
   };
 }

@@ -4,6 +4,7 @@ import { sortByRanks } from '../lists/sortByRanks';
 import type { Check } from '../records/check';
 import { boundsOf, grownByShare, overlap } from './bounds';
 import { clustererOf, type Clusterer } from './clusterer';
+import { makeRoom } from './makeRoom';
 import { metresPerPt, type Viewport } from './viewport';
 
 /** The driver's own position is the 200th marker. */
@@ -55,9 +56,8 @@ export function mapScene(
 ) {
   const drawn = { bounds: grownByShare(bounds, DRAWN_AHEAD), zoom };
   const mobileSpots = mobile(drawn, MAX_MOBILE_SPOTS);
-  const spots = cameras
-    .spotsFor(drawn, MAX_SPOTS - mobileSpots.length)
-    .concat(mobileSpots)
+  const cameraSpots = cameras.spotsFor(drawn, MAX_SPOTS - mobileSpots.length);
+  const spots = makeRoom([...mobileSpots, ...cameraSpots], drawn)
     // A marker that changes places is added afresh, which closes its callout.
     .sort((a, b) => (a.key < b.key ? -1 : 1));
   return { spots, sections: sectionsIn(cameras, drawn) };

@@ -6,7 +6,7 @@ export const WORLD_PT = 256;
 
 export interface Viewport {
   bounds: Bounds;
-  /** A whole number; each step doubles the scale. */
+  /** Each whole step doubles the scale. */
   zoom: number;
 }
 
@@ -23,5 +23,5 @@ export function viewportOf(
   const widthPt = ((bounds.east - bounds.west) / 360) * WORLD_PT;
   const heightPt = ((bounds.north - bounds.south) * M_PER_DEG_LAT) / worldScale;
   const scale = Math.min(screen.width / widthPt, screen.height / heightPt);
-  return { bounds, zoom: Math.round(Math.log2(scale)) };
+  return { bounds, zoom: Math.log2(scale) };
 }

@@ -1,22 +1,22 @@
 const day = {
   water: '#BFDBF7',
-  land: '#F6F8F4',
-  builtUp: '#E9ECEF',
-  park: '#DDEEDD',
+  land: '#F1F7EE',
+  builtUp: '#DFE4DF',
+  park: '#D5EBD3',
   road: '#FFFFFF',
-  motorway: '#FDE9A9',
+  motorway: '#F6D98A',
   border: '#B4C0D0',
   label: '#475569',
 };
 
 const night: typeof day = {
-  water: '#0B1426',
-  land: '#1E293B',
-  builtUp: '#273449',
-  park: '#1C3238',
-  road: '#3A4A61',
-  motorway: '#5B6B84',
-  border: '#475569',
+  water: '#0C2140',
+  land: '#151D2D',
+  builtUp: '#263145',
+  park: '#162A2C',
+  road: '#334155',
+  motorway: '#4A5A74',
+  border: '#3B4A61',
   label: '#B6C2D2',
 };
 

@@ -1,15 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Check } from '../../../domain/records/check';
 import { usePalette } from '../../contexts/PaletteContext';
-import { space } from '../../theme/metrics';
-import {
-  ageText,
-  keyFactText,
-  locationText,
-  nameText,
-} from '../../utils/checkWording';
+import { size, space } from '../../theme/metrics';
+import { ageText } from '../../utils/checkWording';
 import { distanceText } from '../../utils/formatting';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -32,10 +27,12 @@ interface FactProps {
   icon: IconName;
   text: string;
   color?: string;
+  /** For a figure that means nothing without its icon. */
+  spoken?: string;
 }
 
-const Fact = ({ icon, text, color }: FactProps) => (
-  <Row gap="xs">
+const Fact = ({ icon, text, color, spoken }: FactProps) => (
+  <Row gap="xs" role={spoken ? 'img' : undefined} aria-label={spoken}>
     <Icon name={icon} size={16} color={color} />
     <AppText variant={color ? 'label' : 'secondary'} muted color={color}>
       {text}
@@ -48,24 +45,18 @@ export const CheckCard = memo(
     const { t } = useTranslation();
     const { accents, primary } = usePalette();
     const { type, number, confirmCount } = check;
-    const isUnconfirmed = check.status === 'pending';
-    const distance = distanceM === undefined ? null : distanceText(distanceM);
-    const spoken = [
-      nameText(check),
-      locationText(check),
-      distance && t('checks.away', { distance }),
-      keyFactText(check, now),
-      t('checks.number', { number }),
-      t('checks.confirms', { count: confirmCount }),
-      isUnconfirmed && t('checks.unconfirmed'),
-    ];
     return (
       <Card
         edge={type}
-        aria-label={onOpen && spoken.filter(Boolean).join(', ')}
         onPress={onOpen && (() => onOpen(check.id))}
         style={styles.card}
       >
+        {/* Tells a screen reader what the coloured edge shows. */}
+        <View
+          role="img"
+          aria-label={t(`common.type.${type}`)}
+          style={styles.edge}
+        />
         <CheckHeadline check={check} now={now} />
         <Row wrap style={styles.facts}>
           <Badge accent={type} icon={CHECK_ICONS[type]} label={`#${number}`} />
@@ -73,12 +64,17 @@ export const CheckCard = memo(
           <Fact
             icon="thumb-up"
             text={String(confirmCount)}
+            spoken={t('checks.confirms', { count: confirmCount })}
             color={confirmCount > 0 ? accents.good.ink : undefined}
           />
-          {distance ? (
-            <Fact icon="near-me" text={distance} color={primary} />
-          ) : null}
-          {isUnconfirmed && (
+          {distanceM !== undefined && (
+            <Fact
+              icon="near-me"
+              text={distanceText(distanceM)}
+              color={primary}
+            />
+          )}
+          {check.status === 'pending' && (
             <Badge accent="caution" label={t('checks.unconfirmed')} />
           )}
         </Row>
@@ -91,5 +87,12 @@ export const CheckCard = memo(
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.md },
+  edge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: size.cardEdge,
+  },
   facts: { columnGap: space.md, rowGap: space.xs },
 });

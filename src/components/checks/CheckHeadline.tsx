@@ -1,8 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { limitAt } from '../../../domain/checks/limitAt';
 import type { Check } from '../../../domain/records/check';
 import { headlineOf } from '../../utils/checkWording';
 import { AppText } from '../common/AppText';
-import { Column, layout, Row } from '../common/Layout';
+import { Column, Row } from '../common/Layout';
 import { LimitSign } from './LimitSign';
 import { RoadShield } from './RoadShield';
 
@@ -15,7 +16,7 @@ export function CheckHeadline({ check, now }: { check: Check; now: number }) {
       <Column fill gap="xs">
         <Row>
           {check.roadNumber ? <RoadShield road={check.roadNumber} /> : null}
-          <AppText variant="card" numberOfLines={2} style={layout.fill}>
+          <AppText variant="card" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
         </Row>
@@ -27,3 +28,7 @@ export function CheckHeadline({ check, now }: { check: Check; now: number }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flex: 1, minWidth: 0 },
+});

@@ -47,15 +47,18 @@ export function BaseMap({
   const scheme = usePalette().isDark ? 'dark' : 'light';
   const [initialRegion] = useState(() => toRegion(opensOn));
   const map = useRef<MapView>(null);
-  useImperativeHandle(
-    ref,
-    () => ({ show: bounds => map.current?.animateToRegion(toRegion(bounds)) }),
-    [],
-  );
+  const wanted = useRef<Bounds>(null);
+
+  function show(bounds: Bounds) {
+    wanted.current = bounds;
+    map.current?.animateToRegion(toRegion(bounds));
+  }
+  useImperativeHandle(ref, () => ({ show }));
+
   return (
     <MapView
       ref={map}
-      aria-label={label}
+      accessibilityLabel={label}
       provider={PROVIDER_GOOGLE}
       initialRegion={initialRegion}
       customMapStyle={mapStyles[scheme]}
@@ -69,6 +72,8 @@ export function BaseMap({
       pitchEnabled={false}
       toolbarEnabled={false}
       showsIndoors={false}
+      // Android drops a move that is asked for any earlier.
+      onMapReady={() => wanted.current && show(wanted.current)}
       onRegionChangeComplete={region => onMoved?.(toBounds(region))}
       onPress={({ nativeEvent }) => {
         // A press on a marker bubbles up to the map.

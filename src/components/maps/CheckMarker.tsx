@@ -24,7 +24,7 @@ export const CheckMarker = memo(({ check, now, onOpen }: Props) => {
       layer={check.type === 'mobile' ? 'mobile' : 'cameras'}
       // A phone's screen reader reads the title.
       title={name}
-      aria-label={name}
+      accessibilityLabel={name}
     >
       <Pin type={check.type} />
       {/* The marker's own onCalloutPress never fires on iOS. */}

@@ -38,7 +38,7 @@ export function ClusterMarker({ cluster, onPress }: Props) {
       at={cluster}
       anchor="centre"
       layer={family}
-      aria-label={t(`map.cluster.${family}`, { count })}
+      accessibilityLabel={t(`map.cluster.${family}`, { count })}
       onPress={() => onPress(cluster)}
     >
       <Row collapsable={false} style={[styles.pill, paint]}>
@@ -59,8 +59,8 @@ export function ClusterMarker({ cluster, onPress }: Props) {
 const styles = StyleSheet.create({
   pill: {
     gap: 2,
-    height: 30,
-    paddingHorizontal: space.sm,
+    height: 28,
+    paddingHorizontal: space.sm - 2,
     borderRadius: radius.pill,
     borderWidth: 1,
   },

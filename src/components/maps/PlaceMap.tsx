@@ -76,7 +76,7 @@ export function PlaceMap({
       key={`${type}:${pin}`}
       at={at}
       anchor="tip"
-      aria-label={t(isSection ? `map.pin.${pin}` : 'map.pin.only')}
+      accessibilityLabel={t(isSection ? `map.pin.${pin}` : 'map.pin.only')}
       draggable={Boolean(onPlace)}
       onDragEnd={({ nativeEvent }) =>
         place(pin, toPoint(nativeEvent.coordinate))

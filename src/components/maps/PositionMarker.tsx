@@ -14,7 +14,7 @@ export function PositionMarker({ at }: { at: Point }) {
       at={at}
       anchor="centre"
       layer="position"
-      aria-label={t('map.position')}
+      accessibilityLabel={t('map.position')}
     >
       <View collapsable={false} style={styles.frame}>
         <View style={[StyleSheet.absoluteFill, styles.halo]} />

@@ -10,11 +10,9 @@ export const checks = {
   near: 'near {{town}}',
   reported: 'reported {{time}}',
   limit: 'limit {{kmh}} km/h',
-  number: 'number {{number}}',
   unconfirmed: 'Unconfirmed',
   confirms_one: '{{count}} confirmation',
   confirms_other: '{{count}} confirmations',
-  away: '{{distance}} away',
   age: {
     now: 'now',
     minutes: '{{minutes}} min',

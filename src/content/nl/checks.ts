@@ -12,11 +12,9 @@ export const checks: typeof english = {
   near: 'bij {{town}}',
   reported: 'gemeld {{time}}',
   limit: 'maximaal {{kmh}} km/u',
-  number: 'nummer {{number}}',
   unconfirmed: 'Onbevestigd',
   confirms_one: '{{count}} bevestiging',
   confirms_other: '{{count}} bevestigingen',
-  away: 'op {{distance}}',
   age: {
     now: 'zojuist',
     minutes: '{{minutes}} min',

@@ -12,7 +12,6 @@ export function AllowLocationButton() {
   );
   return (
     <Button
-      look="outlined"
       label={t(isBlocked ? 'common.openSystemSettings' : 'map.allowLocation')}
       onPress={() =>
         isBlocked

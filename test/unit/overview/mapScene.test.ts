@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { madeUpChecks } from '../../../dev/seed/madeUpChecks';
-import { pointAt } from '../../../domain/geo/sphere';
+import { metresBetween, pointAt } from '../../../domain/geo/sphere';
 import { frameAround, holds, WHOLE_COUNTRY } from '../../../domain/maps/bounds';
 import { clustererOf } from '../../../domain/maps/clusterer';
 import { frameThatParts } from '../../../domain/maps/frameThatParts';
@@ -82,6 +82,16 @@ test('a mobile check among cameras keeps its own pin', () => {
   const { spots } = mapOf([...cameras, aMobileCheck()])(WHOLE_COUNTRY);
   expect(spots.map(checksOf)).toEqual([cameras, [aMobileCheck()]]);
   expect(frameThatParts(cameras)).toBeNull();
+});
+
+test('a cluster steps out from under a pin', () => {
+  const underThePin = pointAt(ON_THE_A2, 0, 500);
+  const cameras = ['a', 'b'].map(id => aCamera({ id, ...underThePin }));
+  const view = frameAround([ON_THE_A2], 10_000);
+  const shiftM = checks =>
+    metresBetween(mapOf(checks)(view).spots[0].cluster, underThePin);
+  expect(shiftM(cameras)).toBeLessThan(1);
+  expect(shiftM([...cameras, aMobileCheck()])).toBeGreaterThan(500);
 });
 
 test('only what is in view is drawn, a section that crosses it included', () => {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { FILTER_PARTS, filterCount } from '../../../../domain/lists/filters';
 import type { CheckType } from '../../../../domain/records/check';
@@ -20,9 +20,13 @@ import { SortSheet } from './SortSheet';
 import { useFilters } from './useFilters';
 import { useSegmentRows } from './useSegmentRows';
 
+/** On a narrow phone with large text, the title needs the icon's room. */
+const ICON_FITS_FROM_PT = 300;
+
 export function CheckListScreen() {
   const { t } = useTranslation();
   const { text, accents } = usePalette();
+  const { width, fontScale } = useWindowDimensions();
   const [type, setType] = useState<CheckType>('mobile');
   const [sheet, setSheet] = useState<'sort' | 'filter' | null>(null);
   const { rows, counts, order, from, hiddenCount, isFallbackOrder } =
@@ -77,7 +81,11 @@ export function CheckListScreen() {
   return (
     <Column fill>
       <ScreenHeader
-        icon="format-list-bulleted"
+        icon={
+          width / fontScale < ICON_FITS_FROM_PT
+            ? undefined
+            : 'format-list-bulleted'
+        }
         title={t('list.title')}
         subtitle={t(`list.order.${order}`)}
         actions={actions}
@@ -85,8 +93,8 @@ export function CheckListScreen() {
       <SafeAreaView edges={['left', 'right']} style={layout.fill}>
         <Segments counts={counts} value={type} onChange={setType} />
         <CheckRows
-          // Another segment or order starts at the top.
-          key={`${type}:${order}`}
+          // Another segment, order or filter shows at once, from the top.
+          key={`${type}:${order}:${count}`}
           rows={rows}
           from={from}
           header={notices}

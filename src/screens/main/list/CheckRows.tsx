@@ -22,7 +22,7 @@ interface Props {
   blank: ReactElement;
 }
 
-/** A row that arrives above those in view must not push them down. */
+/** A new row must not push those in view down. Unfit for rows that swap places. */
 const KEEP_PLACE = {
   minIndexForVisible: 0,
   autoscrollToTopThreshold: space.huge,
@@ -67,7 +67,7 @@ export function CheckRows({ rows, from, header, blank }: Props) {
       ListEmptyComponent={blank}
       initialNumToRender={6}
       windowSize={5}
-      maintainVisibleContentPosition={KEEP_PLACE}
+      maintainVisibleContentPosition={from ? null : KEEP_PLACE}
       contentContainerStyle={styles.content}
       refreshControl={
         <RefreshControl

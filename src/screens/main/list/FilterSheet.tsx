@@ -8,7 +8,7 @@ import {
   TYPED_ROADS_MAX_LENGTH,
   typedRoadsField,
 } from '../../../../domain/lists/typedRoads';
-import { AppText } from '../../../components/common/AppText';
+import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { FormField } from '../../../components/common/FormField';
 import { Column, layout, Row } from '../../../components/common/Layout';
@@ -46,28 +46,23 @@ export function FilterSheet({ parts, onClose }: Props) {
     })();
 
   const footer = (
-    <>
-      <AppText variant="caption" muted centred>
-        {t('list.filter.stillWarns')}
-      </AppText>
-      <Row gap="md">
-        <Button
-          label={t('common.clear')}
-          look="outlined"
-          disabled={filterCount(filters) === 0 && !typed}
-          onPress={() => {
-            filters.clear();
-            reset();
-          }}
-          style={layout.fill}
-        />
-        <Button
-          label={t('common.done')}
-          onPress={() => addTyped(onClose)}
-          style={layout.fill}
-        />
-      </Row>
-    </>
+    <Row gap="md">
+      <Button
+        label={t('common.clear')}
+        look="outlined"
+        disabled={filterCount(filters) === 0 && !typed}
+        onPress={() => {
+          filters.clear();
+          reset();
+        }}
+        style={layout.fill}
+      />
+      <Button
+        label={t('common.done')}
+        onPress={() => addTyped(onClose)}
+        style={layout.fill}
+      />
+    </Row>
   );
 
   return (
@@ -106,6 +101,11 @@ export function FilterSheet({ parts, onClose }: Props) {
         </Column>
       )}
       {parts.includes('provinces') && <ProvinceFilter />}
+      <Banner
+        accent="info"
+        icon="notifications-active"
+        text={t('list.filter.stillWarns')}
+      />
     </Sheet>
   );
 }

@@ -70,6 +70,7 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: size.control,
+    paddingVertical: space.xs,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: palette.divider,

@@ -2,25 +2,15 @@ import {
   clearing,
   filtersIn,
   type FilterPart,
-  type Filters,
 } from '../../../../domain/lists/filters';
 import { distinctRoads } from '../../../../domain/lists/roadOrder';
 import { PROVINCES, type Province } from '../../../../domain/places/provinces';
-import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
-import {
-  preferencesChanged,
-  selectPreferences,
-} from '../../../store/slices/preferencesSlice';
+import { usePreferences } from '../../../hooks/usePreferences';
 
 /** The stored filters among `parts`. Each change is saved at once. */
 export function useFilters(parts: readonly FilterPart[]) {
-  const dispatch = useStoreDispatch();
-  const { provinces, roadFilter } = filtersIn(
-    parts,
-    useStoreValue(selectPreferences),
-  );
-  const save = (change: Partial<Filters>) =>
-    dispatch(preferencesChanged(change));
+  const [stored, save] = usePreferences();
+  const { provinces, roadFilter } = filtersIn(parts, stored);
   return {
     provinces,
     roadFilter,

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import {
   SafeAreaView,
   useSafeAreaInsets,
@@ -12,6 +12,7 @@ import { frameThatParts } from '../../../../domain/maps/frameThatParts';
 import type { Check } from '../../../../domain/records/check';
 import { Column, Row } from '../../../components/common/Layout';
 import { BaseMap, type MapHandle } from '../../../components/maps/BaseMap';
+import { themedStyles } from '../../../contexts/PaletteContext';
 import { useStoreValue } from '../../../hooks/useStore';
 import { selectMotion } from '../../../store/drive/selectors';
 import { space } from '../../../theme/metrics';
@@ -23,12 +24,13 @@ import { MapNotice } from './MapNotice';
 import { OwnPosition } from './OwnPosition';
 import { SameSpotSheet } from './SameSpotSheet';
 
-const MARGIN_M = { opening: 25_000, located: 4000 };
+const MARGIN_M = { opening: 15_000, located: 4000 };
 
 const keepFirst = () => true;
 
 export function CheckMapScreen() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const map = useRef<MapHandle>(null);
   const openedAt = useStoreValue(selectMotion, keepFirst);
@@ -67,11 +69,11 @@ export function CheckMapScreen() {
         <OwnPosition onFound={isLocating ? showPosition : undefined} />
         <ChecksLayer bounds={bounds} onClusterPress={openCluster} />
       </BaseMap>
+      <View style={[styles.behindStatusBar, { height: top }]} />
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.overlay}>
         <Row gap="md" style={styles.top}>
           <Column fill gap="sm" style={styles.seeThrough}>
-            <MapNotice />
-            {isLocating && <LocatingNotice />}
+            {isLocating ? <LocatingNotice /> : <MapNotice />}
           </Column>
           <Column gap="md" style={styles.seeThrough}>
             <MapButton
@@ -98,7 +100,13 @@ export function CheckMapScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
+  behindStatusBar: {
+    position: 'absolute',
+    width: '100%',
+    backgroundColor: palette.card,
+    opacity: 0.85,
+  },
   overlay: {
     flex: 1,
     justifyContent: 'space-between',
@@ -107,4 +115,4 @@ const styles = StyleSheet.create({
   },
   top: { alignItems: 'flex-start', pointerEvents: 'box-none' },
   seeThrough: { pointerEvents: 'box-none' },
-});
+}));

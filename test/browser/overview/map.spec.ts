@@ -1,0 +1,82 @@
+import { ON_THE_A2 } from '../../support/checks';
+import { expect, test } from '../fixtures';
+import { shownChecks, storeNumbered } from '../support/overview';
+
+const GRONINGEN = { lat: 53.2, lng: 6.55 };
+
+test('every type has a pin, a section has a line, and a callout leads to the detail', async ({
+  openPhone,
+}) => {
+  await storeNumbered(
+    { roadNumber: 'A2', direction: 'Utrecht', lat: 52.05 },
+    { type: 'fixed', lat: 51.9 },
+    { type: 'local', lng: 4.95 },
+    { type: 'section', lng: 5.2, endLat: 52.05, endLng: 5.25 },
+    { type: 'fixed', ...GRONINGEN },
+  );
+  const phone = await openPhone({ position: ON_THE_A2 });
+  await phone.openTab('Map');
+  await expect(shownChecks(phone)).toHaveCount(4);
+  await expect(phone.page.locator('.map-line')).toBeVisible();
+  await expect(phone.page.getByRole('group', { name: 'Legend' })).toHaveText(
+    /Mobile.*Fixed.*Section.*Local/,
+  );
+
+  await phone.tap('Mobile check A2 direction Utrecht');
+  expect(await phone.accessProblems()).toEqual([]);
+  await phone.tap(/Details$/);
+  await expect(phone.page.getByRole('button', { name: 'Share' })).toBeVisible();
+  await phone.tap('Back');
+  await phone.tap('Show the whole country');
+  await expect(
+    phone.page.getByRole('button', { name: '3 cameras' }),
+  ).toBeVisible();
+});
+
+test('a cluster zooms in, and lists the cameras that share a spot', async ({
+  openPhone,
+}) => {
+  await storeNumbered(
+    { type: 'fixed', heading: 0 },
+    { type: 'fixed', heading: 180 },
+    { type: 'local', lat: 52.05 },
+  );
+  const phone = await openPhone();
+  await phone.openTab('Map');
+  await phone.tap('3 cameras');
+  await phone.tap('2 cameras');
+  await phone.tap(/^Fixed camera .*southbound/);
+  await expect(phone.text('Fixed camera #2')).toBeVisible();
+});
+
+test('dragging and the wheel change what is drawn', async ({ openPhone }) => {
+  await storeNumbered({ lng: 5.5 }, { lat: 52.9 });
+  const phone = await openPhone({ position: ON_THE_A2 });
+  const { mouse } = phone.page;
+  await expect(phone.text(/^2$/)).toBeVisible();
+  await phone.openTab('Map');
+  await expect(phone.page.getByLabel('Your position')).toBeVisible();
+  await expect(shownChecks(phone)).toHaveCount(0);
+
+  await mouse.move(300, 500);
+  await mouse.down();
+  await mouse.move(150, 500, { steps: 20 });
+  await mouse.up();
+  await expect(shownChecks(phone)).toHaveCount(1);
+  await mouse.wheel(0, 400);
+  await expect(shownChecks(phone)).toHaveCount(2);
+});
+
+test('locate-me asks for location, then goes there', async ({ openPhone }) => {
+  await storeNumbered({ type: 'local', lat: 52.01 }, GRONINGEN);
+  const phone = await openPhone({ location: 'denied', colorScheme: 'dark' });
+  await phone.openTab('Map');
+  await expect(shownChecks(phone)).toHaveCount(2);
+  await phone.tap('Show my position');
+  expect(await phone.accessProblems()).toEqual([]);
+  await phone.tap('Allow location');
+  await expect(phone.text('Looking for your position')).toBeVisible();
+  await phone.moveTo(ON_THE_A2);
+  await expect(shownChecks(phone)).toHaveCount(1);
+  await expect(phone.page.getByLabel('Your position')).toBeInViewport();
+});

@@ -1,0 +1,67 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { act, render } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { Provider } from 'react-redux';
+import { createSimulatedDevice } from '../../../dev/hardware/simulatedDevice';
+import { CheckListScreen } from '../../../src/screens/main/list/CheckListScreen';
+import { CheckMapScreen } from '../../../src/screens/main/map/CheckMapScreen';
+import { createStore } from '../../../src/store/createStore';
+import { driveLoop } from '../../../src/store/drive/driveLoop';
+import { phoneLoop } from '../../../src/store/phoneLoop';
+import { preferencesChanged } from '../../../src/store/slices/preferencesSlice';
+import { asDelta, takeIn } from '../../../src/store/sync/refreshChecks';
+import { MORNING } from '../../support/checks';
+
+jest.mock('react-native-maps', () => require('../../fakes/maps'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+const Tabs = createBottomTabNavigator();
+
+beforeEach(() => jest.useFakeTimers({ now: MORNING }));
+afterEach(() => jest.clearAllTimers());
+
+export const pass = (seconds: number) =>
+  act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+
+/** The List and the Map on the real store without a server, with `tab` in view. */
+export async function showOverview(
+  tab: 'List' | 'Map',
+  { checks, preferences = {} },
+) {
+  const phone = createSimulatedDevice();
+  const adapters = { device: phone.device, backend: {} as any };
+  const store = createStore(adapters);
+  const deliver = changes => store.dispatch(takeIn(asDelta(changes)));
+  [phoneLoop, driveLoop].forEach(loop => loop(store, adapters));
+  store.dispatch(
+    preferencesChanged({ disclaimerAccepted: true, ...preferences }),
+  );
+  deliver(checks);
+  await pass(0.1);
+
+  const navigation = createNavigationContainerRef<any>();
+  render(
+    <Provider store={store}>
+      <NavigationContainer ref={navigation}>
+        <Tabs.Navigator
+          initialRouteName={tab}
+          tabBar={() => null}
+          screenOptions={{ headerShown: false }}
+        >
+          <Tabs.Screen name="List" component={CheckListScreen} />
+          <Tabs.Screen name="Map" component={CheckMapScreen} />
+          <Tabs.Screen name="CheckDetail" component={View} />
+        </Tabs.Navigator>
+      </NavigationContainer>
+    </Provider>,
+  );
+  await pass(0.1);
+  return { phone, store, deliver, navigation };
+}
