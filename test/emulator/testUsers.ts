@@ -16,9 +16,9 @@ let made = 0;
 /** A sign-in that has never called the server, and so has no profile. */
 export async function createSignIn(
   email = `${randomUUID()}@example.com`,
+  password: string = randomUUID(),
 ): Promise<TestUser> {
   emulatorVariable('FIREBASE_AUTH_EMULATOR_HOST');
-  const password = randomUUID();
   const { uid } = await auth.createUser({ email, password });
   return { uid, email, password };
 }
@@ -26,9 +26,10 @@ export async function createSignIn(
 /** A month-old account. With the moderator's role it gets the claim too. */
 export async function createTestUser(
   fields: Partial<Account> = {},
+  ...credentials: Parameters<typeof createSignIn>
 ): Promise<TestUser> {
   const displayName = `Test spotter ${++made}`;
-  const user = await createSignIn();
+  const user = await createSignIn(...credentials);
   await users.doc(user.uid).set({
     ...newAccount({ id: user.uid, displayName }, Date.now() - 30 * DAY_MS),
     ...fields,
