@@ -5,7 +5,7 @@ import { flatMetres } from './flatMetres';
 
 /** How far ahead the Dashboard looks. */
 export const HORIZON_M = 3000;
-const LONGEST_WARNING_M = 1000;
+export const LONGEST_WARNING_M = 1000;
 const REFRESH_AFTER_M = 400;
 /** After a tunnel, a section may have begun this far back. */
 const LONGEST_TUNNEL_M = 12_000;

@@ -1,11 +1,11 @@
 import { KMH_PER_MPS, type Fix } from '../../geo/fix';
-import { bearingDeg } from '../../geo/sphere';
+import { angleBetweenDeg, bearingDeg } from '../../geo/sphere';
 import { SECOND_MS } from '../../time/durations';
 import type { Motion } from '../drive.types';
 import { flatMetres } from '../flatMetres';
 
 /** Over less than this, position noise swamps a derived speed and course. */
-const BASELINE_M = 50;
+const BASELINE_M = 30;
 const BASELINE_MS = 1.8 * SECOND_MS;
 /** A standing phone wanders less far than this, in zigzags or in one hop. */
 const JITTER_M = 25;
@@ -15,6 +15,14 @@ const STANDING_AFTER_MS = 4 * SECOND_MS;
 /** Below this, the heading that a phone gives is noise. */
 const WALKING_MPS = 2;
 const ABSURD_MPS = 120;
+const CONTRADICTED_DEG = 60;
+
+interface Past {
+  /** Newest first. */
+  earlier: readonly Fix[];
+  lastCourseDeg: number | null;
+  strideDeg: number | null;
+}
 
 type Timed = Pick<Fix, 'lat' | 'lng' | 'at'>;
 
@@ -69,17 +77,29 @@ function givenSpeedMps(fix: Fix, previous: Fix | undefined): number | null {
   return ifKnown(fix.speedMps, ABSURD_MPS);
 }
 
+/** A heading at odds with both the last stride and the last hop has stuck. */
+function givenCourseDeg(fix: Fix, { earlier, strideDeg }: Past): number | null {
+  const headingDeg = ifKnown(fix.headingDeg, 360);
+  const previous = earlier[0];
+  if (headingDeg === null || strideDeg === null || !previous) {
+    return headingDeg;
+  }
+  const hasStuck =
+    angleBetweenDeg(headingDeg, strideDeg) > CONTRADICTED_DEG &&
+    fix.at - previous.at <= BASELINE_MS &&
+    flatMetres(previous, fix) > JITTER_M / 2 &&
+    angleBetweenDeg(headingDeg, bearingDeg(previous, fix)) > CONTRADICTED_DEG;
+  return hasStuck ? null : headingDeg;
+}
+
 /**
- * A fix's own speed and course, or else those that the fixes before it (newest
- * first) imply. A standing car keeps the course that it had.
+ * A fix's own speed and course, or else those that the fixes before it imply.
+ * A standing car keeps the course that it had.
  */
-export function motionAt(
-  fix: Fix,
-  earlier: readonly Fix[],
-  lastCourseDeg: number | null,
-): Motion {
+export function motionAt(fix: Fix, past: Past): Motion {
+  const { earlier, lastCourseDeg } = past;
   let speedMps = givenSpeedMps(fix, earlier[0]);
-  let courseDeg = ifKnown(fix.headingDeg, 360);
+  let courseDeg = givenCourseDeg(fix, past);
   if (speedMps === null || courseDeg === null) {
     const derived = derive(fix, earlier);
     speedMps ??= derived.speedMps;

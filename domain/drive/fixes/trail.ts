@@ -37,7 +37,11 @@ export const waypointOf = ({ motion, odometer }: Waypoint): Waypoint => ({
 });
 
 export function startTrail(fix: Fix, origin: Waypoint | null): Trail {
-  const motion = motionAt(fix, [], null);
+  const motion = motionAt(fix, {
+    earlier: [],
+    lastCourseDeg: null,
+    strideDeg: null,
+  });
   return {
     motion,
     odometer: origin
@@ -58,7 +62,11 @@ function remember(recent: readonly Fix[], fix: Fix): readonly Fix[] {
 }
 
 export function extendTrail(trail: Trail, fix: Fix): Trail {
-  const motion = motionAt(fix, trail.recent, trail.motion.courseDeg);
+  const motion = motionAt(fix, {
+    earlier: trail.recent,
+    lastCourseDeg: trail.motion.courseDeg,
+    strideDeg: trail.odometer.stride?.courseDeg ?? null,
+  });
   return {
     motion,
     odometer: advanceOdometer(trail.odometer, motion),

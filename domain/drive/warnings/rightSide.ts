@@ -11,10 +11,11 @@ const BEND = { missM: 90, totalDeg: 65, arriveDeg: 28 };
 /** With little time left to find out, a sharper bend is believed too. */
 const LAST_CALL = { seconds: 11, arriveDeg: 50 };
 const CORNER = { distanceM: 150, arriveDeg: 70 };
-const LOOP = { distanceM: 180, missM: 50, leaveDeg: 80, turningDeg: 20 };
+const LOOP = { distanceM: 180, missM: 50, leaveDeg: 80, turningDeg: 15 };
 /** Any nearer, a car bound for the check would already be pointing its way. */
-const COMMITTED_SECONDS = 6;
-const CORNERING_KMH = 30;
+const COMMITTED_SECONDS = 5;
+/** A car this slow, or braking this hard, may be about to turn. */
+const CORNERING_KMH = 45;
 const BRAKING_SHARE = 0.85;
 
 /** The circular arc from the car to a check. Turns to the left are negative. */

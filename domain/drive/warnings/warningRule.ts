@@ -2,10 +2,11 @@ import { KMH_PER_MPS } from '../../geo/fix';
 import type { Motion } from '../drive.types';
 import type { Scene } from '../scene';
 import { sightAhead } from '../sightings';
+import { LONGEST_WARNING_M } from '../surroundings';
 
 const CONE_DEG = 45;
 const CRAWLING_KMH = 20;
-const AUTOMATIC = { leadSeconds: 20, leastM: 300, mostM: 1000 };
+const AUTOMATIC = { leadSeconds: 20, leastM: 300, mostM: LONGEST_WARNING_M };
 
 /** Judged in whole km/h, as the Dashboard shows it. */
 export const isCrawling = ({ speedKmh }: Motion) =>

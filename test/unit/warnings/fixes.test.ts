@@ -26,6 +26,10 @@ describe('a warning is the same', () => {
     expectUndisturbed(withoutMotion(southbound, unknown));
   });
 
+  test('with a heading that has stuck', () => {
+    expectUndisturbed(southbound.map(fix => ({ ...fix, headingDeg: 10 })));
+  });
+
   test('with pairs 0.1 s apart, the second 5 m aside', () => {
     const pairs = southbound.flatMap(fix => [
       fix,
