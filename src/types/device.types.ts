@@ -53,6 +53,9 @@ export interface Notice {
 
 export interface Notifier {
   show(notice: Notice): Promise<void>;
+  /** Shows it even if the app is gone by then. The same id moves the time. */
+  showLater(notice: Notice, delayMs: number): Promise<void>;
+  /** Also calls off a notice that is yet to show. */
   dismiss(id: string): Promise<void>;
 }
 

@@ -19,6 +19,7 @@ export function fakeNotifee() {
     blockedChannels: [] as string[],
     channels: new Map<string, any>(),
     shown: new Map<string, any>(),
+    scheduled: new Map<string, any>(),
     service: null as any,
     /** While there is one, Android runs timers in the background. */
     pendingTasks: 0,
@@ -50,6 +51,11 @@ export function fakeNotifee() {
     (tray.channels.has(android.channelId) &&
       existsSync(`${DRAWABLES}/${android.smallIcon}.png`));
 
+  async function cancel(id: string) {
+    tray.shown.delete(id);
+    tray.scheduled.delete(id);
+  }
+
   const settings = async () => ({ authorizationStatus: +tray.isAllowed });
 
   NativeModules.NotifeeApiModule = {
@@ -71,8 +77,10 @@ export function fakeNotifee() {
         tray.shown.set(notification.id, notification);
       }
     },
-    cancelDisplayedNotification: async id => tray.shown.delete(id),
-    cancelAllNotificationsWithIds: async ([id]) => tray.shown.delete(id),
+    createTriggerNotification: async ({ id }, trigger) =>
+      tray.scheduled.set(id, trigger),
+    cancelNotification: cancel,
+    cancelAllNotificationsWithIds: ([id]) => cancel(id),
     stopForegroundService: async () => (tray.service = null),
   };
   return tray;

@@ -44,6 +44,7 @@ export function fakeSystem() {
     shared: [] as string[],
   };
   Object.assign(NativeModules, {
+    NativeAnimatedTurboModule: NativeModules.NativeAnimatedModule,
     RNLocalize: {
       getLocales: () =>
         system.languages.map(languageTag => {

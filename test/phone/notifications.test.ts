@@ -41,6 +41,28 @@ test("a spotter's text stays text, and a tap opens the app", async () => {
   );
 });
 
+test('a notice for later needs no exact alarm, and can be called off', async () => {
+  const { device, tray } = newPhone();
+  const earliest = Date.now() + 60_000;
+  await device.notifier.showLater(notice('status'), 60_000);
+  const { timestamp, alarmManager } = tray.scheduled.get('status');
+  expect(timestamp).toBeGreaterThanOrEqual(earliest);
+  expect(alarmManager).toBeUndefined();
+
+  await device.notifier.dismiss('status');
+  expect(tray.scheduled.size).toBe(0);
+});
+
+test('a dismissal does not overtake the notice before it', async () => {
+  const { device, tray } = newPhone();
+  await Promise.all([
+    device.notifier.showLater(notice('status'), 60_000),
+    device.notifier.show(notice('status')),
+    device.notifier.dismiss('status'),
+  ]);
+  expect([...tray.shown, ...tray.scheduled]).toEqual([]);
+});
+
 test('the service runs from its start to its stop', async () => {
   const { device, tray } = newPhone();
   expect(await device.background.isRunning()).toBe(false);

@@ -10,6 +10,7 @@ import type {
 } from '../../types/device.types';
 import { isInForeground } from '../foreground';
 import { ANDROID_APPEARANCE, plainText } from './appearance';
+import { inTurn } from './inTurn';
 
 const SERVICE_ID = 'background';
 const STOP_ACTION_ID = 'stop';
@@ -77,14 +78,6 @@ export function createBackgroundService(): BackgroundService {
       stopListeners.forEach(listener => listener());
       await inTurn(stop);
     }
-  }
-
-  // A stop that overtook a start would leave the service running.
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  function inTurn(step: () => Promise<void>) {
-    const turn = lastTurn.then(step, step);
-    lastTurn = turn;
-    return turn;
   }
 
   notifee.registerForegroundService(async () => run?.ended);

@@ -1,0 +1,70 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppRegistry } from 'react-native';
+import type { Check } from '../../domain/records/check';
+import { positionAt } from '../../domain/sync/cursor';
+import { openCheckCache } from '../../src/store/sync/checkCache';
+import { fakePhone, type FakePhone } from '../fakes/fakePhone';
+import { narrowToHermes } from '../fakes/hermes';
+import { MORNING } from '../support/checks';
+
+jest.mock('react-native-maps', () => require('../fakes/maps'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// With a cold cache, the first test compiles every library.
+jest.setTimeout(300_000);
+jest.useFakeTimers({ now: MORNING });
+
+export const wait = (ms = 1000) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function tap(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await wait();
+}
+
+export const expectText = (text: string | RegExp) =>
+  expect(screen.getAllByText(text)).not.toEqual([]);
+
+/** A phone with no network, which last synced these checks. */
+export async function offlinePhone(checks: Check[]): Promise<FakePhone> {
+  const phone = fakePhone();
+  phone.network.setConnected(false);
+  global.fetch = () => Promise.reject(new TypeError('Network request failed'));
+  // Each failed sync is logged.
+  jest.spyOn(console, 'warn').mockImplementation();
+  const disk: any = {
+    setMany: async (entries: Record<string, string>) =>
+      Object.entries(entries).forEach(entry => phone.disk.set(...entry)),
+  };
+  await openCheckCache(disk).save({
+    mobile: checks.filter(check => check.type === 'mobile'),
+    cameras: checks.filter(check => check.type !== 'mobile'),
+    closed: [],
+    syncedAt: Date.now(),
+    position: positionAt(Date.now()),
+  });
+  return phone;
+}
+
+/** As redux-persist stores a slice. */
+export const stored = (fields: object) =>
+  JSON.stringify(fields, (key, value) => (key ? JSON.stringify(value) : value));
+
+export const WELCOMED = stored({
+  disclaimerAccepted: true,
+  welcomeFinished: true,
+});
+
+/** Runs index.js, which a test file can do once, and shows what it registers. */
+export async function startApp() {
+  narrowToHermes();
+  process.env.FIREBASE_PROJECT_ID = 'demo-kiekuit';
+  process.env.FIREBASE_API_KEY = 'key';
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../../index');
+  const Root = register.mock.calls[0][1]();
+  render(<Root />);
+  await wait();
+}
