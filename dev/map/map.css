@@ -47,7 +47,7 @@
 .map-town span::after {
   content: attr(data-name);
 }
-.map-town:is(.below, .above) span {
+.map-town:is(.below, .above, .low) span {
   left: 50%;
   translate: -50%;
 }
@@ -57,6 +57,12 @@
 }
 .map-town.below span {
   top: 6px;
+}
+.map-town.low {
+  background: none;
+}
+.map-town.low span {
+  top: 33px;
 }
 .map-town.above span {
   bottom: 6px;

@@ -16,6 +16,10 @@ const SIDES = {
   above: [0, -1],
 } as const;
 
+/** From this zoom a city is an area, whose name may stand off its centre. */
+const CITY_FILLS_VIEW_ZOOM = 9;
+const CITY_SIDES = { ...SIDES, low: [0, 3] } as const;
+
 export interface TownLabel {
   town: Town;
   className: string;
@@ -35,12 +39,15 @@ export function placeLabels(
   return towns.flatMap(town => {
     const dot = map.latLngToContainerPoint(town);
     const half = point(town.name.length * LETTER_PX, LINE_PX).divideBy(2);
-    for (const [side, [x, y]] of Object.entries(SIDES)) {
+    const isCity = town.population >= CITY_POPULATION;
+    const sides =
+      isCity && map.getZoom() >= CITY_FILLS_VIEW_ZOOM ? CITY_SIDES : SIDES;
+    for (const [side, [x, y]] of Object.entries(sides)) {
       const centre = dot.add([x * (half.x + GAP_PX), y * (half.y + GAP_PX)]);
       const box = boxAround(centre, half);
       if (screen.contains(box) && !taken.some(other => other.overlaps(box))) {
         taken.push(boxAround(centre, half.add(BREATHING_PX)));
-        const rank = town.population >= CITY_POPULATION ? 'city' : '';
+        const rank = isCity ? 'city' : '';
         return [{ town, className: `map-town ${side} ${rank}` }];
       }
     }

@@ -20,7 +20,7 @@ export type Clusterer = (viewport: Viewport, atMost: number) => MapSpot[];
 
 type Index = Supercluster<{ pile: Pile; count: number }, { count: number }>;
 
-export const RADIUS_PT = { mobile: 36, cameras: 56 };
+export const RADIUS_PT = { mobile: 40, cameras: 60 };
 const MAX_ZOOM = 22;
 /** In screens on each side, so that most moves find their clusters ready. */
 const CLUSTERED_AHEAD = 1;

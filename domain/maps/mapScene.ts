@@ -14,7 +14,7 @@ const MAX_LINES = 100;
 /** Any shorter, a line hides beneath its pin. */
 const MIN_LINE_PT = 14;
 /** Drawn beyond each edge, so that a short pan uncovers no bare map. */
-const DRAWN_AHEAD = 0.2;
+const DRAWN_AHEAD = 0.15;
 
 function linesLongestFirst(cameras: readonly Check[]) {
   const lines = cameras

@@ -9,9 +9,9 @@ test('every type has a pin, a section has a line, and a callout leads to the det
 }) => {
   await storeNumbered(
     { roadNumber: 'A2', direction: 'Utrecht', lat: 52.05 },
-    { type: 'fixed', lat: 51.9 },
-    { type: 'local', lng: 4.95 },
-    { type: 'section', lng: 5.2, endLat: 52.05, endLng: 5.25 },
+    { type: 'fixed', lat: 51.94 },
+    { type: 'local', lng: 5 },
+    { type: 'section', lng: 5.16, endLat: 52.05, endLng: 5.19 },
     { type: 'fixed', ...GRONINGEN },
   );
   const phone = await openPhone({ position: ON_THE_A2 });
@@ -50,7 +50,7 @@ test('a cluster zooms in, and lists the cameras that share a spot', async ({
 });
 
 test('dragging and the wheel change what is drawn', async ({ openPhone }) => {
-  await storeNumbered({ lng: 5.5 }, { lat: 52.9 });
+  await storeNumbered({ lng: 5.28 }, { lat: 52.4 });
   const phone = await openPhone({ position: ON_THE_A2 });
   const { mouse } = phone.page;
   await expect(phone.text(/^2$/)).toBeVisible();

@@ -4,6 +4,8 @@ import { AppText } from '../../../components/common/AppText';
 import { Row } from '../../../components/common/Layout';
 import { Tappable } from '../../../components/common/Tappable';
 import { themedStyles, usePalette } from '../../../contexts/PaletteContext';
+import { useStoreValue } from '../../../hooks/useStore';
+import { selectFirstSyncStatus } from '../../../store/sync/firstSyncStatus';
 import { radius, size, space } from '../../../theme/metrics';
 
 interface Props {
@@ -17,6 +19,7 @@ const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.25 };
 
 export function Segments({ counts, value, onChange }: Props) {
   const { t } = useTranslation();
+  const areKnown = useStoreValue(selectFirstSyncStatus) === 'done';
   const styles = useStyles();
   const { accents, onPrimary, text } = usePalette();
   return (
@@ -47,7 +50,7 @@ export function Segments({ counts, value, onChange }: Props) {
               color={isChosen ? onPrimary : ink}
               {...ONE_LINE}
             >
-              {counts[type]}
+              {areKnown ? counts[type] : '–'}
             </AppText>
           </Tappable>
         );

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -24,7 +24,7 @@ import { MapNotice } from './MapNotice';
 import { OwnPosition } from './OwnPosition';
 import { SameSpotSheet } from './SameSpotSheet';
 
-const MARGIN_M = { opening: 15_000, located: 4000 };
+const MARGIN_M = { opening: 8000, located: 3000 };
 
 const keepFirst = () => true;
 
@@ -46,7 +46,7 @@ export function CheckMapScreen() {
     map.current?.show(frameAround([position], MARGIN_M.located));
   }
 
-  function openCluster(cluster: Cluster) {
+  const openCluster = useCallback((cluster: Cluster) => {
     const members = cluster.members();
     const frame = frameThatParts(members);
     if (frame) {
@@ -54,7 +54,7 @@ export function CheckMapScreen() {
     } else {
       setAtSameSpot(members);
     }
-  }
+  }, []);
 
   return (
     <Column fill>
@@ -75,20 +75,21 @@ export function CheckMapScreen() {
           <Column fill gap="sm" style={styles.seeThrough}>
             {isLocating ? <LocatingNotice /> : <MapNotice />}
           </Column>
-          <Column gap="md" style={styles.seeThrough}>
-            <MapButton
-              icon="my-location"
-              label={t('map.locate')}
-              onPress={() => setLocating(!isLocating)}
-            />
-            <MapButton
-              icon="zoom-out-map"
-              label={t('map.wholeCountry')}
-              onPress={() => map.current?.show(WHOLE_COUNTRY)}
-            />
-          </Column>
+          <MapButton
+            icon="my-location"
+            label={t('map.locate')}
+            onPress={() => setLocating(!isLocating)}
+          />
         </Row>
-        <Legend />
+        <Column gap="md" style={styles.seeThrough}>
+          <MapButton
+            icon="zoom-out-map"
+            label={t('map.wholeCountry')}
+            onPress={() => map.current?.show(WHOLE_COUNTRY)}
+            style={styles.right}
+          />
+          <Legend />
+        </Column>
       </SafeAreaView>
       {atSameSpot && (
         <SameSpotSheet
@@ -114,5 +115,6 @@ const useStyles = themedStyles(palette => ({
     pointerEvents: 'box-none',
   },
   top: { alignItems: 'flex-start', pointerEvents: 'box-none' },
+  right: { alignSelf: 'flex-end' },
   seeThrough: { pointerEvents: 'box-none' },
 }));

@@ -1,14 +1,11 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { sectionEnd } from '../../../../domain/checks/placement';
 import type { Bounds } from '../../../../domain/maps/bounds';
 import { clustererOf, type Cluster } from '../../../../domain/maps/clusterer';
 import { cameraLayerOf, mapScene } from '../../../../domain/maps/mapScene';
 import { viewportOf } from '../../../../domain/maps/viewport';
 import { HOUR_MS } from '../../../../domain/time/durations';
-import { CheckMarker } from '../../../components/maps/CheckMarker';
-import { ClusterMarker } from '../../../components/maps/ClusterMarker';
-import { SectionLine } from '../../../components/maps/SectionLine';
+import { SceneMarkers } from '../../../components/maps/SceneMarkers';
 import { useOpenCheck } from '../../../hooks/useOpenCheck';
 import { useValueInView } from '../../../hooks/useValueInView';
 import { selectNow } from '../../../store/slices/phoneSlice';
@@ -34,36 +31,16 @@ export function ChecksLayer({ bounds, onClusterPress }: Props) {
   const cameras = useValueInView(selectCameras);
   const mobileLayer = useMemo(() => clustererOf(mobile, 'mobile'), [mobile]);
   const cameraLayer = useMemo(() => cameraLayerOf(cameras), [cameras]);
-  const { spots, sections } = useMemo(
+  const scene = useMemo(
     () => mapScene(mobileLayer, cameraLayer, viewportOf(bounds, screen)),
     [mobileLayer, cameraLayer, bounds, screen],
   );
   return (
-    <>
-      {sections.map(section => (
-        <SectionLine
-          key={section.id}
-          start={section}
-          end={sectionEnd(section) ?? section}
-          onPress={() => open(section.id)}
-        />
-      ))}
-      {spots.map(spot =>
-        'check' in spot ? (
-          <CheckMarker
-            key={spot.key}
-            check={spot.check}
-            now={hour}
-            onOpen={open}
-          />
-        ) : (
-          <ClusterMarker
-            key={spot.key}
-            cluster={spot.cluster}
-            onPress={onClusterPress}
-          />
-        ),
-      )}
-    </>
+    <SceneMarkers
+      scene={scene}
+      now={hour}
+      onOpen={open}
+      onClusterPress={onClusterPress}
+    />
   );
 }

@@ -7,7 +7,7 @@ export const MapButton = (props: ComponentProps<typeof IconButton>) => (
   <IconButton
     {...props}
     color={usePalette().primary}
-    style={useStyles().button}
+    style={[useStyles().button, props.style]}
   />
 );
 
