@@ -10,7 +10,7 @@ export type Signal = 'live' | 'stale' | 'searching' | 'lost' | 'longLost';
 const SPEED_KEEPS_MS = { moving: 5 * SECOND_MS, standing: 30 * SECOND_MS };
 const POSITION_KEEPS_MS = MINUTE_MS;
 /** The Westerschelde tunnel, the country's longest, at 50 km/h. */
-const LONGEST_TUNNEL_MS = 8 * MINUTE_MS;
+export const LONGEST_TUNNEL_MS = 8 * MINUTE_MS;
 
 interface Silence {
   sinceFixMs: number;

@@ -26,14 +26,3 @@ export const limitSentence = (limitsKmh: readonly number[]) =>
     : i18n.t('drive.speech.limit', {
         kmh: limitsKmh.join(` ${i18n.t('drive.speech.or')} `),
       });
-
-/** What a screen reader says of the speedometer. */
-export function speedLabel(speedKmh: number | null, overKmh: number): string {
-  if (speedKmh === null) {
-    return i18n.t('drive.speedUnknown');
-  }
-  const speed = i18n.t('drive.speed', { kmh: speedKmh });
-  return overKmh > 0
-    ? `${speed}, ${i18n.t('drive.tooFast', { kmh: overKmh })}`
-    : speed;
-}

@@ -1,8 +1,9 @@
 import { signSize } from '../../theme/instruments';
 import { LimitSign } from '../checks/LimitSign';
 import { Row } from '../common/Layout';
+import { Rimmed } from './Rimmed';
 
-const SIDE_BY_SIDE_SCALE = 0.72;
+const SIDE_BY_SIDE_SCALE = 0.68;
 
 /** No sign, one, or two where sections with different limits run side by side. */
 export function LimitSigns({
@@ -19,7 +20,9 @@ export function LimitSigns({
   return limitsKmh.length === 0 ? null : (
     <Row gap="xs">
       {limitsKmh.map(kmh => (
-        <LimitSign key={kmh} kmh={kmh} size={each} />
+        <Rimmed key={kmh} radius={each}>
+          <LimitSign kmh={kmh} size={each} />
+        </Rimmed>
       ))}
     </Row>
   );

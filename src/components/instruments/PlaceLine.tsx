@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Check } from '../../../domain/records/check';
+import { space } from '../../theme/metrics';
 import {
   capitalised,
   directionText,
@@ -9,6 +10,7 @@ import {
 import { RoadShield } from '../checks/RoadShield';
 import { AppText } from '../common/AppText';
 import { layout, Row } from '../common/Layout';
+import { Rimmed } from './Rimmed';
 
 interface Props {
   check: Check;
@@ -23,7 +25,9 @@ export const PlaceLine = memo(({ check, color, large }: Props) => {
   return (
     <Row>
       {check.roadNumber ? (
-        <RoadShield road={check.roadNumber} large={large} />
+        <Rimmed radius={space.xs}>
+          <RoadShield road={check.roadNumber} large={large} />
+        </Rimmed>
       ) : null}
       <AppText
         variant={large ? 'section' : 'secondary'}

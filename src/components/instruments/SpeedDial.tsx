@@ -1,14 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { kmhOver } from '../../../domain/watch/speeding';
-import { usePalette } from '../../contexts/PaletteContext';
 import { instrumentPaint } from '../../theme/instruments';
 import { radius } from '../../theme/metrics';
-import { speedLabel } from '../../utils/warningWording';
-import { AppText } from '../common/AppText';
-import { Numeral } from './Numeral';
-import { TooFast } from './TooFast';
+import { SpeedReading, type Speed } from './SpeedReading';
 
 const TOP_KMH = 160;
 const TICK_KMH = 4;
@@ -51,16 +46,11 @@ const Tick = memo(
   },
 );
 
-interface Props {
-  speedKmh: number | null;
-  limitsKmh: readonly number[];
-  diameter: number;
-}
-
-export function SpeedDial({ speedKmh, limitsKmh, diameter }: Props) {
-  const { t } = useTranslation();
-  const { onHeroMuted } = usePalette();
-  const overKmh = kmhOver(speedKmh, limitsKmh);
+export function SpeedDial({
+  speedKmh,
+  limitsKmh,
+  diameter,
+}: Speed & { diameter: number }) {
   const face = {
     width: diameter,
     height: diameter * DIAL_HEIGHT_SHARE,
@@ -75,36 +65,20 @@ export function SpeedDial({ speedKmh, limitsKmh, diameter }: Props) {
   }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={speedLabel(speedKmh, overKmh)}
-      style={[styles.dial, face]}
-    >
+    <View style={face}>
       {TICKS_KMH.map(kmh => (
         <Tick key={kmh} kmh={kmh} color={tickColor(kmh)} diameter={diameter} />
       ))}
-      <Numeral
-        value={speedKmh ?? '–'}
+      <SpeedReading
+        speedKmh={speedKmh}
+        limitsKmh={limitsKmh}
         size={diameter * 0.36}
-        color={overKmh > 0 ? alarm : ink}
+        tooFastColor={alarm}
       />
-      {overKmh > 0 ? (
-        <TooFast kmh={overKmh} />
-      ) : (
-        <AppText
-          variant="card"
-          color={onHeroMuted}
-          maxFontSizeMultiplier={1.15}
-        >
-          {t('common.kmh')}
-        </AppText>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dial: { alignItems: 'center' },
   tick: { position: 'absolute', borderRadius: radius.pill },
 });

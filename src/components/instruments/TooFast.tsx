@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { instrumentPaint } from '../../theme/instruments';
 import { radius, space } from '../../theme/metrics';
-import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
+import { GaugeLabel } from './GaugeLabel';
 
 const { alarm, onAlarm } = instrumentPaint;
 
@@ -14,9 +14,9 @@ export function TooFast({ kmh }: { kmh: number }) {
   return (
     <Row gap="xs" style={styles.pill}>
       <Icon name="warning" size={18} color={onAlarm} />
-      <AppText variant="button" color={onAlarm} maxFontSizeMultiplier={1.15}>
+      <GaugeLabel variant="button" color={onAlarm}>
         {t('drive.tooFast', { kmh })}
-      </AppText>
+      </GaugeLabel>
     </Row>
   );
 }

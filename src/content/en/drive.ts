@@ -14,7 +14,7 @@ export const drive = {
     clear: 'No checks ahead',
     clearText: 'None known in the next {{km}}\u00a0km.',
     unknown: 'Next check',
-    unknownText: 'Shows here once you are driving.',
+    unknownText: 'Appears here as you drive.',
   },
   warning: {
     label: 'Warning',
@@ -88,6 +88,9 @@ export const drive = {
     notificationsBlocked: {
       title: 'Notifications are blocked',
       text: 'You still hear warnings, but see them only in this app.',
+    },
+    killed: {
+      text: 'Kiekuit was closed during your drive. Open it to be warned again.',
     },
     appHidden: {
       text: 'Kiekuit warns only while it is open. Open it again, or switch on Background warnings.',

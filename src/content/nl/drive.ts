@@ -16,7 +16,7 @@ export const drive: typeof english = {
     clear: 'Geen controles in zicht',
     clearText: 'Niets bekend in de komende {{km}}\u00a0km.',
     unknown: 'Volgende controle',
-    unknownText: 'Verschijnt hier zodra je rijdt.',
+    unknownText: 'Verschijnt hier onderweg.',
   },
   warning: {
     label: 'Waarschuwing',
@@ -90,6 +90,9 @@ export const drive: typeof english = {
     notificationsBlocked: {
       title: 'Notificaties zijn geblokkeerd',
       text: 'Je hoort de waarschuwingen wel, maar ziet ze alleen in deze app.',
+    },
+    killed: {
+      text: 'Kiekuit is tijdens je rit afgesloten. Open de app om weer gewaarschuwd te worden.',
     },
     appHidden: {
       text: 'Kiekuit waarschuwt alleen als de app open is. Open de app weer, of zet waarschuwen op de achtergrond aan.',

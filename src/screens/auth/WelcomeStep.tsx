@@ -49,7 +49,8 @@ export function WelcomeStep({ step, buttons, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { hero, onHero, onHeroMuted } = usePalette();
-  const disc = useWindowDimensions().height >= TALL_SCREEN ? 120 : 72;
+  const { height, fontScale } = useWindowDimensions();
+  const disc = height / fontScale >= TALL_SCREEN ? 120 : 72;
   const lead = (
     <Column gap="sm" style={styles.lead}>
       <View style={[styles.disc, { width: disc, height: disc }]}>
@@ -58,7 +59,7 @@ export function WelcomeStep({ step, buttons, children }: Props) {
       <AppText variant="title" role="heading" color={onHero} centred>
         {t(`welcome.${step}.title`)}
       </AppText>
-      <AppText color={onHeroMuted} centred>
+      <AppText color={onHeroMuted} centred style={styles.text}>
         {t(`welcome.${step}.text`)}
       </AppText>
     </Column>
@@ -86,6 +87,7 @@ const useStyles = themedStyles(palette => ({
     borderRadius: radius.pill,
     backgroundColor: palette.heroWash,
   },
+  text: { alignSelf: 'center', maxWidth: 300 },
   points: { paddingHorizontal: space.xs, paddingVertical: space.sm },
   dots: { justifyContent: 'center', paddingBottom: space.md },
   dot: {

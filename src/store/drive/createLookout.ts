@@ -56,6 +56,7 @@ export function createLookout(
   function onFullPower() {
     watchedMs = startStopwatch(device);
     standingMs = watchedMs;
+    onTick();
   }
 
   return { wake, onFix, onTick, onFullPower };

@@ -70,7 +70,6 @@ export function watchPosition(
     if (foreground) {
       lookout.wake();
       restart();
-      lookout.onTick();
     }
   }
 

@@ -88,6 +88,7 @@ export const driveSlice = createSlice({
     },
     watchEnded(state) {
       state.pace = 'idle';
+      state.isLocationOff = false;
       state.view = { ...initialState.view, motion: withoutSpeed(state.view) };
     },
     driveChanged(state, { payload }: PayloadAction<Partial<DriveSliceState>>) {

@@ -99,6 +99,14 @@ describe('Scenario 22: the cause is told until it is mended', () => {
   });
 });
 
+test('granting location late starts a search, not a complaint about GPS', async () => {
+  const car = await startCar({ checks: [], location: 'blocked' });
+  await wait(300);
+  await car.change({ foreground: false, location: 'whileUsing' });
+  await car.change({ foreground: true });
+  expect(car.see(selectWatchStatus)).toBe('searching');
+});
+
 test('a watch that began with Location off is started again until a fix comes', async () => {
   const car = await drivingCar({ gps: false });
   const watch = jest.spyOn(car.device.position, 'watch');
@@ -150,6 +158,31 @@ describe('in the background', () => {
     expect(car.notices()).toMatchObject([
       { body: expect.stringMatching(/only while it is open/) },
     ]);
+  });
+
+  test('a notice is left for if the app is killed, and postponed while the car moves', async () => {
+    const car = await drivingCar();
+    const showLater = jest.spyOn(car.device.notifier, 'showLater');
+    await car.change({ foreground: false });
+    await car.go(20 * 60, 100);
+    expect(showLater).toHaveBeenCalledTimes(21);
+    expect(car.logged('notified')).toEqual([]);
+
+    // From here on the phone hears nothing more of the app.
+    showLater.mockResolvedValue();
+    await car.go(10 * 60, 100);
+    expect(car.notices()).toMatchObject([
+      { body: expect.stringMatching(/closed during your drive/) },
+    ]);
+  });
+
+  test('an app that starts unseen adds no notice, and clears an old one once opened', async () => {
+    const car = await startCar({ ...IN_BACKGROUND_TOO, foreground: false });
+    const dismiss = jest.spyOn(car.device.notifier, 'dismiss');
+    await wait(60);
+    expect(car.logged('notified')).toEqual([]);
+    await car.change({ foreground: true });
+    expect(dismiss).toHaveBeenCalledWith('killed');
   });
 
   test('a tunnel does not nag, and its section holds', async () => {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { IconDisc } from '../../../components/common/IconDisc';
 import { CHECK_ICONS } from '../../../components/checks/checkIcons';
 import { Column, Row } from '../../../components/common/Layout';
+import { GaugeLabel } from '../../../components/instruments/GaugeLabel';
 import { PlaceLine } from '../../../components/instruments/PlaceLine';
 import { themedStyles, usePalette } from '../../../contexts/PaletteContext';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
@@ -29,14 +29,9 @@ export function StillThere() {
           size={52}
         />
         <Column fill>
-          <AppText
-            variant="title"
-            role="heading"
-            aria-live="polite"
-            maxFontSizeMultiplier={1.15}
-          >
+          <GaugeLabel variant="title" role="heading" aria-live="polite">
             {t('drive.stillThere.title')}
-          </AppText>
+          </GaugeLabel>
           <PlaceLine check={check} color={text} />
         </Column>
       </Row>

@@ -5,7 +5,7 @@ import { approachSentence, limitSentence } from '../../../utils/warningWording';
 import type { AppStore } from '../../store.types';
 import { follow } from '../../subscriptions';
 import { selectWarnings } from '../selectors';
-import { post } from './post';
+import { channelOf, post } from './post';
 
 function noticeOf({ check, distanceM, limitsKmh }: Warning) {
   const place = [check.roadNumber, directionText(check)]
@@ -13,6 +13,7 @@ function noticeOf({ check, distanceM, limitsKmh }: Warning) {
     .join(' ');
   return {
     id: `warning-${check.id}`,
+    channel: channelOf('warnings'),
     title: approachSentence(check.type, distanceM),
     body: `${limitSentence(limitsKmh)} ${capitalised(place)}`.trim(),
   };
@@ -33,10 +34,7 @@ export function notifyWarnings(
       }
     });
     for (const warning of full.filter(({ check }) => !posted.has(check.id))) {
-      posted.set(
-        warning.check.id,
-        post(notifier, 'warnings', noticeOf(warning)),
-      );
+      posted.set(warning.check.id, post(notifier, noticeOf(warning)));
     }
   });
 }

@@ -5,17 +5,14 @@ import type {
   Unsubscribe,
 } from '../../../types/device.types';
 
+export const channelOf = (id: Notice['channel']['id']) => ({
+  id,
+  name: i18n.t(`drive.channels.${id}`),
+});
+
 /** Shows a notification until the returned function is called. */
-export function post(
-  notifier: Notifier,
-  channelId: Notice['channel']['id'],
-  notice: Omit<Notice, 'channel'>,
-): Unsubscribe {
-  const channel = {
-    id: channelId,
-    name: i18n.t(`drive.channels.${channelId}`),
-  };
-  const shown = notifier.show({ ...notice, channel }).catch(console.warn);
+export function post(notifier: Notifier, notice: Notice): Unsubscribe {
+  const shown = notifier.show(notice).catch(console.warn);
   return () => {
     shown.then(() => notifier.dismiss(notice.id)).catch(console.warn);
   };

@@ -80,5 +80,5 @@ export function NextCheckCard() {
 
 const styles = StyleSheet.create({
   // As high with a check as without, so that nothing jumps.
-  card: { minHeight: 112, paddingVertical: space.md },
+  card: { minHeight: 115, paddingVertical: space.md },
 });

@@ -6,6 +6,7 @@ import { kmhOver } from '../../../../../domain/watch/speeding';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import { Column, layout, Row } from '../../../../components/common/Layout';
+import { GaugeLabel } from '../../../../components/instruments/GaugeLabel';
 import { LimitSigns } from '../../../../components/instruments/LimitSigns';
 import { Numeral } from '../../../../components/instruments/Numeral';
 import { ProgressBar } from '../../../../components/instruments/ProgressBar';
@@ -32,9 +33,9 @@ export function SectionCard() {
     <Card edge="section" accessible style={styles.card}>
       <Row>
         <Column fill>
-          <AppText variant="card" color={accents.section.ink}>
+          <GaugeLabel color={accents.section.ink}>
             {t('drive.section.average')}
-          </AppText>
+          </GaugeLabel>
           <Numeral
             value={Math.round(averageKmh)}
             unit={t('common.kmh')}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { kmhOver } from '../../../../../domain/watch/speeding';
-import { AppText } from '../../../../components/common/AppText';
 import { Badge } from '../../../../components/common/Badge';
 import { Card } from '../../../../components/common/Card';
 import { Row } from '../../../../components/common/Layout';
+import { GaugeLabel } from '../../../../components/instruments/GaugeLabel';
 import { Numeral } from '../../../../components/instruments/Numeral';
 import { TooFast } from '../../../../components/instruments/TooFast';
 import { usePalette } from '../../../../contexts/PaletteContext';
@@ -23,9 +23,9 @@ export function SectionResultCard() {
   const overKmh = kmhOver(averageKmh, limitsKmh);
   return (
     <Card edge="section" accessible role="status" style={styles.card}>
-      <AppText variant="card" color={accents.section.ink}>
+      <GaugeLabel color={accents.section.ink}>
         {t('drive.section.ended')}
-      </AppText>
+      </GaugeLabel>
       <Row wrap style={styles.verdict}>
         <Numeral
           value={Math.round(averageKmh)}

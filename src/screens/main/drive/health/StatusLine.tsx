@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../../components/common/AppText';
 import { Icon, type IconName } from '../../../../components/common/Icon';
 import { layout, Row } from '../../../../components/common/Layout';
+import { GaugeLabel } from '../../../../components/instruments/GaugeLabel';
 import { useStoreValue } from '../../../../hooks/useStore';
 import { selectWatchStatus } from '../../../../store/drive/healthSelectors';
 import { instrumentPaint } from '../../../../theme/instruments';
@@ -29,14 +29,9 @@ export function StatusLine() {
       style={[styles.pill, status === 'off' && styles.alarmed]}
     >
       <Icon name={ICONS[status]} size={18} color={ink} />
-      <AppText
-        variant="label"
-        color={ink}
-        maxFontSizeMultiplier={1.4}
-        style={layout.shrink}
-      >
+      <GaugeLabel variant="label" color={ink} style={layout.shrink}>
         {t(`drive.status.${status}`)}
-      </AppText>
+      </GaugeLabel>
     </Row>
   );
 }

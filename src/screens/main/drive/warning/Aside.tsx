@@ -7,9 +7,9 @@ import type {
 } from '../../../../../domain/drive/drive.types';
 import { kmhOver } from '../../../../../domain/watch/speeding';
 import { CHECK_ICONS } from '../../../../components/checks/checkIcons';
-import { AppText } from '../../../../components/common/AppText';
 import { Icon, type IconName } from '../../../../components/common/Icon';
 import { layout, Row } from '../../../../components/common/Layout';
+import { GaugeLabel } from '../../../../components/instruments/GaugeLabel';
 import { LimitSigns } from '../../../../components/instruments/LimitSigns';
 import {
   DistanceNumeral,
@@ -37,14 +37,9 @@ interface LineProps {
 const Line = ({ icon, title, color, limitsKmh, children }: LineProps) => (
   <Row accessible style={styles.line}>
     <Icon name={icon} size={20} color={color} />
-    <AppText
-      variant="label"
-      color={color}
-      maxFontSizeMultiplier={1.15}
-      style={layout.fill}
-    >
+    <GaugeLabel variant="label" color={color} style={layout.fill}>
       {title}
-    </AppText>
+    </GaugeLabel>
     {children}
     <LimitSigns limitsKmh={limitsKmh} size={signSize.aside} />
   </Row>

@@ -1,11 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import Toast from 'react-native-toast-message';
 import type { Warning } from '../../../../../domain/drive/drive.types';
 import { CHECK_ICONS } from '../../../../components/checks/checkIcons';
-import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { Column } from '../../../../components/common/Layout';
+import { GaugeLabel } from '../../../../components/instruments/GaugeLabel';
 import { DistanceNumeral } from '../../../../components/instruments/Numeral';
 import { PlaceLine } from '../../../../components/instruments/PlaceLine';
 import { ProgressBar } from '../../../../components/instruments/ProgressBar';
@@ -28,21 +29,18 @@ export function Countdown({
     state => scale > 1 || !selectAside(state),
   );
   const [firstM] = useState(Math.max(1, distanceM));
+  // A toast from a moment ago would cover the type.
+  useEffect(() => {
+    Toast.hide();
+  }, []);
   return (
     <Column gap="xs" style={styles.countdown}>
       {hasRoomForSymbol && (
         <Icon name={CHECK_ICONS[check.type]} size={56 * scale} color={ink} />
       )}
-      <AppText
-        role="alert"
-        aria-live="assertive"
-        variant="hero"
-        color={ink}
-        centred
-        maxFontSizeMultiplier={1.1}
-      >
+      <GaugeLabel role="alert" aria-live="assertive" variant="hero" centred>
         {t(`common.type.${check.type}`)}
-      </AppText>
+      </GaugeLabel>
       <Column style={styles.place}>
         <PlaceLine check={check} color={ink} large />
       </Column>

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import type { Warning } from '../../../../../domain/drive/drive.types';
 import { kmhOver } from '../../../../../domain/watch/speeding';
 import { CHECK_ICONS } from '../../../../components/checks/checkIcons';
-import { AppText } from '../../../../components/common/AppText';
 import { Icon, type IconName } from '../../../../components/common/Icon';
 import { Column, layout, Row } from '../../../../components/common/Layout';
+import { GaugeLabel } from '../../../../components/instruments/GaugeLabel';
 import { LimitSigns } from '../../../../components/instruments/LimitSigns';
 import { DistanceNumeral } from '../../../../components/instruments/Numeral';
 import { TooFast } from '../../../../components/instruments/TooFast';
@@ -25,14 +25,7 @@ const { ink, ground } = instrumentPaint;
 const Heading = ({ icon, title }: { icon: IconName; title: string }) => (
   <Row>
     <Icon name={icon} size={20} color={ink} />
-    <AppText
-      variant="card"
-      color={ink}
-      maxFontSizeMultiplier={1.15}
-      style={layout.shrink}
-    >
-      {title}
-    </AppText>
+    <GaugeLabel style={layout.shrink}>{title}</GaugeLabel>
   </Row>
 );
 
@@ -41,9 +34,9 @@ function ForOthers({ check, distanceM }: Warning) {
   return (
     <Column fill accessible>
       <Heading icon="swap-vert" title={t('drive.warning.otherTraffic')} />
-      <AppText color={ink} maxFontSizeMultiplier={1.15}>
+      <GaugeLabel variant="body">
         {t(`common.type.${check.type}`)} · {distanceText(distanceM)}
-      </AppText>
+      </GaugeLabel>
     </Column>
   );
 }

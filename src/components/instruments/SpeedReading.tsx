@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { kmhOver } from '../../../domain/watch/speeding';
+import { instrumentPaint } from '../../theme/instruments';
+import { GaugeLabel } from './GaugeLabel';
+import { Numeral } from './Numeral';
+import { TooFast } from './TooFast';
+
+export interface Speed {
+  speedKmh: number | null;
+  limitsKmh: readonly number[];
+}
+
+interface Props extends Speed {
+  size: number;
+  tooFastColor: string;
+}
+
+export function SpeedReading({
+  speedKmh,
+  limitsKmh,
+  size,
+  tooFastColor,
+}: Props) {
+  const { t } = useTranslation();
+  const overKmh = kmhOver(speedKmh, limitsKmh);
+  const speed =
+    speedKmh === null
+      ? t('drive.speedUnknown')
+      : t('drive.speed', { kmh: speedKmh });
+  const label =
+    overKmh > 0 ? `${speed}, ${t('drive.tooFast', { kmh: overKmh })}` : speed;
+  return (
+    <View accessible role="img" aria-label={label} style={styles.reading}>
+      <Numeral
+        value={speedKmh ?? '–'}
+        size={size}
+        color={overKmh > 0 ? tooFastColor : instrumentPaint.ink}
+      />
+      <View style={styles.below}>
+        {overKmh > 0 ? (
+          <TooFast kmh={overKmh} />
+        ) : (
+          <GaugeLabel>{t('common.kmh')}</GaugeLabel>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { alignItems: 'center' },
+  below: { minHeight: 28 },
+});
