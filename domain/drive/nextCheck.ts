@@ -47,6 +47,12 @@ function stillAhead(
   return stays ? sighting : null;
 }
 
+/** Looking ahead once a stride, and whenever the checks change, is enough. */
+function hasMovedOn({ car, leg, nearby }: Scene): boolean {
+  const { stride, mark } = leg.to.odometer;
+  return !stride || mark === car || nearby.centre === car;
+}
+
 /**
  * The check that the driver will most likely meet next. `shown` holds the
  * warnings on the screen, full ones first.
@@ -60,7 +66,8 @@ export function nextCheck(
     return shown[0];
   }
   const kept = previous ? stillAhead(previous, shown, scene) : null;
-  if (Math.abs(turningDeg(scene)) > TURNING_DEG) {
+  const isDue = (previous && !kept) || hasMovedOn(scene);
+  if (!isDue || Math.abs(turningDeg(scene)) > TURNING_DEG) {
     return kept;
   }
   const rangeM = kept

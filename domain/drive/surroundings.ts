@@ -32,18 +32,16 @@ export function surroundingsAt(
   if (known && movedM < REFRESH_AFTER_M && areSame(known.indexes, indexes)) {
     return known;
   }
-  const within = (reachM: number) =>
-    indexes.flatMap(index =>
-      checksAround(index, centre, reachM + REFRESH_AFTER_M),
-    );
-  const checks = within(
-    Math.max(HORIZON_M, Math.min(movedM, LONGEST_TUNNEL_M)),
-  );
+  const reachM =
+    Math.max(HORIZON_M, Math.min(movedM, LONGEST_TUNNEL_M)) + REFRESH_AFTER_M;
+  const checks = indexes.flatMap(index => checksAround(index, centre, reachM));
   return {
     centre,
     indexes,
     checks,
-    close: within(LONGEST_WARNING_M),
+    close: checks.filter(
+      check => flatMetres(centre, check) <= LONGEST_WARNING_M + REFRESH_AFTER_M,
+    ),
     sections: checks.filter(({ type }) => type === 'section'),
   };
 }

@@ -16,7 +16,8 @@ const SHORTEST_GAP_SECONDS = 3;
 const secondsBetween = (from: { at: number }, to: { at: number }) =>
   (to.at - from.at) / SECOND_MS;
 
-export const accuracyOf = (fix: Fix) => Math.max(0, fix.accuracyM || 0);
+export const accuracyOf = ({ accuracyM }: Fix) =>
+  accuracyM !== null && accuracyM > 0 ? accuracyM : 0;
 
 function fastestMeanMps({ speedKmh }: Motion, fix: Fix, seconds: number) {
   if (speedKmh === null) {
@@ -34,12 +35,12 @@ export function canReach(
   fix: Fix,
 ): boolean {
   const seconds = secondsBetween(motion, fix);
-  const reachM =
-    fastestMeanMps(motion, fix, seconds) * seconds +
-    POSITION_MARGIN_M +
-    accuracyM +
-    accuracyOf(fix);
-  return seconds > 0 && flatMetres(motion, fix) <= reachM;
+  const drivenM =
+    flatMetres(motion, fix) - POSITION_MARGIN_M - accuracyM - accuracyOf(fix);
+  return (
+    seconds > 0 &&
+    (drivenM <= 0 || drivenM <= fastestMeanMps(motion, fix, seconds) * seconds)
+  );
 }
 
 /** After a gap, is this fix far from where driving straight on would lead? */

@@ -52,8 +52,12 @@ interface SectionStep {
 }
 
 function driveLeg(before: SectionStep, leg: Leg, scene: Scene): SectionStep {
+  const started = runsEntered(leg, scene);
+  if (started.length === 0 && before.sections.runs.length === 0) {
+    return before;
+  }
   const open = before.sections.runs.filter(run => isWatched(run.check, scene));
-  const entered = runsEntered(leg, scene).filter(
+  const entered = started.filter(
     ({ check }) => !open.some(run => run.check.id === check.id),
   );
   const runs: Run[] = [];

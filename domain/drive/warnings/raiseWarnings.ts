@@ -15,6 +15,14 @@ const speaksFor = (neighbour: Encounter, check: Check) =>
   (neighbour.isShown || neighbour.distanceM <= NEIGHBOUR_M) &&
   flatMetres(neighbour.check, check) <= NEIGHBOUR_M;
 
+const encounterOf = ({ id }: Check, encounters: readonly Encounter[]) =>
+  encounters.find(({ check }) => check.id === id);
+
+const including = (encounter: Encounter, others: readonly Encounter[]) =>
+  others
+    .filter(({ check }) => check.id !== encounter.check.id)
+    .concat(encounter);
+
 const encounterWith = (
   { check, distanceM }: Sighting,
   level: Encounter['level'],
@@ -31,11 +39,11 @@ const encounterWith = (
 
 /** Checks that warned quietly, and that the road is now looping round to. */
 const quietOnLoop = (encounters: readonly Encounter[], scene: Scene) =>
-  checksRoundLoop(scene).filter(({ check }) =>
-    encounters.some(
-      known => known.level === 'quiet' && known.check.id === check.id,
-    ),
-  );
+  encounters.length === 0
+    ? []
+    : checksRoundLoop(scene).filter(
+        ({ check }) => encounterOf(check, encounters)?.level === 'quiet',
+      );
 
 /** A check warns once per approach, and once more if quiet turns full. */
 export function raiseWarnings(
@@ -47,13 +55,9 @@ export function raiseWarnings(
   if (scene.nearby.close.length === 0 || isCrawling(scene.car)) {
     return { encounters, raised };
   }
-  const replace = (known: Encounter | undefined, encounter: Encounter) => {
-    encounters = encounters.filter(other => other !== known).concat(encounter);
-  };
   const onLoop = quietOnLoop(before, scene);
   for (const sighting of onLoop.concat(checksInRange(scene))) {
-    const { check } = sighting;
-    const known = encounters.find(other => other.check.id === check.id);
+    const known = encounterOf(sighting.check, encounters);
     const isFull =
       known?.level === 'full' ||
       onLoop.includes(sighting) ||
@@ -62,9 +66,9 @@ export function raiseWarnings(
     if (known?.level !== level) {
       const encounter = encounterWith(sighting, level, encounters);
       raised.push(encounter);
-      replace(known, encounter);
+      encounters = including(encounter, encounters);
     } else if (isBackOnCourse(known)) {
-      replace(known, { ...known, check, isShown: true });
+      encounters = including({ ...known, isShown: true }, encounters);
     }
   }
   return { encounters, raised };
