@@ -47,8 +47,8 @@ const HINDRANCES = {
     !vitals.mayNotify && !OUTAGES.noPermission(vitals),
 } satisfies Symptoms;
 
-export type Outage = keyof typeof OUTAGES;
-export type Hindrance = keyof typeof HINDRANCES;
+type Outage = keyof typeof OUTAGES;
+type Hindrance = keyof typeof HINDRANCES;
 export type Problem = Outage | Hindrance;
 
 const foundAmong = <Name extends string>(
