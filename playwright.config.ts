@@ -11,6 +11,7 @@ export default defineConfig({
   // Each test has the one set of emulators to itself.
   workers: 1,
   retries: 0,
+  forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import path from 'node:path';
 import { program } from 'commander';
+import { interruptionSignal } from '../../test/emulator/interruption';
 import { readAloud } from '../../tools/cameras/readAloud';
 import { openRadioLink } from '../preview/server/radioLink';
 import { startPreview } from '../preview/server/startPreview';
 import { demoEndpoints } from './demoEndpoints';
 import { planRoutes } from './planRoutes';
-import { untilInterrupted } from './untilInterrupted';
 
 const USUAL_PORT = 5180;
 
@@ -37,7 +38,7 @@ async function runDemo({ cameras: file }: { cameras?: string }) {
   console.log(
     `Seeded ${dataLabel}.\n\nKiekuit is at ${url}\n\nCtrl-C stops it.`,
   );
-  await untilInterrupted();
+  await once(interruptionSignal(), 'abort');
   console.log('\nStopping the emulators…');
   link.close();
   await stop();

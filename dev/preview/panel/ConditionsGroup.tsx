@@ -26,6 +26,14 @@ export function ConditionsGroup({ phone }: { phone: PhoneControls }) {
     set({ online });
   }
 
+  const flip = (label: string, field: keyof Conditions, change: typeof set) => (
+    <Flip
+      label={label}
+      value={now[field] === true}
+      onChange={value => change({ [field]: value })}
+    />
+  );
+
   return (
     <Group icon="smartphone" title="Phone">
       <div className="pairs">
@@ -35,27 +43,11 @@ export function ConditionsGroup({ phone }: { phone: PhoneControls }) {
           value={!now.foreground}
           onChange={isLocked => set({ foreground: !isLocked })}
         />
-        <Flip label="GPS" value={now.gps} onChange={gps => set({ gps })} />
-        <Flip
-          label="Mock location"
-          value={now.mocked}
-          onChange={mocked => set({ mocked })}
-        />
-        <Flip
-          label="Precise location"
-          value={now.preciseLocation}
-          onChange={preciseLocation => changeInSettings({ preciseLocation })}
-        />
-        <Flip
-          label="Rooted"
-          value={now.rooted}
-          onChange={rooted => changeInSettings({ rooted })}
-        />
-        <Flip
-          label="Notifications"
-          value={now.notifications}
-          onChange={notifications => changeInSettings({ notifications })}
-        />
+        {flip('GPS', 'gps', set)}
+        {flip('Mock location', 'mocked', set)}
+        {flip('Precise location', 'preciseLocation', changeInSettings)}
+        {flip('Rooted', 'rooted', set)}
+        {flip('Notifications', 'notifications', changeInSettings)}
         <Flip
           label="Refuse prompts"
           value={'always' in now.refusals}
