@@ -1,21 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { program } from 'commander';
+import { interruptionSignal } from './interruption';
 import { startEmulators } from './startEmulators';
 
 const INTERRUPTED_EXIT_CODE = 130;
 
-const interruption = new AbortController();
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-  process.on(signal, () => interruption.abort());
-}
-
-// A signal sent to npm alone ends the shell between us, and gets no further.
-const parent = process.ppid;
-setInterval(() => process.ppid !== parent && interruption.abort(), 250).unref();
+const interruption = interruptionSignal();
 
 async function exitCodeOf(command: string, env: object): Promise<number> {
-  if (interruption.signal.aborted) {
+  if (interruption.aborted) {
     return INTERRUPTED_EXIT_CODE;
   }
   // In a group of its own, the command can be ended with all that it started.
@@ -27,10 +21,10 @@ async function exitCodeOf(command: string, env: object): Promise<number> {
     env: { ...process.env, ...env },
   });
   const end = () => process.kill(hasGroup ? -child.pid! : child.pid!);
-  interruption.signal.addEventListener('abort', end);
+  interruption.addEventListener('abort', end);
   const [exitCode] = await once(child, 'exit');
-  interruption.signal.removeEventListener('abort', end);
-  return interruption.signal.aborted ? INTERRUPTED_EXIT_CODE : (exitCode ?? 1);
+  interruption.removeEventListener('abort', end);
+  return interruption.aborted ? INTERRUPTED_EXIT_CODE : (exitCode ?? 1);
 }
 
 async function emulate(command: string): Promise<void> {
