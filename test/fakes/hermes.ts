@@ -2,6 +2,7 @@ import {
   AbortController,
   AbortSignal,
 } from 'abort-controller/dist/abort-controller';
+// eslint-disable-next-line @react-native/no-deep-imports -- it has no other export
 import { URL, URLSearchParams } from 'react-native/Libraries/Blob/URL';
 
 const ONLY_IN_NODE: [object, string[]][] = [
