@@ -69,7 +69,7 @@ export function SwitchRow({
         <RowText {...wording} />
       </Tappable>
       <Switch
-        aria-label={wording.title}
+        accessibilityLabel={wording.title}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

@@ -1,6 +1,10 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 import { radius, shadow, size, space } from '../../theme/metrics';
 import { Banner } from './Banner';
 
@@ -14,17 +18,35 @@ const config: ToastConfig = {
   ),
 };
 
+let showing: ToastShowParams | null = null;
+
 export function toast(tone: Tone, title: string, text?: string): void {
-  // A frame later, so that a sheet which is closing does not take it along.
-  requestAnimationFrame(() =>
-    Toast.show({ type: 'banner', text1: title, text2: text, props: { tone } }),
-  );
+  showing = {
+    type: 'banner',
+    text1: title,
+    text2: text,
+    props: { tone },
+    onHide() {
+      showing = null;
+    },
+  };
+  Toast.show(showing);
   AccessibilityInfo.announceForAccessibility(title);
 }
 
-export const Toasts = () => (
-  <Toast config={config} topOffset={useSafeAreaInsets().top + space.sm} />
-);
+/** A sheet that closes would otherwise take its toast along. */
+function handOver() {
+  if (showing) {
+    Toast.show(showing);
+  }
+}
+
+export function Toasts() {
+  useEffect(() => handOver, []);
+  return (
+    <Toast config={config} topOffset={useSafeAreaInsets().top + space.sm} />
+  );
+}
 
 const styles = StyleSheet.create({
   toast: {
