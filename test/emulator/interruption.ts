@@ -1,5 +1,3 @@
-import { setInterval } from 'node:timers';
-
 const PARENT_CHECK_MS = 250;
 const firstParent = process.ppid;
 
@@ -11,9 +9,11 @@ export function interruptionSignal(): AbortSignal {
     process.on(signal, abort);
   }
   // A signal sent to npm alone ends the shell between us, and gets no further.
-  setInterval(
+  const watch: unknown = setInterval(
     () => process.ppid !== firstParent && abort(),
     PARENT_CHECK_MS,
-  ).unref();
+  );
+  // React Native's types, which this project loads, call a timer a number.
+  (watch as NodeJS.Timeout).unref();
   return controller.signal;
 }
