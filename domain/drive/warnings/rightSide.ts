@@ -92,5 +92,9 @@ export function checksRoundLoop(scene: Scene): Sighting[] {
     scene,
     LOOP.distanceM,
     LOOP.leaveDeg,
-  ).filter(sighting => isRoundLoop(arcTo(sighting, scene), turnedDeg));
+  ).filter(
+    sighting =>
+      sighting.check.type !== 'section' &&
+      isRoundLoop(arcTo(sighting, scene), turnedDeg),
+  );
 }

@@ -158,6 +158,21 @@ test.each([
   },
 );
 
+test('nor does it sound when the other carriageway swerves toward its start', () => {
+  const fixes = along(
+    [
+      [1000, -60],
+      [200, -60],
+      [100, -20],
+      [-500, -20],
+    ],
+    { kmh: 60 },
+  );
+  expect(drive(fixes, [aSection(0, 3000, { eastM: 40 })]).levels).toEqual([
+    'quiet',
+  ]);
+});
+
 test('a section holds where the road strays 450 m from its line', () => {
   const { levels, results } = drive(withoutMotion(along(BOW)), [
     aSection(0, 3000, { heading: 0 }),
