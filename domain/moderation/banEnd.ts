@@ -3,6 +3,7 @@ import { isValid } from 'date-fns/isValid';
 import { enGB } from 'date-fns/locale/en-GB';
 import { nl } from 'date-fns/locale/nl';
 import { parse } from 'date-fns/parse';
+import { toDate } from 'date-fns/toDate';
 import { amsterdamMidnight } from '../time/amsterdam';
 
 // Day first, as in the Netherlands. Two-digit years go first: `yyyy` takes 27 too.
@@ -19,7 +20,10 @@ const LAST_YEAR = 2999;
 export function banEnd(typedDay: string, now: number): number | null {
   const spaced = typedDay.trim().replace(/[\s./-]+/g, ' ');
   const day = SPELLINGS.flatMap(spelling =>
-    [nl, enGB].map(locale => parse(spaced, spelling, now, { locale })),
+    // Without `in`, Hermes is asked to construct an arrow function, and throws.
+    [nl, enGB].map(locale =>
+      parse(spaced, spelling, now, { locale, in: toDate }),
+    ),
   ).find(isValid);
   if (!day || day.getFullYear() > LAST_YEAR) {
     return null;

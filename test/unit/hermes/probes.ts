@@ -1,0 +1,140 @@
+import { driveThrough } from '../../../dev/drives/driveThrough';
+import { NO_BAN } from '../../../domain/accounts/bans';
+import { directionName } from '../../../domain/checks/directionName';
+import { spotterPayloads } from '../../../domain/contracts/spotterCalls';
+import { filterChecks } from '../../../domain/lists/filters';
+import { sortChecks } from '../../../domain/lists/sorting';
+import { typedRoadsField } from '../../../domain/lists/typedRoads';
+import { boundsOf } from '../../../domain/maps/bounds';
+import { clustererOf } from '../../../domain/maps/clusterer';
+import { cameraLayerOf, mapScene } from '../../../domain/maps/mapScene';
+import { viewportOf } from '../../../domain/maps/viewport';
+import { banEnd } from '../../../domain/moderation/banEnd';
+import { searchCameras } from '../../../domain/moderation/searchCameras';
+import {
+  draftFromForm,
+  reportFormSchema,
+} from '../../../domain/outbox/reportForm';
+import { provinceAt } from '../../../domain/places/provinceAt';
+import { nearestTown, townsAhead } from '../../../domain/places/towns';
+import {
+  LIST_SORTS,
+  preferencesSchema,
+} from '../../../domain/preferences/preferences';
+import { checkSchema } from '../../../domain/records/check';
+import { isSameDirection } from '../../../domain/reports/merging';
+import { reportRefusal } from '../../../domain/reports/reportRefusal';
+import {
+  amsterdamDay,
+  amsterdamMidnight,
+  amsterdamTime,
+} from '../../../domain/time/amsterdam';
+import { voteRefusal } from '../../../domain/votes/voteRefusal';
+import { hasDrivenOff } from '../../../domain/watch/parking';
+
+const ids = checks => checks.map(({ id }) => id);
+const DIRECTIONS = [
+  'Richting  Fryslân',
+  'fryslan',
+  'ri. ’s-Hertogenbosch',
+  'België',
+  '',
+];
+const directed = direction => ({ direction, course: null, heading: null });
+
+/** A sample of the rules that run on a phone, as plain data in and out. */
+export const PROBES = {
+  drive: ({ fixes, onTheWay }) => {
+    const { events, views } = driveThrough(fixes, onTheWay, {
+      warnDistanceM: 'auto',
+    });
+    return [
+      ...events,
+      ...views.map(({ next, section }) => [
+        next?.distanceM,
+        section?.averageKmh,
+      ]),
+    ];
+  },
+  time: ({ instants }) =>
+    instants.map(at => [
+      amsterdamDay(at),
+      amsterdamTime(at),
+      amsterdamMidnight(amsterdamDay(at)),
+    ]),
+  places: ({ checks }) =>
+    checks.map(check => [
+      provinceAt(check),
+      nearestTown(check),
+      townsAhead(check, 90),
+    ]),
+  schemas: ({ checks }) => [
+    checkSchema.parse({ ...checks[0], roadNumber: 'a-2', hectometre: '45,3' }),
+    preferencesSchema.parse({ warnDistanceM: 7 }),
+    typedRoadsField.parse('a2, N 201'),
+    spotterPayloads.submitReport
+      .safeParse({ lat: 'north' })
+      .error?.issues.map(({ path }) => path),
+  ],
+  lists: ({ checks }) => [
+    ...LIST_SORTS.map(order => ids(sortChecks(checks, order, checks[0]))),
+    ids(
+      filterChecks(checks, 'mobile', {
+        provinces: ['Utrecht'],
+        roadFilter: ['A2', 'A12'],
+      }),
+    ),
+  ],
+  maps: ({ checks }) => {
+    const mobile = checks.filter(({ type }) => type === 'mobile');
+    const cameras = checks.filter(({ type }) => type !== 'mobile');
+    const viewport = viewportOf(boundsOf(checks), { width: 360, height: 640 });
+    const { spots } = mapScene(
+      clustererOf(mobile, 'mobile'),
+      cameraLayerOf(cameras),
+      viewport,
+    );
+    // A cluster's key spells out its place to the last digit.
+    return spots.map(spot => ({ ...spot, key: null }));
+  },
+  reports: ({ checks: [{ lat, lng, province }], now }) => [
+    DIRECTIONS.map(directionName),
+    DIRECTIONS.map(a =>
+      DIRECTIONS.map(b => isSameDirection(directed(a), directed(b))),
+    ),
+    reportRefusal(NO_BAN, Array(5).fill(now - 1000), now),
+    draftFromForm(
+      reportFormSchema.parse({
+        pin: { lat, lng },
+        province,
+        side: 'both',
+        direction: ' Utrecht ',
+      }),
+      null,
+    ),
+  ],
+  votes: ({ checks, now }) =>
+    checks.map(check =>
+      voteRefusal({
+        check,
+        kind: 'gone',
+        voter: { ...NO_BAN, id: 'voter' },
+        position: checks[0],
+        voteTimes: [],
+        hasVoted: false,
+        tappedAt: now,
+        now,
+      }),
+    ),
+  moderation: ({ checks, now }) => [
+    ids(searchCameras(checks, 'a2')),
+    banEnd('31-12-2027', now),
+  ],
+  watch: ({ fixes }) => fixes.map(fix => hasDrivenOff(fixes[0], fix)),
+};
+
+/** Rounded, since two engines may differ in the last digit of a sine. */
+export const outcomeOf = (name, input) =>
+  JSON.stringify(PROBES[name](input), (_, value) =>
+    typeof value === 'number' ? Math.round(value * 1e4) / 1e4 : value,
+  );
