@@ -28,15 +28,16 @@ export function Callout({ onPress, children }: MapCalloutProps) {
     }
   }, [map, marker, isOpen]);
 
-  return createPortal(
-    isOpen && (
+  return (
+    isOpen &&
+    createPortal(
       <button
         className="map-callout"
         onClick={() => emit(onPress, marker.getLatLng())}
       >
         {children}
-      </button>
-    ),
-    content,
+      </button>,
+      content,
+    )
   );
 }

@@ -1,6 +1,11 @@
 import { divIcon, marker as createMarker } from 'leaflet';
-import { useContext, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { createPortal } from 'react-dom';
+import {
+  useContext,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import type { MapMarkerProps } from 'react-native-maps';
 import { MapContext, MarkerContext } from './contexts';
 import { emit } from './events';
@@ -10,25 +15,29 @@ import { MARKERS_CHANGED } from './towns';
 const LAYER_STEP = 10_000;
 
 export function Marker(props: MapMarkerProps) {
-  const { coordinate, anchor, draggable, zIndex = 0, children } = props;
+  const { coordinate, draggable, zIndex = 0, children } = props;
   const { latitude, longitude } = coordinate;
   const label = props.accessibilityLabel ?? '';
   const map = useContext(MapContext);
   const latest = useEffectEvent(() => props);
-  const [face] = useState(() => document.createElement('div'));
-  const [marker] = useState(() => {
-    const className = `map-marker ${anchor?.y === 1 ? 'on-tip' : ''}`;
-    return createMarker([latitude, longitude], {
-      icon: divIcon({ html: face, className, iconSize: undefined }),
+  const face = useRef<HTMLDivElement>(null);
+  const [marker] = useState(() =>
+    createMarker([latitude, longitude], {
       zIndexOffset: zIndex * LAYER_STEP,
       autoPanOnFocus: false,
       draggable,
-    });
-  });
+    }),
+  );
 
   useLayoutEffect(() => {
     const press = () => emit(latest().onPress, marker.getLatLng());
-    marker.addTo(map).on({
+    const icon = divIcon({
+      html: face.current as HTMLElement,
+      className: `map-marker ${latest().anchor?.y === 1 ? 'on-tip' : ''}`,
+      iconSize: undefined,
+    });
+    marker.setIcon(icon).addTo(map);
+    marker.on({
       click: press,
       keypress: ({ originalEvent }) => originalEvent.key === 'Enter' && press(),
       dragend: () => emit(latest().onDragEnd, marker.getLatLng()),
@@ -45,8 +54,12 @@ export function Marker(props: MapMarkerProps) {
     map.fire(MARKERS_CHANGED);
   }, [map, marker, latitude, longitude, label]);
 
-  return createPortal(
-    <MarkerContext value={marker}>{children}</MarkerContext>,
-    face,
+  // Leaflet takes the face away; a portal would add all of React's listeners to it.
+  return (
+    <div hidden>
+      <div ref={face}>
+        <MarkerContext value={marker}>{children}</MarkerContext>
+      </div>
+    </div>
   );
 }

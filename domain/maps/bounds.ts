@@ -40,17 +40,18 @@ export const grownByShare = (bounds: Bounds, share: number) =>
     (bounds.east - bounds.west) * share,
   );
 
-const ROOM_FOR_PINS = 0.3;
-
-/** A view of `points` with at least `marginM` of their surroundings. */
-export function frameAround(points: readonly Point[], marginM: number): Bounds {
-  const bounds = grownByShare(boundsOf(points), ROOM_FOR_PINS);
-  return grown(
+export const grownByMetres = (bounds: Bounds, marginM: number) =>
+  grown(
     bounds,
     marginM / M_PER_DEG_LAT,
     marginM / metresPerDegLng(bounds.south),
   );
-}
+
+const ROOM_FOR_PINS = 0.3;
+
+/** A view of `points` with at least `marginM` of their surroundings. */
+export const frameAround = (points: readonly Point[], marginM: number) =>
+  grownByMetres(grownByShare(boundsOf(points), ROOM_FOR_PINS), marginM);
 
 export const holds = (bounds: Bounds, { lat, lng }: Point) =>
   lat >= bounds.south &&

@@ -2,7 +2,7 @@ import { sectionEnd } from '../checks/placement';
 import { metresBetween } from '../geo/sphere';
 import { sortByRanks } from '../lists/sortByRanks';
 import type { Check } from '../records/check';
-import { boundsOf, grownByShare, overlap } from './bounds';
+import { boundsOf, grownByMetres, overlap } from './bounds';
 import { clustererOf, type Clusterer } from './clusterer';
 import { makeRoom } from './makeRoom';
 import { metresPerPt, type Viewport } from './viewport';
@@ -13,8 +13,8 @@ const MAX_MOBILE_SPOTS = 100;
 const MAX_LINES = 100;
 /** Any shorter, a line hides beneath its pin. */
 const MIN_LINE_PT = 14;
-/** Drawn beyond each edge, so that a short pan uncovers no bare map. */
-const DRAWN_AHEAD = 0.15;
+/** Beyond each edge: a check in view may belong to a cluster this far off. */
+const DRAWN_AHEAD_PT = 90;
 
 function linesLongestFirst(cameras: readonly Check[]) {
   const lines = cameras
@@ -52,9 +52,10 @@ function sectionsIn({ lines }: CameraLayer, viewport: Viewport): Check[] {
 export function mapScene(
   mobile: Clusterer,
   cameras: CameraLayer,
-  { bounds, zoom }: Viewport,
+  viewport: Viewport,
 ) {
-  const drawn = { bounds: grownByShare(bounds, DRAWN_AHEAD), zoom };
+  const aheadM = DRAWN_AHEAD_PT * metresPerPt(viewport);
+  const drawn = { ...viewport, bounds: grownByMetres(viewport.bounds, aheadM) };
   const mobileSpots = mobile(drawn, MAX_MOBILE_SPOTS);
   const cameraSpots = cameras.spotsFor(drawn, MAX_SPOTS - mobileSpots.length);
   const spots = makeRoom([...mobileSpots, ...cameraSpots], drawn)

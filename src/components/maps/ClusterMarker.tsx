@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Cluster } from '../../../domain/maps/clusterer';
 import { usePalette } from '../../contexts/PaletteContext';
@@ -11,12 +10,12 @@ import { DrawnMarker } from './DrawnMarker';
 
 interface Props {
   cluster: Cluster;
+  name: string;
   onPress: (cluster: Cluster) => void;
 }
 
 /** Cameras cluster in a quiet colour, so that mobile checks stand out. */
-export function ClusterMarker({ cluster, onPress }: Props) {
-  const { t } = useTranslation();
+export function ClusterMarker({ cluster, name, onPress }: Props) {
   const { accents, onPrimary, card, caption } = usePalette();
   const { family, count } = cluster;
   const { icon, ink, ...paint } =
@@ -38,7 +37,7 @@ export function ClusterMarker({ cluster, onPress }: Props) {
       at={cluster}
       anchor="centre"
       layer={family}
-      accessibilityLabel={t(`map.cluster.${family}`, { count })}
+      accessibilityLabel={name}
       onPress={() => onPress(cluster)}
     >
       <Row collapsable={false} style={[styles.pill, paint]}>

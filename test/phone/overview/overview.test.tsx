@@ -33,13 +33,9 @@ const markers = () => hostsWith('coordinate');
 async function driveFor(seconds, { phone }) {
   for (let second = 0; second < seconds; second++) {
     const metres = ((Date.now() - MORNING) / 1000) * 30;
-    act(
-      () =>
-        void phone.emitFix({
-          ...pointAt(ON_THE_A2, 90, metres),
-          speedMps: 30,
-          headingDeg: 90,
-        }),
+    const place = pointAt(ON_THE_A2, 90, metres);
+    await act(async () =>
+      phone.emitFix({ ...place, speedMps: 30, headingDeg: 90 }),
     );
     await pass(1);
   }
