@@ -1,3 +1,4 @@
+import { directionName } from '../checks/directionName';
 import { isActive } from '../checks/liveness';
 import { angleBetweenDeg, metresBetween, type Point } from '../geo/sphere';
 import type { Check } from '../records/check';
@@ -14,11 +15,10 @@ type Details = Pick<
 
 /** "Richting Den  Haag" and "ri. den haag" are both "denhaag". */
 const destinationIn = (direction: string) =>
-  direction
+  directionName(direction)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/^\s*(richting|direction|ri)([\s.:]+|$)/, '')
     .replace(/\s/g, '');
 
 const angleOrNull = (a: number | null, b: number | null) =>

@@ -43,6 +43,19 @@ export const beginReport =
     };
   };
 
+export const rememberRoad =
+  (road?: string | null): Thunk =>
+  (dispatch, getState) => {
+    if (road) {
+      const roads = new Set([road, ...getState().preferences.recentRoads]);
+      dispatch(
+        preferencesChanged({
+          recentRoads: [...roads].slice(0, RECENT_ROADS_KEPT),
+        }),
+      );
+    }
+  };
+
 export const queueReport =
   (draft: ReportDraft, holdMs?: number): Tap =>
   async dispatch => {
@@ -52,6 +65,7 @@ export const queueReport =
       return obstacle ?? { reason: 'outsideCountry' };
     }
     const payload = { ...draft, province: draft.province ?? provinceThere };
+    dispatch(rememberRoad(draft.roadNumber));
     await dispatch(enqueue({ kind: 'report', payload }, holdMs));
     return null;
   };
@@ -101,17 +115,4 @@ export const castVote =
       await dispatch(enqueue({ kind, payload, isWithdrawal, subject: check }));
     }
     return obstacle;
-  };
-
-export const rememberRoad =
-  (road: string | null): Thunk =>
-  (dispatch, getState) => {
-    if (road) {
-      const roads = new Set([road, ...getState().preferences.recentRoads]);
-      dispatch(
-        preferencesChanged({
-          recentRoads: [...roads].slice(0, RECENT_ROADS_KEPT),
-        }),
-      );
-    }
   };

@@ -26,14 +26,16 @@ const VOTE = castVote({ check: aCamera(), kind: 'gone', heldAt: ON_THE_A2 });
 let user;
 let apps;
 
+beforeAll(clearEmulators);
 beforeEach(async () => {
   jest.spyOn(console, 'warn').mockImplementation();
-  await clearEmulators();
   await checks.doc('camera').set(aCamera());
   user = await createTestUser();
   apps = [];
 });
 afterEach(async () => {
+  // First: the emulator fails to clear what a listener has only just left.
+  await clearEmulators();
   apps.forEach(app => app.stop());
   await closeClients();
   jest.restoreAllMocks();

@@ -40,12 +40,10 @@ test('a ban shows as soon as it is given', async ({ openPhone }) => {
   const phone = await openPhone(spotter);
   await openAccount(phone);
   const ban = bannedUntil =>
-    users
-      .doc(spotter.user.uid)
-      .update({
-        bannedUntil: new Date(bannedUntil),
-        banReason: 'Wrote {{until}} $t(common.back)',
-      });
+    users.doc(spotter.user.uid).update({
+      bannedUntil: new Date(bannedUntil),
+      banReason: 'Wrote {{until}} $t(common.back)',
+    });
 
   await ban(Date.UTC(2099, 6, 1, 10));
   await expect(

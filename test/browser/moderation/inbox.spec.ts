@@ -9,17 +9,15 @@ test('the inbox is paged, filtered and marked', async ({ openPhone }) => {
     Array.from({ length: 22 }, (_, index) => {
       const id = `message-${10 + index}`;
       const category = index === 0 ? 'complaint' : 'idea';
-      return suggestions
-        .doc(id)
-        .set({
-          id,
-          category,
-          createdAt,
-          text: `Text of ${id}`,
-          userId: null,
-          appVersion: '',
-          status: 'new',
-        });
+      return suggestions.doc(id).set({
+        id,
+        category,
+        createdAt,
+        text: `Text of ${id}`,
+        userId: null,
+        appVersion: '',
+        status: 'new',
+      });
     }),
   );
   const phone = await openPhone(await aModerator({ height: 2000 }));

@@ -47,18 +47,16 @@ test('bad input is named, kept, and tidied once it is right', async ({
   await option(phone, 'Gelderland').click();
   await button(phone, 'Submit').dblclick();
 
-  await expect
-    .poll(storedChecks)
-    .toMatchObject([
-      {
-        roadNumber: 'A2',
-        direction: 'Eindhoven',
-        hectometre: 45.3,
-        note: '<b>Grey van</b>',
-        province: 'Gelderland',
-        heading: null,
-      },
-    ]);
+  await expect.poll(storedChecks).toMatchObject([
+    {
+      roadNumber: 'A2',
+      direction: 'Eindhoven',
+      hectometre: 45.3,
+      note: '<b>Grey van</b>',
+      province: 'Gelderland',
+      heading: null,
+    },
+  ]);
   await phone.restart();
   await phone.tap('Report');
   await expect(chip(phone, 'A2')).toBeVisible();
@@ -77,18 +75,16 @@ test('chips fill in a report without typing', async ({ openPhone }) => {
   await chip(phone, 'A2').click();
   await expect(chip(phone, 'Utrecht')).toBeVisible();
   await option(phone, 'Other side').click();
-  await chip(phone, 'Eindhoven').click();
+  await chip(phone, "'s-Hertogenbosch").click();
   await phone.tap('Submit');
 
-  await expect
-    .poll(storedChecks)
-    .toMatchObject([
-      {
-        roadNumber: 'A2',
-        direction: 'Eindhoven',
-        heading: expect.closeTo(180, -1),
-      },
-    ]);
+  await expect.poll(storedChecks).toMatchObject([
+    {
+      roadNumber: 'A2',
+      direction: "'s-Hertogenbosch",
+      heading: expect.closeTo(180, -1),
+    },
+  ]);
 });
 
 test('without a position the pin is placed by hand', async ({ openPhone }) => {

@@ -13,10 +13,7 @@ import { FormField } from '../../../components/common/FormField';
 import { Page } from '../../../components/common/Page';
 import { PlaceMap } from '../../../components/maps/PlaceMap';
 import { useStoreDispatch } from '../../../hooks/useStore';
-import {
-  queueReport,
-  rememberRoad,
-} from '../../../store/outbox/spotterActions';
+import { queueReport } from '../../../store/outbox/spotterActions';
 import { radius } from '../../../theme/metrics';
 import type { ScreenProps } from '../../../types/routes.types';
 import { LeaveGuard } from '../../LeaveGuard';
@@ -59,7 +56,6 @@ export function ReportCheckScreen({
       isTaken.current = false;
       toastObstacle(obstacle);
     } else {
-      dispatch(rememberRoad(values.roadNumber));
       setQueued(true);
     }
   });
