@@ -92,6 +92,20 @@ test('the sign-in link reaches the registered app', () => {
   expect(appDelegate).toContain(`withModuleName: "${appName}"`);
 });
 
+test('the app has a scene, which hands a launching link to React Native', () => {
+  const [{ UISceneDelegateClassName }] =
+    info.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+  const [, linkKey] = read(
+    'node_modules/react-native/Libraries/LinkingIOS/RCTLinkingManager.mm',
+  ).match(/userActivityDictionary\[@("\w+")\]/)!;
+
+  expect(appDelegate).toContain(
+    `class ${UISceneDelegateClassName.split('.')[1]}: UIResponder, UIWindowSceneDelegate`,
+  );
+  expect(appDelegate).toContain(linkKey);
+});
+
 test('Google Maps is linked and gets its key', () => {
   expect(podfile).toMatch(
     /pod 'react-native-maps\/Google'.+use_native_modules!/s,
