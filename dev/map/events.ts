@@ -6,6 +6,9 @@ export function emit<Event>(
   { lat, lng }: LatLng,
 ): void {
   handler?.({
-    nativeEvent: { coordinate: { latitude: lat, longitude: lng } },
+    nativeEvent: {
+      action: 'press',
+      coordinate: { latitude: lat, longitude: lng },
+    },
   } as Event);
 }

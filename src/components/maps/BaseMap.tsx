@@ -48,12 +48,21 @@ export function BaseMap({
   const [initialRegion] = useState(() => toRegion(opensOn));
   const map = useRef<MapView>(null);
   const wanted = useRef<Bounds>(null);
+  const wasReady = useRef(false);
 
   function show(bounds: Bounds) {
     wanted.current = bounds;
     map.current?.animateToRegion(toRegion(bounds));
   }
   useImperativeHandle(ref, () => ({ show }));
+
+  // Android drops a move asked for too early, and is "ready" again at each return.
+  function repeatEarlyMove() {
+    if (wanted.current && !wasReady.current) {
+      show(wanted.current);
+    }
+    wasReady.current = true;
+  }
 
   return (
     <MapView
@@ -72,12 +81,11 @@ export function BaseMap({
       pitchEnabled={false}
       toolbarEnabled={false}
       showsIndoors={false}
-      // Android drops a move that is asked for any earlier.
-      onMapReady={() => wanted.current && show(wanted.current)}
+      onMapReady={repeatEarlyMove}
       onRegionChangeComplete={region => onMoved?.(toBounds(region))}
       onPress={({ nativeEvent }) => {
-        // A press on a marker bubbles up to the map.
-        if (nativeEvent.action !== 'marker-press') {
+        // Presses on markers, callouts and lines bubble up, some without a place.
+        if (nativeEvent.action === 'press') {
           onTap?.(toPoint(nativeEvent.coordinate));
         }
       }}

@@ -146,7 +146,12 @@ describe('the Map', () => {
     expect(screen.getByLabelText('Map of all checks').props.provider).toBe(
       'google',
     );
+    const map = screen.getByLabelText('Map of all checks');
     fireEvent.press(hostsWith('tooltip')[0]);
+    // iOS passes the press on to the map, without a coordinate.
+    fireEvent.press(map, {
+      nativeEvent: { action: 'marker-overlay-press' },
+    });
     await pass(1);
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'CheckDetail',
@@ -157,7 +162,7 @@ describe('the Map', () => {
 
 test('the small map places a section by two taps, and ignores a press on a pin', () => {
   const onPlace = jest.fn();
-  const tap = (longitude, action?) =>
+  const tap = (longitude, action = 'press') =>
     fireEvent.press(screen.getByLabelText('Map of this check'), {
       nativeEvent: { action, coordinate: { latitude: 52, longitude } },
     });
