@@ -1,9 +1,10 @@
 import { pointAt, wrapDeg } from '../../domain/geo/sphere';
+import type { Check } from '../../domain/records/check';
 import { SECOND_MS } from '../../domain/time/durations';
 import { driveThrough } from './driveThrough';
 import { fixesAlong, momentAt } from './fixesAlong';
 import { withPhoneNoise } from './phoneNoise';
-import { plantCheck } from './plantCheck';
+import { plantCheck, plantSection } from './plantCheck';
 import { seededRandom, type Random } from './random';
 import { randomRoad, ROAD_KINDS } from './randomRoad';
 import { placeOn, type Place, type Route } from './route';
@@ -11,6 +12,9 @@ import { placeOn, type Place, type Route } from './route';
 const ROAD_M = 20_000;
 const SPACING_M = 700;
 const HEADING_ERROR_DEG = 4;
+/** How far the line to a section's end points away from the road at its start. */
+const CHORD_ERROR_DEG = 15;
+const SECTION_M = 3000;
 const IN_TIME_MS = 8 * SECOND_MS;
 
 /** Where a check stands to the right of the car's lane, and whom it faces. */
@@ -36,22 +40,44 @@ export interface Outcome {
   soundedInTime: boolean;
 }
 
-function plant(id: string, side: Side, place: Place, random: Random) {
-  const { asideM, turnDeg } = SIDES[side](random);
-  return plantCheck(id, pointAt(place, place.headingDeg + 90, asideM), {
-    heading: wrapDeg(
-      place.headingDeg + turnDeg + random.noise(HEADING_ERROR_DEG),
+const PLANTERS = {
+  cameras: (id, place, random) =>
+    plantCheck(id, place, {
+      heading: wrapDeg(place.headingDeg + random.noise(HEADING_ERROR_DEG)),
+    }),
+  sections: (id, place, random) =>
+    plantSection(
+      id,
+      place,
+      pointAt(
+        place,
+        place.headingDeg + random.noise(CHORD_ERROR_DEG),
+        SECTION_M,
+      ),
     ),
-  });
+} satisfies Record<string, (id: string, place: Place, random: Random) => Check>;
+
+export type Planted = keyof typeof PLANTERS;
+
+function placeAt(side: Side, lane: Place, random: Random): Place {
+  const { asideM, turnDeg } = SIDES[side](random);
+  return {
+    ...pointAt(lane, lane.headingDeg + 90, asideM),
+    headingDeg: lane.headingDeg + turnDeg,
+  };
 }
 
-function plantAlong(route: Route, random: Random) {
+function plantAlong(route: Route, kind: Planted, random: Random) {
   const length = Math.floor(route.lengthM / SPACING_M) - 1;
   return Array.from({ length }, (_, n) => (n + 1) * SPACING_M).flatMap(alongM =>
     (['own', ...OTHER_SIDES] as const).map(side => ({
       side,
       alongM,
-      check: plant(`${side}-${alongM}`, side, placeOn(route, alongM), random),
+      check: PLANTERS[kind](
+        `${side}-${alongM}`,
+        placeAt(side, placeOn(route, alongM), random),
+        random,
+      ),
     })),
   );
 }
@@ -62,16 +88,17 @@ function plantAlong(route: Route, random: Random) {
  */
 export function rightSideTrial(
   seed: number,
+  kind: Planted,
   { headings = true } = {},
 ): Outcome[] {
   const random = seededRandom(seed);
   const { route, kmhAt } = randomRoad(random, random.oneOf(ROAD_KINDS), ROAD_M);
   const truth = fixesAlong(route, { kmh: kmhAt, startAt: 0 });
-  const planted = plantAlong(route, random);
+  const planted = plantAlong(route, kind, random);
   const { events } = driveThrough(
     withPhoneNoise(truth, random),
     planted.map(({ check }) =>
-      headings ? check : { ...check, heading: null },
+      headings ? check : plantCheck(check.id, check),
     ),
   );
   const sounds = events.filter(

@@ -53,14 +53,15 @@ export const initialDriveState: DriveState = {
 };
 
 const warningOf = (
-  { check, distanceM, level }: Encounter,
+  { check, distanceM, level, neighbours }: Encounter,
   { runs }: Sections,
   scene: Scene,
 ): Warning => ({
   check,
   distanceM,
   level,
-  limitsKmh: level === 'full' ? limitsAhead(check, runs, scene) : [],
+  limitsKmh:
+    level === 'full' ? limitsAhead(check, runs, scene, neighbours) : [],
 });
 
 const byUrgency = (a: Encounter, b: Encounter) =>

@@ -21,9 +21,10 @@ export function limitsAhead(
   check: Check,
   runs: readonly Run[],
   scene: Scene,
+  neighbours: readonly Check[] = [],
 ): number[] {
   if (check.type !== 'section') {
-    return limitsOf([check], scene.now);
+    return limitsOf([check].concat(neighbours), scene.now);
   }
   const beyondM = flatMetres(scene.car, check) + SAME_GANTRY_M;
   const continuing = runs

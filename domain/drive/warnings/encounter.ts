@@ -18,6 +18,8 @@ export interface Encounter {
   check: Check;
   level: Warning['level'];
   wasAnnounced: boolean;
+  /** Those that its announcement speaks for. */
+  neighbours: readonly Check[];
   isShown: boolean;
   distanceM: number;
   closestM: number;
@@ -33,11 +35,13 @@ const closestOnLegM = (check: Check, { from, to }: Leg) =>
   });
 
 export function remeasure(encounter: Encounter, leg: Leg): Encounter {
-  const { check, level, wasAnnounced, isShown, closestM } = encounter;
+  const { check, level, wasAnnounced, neighbours, isShown, closestM } =
+    encounter;
   return {
     check,
     level,
     wasAnnounced,
+    neighbours,
     isShown,
     distanceM: flatMetres(leg.to.motion, check),
     closestM: isShown

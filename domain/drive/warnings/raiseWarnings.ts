@@ -1,19 +1,10 @@
 import type { Check } from '../../records/check';
-import { flatMetres } from '../flatMetres';
 import type { Scene } from '../scene';
 import type { Sighting } from '../sightings';
 import { isBackOnCourse, type Encounter } from './encounter';
+import { neighboursOf, speaksFor } from './neighbours';
 import { checksRoundLoop, mayFaceCar } from './rightSide';
 import { checksInRange, isCrawling } from './warningRule';
-
-/** Checks of one type this close together, as at a junction, sound as one. */
-const NEIGHBOUR_M = 150;
-
-const speaksFor = (neighbour: Encounter, check: Check) =>
-  neighbour.wasAnnounced &&
-  neighbour.check.type === check.type &&
-  (neighbour.isShown || neighbour.distanceM <= NEIGHBOUR_M) &&
-  flatMetres(neighbour.check, check) <= NEIGHBOUR_M;
 
 const encounterOf = ({ id }: Check, encounters: readonly Encounter[]) =>
   encounters.find(({ check }) => check.id === id);
@@ -23,19 +14,24 @@ const including = (encounter: Encounter, others: readonly Encounter[]) =>
     .filter(({ check }) => check.id !== encounter.check.id)
     .concat(encounter);
 
-const encounterWith = (
+function encounterWith(
   { check, distanceM }: Sighting,
   level: Encounter['level'],
   others: readonly Encounter[],
-): Encounter => ({
-  check,
-  level,
-  wasAnnounced:
-    level === 'full' && !others.some(other => speaksFor(other, check)),
-  isShown: true,
-  distanceM,
-  closestM: distanceM,
-});
+  scene: Scene,
+): Encounter {
+  const wasAnnounced =
+    level === 'full' && !others.some(other => speaksFor(other, check));
+  return {
+    check,
+    level,
+    wasAnnounced,
+    neighbours: wasAnnounced ? neighboursOf(check, scene) : [],
+    isShown: true,
+    distanceM,
+    closestM: distanceM,
+  };
+}
 
 /** Checks that warned quietly, and that the road is now looping round to. */
 const quietOnLoop = (encounters: readonly Encounter[], scene: Scene) =>
@@ -64,7 +60,7 @@ export function raiseWarnings(
       mayFaceCar(sighting, scene);
     const level = isFull ? 'full' : 'quiet';
     if (known?.level !== level) {
-      const encounter = encounterWith(sighting, level, encounters);
+      const encounter = encounterWith(sighting, level, encounters, scene);
       raised.push(encounter);
       encounters = including(encounter, encounters);
     } else if (isBackOnCourse(known)) {

@@ -1,7 +1,8 @@
 import { KMH_PER_MPS } from '../../geo/fix';
 import { RAD_PER_DEG, turnDeg } from '../../geo/sphere';
+import type { Check } from '../../records/check';
 import { turningDeg, type Scene } from '../scene';
-import { leadsInto } from '../sections/direction';
+import { entryDeg, leadsInto } from '../sections/direction';
 import { sightAhead, type Sighting } from '../sightings';
 
 // There is no road map, so each rule asks whether some ordinary piece of road
@@ -12,6 +13,7 @@ const BEND = { missM: 90, totalDeg: 65, arriveDeg: 28 };
 const LAST_CALL = { seconds: 11, arriveDeg: 50 };
 const CORNER = { distanceM: 150, arriveDeg: 70 };
 const LOOP = { distanceM: 180, missM: 50, leaveDeg: 80, turningDeg: 15 };
+const SECTION_ASIDE_M = 120;
 /** Any nearer, a car bound for the check would already be pointing its way. */
 const COMMITTED_SECONDS = 5;
 /** A car this slow, or braking this hard, may be about to turn. */
@@ -30,12 +32,15 @@ interface Arc {
   missM: number;
 }
 
+const headingOf = (check: Check) =>
+  check.type === 'section' ? entryDeg(check) : check.heading;
+
 function arcTo(
   { check, distanceM, bearingDeg }: Sighting,
   { car }: Scene,
 ): Arc {
   const leaveDeg = turnDeg(car.courseDeg ?? bearingDeg, bearingDeg);
-  const arriveDeg = turnDeg(bearingDeg, check.heading ?? bearingDeg);
+  const arriveDeg = turnDeg(bearingDeg, headingOf(check) ?? bearingDeg);
   const skewRad = ((leaveDeg - arriveDeg) / 2) * RAD_PER_DEG;
   return {
     distanceM,
@@ -63,17 +68,24 @@ const isRoundCorner = (arc: Arc, scene: Scene) =>
   Math.abs(arc.arriveDeg) <= CORNER.arriveDeg &&
   mayTurnOff(scene);
 
+/** A section's direction is rough, so any start near the car's own line will do. */
+const mayEnterSection = (check: Check, arc: Arc, { car }: Scene) =>
+  check.type === 'section' &&
+  leadsInto(check, car.courseDeg ?? entryDeg(check)) &&
+  arc.distanceM * Math.abs(Math.sin(arc.leaveDeg * RAD_PER_DEG)) <=
+    SECTION_ASIDE_M;
+
 /** Could a check ahead be meant for this car? Without a heading, it is. */
 export function mayFaceCar(sighting: Sighting, scene: Scene): boolean {
-  const { check, bearingDeg } = sighting;
-  if (check.type === 'section') {
-    return leadsInto(check, scene.car.courseDeg ?? bearingDeg);
-  }
-  if (check.heading === null) {
+  if (headingOf(sighting.check) === null) {
     return true;
   }
   const arc = arcTo(sighting, scene);
-  return isRoundBend(arc) || isRoundCorner(arc, scene);
+  return (
+    isRoundBend(arc) ||
+    isRoundCorner(arc, scene) ||
+    mayEnterSection(sighting.check, arc, scene)
+  );
 }
 
 const isRoundLoop = (arc: Arc, turnedDeg: number) =>
@@ -92,9 +104,5 @@ export function checksRoundLoop(scene: Scene): Sighting[] {
     scene,
     LOOP.distanceM,
     LOOP.leaveDeg,
-  ).filter(
-    sighting =>
-      sighting.check.type !== 'section' &&
-      isRoundLoop(arcTo(sighting, scene), turnedDeg),
-  );
+  ).filter(sighting => isRoundLoop(arcTo(sighting, scene), turnedDeg));
 }

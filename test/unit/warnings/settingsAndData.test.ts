@@ -148,6 +148,24 @@ describe('neighbours', () => {
     expect(announced(junction)).toEqual(['at0']);
   });
 
+  test.each([
+    [100, null, [80, 100]],
+    [null, null, [80]],
+    [100, 90, [100]],
+  ])(
+    'a limit of %p, before one of 80 with heading %p, is announced as %p',
+    (speedLimit, heading, limitsKmh) => {
+      const further = { ...cameraAt(100), speedLimit: 80, heading };
+      const { warnings } = drive(northbound, [
+        aCamera({ speedLimit }),
+        further,
+      ]);
+      expect(warnings.filter(({ announce }) => announce)).toMatchObject([
+        { limitsKmh },
+      ]);
+    },
+  );
+
   test('silence is not handed down a row of cameras', () => {
     expect(announced([0, 140, 280].map(cameraAt))).toEqual(['at0', 'at280']);
   });

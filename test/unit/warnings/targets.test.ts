@@ -2,8 +2,12 @@ import { rightSideTrial } from '../../../dev/drives/rightSideTrial';
 import { sectionTrial } from '../../../dev/drives/sectionTrial';
 import { percentOf, seedsFrom } from '../../../dev/drives/tally';
 
-describe('on 600 km of generated roads with a noisy phone', () => {
-  const outcomes = seedsFrom(1, 30).flatMap(seed => rightSideTrial(seed));
+// A section has no heading here, only the rough direction of its two ends.
+describe.each([
+  ['cameras', 5],
+  ['sections', 25],
+])('with %s on 600 km of generated roads and a noisy phone', (kind, most) => {
+  const outcomes = seedsFrom(1, 30).flatMap(seed => rightSideTrial(seed, kind));
 
   test('99% of the driver’s own checks sound 8 s ahead', () => {
     const own = outcomes.filter(({ side }) => side === 'own');
@@ -12,9 +16,11 @@ describe('on 600 km of generated roads with a noisy phone', () => {
     ).toBeGreaterThanOrEqual(99);
   });
 
-  test('at most 5% of the checks for other traffic sound', () => {
+  test(`at most ${most}% of the checks for other traffic sound`, () => {
     const others = outcomes.filter(({ side }) => side !== 'own');
-    expect(percentOf(others, ({ sounded }) => sounded)).toBeLessThanOrEqual(5);
+    expect(percentOf(others, ({ sounded }) => sounded)).toBeLessThanOrEqual(
+      most,
+    );
   });
 });
 

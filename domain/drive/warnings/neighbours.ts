@@ -1,0 +1,26 @@
+import type { Check } from '../../records/check';
+import { flatMetres } from '../flatMetres';
+import { isWatched, type Scene } from '../scene';
+import { sight } from '../sightings';
+import type { Encounter } from './encounter';
+import { mayFaceCar } from './rightSide';
+
+/** Checks of one type this close together, as at a junction, sound as one. */
+const NEIGHBOUR_M = 150;
+
+const areNeighbours = (a: Check, b: Check) =>
+  a !== b && a.type === b.type && flatMetres(a, b) <= NEIGHBOUR_M;
+
+export const speaksFor = (neighbour: Encounter, check: Check) =>
+  neighbour.wasAnnounced &&
+  (neighbour.isShown || neighbour.distanceM <= NEIGHBOUR_M) &&
+  areNeighbours(neighbour.check, check);
+
+/** They will stay silent, so their limits are given with this check's. */
+export const neighboursOf = (check: Check, scene: Scene) =>
+  scene.nearby.close.filter(
+    other =>
+      areNeighbours(check, other) &&
+      isWatched(other, scene) &&
+      mayFaceCar(sight(scene.car, other), scene),
+  );
