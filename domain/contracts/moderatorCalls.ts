@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { cameraSchema, importedCameraSchema } from '../records/camera';
-import type { Check } from '../records/check';
+import { checkSchema, type Check } from '../records/check';
 import { banReasonField, idField, orNull } from '../records/fields';
 import { BANNED_FOR_GOOD, type Profile } from '../records/profile';
 import { suggestionSchema } from '../records/suggestion';
@@ -11,14 +11,20 @@ export const moderatorPayloads = {
   reviewReport: z.object({
     checkId: idField,
     decision: z.enum(['keep', 'remove']),
+    /** The flag on the moderator's screen, which may be out of date. */
+    seenFlag: checkSchema.shape.flagReason,
   }),
-  /** Creates a camera, or edits the one named by `checkId`. */
-  saveCamera: z.object({ checkId: orNull(idField), camera: cameraSchema }),
+  /** Edits the camera named by `checkId`, or creates one, once for each `actionId`. */
+  saveCamera: z.object({
+    checkId: orNull(idField),
+    actionId: idField.optional(),
+    camera: cameraSchema,
+  }),
   retireCamera: z.object({ checkId: idField }),
   importCameras: z.object({
     cameras: z.array(importedCameraSchema).min(1).max(MAX_CAMERAS_PER_CALL),
   }),
-  /** By the start of a name, an e-mail address or an id. */
+  /** By the start of a name, an e-mail address, or the id of the user or their check. */
   lookUpUsers: z.object({ query: z.string().trim().min(2).max(254) }),
   banUser: z.object({
     userId: idField,

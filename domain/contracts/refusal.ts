@@ -16,6 +16,7 @@ export const REFUSALS = {
   tooOld: ['failed-precondition', 'This is over 3 hours old'],
   checkClosed: ['failed-precondition', 'This check is no longer active'],
   alreadyHandled: ['failed-precondition', 'Another moderator handled this'],
+  votedGone: ['failed-precondition', 'This check has been voted gone since'],
   outsideCountry: ['invalid-argument', 'This place is outside the Netherlands'],
   invalidInput: ['invalid-argument', 'Invalid input'],
   alreadyVoted: ['already-exists', 'You have already cast this vote'],

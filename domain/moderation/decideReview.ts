@@ -5,12 +5,25 @@ import type { JudgedCheck, Verdict } from './judgedCheck';
 
 const REVIEWED = { flagReason: null, isReviewed: true };
 
-/** Besides the queue, a live report that nobody has reviewed can be. */
-function requireReviewable(check: JudgedCheck, now: number): void {
+type Review = Pick<CallPayload<'reviewReport'>, 'decision' | 'seenFlag'>;
+
+/** Besides the queue, any live report can be. */
+function requireReviewable(
+  check: JudgedCheck,
+  { decision, seenFlag }: Review,
+  now: number,
+): void {
+  if (
+    decision === 'keep' &&
+    check.flagReason === 'goneVotes' &&
+    seenFlag !== 'goneVotes'
+  ) {
+    throw new RefusalError({ reason: 'votedGone' });
+  }
   if (check.flagReason !== null) {
     return;
   }
-  if (check.isReviewed || check.type !== 'mobile') {
+  if ((seenFlag !== null && check.isReviewed) || check.type !== 'mobile') {
     throw new RefusalError({ reason: 'alreadyHandled' });
   }
   if (!isLive(check, now)) {
@@ -21,11 +34,11 @@ function requireReviewable(check: JudgedCheck, now: number): void {
 /** What a moderator's Keep or Remove does. Only the first to decide is heard. */
 export function decideReview(
   check: JudgedCheck,
-  decision: CallPayload<'reviewReport'>['decision'],
+  review: Review,
   now: number,
 ): Verdict {
-  requireReviewable(check, now);
-  if (decision === 'remove') {
+  requireReviewable(check, review, now);
+  if (review.decision === 'remove') {
     return { changes: { ...REVIEWED, status: 'removed' }, trustChange: 0 };
   }
   const status = statusAt({ ...check, status: 'active' }, now);

@@ -66,6 +66,5 @@ export const checkSchema = z.object({
 
 export type Check = z.output<typeof checkSchema>;
 export type CheckType = Check['type'];
-export type CheckStatus = Check['status'];
 export type CameraType = (typeof CAMERA_TYPES)[number];
 export type WarningType = (typeof WARNING_TYPES)[number];

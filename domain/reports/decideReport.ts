@@ -7,7 +7,7 @@ import { provinceAt } from '../places/provinceAt';
 import type { Check } from '../records/check';
 import type { Vote } from '../records/vote';
 import { newVote } from '../votes/newVote';
-import { confirmVerdict } from '../votes/verdicts';
+import { confirmVerdict, seenAgain } from '../votes/verdicts';
 import { nextNumber, type DayCounter } from './dayCounter';
 import { ageRefusal, type Timing } from './lifetime';
 import { mergedDetails } from './merging';
@@ -40,7 +40,8 @@ function merge(report: Report, check: Check, situation: Situation): Merged {
   const { reporter, hasConfirmedTarget, tappedAt } = situation;
   const details = mergedDetails(check, report);
   if (hasConfirmedTarget || check.reporterId === reporter.id) {
-    const verdict = { changes: details, trustChange: 0 };
+    const changes = { ...details, ...seenAgain(check, tappedAt) };
+    const verdict = { changes, trustChange: 0 };
     return { merged: true, check, verdict, vote: null };
   }
   const { changes, trustChange } = confirmVerdict(check, tappedAt);

@@ -6,7 +6,17 @@ import { MOBILE_LIFETIME_MS } from '../reports/lifetime';
 const CONFIRMS_TO_ACTIVATE = 2;
 const GONE_VOTES_TO_WITHDRAW = 3;
 
-/** A vote may have waited in a queue, so no time moves back for it. */
+/** A sighting may have waited in a queue, so no time moves back for it. */
+export const seenAgain = (check: Check, tappedAt: number) => ({
+  lastConfirmedAt: Math.max(
+    check.lastConfirmedAt ?? check.reportedAt,
+    tappedAt,
+  ),
+  ...(check.expiresAt !== null && {
+    expiresAt: Math.max(check.expiresAt, tappedAt + MOBILE_LIFETIME_MS),
+  }),
+});
+
 export function confirmVerdict(check: Check, tappedAt: number): Verdict {
   const confirmCount = check.confirmCount + 1;
   const isActivated =
@@ -14,13 +24,7 @@ export function confirmVerdict(check: Check, tappedAt: number): Verdict {
   return {
     changes: {
       confirmCount,
-      lastConfirmedAt: Math.max(
-        check.lastConfirmedAt ?? check.reportedAt,
-        tappedAt,
-      ),
-      ...(check.expiresAt !== null && {
-        expiresAt: Math.max(check.expiresAt, tappedAt + MOBILE_LIFETIME_MS),
-      }),
+      ...seenAgain(check, tappedAt),
       ...(isActivated && { status: 'active', flagReason: null }),
     },
     trustChange: confirmCount === 1 ? TRUST_FOR_CONFIRMED : 0,

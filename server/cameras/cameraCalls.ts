@@ -8,10 +8,10 @@ import { runImport } from './importCameras';
 
 export const saveCamera = moderatorCallable(
   'saveCamera',
-  async ({ checkId, camera }, moderator) => {
+  async ({ checkId, actionId, camera }, moderator) => {
     requireSoundPlace(camera, 'camera');
     const { id, number } = await (checkId === null
-      ? createCamera(camera, moderator)
+      ? createCamera(camera, moderator, actionId)
       : editCamera(checkId, camera, moderator));
     return { checkId: id, number };
   },

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { z } from 'zod';
 import {
   storedCameraSchema,
   type StoredCamera,
@@ -7,16 +6,11 @@ import {
 import { newCamera } from '../../domain/checks/newCamera';
 import type { Camera } from '../../domain/records/camera';
 import { CAMERA_TYPES } from '../../domain/records/check';
-import { countField } from '../../domain/records/fields';
+import { cameraCounter } from '../store/collections';
 import type { Writes } from '../store/commit';
 import { collectionOf } from '../store/documents';
 
 export const storedCameras = collectionOf('checks', storedCameraSchema);
-
-const cameraCounter = collectionOf(
-  'counters',
-  z.object({ last: countField }),
-).doc('cameras');
 
 /** Every camera, retired ones too, by number; each with its snapshot. */
 export async function readCatalogue() {
@@ -44,10 +38,11 @@ export function addCameras(
   writes: Writes,
   cameras: Camera[],
   { counter, last }: Numbering,
+  newId: () => string = randomUUID,
 ): StoredCamera[] {
   const now = Date.now();
   const records = cameras.map((camera, index) =>
-    newCamera(camera, { id: randomUUID(), number: last + index + 1, now }),
+    newCamera(camera, { id: newId(), number: last + index + 1, now }),
   );
   if (records.length > 0) {
     writes.put(counter, { last: last + records.length });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   decideEdit,
   decideRetirement,
@@ -15,14 +16,6 @@ const about = (camera: StoredCamera) => ({
   targetId: camera.id,
   detail: checkLabel(camera),
 });
-
-export const createCamera = (camera: Camera, actor: Actor) =>
-  commit(async writes => {
-    const numbering = await readNumbering();
-    const [created] = addCameras(writes, [camera], numbering) as [StoredCamera];
-    audit(writes, actor, { action: 'createCamera', ...about(created) });
-    return created;
-  });
 
 interface Order {
   checkId: string;
@@ -50,6 +43,29 @@ export const editCamera = (checkId: string, camera: Camera, actor: Actor) =>
   changeCamera({ checkId, actor, action: 'editCamera' }, stored =>
     decideEdit(stored, camera),
   );
+
+/** When a call is sent again, its camera exists, and is edited instead. */
+export async function createCamera(
+  camera: Camera,
+  actor: Actor,
+  id: string = randomUUID(),
+) {
+  const created = await commit(async writes => {
+    const [earlier, numbering] = await Promise.all([
+      storedCameras.doc(id).get(),
+      readNumbering(),
+    ]);
+    if (earlier.exists) {
+      return null;
+    }
+    const [added] = addCameras(writes, [camera], numbering, () => id) as [
+      StoredCamera,
+    ];
+    audit(writes, actor, { action: 'createCamera', ...about(added) });
+    return added;
+  });
+  return created ?? editCamera(id, camera, actor);
+}
 
 export const retire = (checkId: string, actor: Actor) =>
   changeCamera({ checkId, actor, action: 'retireCamera' }, decideRetirement);

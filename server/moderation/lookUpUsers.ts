@@ -3,7 +3,7 @@ import { idField } from '../../domain/records/fields';
 import { profileSchema, type Profile } from '../../domain/records/profile';
 import { findSignIn } from '../accounts/findSignIn';
 import { moderatorCallable } from '../calls/callable';
-import { users } from '../store/collections';
+import { checks, users } from '../store/collections';
 import { commit } from '../store/commit';
 import { auth } from '../store/firebase';
 import { audit } from './audit';
@@ -12,9 +12,11 @@ import { usersNamed } from './usersNamed';
 const MOST_RESULTS = 20;
 
 async function idMeantBy(query: string): Promise<string | undefined> {
-  return z.email().safeParse(query).success
-    ? (await findSignIn({ email: query.toLowerCase() }))?.uid
-    : idField.safeParse(query).data;
+  if (z.email().safeParse(query).success) {
+    return (await findSignIn({ email: query.toLowerCase() }))?.uid;
+  }
+  const id = idField.safeParse(query).data;
+  return id && ((await checks.doc(id).get()).data()?.reporterId ?? id);
 }
 
 async function profilesFor(query: string): Promise<Profile[]> {

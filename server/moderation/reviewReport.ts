@@ -9,13 +9,13 @@ import { audit } from './audit';
 
 export const reviewReport = moderatorCallable(
   'reviewReport',
-  ({ checkId, decision }, moderator) =>
+  ({ checkId, ...review }, moderator) =>
     commit(async (writes, now) => {
       const read = await checks.doc(checkId).get();
-      const verdict = decideReview(existing(read), decision, now);
+      const verdict = decideReview(existing(read), review, now);
       const check = await applyVerdict(writes, read, verdict);
       audit(writes, moderator, {
-        action: `${decision}Report`,
+        action: `${review.decision}Report`,
         targetId: checkId,
         detail: checkLabel(check),
       });

@@ -3,7 +3,7 @@ import { accountSchema } from '../../domain/accounts/account';
 import { judgedCheckSchema } from '../../domain/moderation/judgedCheck';
 import { auditEventSchema } from '../../domain/records/auditEvent';
 import { checkSchema, checkStatusField } from '../../domain/records/check';
-import { instantField } from '../../domain/records/fields';
+import { countField, instantField } from '../../domain/records/fields';
 import { profileSchema } from '../../domain/records/profile';
 import { reportEntrySchema } from '../../domain/records/reportEntry';
 import { suggestionSchema } from '../../domain/records/suggestion';
@@ -28,6 +28,11 @@ export const reportsOf = (userId: string) =>
 export const mobileCounter = collectionOf('counters', dayCounterSchema).doc(
   'mobile',
 );
+
+export const cameraCounter = collectionOf(
+  'counters',
+  z.object({ last: countField }),
+).doc('cameras');
 
 // Firestore deletes the documents of those below by the time-to-live policies
 // in firestore.indexes.json.

@@ -66,7 +66,7 @@ export const moderation = {
   },
   users: {
     search: 'Look up a user',
-    searchHint: 'Name, e-mail address or id',
+    searchHint: 'Name, e-mail address, user id or check id',
     searchAction: 'Search',
     searchRule: 'Enter at least 2 characters.',
     show: 'Show',

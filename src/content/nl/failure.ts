@@ -16,6 +16,7 @@ export const failure: typeof english = {
     tooOld: 'Dit is meer dan 3 uur oud',
     checkClosed: 'Deze controle is niet meer actief',
     alreadyHandled: 'Een andere moderator heeft dit al afgehandeld',
+    votedGone: 'Deze controle is intussen als weg gemeld',
     outsideCountry: 'Deze plek ligt buiten Nederland',
     invalidInput: 'Ongeldige invoer',
     alreadyVoted: 'Je hebt deze stem al uitgebracht',

@@ -72,7 +72,7 @@ export const moderation: typeof english = {
   },
   users: {
     search: 'Gebruiker opzoeken',
-    searchHint: 'Naam, e-mailadres of id',
+    searchHint: 'Naam, e-mailadres, gebruikers-id of controle-id',
     searchAction: 'Zoeken',
     searchRule: 'Vul minstens 2 tekens in.',
     show: 'Toon',

@@ -102,3 +102,13 @@ export const moderate =
       throw error;
     }
   };
+
+/** One for each form, so that saving again after a lost answer doubles nothing. */
+export function cameraSaver() {
+  let actionId: string | undefined;
+  return (input: CallInput<'saveCamera'>): Thunk<Promise<void>> =>
+    (dispatch, _getState, { device }) => {
+      actionId ??= device.newId();
+      return dispatch(moderate('saveCamera', { ...input, actionId }));
+    };
+}

@@ -146,3 +146,13 @@ test('an edit made during an import survives it, and so does a retirement', asyn
   await bulk(listed(1));
   expect(await allIn(checks)).toMatchObject([{ number: 1, status: 'removed' }]);
 });
+
+test('a new camera that is saved twice is one camera, as last saved', async () => {
+  const saveForm = speedLimit =>
+    call(moderator, 'saveCamera', {
+      actionId: 'form',
+      camera: { ...CAMERA, speedLimit },
+    });
+  expect(await saveForm(100)).toEqual(await saveForm(80));
+  expect(await allIn(checks)).toMatchObject([{ number: 1, speedLimit: 80 }]);
+});

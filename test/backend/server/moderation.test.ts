@@ -26,8 +26,11 @@ beforeEach(async () => {
   moderator = await aModerator();
 });
 
-const review = (checkId, decision, by = moderator) =>
-  call(by, 'reviewReport', { checkId, decision });
+const reviewAsSeen = ({ id, flagReason }, decision, by = moderator) =>
+  call(by, 'reviewReport', { checkId: id, decision, seenFlag: flagReason });
+
+const review = async (checkId, decision) =>
+  reviewAsSeen(await checkOf(checkId), decision);
 
 describe('Keep', () => {
   test('approves an unconfirmed report, in the trail', async () => {
@@ -79,6 +82,19 @@ describe('Keep', () => {
     expect(await review('camera', 'keep')).toEqual({ status: 'active' });
   });
 
+  test('does not overrule Gone votes that the moderator has not seen', async () => {
+    const { checkId } = await aReport({ createdAt: MORNING });
+    const card = await checkOf(checkId);
+    await outvote(checkId);
+    expect(await outcome(reviewAsSeen(card, 'keep'))).toBe('votedGone');
+  });
+
+  test('leaves a report open to Remove later', async () => {
+    const { checkId } = await aReport({ createdAt: MORNING });
+    await review(checkId, 'keep');
+    expect(await review(checkId, 'remove')).toEqual({ status: 'removed' });
+  });
+
   test('does not bring back what its reporter withdrew', async () => {
     const { reporter, checkId } = await aReport({ createdAt: MORNING });
     await gone(reporter, checkId);
@@ -96,9 +112,10 @@ test('Remove closes a report, flagged or not, and keeps its document', async () 
 test('two moderators at once get one outcome and one audit event', async () => {
   const { checkId } = await aReport({ createdAt: MORNING });
   const colleague = await aModerator();
+  const card = await checkOf(checkId);
   const [kept, removed] = await Promise.all([
-    outcome(review(checkId, 'keep')),
-    outcome(review(checkId, 'remove', colleague)),
+    outcome(reviewAsSeen(card, 'keep')),
+    outcome(reviewAsSeen(card, 'remove', colleague)),
   ]);
 
   expect([kept, removed].sort()).toEqual(['accepted', 'alreadyHandled']);
@@ -172,4 +189,13 @@ describe('looking up users', () => {
       expect(await lookUp(query)).toEqual([]);
     },
   );
+});
+
+test('the check named in a complaint leads to its reporter', async () => {
+  const { reporter, checkId } = await aReport();
+  expect(
+    await call(moderator, 'lookUpUsers', { query: checkId }),
+  ).toMatchObject({
+    users: [{ id: reporter.uid }],
+  });
 });

@@ -180,13 +180,17 @@ describe('a second report', () => {
     expect(await trustOf(reporter)).toBe(52);
   });
 
-  test('by the reporter, or by one who has confirmed, adds no vote', async () => {
+  test('by the reporter, or by one who has confirmed, extends the check without a vote', async () => {
     const { reporter, checkId } = await aReport();
     const second = await aSpotter();
-    for (const user of [reporter, second, second]) {
+    for (const user of [second, reporter, second]) {
+      wait(2 * HOUR_MS);
       expect((await report(user)).merged).toBe(true);
     }
-    expect((await checkOf(checkId)).confirmCount).toBe(1);
+    expect(await checkOf(checkId)).toMatchObject({
+      confirmCount: 1,
+      expiresAt: MORNING + 9 * HOUR_MS,
+    });
     expect(await allIn(votes)).toHaveLength(1);
   });
 

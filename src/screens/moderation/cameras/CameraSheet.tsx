@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,7 +13,7 @@ import { SubmitButton } from '../../../components/common/SubmitButton';
 import { toast } from '../../../components/common/Toasts';
 import { Sheet } from '../../../components/modals/Sheet';
 import { useRequest } from '../../../hooks/useRequest';
-import { moderate } from '../../../store/moderation/moderationData';
+import { cameraSaver } from '../../../store/moderation/moderationData';
 import { RoadFields } from '../../main/report/RoadFields';
 import { CameraPlacement } from './CameraPlacement';
 
@@ -28,12 +29,13 @@ export function CameraSheet({
 }) {
   const { t } = useTranslation();
   const { send, ...request } = useRequest();
+  const [saveCamera] = useState(cameraSaver);
   const form = useForm({
     resolver: zodResolver(cameraFormSchema),
     defaultValues: cameraFormOf(editing),
   });
   const save = form.handleSubmit(async camera => {
-    if (await send(moderate('saveCamera', { checkId: editing?.id, camera }))) {
+    if (await send(saveCamera({ checkId: editing?.id, camera }))) {
       onClose();
       toast('good', t('moderation.cameras.saved'));
     }

@@ -11,7 +11,11 @@ export function ReviewButtons({ check }: { check: Check }) {
   const { act, busy } = useModeration();
   const review = (decision: 'keep' | 'remove') =>
     act(
-      moderate('reviewReport', { checkId: check.id, decision }),
+      moderate('reviewReport', {
+        checkId: check.id,
+        decision,
+        seenFlag: check.flagReason,
+      }),
       t(`moderation.queue.done.${decision}`),
     );
   return (

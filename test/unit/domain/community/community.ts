@@ -65,8 +65,8 @@ export class Community {
     this.apply(check, decision);
   }
 
-  review({ check, decision }) {
-    this.apply(check, { verdict: decideReview(check, decision, this.now) });
+  review({ check, ...review }) {
+    this.apply(check, { verdict: decideReview(check, review, this.now) });
   }
 
   ban({ user, ms }) {

@@ -27,6 +27,7 @@ const anyMove = fc.record({
   direction: fc.constantFrom('Utrecht', 'ri. utrecht', 'Eindhoven'),
   kind: fc.constantFrom('confirm', 'gone'),
   decision: fc.constantFrom('keep', 'remove'),
+  seenFlag: fc.constantFrom(null, 'lowTrust', 'goneVotes', 'goneVotes'),
   ageMs: minutes(0, 0, 0, 5, 170, 180),
   ms: minutes(1, 9, 30, 170),
 });
