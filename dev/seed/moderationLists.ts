@@ -8,7 +8,7 @@ import {
 } from '../../server/store/collections';
 import { db } from '../../server/store/firebase';
 import { madeUpChecks } from './madeUpChecks';
-import { storeStamped } from './storeStamped';
+import { storeStamped } from './storeChecks';
 
 /** Gives each list that moderators fetch `count` made-up entries. */
 export async function storeModerationLists(count: number): Promise<void> {

@@ -1,5 +1,7 @@
+import { Timestamp } from 'firebase-admin/firestore';
 import type { Check } from '../../domain/records/check';
-import { checks, mobileCounter } from '../../server/store/collections';
+import { mobileCounter } from '../../server/store/collections';
+import { toDocument } from '../../server/store/documents';
 import { db } from '../../server/store/firebase';
 import { emulatorVariable } from '../../test/emulator/environment';
 
@@ -17,14 +19,25 @@ async function continueNumbering(seeded: Check[]) {
 }
 
 /** Writes checks straight into the emulator, and never anywhere else. */
-export async function storeChecks(seeded: Check[]): Promise<void> {
+async function write(seeded: Check[], documentOf: (check: Check) => object) {
   emulatorVariable('FIRESTORE_EMULATOR_HOST');
   for (let first = 0; first < seeded.length; first += BATCH_SIZE) {
     const batch = db.batch();
     for (const check of seeded.slice(first, first + BATCH_SIZE)) {
-      batch.set(checks.doc(check.id), check);
+      batch.set(db.doc(`checks/${check.id}`), documentOf(check));
     }
     await batch.commit();
   }
+}
+
+export async function storeChecks(seeded: Check[]): Promise<void> {
+  await write(seeded, toDocument);
   await continueNumbering(seeded);
 }
+
+/** Keeps each check's own `updatedAt`, to stage a past. */
+export const storeStamped = (seeded: Check[]) =>
+  write(seeded, check => ({
+    ...toDocument(check),
+    updatedAt: Timestamp.fromMillis(check.updatedAt),
+  }));

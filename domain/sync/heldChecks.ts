@@ -1,4 +1,4 @@
-import { hasOpenStatus } from '../checks/liveness';
+import { hasOpenStatus, isLive } from '../checks/liveness';
 import type { Check } from '../records/check';
 import { HOUR_MS } from '../time/durations';
 
@@ -42,7 +42,10 @@ function newsAmong(changes: readonly Check[], held: HeldChecks) {
   return news;
 }
 
-/** Merges by id. A group in which nothing changed keeps its identity. */
+/**
+ * Merges by id, and closes what the changes' stamps show to have expired.
+ * A group in which nothing changed keeps its identity.
+ */
 export function withChanges(
   held: HeldChecks,
   changes: readonly Check[],
@@ -51,16 +54,23 @@ export function withChanges(
   if (news.size === 0) {
     return held;
   }
+  const serverTime = newestUpdateOf(changes);
+  for (const check of held.mobile) {
+    if (!news.has(check.id) && !isLive(check, serverTime)) {
+      news.set(check.id, { ...check, status: 'expired' });
+    }
+  }
   const merged = (group: keyof HeldChecks) => {
     const kept = held[group].filter(check => !news.has(check.id));
     const added = [...news.values()].filter(check => groupOf(check) === group);
     const isSame = kept.length === held[group].length && added.length === 0;
     return isSame ? held[group] : kept.concat(added);
   };
-  const forgetBefore = newestUpdateOf(changes) - CLOSED_KEPT_MS;
+  const isRecent = ({ updatedAt, expiresAt }: Check) =>
+    Math.max(updatedAt, expiresAt ?? 0) > serverTime - CLOSED_KEPT_MS;
   return {
     mobile: merged('mobile'),
     cameras: merged('cameras'),
-    closed: merged('closed').filter(check => check.updatedAt > forgetBefore),
+    closed: merged('closed').filter(isRecent),
   };
 }

@@ -16,6 +16,7 @@ import {
 import {
   CAMERA_TYPES,
   checkSchema,
+  checkStatusField,
   OPEN_STATUSES,
   type Check,
 } from '../../domain/records/check';
@@ -30,6 +31,13 @@ const IN_GROUP = {
   mobile: where('type', '==', 'mobile'),
   cameras: where('type', 'in', CAMERA_TYPES),
 };
+
+/** A phone expires checks by itself, so hearing of that is not worth a read. */
+const NOT_EXPIRED = where(
+  'status',
+  'in',
+  checkStatusField.exclude(['expired']).options,
+);
 
 /** Pages from a snapshot, so by the query's order and then by id. */
 async function readAll(rest: Query): Promise<Check[]> {
@@ -68,15 +76,13 @@ export function createCheckFeed(db: Firestore): CheckFeed {
       ),
 
     changedAfter: (ms, group) =>
-      readAll(
-        group ? query(updatedAfter(ms), IN_GROUP[group]) : updatedAfter(ms),
-      ),
+      readAll(query(updatedAfter(ms), group ? IN_GROUP[group] : NOT_EXPIRED)),
 
     observeAfter(ms, onChanges, onLost) {
       // A snapshot from the cache may be partial: hold it until the server confirms.
       const unconfirmed: QueryDocumentSnapshot[] = [];
       return onSnapshot(
-        updatedAfter(ms),
+        query(updatedAfter(ms), NOT_EXPIRED),
         { includeMetadataChanges: true },
         snapshot => {
           for (const { type, doc } of snapshot.docChanges()) {

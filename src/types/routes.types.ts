@@ -16,7 +16,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CheckDetail: { checkId: string };
   /** `heldAt` is where the car was at the tap. */
-  ReportCheck: { heldAt: Motion | null };
+  ReportCheck: { heldAt: Motion | null; tappedAt: number };
   AmendReport: { check: Check };
   /** With `thenReturn`, signing in leads back to the screen beneath. */
   Account: { thenReturn: boolean } | undefined;

@@ -35,7 +35,7 @@ export function directionText(check: Directed): string | null {
   return point ? i18n.t(`checks.compass.${point}`) : null;
 }
 
-export const hectometreText = (km: number) =>
+const hectometreText = (km: number) =>
   i18n.t('checks.hectometre', { post: decimalText(km) });
 
 const postText = ({ hectometre }: Located) =>

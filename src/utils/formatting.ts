@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { amsterdamDay, amsterdamTime } from '../../domain/time/amsterdam';
 import { currentLanguage } from '../content/i18n';
 
-export const dateLocale = () => ({ en: enGB, nl })[currentLanguage()];
+const dateLocale = () => ({ en: enGB, nl })[currentLanguage()];
 
 /** "11 Jan 2027", in Amsterdam. */
 export const dateText = (at: number, pattern = 'd MMM yyyy') =>

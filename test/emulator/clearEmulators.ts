@@ -1,3 +1,4 @@
+import { backOff } from 'exponential-backoff';
 import { emulatorVariable } from './environment';
 
 async function wipe(host: string, resource: string): Promise<void> {
@@ -21,3 +22,7 @@ export async function clearEmulators(): Promise<void> {
     ),
   ]);
 }
+
+/** Tries again, as the emulator fails a write while a listener is leaving. */
+export const resetEmulators = (seed?: () => Promise<unknown>) =>
+  backOff(() => clearEmulators().then(seed), { numOfAttempts: 6 });

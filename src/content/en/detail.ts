@@ -61,7 +61,7 @@ export const detail = {
   },
   userText: {
     complain: 'Complain about this name or note',
-    complaint: 'About {{label}} ({{id}}), reported by “{{name}}”.',
+    complaint: 'About {{label}} (check id {{id}}).',
     complaintNote: 'Note: “{{note}}”',
     complaintReason: 'What is wrong with it: ',
     hide: 'Hide this reporter’s text',

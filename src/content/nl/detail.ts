@@ -63,7 +63,7 @@ export const detail: typeof english = {
   },
   userText: {
     complain: 'Klacht over deze naam of toelichting',
-    complaint: 'Over {{label}} ({{id}}), gemeld door ‘{{name}}’.',
+    complaint: 'Over {{label}} (controle-id {{id}}).',
     complaintNote: 'Toelichting: ‘{{note}}’',
     complaintReason: 'Wat er mis mee is: ',
     hide: 'Tekst van deze melder verbergen',

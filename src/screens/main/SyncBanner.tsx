@@ -2,8 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { Banner } from '../../components/common/Banner';
 import { useStoreValue } from '../../hooks/useStore';
-import { selectNow } from '../../store/slices/phoneSlice';
-import { selectSyncedAt, selectSyncStatus } from '../../store/sync/selectors';
+import {
+  selectNow,
+  selectSyncStatus,
+  selectSyncedAt,
+} from '../../store/sync/selectors';
 import { momentText } from '../../utils/formatting';
 
 /** Says how old the cached checks are, while they cannot be refreshed. */

@@ -12,7 +12,7 @@ function selectIntervalMs(state: StoreState): number | null {
   return state.drive.pace === 'parked' ? MINUTE_MS : 5 * SECOND_MS;
 }
 
-/** The system can take a permission or the service away without telling the app. */
+/** A permission can go, and the service can fail, without an event to say so. */
 export function runCheckUps(store: AppStore): Unsubscribe {
   function checkUp() {
     void store.dispatch(rereadAccess());

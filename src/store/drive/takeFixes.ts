@@ -5,6 +5,7 @@ import { initialDriveState, stepDrive } from '../../../domain/drive/stepDrive';
 import type { Fix } from '../../../domain/geo/fix';
 import { fixBelieved } from '../slices/driveSlice';
 import type { AppStore } from '../store.types';
+import { withoutWordsOf } from '../sync/shownMobile';
 
 /** Answers whether the fix was believed. */
 export type TakeFix = (fix: Fix) => boolean;
@@ -17,14 +18,16 @@ export function takeFixes(
   // Two indexes, so that a new report does not rebuild the whole catalogue's.
   const indexCameras = lruMemoize(indexChecks);
   const indexMobile = lruMemoize(indexChecks);
+  const hideWords = lruMemoize(withoutWordsOf);
   let drive = initialDriveState;
 
   return fix => {
     const { checks, preferences } = store.getState();
+    const mobile = hideWords(checks.mobile, preferences.hiddenReporterIds);
     const { state, view, events } = stepDrive(drive, fix, {
-      indexes: [indexCameras(checks.cameras), indexMobile(checks.mobile)],
+      indexes: [indexCameras(checks.cameras), indexMobile(mobile)],
       settings: preferences,
-      now: Date.now(),
+      now: Date.now() - checks.clockLeadMs,
     });
     const isBelieved = view !== drive.view;
     drive = state;

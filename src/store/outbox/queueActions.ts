@@ -28,9 +28,19 @@ export const saveQueue =
     }
   };
 
+export interface QueueTiming {
+  /** When the user saw it, if they have filled in a form since. */
+  tappedAt?: number;
+  /** How long it can be undone. */
+  holdMs?: number;
+}
+
 /** Waits for the disk, never for the network. */
 export const enqueue =
-  (content: ActionContent, holdMs?: number): Thunk<Promise<void>> =>
+  (
+    content: ActionContent,
+    { tappedAt = Infinity, holdMs }: QueueTiming = {},
+  ): Thunk<Promise<void>> =>
   async (dispatch, getState, { device }) => {
     const now = dispatch(readClock());
     const action = pendingActionSchema.parse({
@@ -38,7 +48,7 @@ export const enqueue =
       ...unattempted(now, holdMs),
       id: device.newId(),
       userId: selectUserId(getState()),
-      createdAt: now,
+      createdAt: Math.min(tappedAt, now),
       refusal: null,
     });
     dispatch(actionQueued(action));

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { metresToCheck } from '../../../domain/checks/placement';
 import type { Point } from '../../../domain/geo/sphere';
+import { movedBy } from '../../../domain/outbox/clockChange';
 import {
   reportObstacle,
   voteObstacle,
@@ -17,7 +18,7 @@ import {
 import type { Check } from '../../../domain/records/check';
 import { mayWithdraw } from '../../../domain/votes/voteRefusal';
 import { selectIsMocked, selectMotion } from '../drive/selectors';
-import { selectNow } from '../slices/phoneSlice';
+import { selectNow } from '../sync/selectors';
 import {
   selectAccount,
   selectIsSessionKnown,
@@ -103,8 +104,10 @@ const selectCircumstances = (state: StoreState): Circumstances => ({
   ban: selectProfile(state),
   isMocked: selectIsMocked(state),
   isRooted: state.outbox.isRooted,
-  actions: selectOwnActions(state),
-  receipts: selectOwnReceipts(state),
+  ...movedBy(-state.checks.clockLeadMs, {
+    actions: selectOwnActions(state),
+    receipts: selectOwnReceipts(state),
+  }),
   now: selectNow(state),
 });
 

@@ -8,7 +8,7 @@ import { quickReportQueued, rootChecked } from '../slices/outboxSlice';
 import { phoneChanged } from '../slices/phoneSlice';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import type { StoreState, Thunk } from '../store.types';
-import { discardAction, enqueue } from './queueActions';
+import { discardAction, enqueue, type QueueTiming } from './queueActions';
 import { readClock } from './queueClock';
 import {
   selectHeldAction,
@@ -57,7 +57,7 @@ export const rememberRoad =
   };
 
 export const queueReport =
-  (draft: ReportDraft, holdMs?: number): Tap =>
+  (draft: ReportDraft, timing?: QueueTiming): Tap =>
   async dispatch => {
     const { obstacle } = dispatch(beginReport());
     const provinceThere = provinceAt(draft);
@@ -66,7 +66,7 @@ export const queueReport =
     }
     const payload = { ...draft, province: draft.province ?? provinceThere };
     dispatch(rememberRoad(draft.roadNumber));
-    await dispatch(enqueue({ kind: 'report', payload }, holdMs));
+    await dispatch(enqueue({ kind: 'report', payload }, timing));
     return null;
   };
 
@@ -80,7 +80,9 @@ export const reportHere = (): Tap => async (dispatch, getState) => {
     return null;
   }
   const { lat, lng, courseDeg: course } = motion;
-  const obstacle = await dispatch(queueReport({ lat, lng, course }, UNDO_MS));
+  const obstacle = await dispatch(
+    queueReport({ lat, lng, course }, { holdMs: UNDO_MS }),
+  );
   if (!obstacle) {
     dispatch(quickReportQueued());
   }

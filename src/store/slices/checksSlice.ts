@@ -7,6 +7,7 @@ export interface SyncedChecks extends HeldChecks {
   position: SyncPosition | null;
   /** When the server last answered, by the phone's clock. */
   syncedAt: number | null;
+  clockLeadMs: number;
 }
 
 interface ChecksState extends SyncedChecks {
@@ -20,6 +21,7 @@ const initialState: ChecksState = {
   closed: [],
   position: null,
   syncedAt: null,
+  clockLeadMs: 0,
   isRefreshing: false,
   hasFailed: false,
 };
@@ -29,7 +31,8 @@ export const checksSlice = createSlice({
   initialState,
   reducers: {
     checksArrived(state, { payload }: PayloadAction<SyncedChecks>) {
-      const { mobile, cameras, closed, position, syncedAt } = payload;
+      const { mobile, cameras, closed, position, syncedAt, clockLeadMs } =
+        payload;
       // Immer skips what is frozen; otherwise it would walk every check.
       Object.assign(state, {
         mobile: freeze(mobile),
@@ -37,6 +40,7 @@ export const checksSlice = createSlice({
         closed: freeze(closed),
         position,
         syncedAt,
+        clockLeadMs,
         hasFailed: false,
       });
     },

@@ -24,7 +24,6 @@ export const phoneSlice = createSlice({
     },
   },
   selectors: {
-    selectNow: phone => phone.now,
     selectIsOnline: phone => phone.online,
     selectMayLocate: ({ access }) =>
       access?.location === 'always' || access?.location === 'whileUsing',
@@ -32,5 +31,4 @@ export const phoneSlice = createSlice({
 });
 
 export const { phoneChanged } = phoneSlice.actions;
-export const { selectNow, selectIsOnline, selectMayLocate } =
-  phoneSlice.selectors;
+export const { selectIsOnline, selectMayLocate } = phoneSlice.selectors;

@@ -14,6 +14,7 @@ const indexSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   cursor: z.number().nullable(),
   syncedAt: z.number().nullable(),
+  clockLeadMs: z.number(),
   parts: z.array(
     z.object({ key: z.string(), group: z.enum(GROUPS), length: z.int() }),
   ),
@@ -50,7 +51,7 @@ export function openCheckCache(storage: KeyValueStorage) {
     if (indexText === null) {
       return null;
     }
-    const { cursor, syncedAt, parts } = indexSchema.parse(
+    const { cursor, syncedAt, clockLeadMs, parts } = indexSchema.parse(
       JSON.parse(indexText),
     );
     const texts = await storage.getMany(parts.map(part => part.key));
@@ -63,7 +64,12 @@ export function openCheckCache(storage: KeyValueStorage) {
       }
     }
     const isWhole = cursor !== null && onDisk.size === parts.length;
-    return { ...held, syncedAt, position: isWhole ? positionAt(cursor) : null };
+    return {
+      ...held,
+      syncedAt,
+      clockLeadMs,
+      position: isWhole ? positionAt(cursor) : null,
+    };
   }
 
   async function save(state: SyncedChecks): Promise<void> {
@@ -87,6 +93,7 @@ export function openCheckCache(storage: KeyValueStorage) {
       version: FORMAT_VERSION,
       cursor: state.position?.cursor ?? null,
       syncedAt: state.syncedAt,
+      clockLeadMs: state.clockLeadMs,
       parts: [...saved.values()].map(({ key, group, length }) => ({
         key,
         group,

@@ -1,4 +1,5 @@
 import type { Check } from '../../../domain/records/check';
+import { clockLeadAfter } from '../../../domain/sync/clockLead';
 import {
   advance,
   positionAt,
@@ -64,6 +65,23 @@ async function fetchCheapest(
     : { newest, changes: [], replaces: { mobile, cameras } };
 }
 
+function clockLeadWith(
+  changes: Check[],
+  { position, syncedAt, clockLeadMs }: SyncedChecks,
+): number {
+  const stamp = newestUpdateOf(changes);
+  // The first answer after a start may repeat what the cache already holds.
+  const isNews =
+    position && position.serverLeadMs !== null && stamp > position.newest;
+  return isNews && syncedAt !== null
+    ? clockLeadAfter(clockLeadMs, {
+        stamp,
+        unheardAt: syncedAt,
+        heardAt: Date.now(),
+      })
+    : clockLeadMs;
+}
+
 export const takeIn =
   (
     { newest, changes, replaces }: Fetched,
@@ -83,6 +101,7 @@ export const takeIn =
           uptimeMs: device.uptimeMs(),
         }),
         syncedAt: Date.now(),
+        clockLeadMs: clockLeadWith(changes, held),
       }),
     );
   };

@@ -2,15 +2,18 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { isLive } from '../../../domain/checks/liveness';
 import type { Check } from '../../../domain/records/check';
-import { selectNow } from '../slices/phoneSlice';
 import type { StoreState } from '../store.types';
 
 /** Fixed, section and local. Changes identity only when a camera changes. */
 export const selectCameras = (state: StoreState) => state.checks.cameras;
 
-export const selectHeldMobile = (state: StoreState) => state.checks.mobile;
+const selectHeldMobile = (state: StoreState) => state.checks.mobile;
 
 export const selectSyncedAt = (state: StoreState) => state.checks.syncedAt;
+
+/** The coarse time on screen, less what the phone's clock runs ahead. */
+export const selectNow = ({ phone, checks }: StoreState) =>
+  phone.now - checks.clockLeadMs;
 
 export const selectLiveMobile = createSelector(
   [selectHeldMobile, selectNow],

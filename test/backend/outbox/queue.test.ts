@@ -15,7 +15,7 @@ import {
 import { phoneLoop } from '../../../src/store/phoneLoop';
 import { deleteAccount } from '../../../src/store/session/accountActions';
 import { accountChanged } from '../../../src/store/slices/sessionSlice';
-import { clearEmulators } from '../../emulator/clearEmulators';
+import { resetEmulators } from '../../emulator/clearEmulators';
 import { closeClients } from '../../emulator/clients';
 import { createTestUser } from '../../emulator/testUsers';
 import { aCamera, ON_THE_A2 } from '../../support/checks';
@@ -26,21 +26,18 @@ const VOTE = castVote({ check: aCamera(), kind: 'gone', heldAt: ON_THE_A2 });
 let user;
 let apps;
 
-beforeAll(clearEmulators);
 beforeEach(async () => {
   jest.spyOn(console, 'warn').mockImplementation();
-  await checks.doc('camera').set(aCamera());
+  await resetEmulators(() => checks.doc('camera').set(aCamera()));
   user = await createTestUser();
   apps = [];
 });
 afterEach(async () => {
-  // First: the emulator fails to clear what a listener has only just left.
-  await clearEmulators();
   apps.forEach(app => app.stop());
   await closeClients();
   jest.restoreAllMocks();
 });
-afterAll(() => db.terminate());
+afterAll(() => resetEmulators().then(() => db.terminate()));
 
 async function start({ disk = new Map(), ...options } = {}) {
   const app = await startHeadlessApp({

@@ -2,7 +2,7 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { startHeadlessApp } from '../../../dev/automation/headlessApp';
 import { seededRandom } from '../../../dev/drives/random';
 import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
-import { storeStamped } from '../../../dev/seed/storeStamped';
+import { storeStamped } from '../../../dev/seed/storeChecks';
 import { hasOpenStatus } from '../../../domain/checks/liveness';
 import { COMMIT_DELAY_MS } from '../../../domain/sync/cursor';
 import { HOUR_MS } from '../../../domain/time/durations';
@@ -12,7 +12,7 @@ import { phoneLoop } from '../../../src/store/phoneLoop';
 import { preferencesChanged } from '../../../src/store/slices/preferencesSlice';
 import { refreshChecks } from '../../../src/store/sync/refreshChecks';
 import { syncLoop } from '../../../src/store/sync/syncLoop';
-import { clearEmulators } from '../../emulator/clearEmulators';
+import { resetEmulators } from '../../emulator/clearEmulators';
 import { closeClients } from '../../emulator/clients';
 import { aCamera, aMobileCheck, MORNING } from '../../support/checks';
 
@@ -47,7 +47,7 @@ async function reconnect() {
 beforeEach(async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   jest.spyOn(console, 'error').mockImplementation();
-  await clearEmulators();
+  await resetEmulators();
 });
 afterEach(async () => {
   await kill();
@@ -75,7 +75,9 @@ test.each([1, 2, 3])(
       const id = `${make().id}-${Math.floor(random.between(0, 40))}`;
       stamps.set(id, Math.max(stamp, stamps.get(id) + 1 || 0));
       const status = random.oneOf(['active', 'active', 'pending', 'withdrawn']);
-      return storeStamped([make({ id, status, updatedAt: stamps.get(id) })]);
+      return storeStamped([
+        make({ id, status, reportedAt: stamp, updatedAt: stamps.get(id) }),
+      ]);
     }
 
     const mishaps = [

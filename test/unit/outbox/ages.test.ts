@@ -1,4 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
+import { queueReport } from '../../../src/store/outbox/spotterActions';
+import { ON_THE_A2 } from '../../support/checks';
 import { changeClock, pass, Rig, withFakeTime } from './rig';
 
 withFakeTime();
@@ -59,3 +61,9 @@ test.each([
     );
   },
 );
+
+test('a report from a form is as old as the tap that opened it', async () => {
+  const rig = await Rig.started();
+  await rig.tap(queueReport(ON_THE_A2, { tappedAt: Date.now() - 2 * HOUR_MS }));
+  expect(rig.calls[0].ageMs / HOUR_MS).toBeCloseTo(2);
+});

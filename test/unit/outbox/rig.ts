@@ -179,7 +179,7 @@ export class Rig {
   }
 
   report(note = 'report', holdMs = 0) {
-    return this.tap(queueReport({ ...ON_THE_A2, note }, holdMs));
+    return this.tap(queueReport({ ...ON_THE_A2, note }, { holdMs }));
   }
 
   get trueTime() {

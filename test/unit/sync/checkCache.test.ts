@@ -15,6 +15,7 @@ async function savedCache(count: number, fields = {}) {
     closed: [],
     position: positionAt(MORNING),
     syncedAt: MORNING,
+    clockLeadMs: 5000,
   };
   const disk = new Map();
   const storage = createMemoryStorage(disk);

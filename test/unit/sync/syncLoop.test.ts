@@ -1,4 +1,5 @@
 import { createSimulatedDevice } from '../../../dev/hardware/simulatedDevice';
+import { HOUR_MS } from '../../../domain/time/durations';
 import { createStore } from '../../../src/store/createStore';
 import { phoneChanged } from '../../../src/store/slices/phoneSlice';
 import {
@@ -92,4 +93,30 @@ test('offline a check expires unaided; hours later only what is live is read', a
   expect(feed.changedAfter.mock.calls).toEqual([
     [expect.any(Number), 'cameras'],
   ]);
+});
+
+describe('once a change has been heard live', () => {
+  async function withClockOffBy(offsetMs) {
+    jest.setSystemTime(MORNING + offsetMs);
+    const { feed, store, set } = await synced();
+    return (id, at, clockAt = at + offsetMs) => {
+      const hear = feed.observeAfter.mock.calls[0][1];
+      jest.setSystemTime(clockAt);
+      hear([aMobileCheck({ id, reportedAt: at, updatedAt: at })]);
+      set({ now: clockAt });
+      return selectLiveMobile(store.getState()).map(check => check.id);
+    };
+  }
+
+  test('a fast clock expires nothing early, nor late once it is put right', async () => {
+    const liveAfter = await withClockOffBy(5 * HOUR_MS);
+    expect(liveAfter('new', MORNING + 1)).toEqual(['mobile', 'new']);
+    liveAfter('new', MORNING + 2, MORNING + 2);
+    expect(liveAfter('new', MORNING + 2, MORNING + 4 * HOUR_MS)).toEqual([]);
+  });
+
+  test('a slow clock keeps nothing past its time', async () => {
+    const liveAfter = await withClockOffBy(-5 * HOUR_MS);
+    expect(liveAfter('new', MORNING + 3 * HOUR_MS)).toEqual(['new']);
+  });
 });

@@ -1,10 +1,12 @@
 import KDBush from 'kdbush';
+import { HOUR_MS } from '../../../domain/time/durations';
 import { answerStillThere } from '../../../src/store/drive/afterPassing';
 import {
   selectMobileCount,
   selectMotion,
   selectIsMocked,
   selectQuestion,
+  selectWarnings,
 } from '../../../src/store/drive/selectors';
 import { selectOwnActions } from '../../../src/store/outbox/selectors';
 import { preferencesChanged } from '../../../src/store/slices/preferencesSlice';
@@ -178,4 +180,23 @@ describe('Still there?', () => {
     await car.driveTo(200);
     expect(car.see(selectQuestion)).toMatchObject({ id: 'mobile' });
   });
+});
+
+test("a hidden reporter's check warns without their words", async () => {
+  const car = await startCar({
+    checks: [aMobileCheck({ direction: 'Rude words' })],
+    preferences: { hiddenReporterIds: ['reporter'] },
+  });
+  await car.driveTo(-300);
+  expect(car.see(selectWarnings)).toMatchObject([
+    { level: 'full', check: { direction: '' } },
+  ]);
+});
+
+test('a phone whose clock runs hours ahead still warns of a new report', async () => {
+  jest.setSystemTime(MORNING + 5 * HOUR_MS);
+  const car = await startCar({ checks: [aCamera(north(9000))] });
+  car.deliver([aMobileCheck({ updatedAt: MORNING + 1 })]);
+  await car.driveTo(-300);
+  expect(car.spoken()).toEqual(['Mobile check in 500 metres.']);
 });

@@ -14,18 +14,15 @@ export function ReporterControls({ check }: { check: Check }) {
   const navigation = useNavigation();
   const userId = useStoreValue(selectUserId);
   const [{ hiddenReporterIds }, change] = usePreferences();
-  const { id, reporterId, reporterName, note } = check;
+  const { id, reporterId, note } = check;
   if (reporterId === null || reporterId === userId) {
     return null;
   }
 
+  // Without the reporter's name, which would outlast their account.
   function complain() {
     const lines = [
-      t('detail.userText.complaint', {
-        label: checkLabel(check),
-        id,
-        name: reporterName,
-      }),
+      t('detail.userText.complaint', { label: checkLabel(check), id }),
       note && t('detail.userText.complaintNote', { note }),
       t('detail.userText.complaintReason'),
     ];

@@ -9,7 +9,7 @@ import { usePalette } from '../../../contexts/PaletteContext';
 import { useOpenCheck } from '../../../hooks/useOpenCheck';
 import { useStoreDispatch } from '../../../hooks/useStore';
 import { useValueInView } from '../../../hooks/useValueInView';
-import { selectNow } from '../../../store/slices/phoneSlice';
+import { selectNow } from '../../../store/sync/selectors';
 import { refreshChecks } from '../../../store/sync/refreshChecks';
 import { size, space } from '../../../theme/metrics';
 import { useHeldUnderFinger } from './useHeldUnderFinger';

@@ -8,9 +8,8 @@ import { HOUR_MS } from '../../../../domain/time/durations';
 import { SceneMarkers } from '../../../components/maps/SceneMarkers';
 import { useOpenCheck } from '../../../hooks/useOpenCheck';
 import { useValueInView } from '../../../hooks/useValueInView';
-import { selectNow } from '../../../store/slices/phoneSlice';
 import type { StoreState } from '../../../store/store.types';
-import { selectCameras } from '../../../store/sync/selectors';
+import { selectCameras, selectNow } from '../../../store/sync/selectors';
 import { selectShownMobile } from '../../../store/sync/shownMobile';
 
 interface Props {

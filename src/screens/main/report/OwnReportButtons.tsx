@@ -10,7 +10,7 @@ import {
   selectMayWithdraw,
   selectUserId,
 } from '../../../store/outbox/selectors';
-import { selectNow } from '../../../store/slices/phoneSlice';
+import { selectNow } from '../../../store/sync/selectors';
 import { WithdrawSheet } from './WithdrawSheet';
 
 /** What a reporter can still do with a live report; nothing for anyone else. */

@@ -34,7 +34,7 @@ export function ReportButtons() {
       setBlocker(obstacle);
       return;
     }
-    navigation.navigate('ReportCheck', { heldAt });
+    navigation.navigate('ReportCheck', { heldAt, tappedAt: Date.now() });
     if (obstacle) {
       navigation.navigate('Account', { thenReturn: true });
     }

@@ -32,7 +32,7 @@ export function ReportCheckScreen({
 }: ScreenProps<'ReportCheck'>) {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const { heldAt } = route.params;
+  const { heldAt, tappedAt } = route.params;
   const { form, pin, side, placePin } = useReportForm(heldAt);
   const course = courseAtPin(pin, heldAt);
   const isTaken = useRef(false);
@@ -51,7 +51,9 @@ export function ReportCheckScreen({
       return;
     }
     isTaken.current = true;
-    const obstacle = await dispatch(queueReport(draftFromForm(values, heldAt)));
+    const obstacle = await dispatch(
+      queueReport(draftFromForm(values, heldAt), { tappedAt }),
+    );
     if (obstacle) {
       isTaken.current = false;
       toastObstacle(obstacle);

@@ -5,7 +5,7 @@ import { Button } from '../../../components/common/Button';
 import { layout, Row } from '../../../components/common/Layout';
 import { useStoreValue } from '../../../hooks/useStore';
 import { moderate } from '../../../store/moderation/moderationData';
-import { selectNow } from '../../../store/slices/phoneSlice';
+import { selectNow } from '../../../store/sync/selectors';
 import { DestructiveButton } from '../DestructiveButton';
 import { useModeration } from '../useModeration';
 

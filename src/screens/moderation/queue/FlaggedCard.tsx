@@ -7,7 +7,7 @@ import { Badge } from '../../../components/common/Badge';
 import { Row } from '../../../components/common/Layout';
 import { useStoreValue } from '../../../hooks/useStore';
 import { useUserProfileQuery } from '../../../store/moderation/moderationData';
-import { selectNow } from '../../../store/slices/phoneSlice';
+import { selectNow } from '../../../store/sync/selectors';
 import { UserRow } from '../users/UserRow';
 import { ReviewButtons } from './ReviewButtons';
 

@@ -3,7 +3,7 @@ import { isLive, statusAt } from '../../../../domain/checks/liveness';
 import { CheckCard } from '../../../components/checks/CheckCard';
 import { AppText } from '../../../components/common/AppText';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectNow } from '../../../store/slices/phoneSlice';
+import { selectNow } from '../../../store/sync/selectors';
 import type { PastReport } from '../../../types/backend.types';
 import { ReviewButtons } from '../queue/ReviewButtons';
 

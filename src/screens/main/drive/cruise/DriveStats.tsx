@@ -5,8 +5,7 @@ import { StatsCard } from '../../../../components/common/StatsCard';
 import { usePreferences } from '../../../../hooks/usePreferences';
 import { useStoreValue } from '../../../../hooks/useStore';
 import { selectMobileCount } from '../../../../store/drive/selectors';
-import { selectNow } from '../../../../store/slices/phoneSlice';
-import { selectSyncedAt } from '../../../../store/sync/selectors';
+import { selectNow, selectSyncedAt } from '../../../../store/sync/selectors';
 import { ageText } from '../../../../utils/checkWording';
 
 const UNKNOWN = '–';

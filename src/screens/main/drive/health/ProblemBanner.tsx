@@ -6,8 +6,7 @@ import type { IconName } from '../../../../components/common/Icon';
 import { layout, Row } from '../../../../components/common/Layout';
 import { useStoreDispatch, useStoreValue } from '../../../../hooks/useStore';
 import { askForWarnings } from '../../../../store/drive/driveActions';
-import { selectNow } from '../../../../store/slices/phoneSlice';
-import { selectSyncedAt } from '../../../../store/sync/selectors';
+import { selectNow, selectSyncedAt } from '../../../../store/sync/selectors';
 import { momentText } from '../../../../utils/formatting';
 import { useRemedy } from './useRemedy';
 
