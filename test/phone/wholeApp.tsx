@@ -43,6 +43,7 @@ export async function offlinePhone(checks: Check[]): Promise<FakePhone> {
     cameras: checks.filter(check => check.type !== 'mobile'),
     closed: [],
     syncedAt: Date.now(),
+    clockLeadMs: 0,
     position: positionAt(Date.now()),
   });
   return phone;
