@@ -1,0 +1,173 @@
+import { startHeadlessApp } from '../../../dev/automation/headlessApp';
+import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
+import { storedCameras } from '../../../server/cameras/catalogue';
+import * as collections from '../../../server/store/collections';
+import { auth, db } from '../../../server/store/firebase';
+import { selectUnsentCount } from '../../../src/store/outbox/selectors';
+import { sessionLoop } from '../../../src/store/session/sessionLoop';
+import { resetEmulators } from '../../emulator/clearEmulators';
+import { closeClients } from '../../emulator/clients';
+import { runHandler } from '../../emulator/runHandler';
+import { createSignIn } from '../../emulator/testUsers';
+import firestore from '../../formats/1/firestore.json';
+import phone from '../../formats/1/phone.json';
+import { aCamera } from '../../support/checks';
+
+const mapValues = (object, change) =>
+  Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, change(value)]),
+  );
+
+const withTimes = (fields, read) =>
+  mapValues(fields, value =>
+    value?.timestamp ? read(value.timestamp) : value,
+  );
+
+const byId = records => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
+
+const recordAt = path => ({
+  id: db.doc(path).id,
+  ...withTimes(firestore[path], Date.parse),
+});
+
+const recordsIn = collection =>
+  byId(
+    Object.keys(firestore)
+      .filter(path => db.doc(path).parent.path === collection)
+      .map(recordAt),
+  );
+
+const slice = name =>
+  mapValues(JSON.parse(phone[`persist:${name}`]), JSON.parse);
+
+const OWNER_ID = slice('session').profile.id;
+const MODERATOR = {
+  uid: recordsIn('users').find(({ role }) => role === 'moderator').id,
+  moderator: true,
+};
+
+async function signInFor({ uid, ...claims }) {
+  const user = { email: `${uid}@example.com`, password: 'test-password' };
+  await auth.createUser({ uid, ...user });
+  await auth.setCustomUserClaims(uid, claims);
+  return user;
+}
+
+let app;
+
+async function startFromStorage(options) {
+  const disk = new Map(Object.entries(phone));
+  app = await startHeadlessApp({
+    storage: createMemoryStorage(disk),
+    ...options,
+  });
+  return disk;
+}
+
+const storeDocuments = () =>
+  Promise.all(
+    Object.entries(firestore).map(([path, fields]) =>
+      db.doc(path).set(withTimes(fields, time => new Date(time))),
+    ),
+  );
+
+beforeEach(() => resetEmulators(storeDocuments));
+afterEach(async () => {
+  jest.restoreAllMocks();
+  app?.stop();
+  app = undefined;
+  await closeClients();
+});
+afterAll(() => resetEmulators().then(() => db.terminate()));
+
+describe("the phone's storage at format version 1", () => {
+  test('opens with every setting, action and check', async () => {
+    const disk = await startFromStorage({ loops: [] });
+
+    expect(app.store.getState()).toMatchObject({
+      preferences: slice('preferences'),
+      outbox: slice('outbox'),
+      session: slice('session'),
+      checks: {
+        mobile: JSON.parse(phone['checks:mobile:0']),
+        cameras: JSON.parse(phone['checks:cameras:0']),
+        position: { cursor: JSON.parse(phone['checks:index']).cursor },
+      },
+    });
+    expect([...disk.keys()]).toEqual(Object.keys(phone));
+  });
+
+  test('has its waiting actions sent', async () => {
+    const user = await signInFor({ uid: OWNER_ID });
+    const { actions, receipts } = slice('outbox');
+    jest.spyOn(Date, 'now').mockReturnValue(actions.at(-1).dueAt);
+    await startFromStorage({ user, foreground: false });
+    await app.until(state => selectUnsentCount(state) === 1);
+
+    const { outbox } = app.store.getState();
+    expect(outbox.actions.map(({ state }) => state)).toEqual([
+      'refused',
+      'failed',
+    ]);
+    expect(outbox.receipts).toHaveLength(receipts.length + 3);
+  });
+});
+
+describe('Firestore at format version 1', () => {
+  function asTheServerReads(path) {
+    const [name, id, part, partId] = path.split('/');
+    if (part) {
+      return collections[`${part}Of`](id).doc(partId);
+    }
+    if (name === 'counters') {
+      return id === 'mobile'
+        ? collections.mobileCounter
+        : collections.cameraCounter;
+    }
+    const isCamera = name === 'checks' && firestore[path].type !== 'mobile';
+    return (isCamera ? storedCameras : collections[name]).doc(id);
+  }
+
+  test('opens on the server with every field of every document', async () => {
+    for (const [path, fields] of Object.entries(firestore)) {
+      const read = await asTheServerReads(path).get();
+      expect(read.data()).toMatchObject(withTimes(fields, Date.parse));
+    }
+  });
+
+  test('opens in the app with nothing skipped', async () => {
+    app = await startHeadlessApp({
+      user: await signInFor(MODERATOR),
+      loops: [sessionLoop],
+    });
+    const { checks, moderation, reportHistory } = app.backend;
+    const lists = {
+      checks: [
+        ...(await checks.changedAfter(0, 'mobile')),
+        ...(await checks.changedAfter(0, 'cameras')),
+      ],
+      users: (await moderation.users('newest', null)).entries,
+      suggestions: (await moderation.suggestions({}, null)).entries,
+      auditEvents: (await moderation.auditEvents(null)).entries,
+    };
+
+    for (const [collection, entries] of Object.entries(lists)) {
+      expect(recordsIn(collection)).toMatchObject(byId(entries));
+    }
+    expect(await reportHistory(OWNER_ID, 20)).toMatchObject([
+      { check: { direction: 'Den Bosch' } },
+    ]);
+  });
+
+  test('carries on its numbering, and the ban of a deleted account', async () => {
+    await signInFor(MODERATOR);
+    const returning = await createSignIn('banned@example.com');
+
+    expect(
+      await runHandler(MODERATOR, 'saveCamera', { camera: aCamera() }),
+    ).toMatchObject({ number: 5 });
+    expect(await runHandler(returning, 'openProfile', {})).toMatchObject({
+      banReason: 'Abusive notes',
+    });
+  });
+});
