@@ -24,15 +24,16 @@ const selectHour = (state: StoreState) =>
 /** The pins, clusters and lines within `bounds`. */
 export function ChecksLayer({ bounds, onClusterPress }: Props) {
   const open = useOpenCheck();
-  const screen = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const hour = useValueInView(selectHour);
   const mobile = useValueInView(selectShownMobile);
   const cameras = useValueInView(selectCameras);
   const mobileLayer = useMemo(() => clustererOf(mobile, 'mobile'), [mobile]);
   const cameraLayer = useMemo(() => cameraLayerOf(cameras), [cameras]);
   const scene = useMemo(
-    () => mapScene(mobileLayer, cameraLayer, viewportOf(bounds, screen)),
-    [mobileLayer, cameraLayer, bounds, screen],
+    () =>
+      mapScene(mobileLayer, cameraLayer, viewportOf(bounds, { width, height })),
+    [mobileLayer, cameraLayer, bounds, width, height],
   );
   return (
     <SceneMarkers
