@@ -12,18 +12,20 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 interface Props extends ScreenHeaderProps {
   /** Edge to edge above the content, which then overlaps it as a sheet. */
   hero?: ReactNode;
+  /** To the left of the content and the footer. */
+  aside?: ReactNode;
   /** Stays in view below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A header over scrolling content. */
-export function Page({ hero, footer, children, ...header }: Props) {
+export function Page({ hero, aside, footer, children, ...header }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const reachesHomeBar = header.onBack && !footer;
   const clearance = {
-    paddingLeft: insets.left,
+    paddingLeft: aside ? 0 : insets.left,
     paddingRight: insets.right,
     paddingBottom: reachesHomeBar ? insets.bottom : 0,
   };
@@ -31,33 +33,43 @@ export function Page({ hero, footer, children, ...header }: Props) {
     // Edge-to-edge Android no longer resizes for the keyboard, so both pad.
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <ScreenHeader {...header} />
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={layout.grow}
-      >
-        {hero}
-        <View
-          style={[layout.grow, clearance, Boolean(hero) && styles.overHero]}
-        >
-          <Column gap="xl" style={[styles.column, styles.content]}>
-            {children}
-          </Column>
-        </View>
-      </ScrollView>
-      {footer ? (
-        <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.footer}>
-          <Column gap="sm" style={styles.column}>
-            {footer}
-          </Column>
-        </SafeAreaView>
-      ) : null}
+      <View style={styles.body}>
+        {aside ? <View style={styles.aside}>{aside}</View> : null}
+        <Column fill>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={layout.grow}
+          >
+            {hero}
+            <View
+              style={[layout.grow, clearance, Boolean(hero) && styles.overHero]}
+            >
+              <Column gap="xl" style={[styles.column, styles.content]}>
+                {children}
+              </Column>
+            </View>
+          </ScrollView>
+          {footer ? (
+            <SafeAreaView
+              edges={aside ? ['bottom', 'right'] : ['bottom', 'left', 'right']}
+              style={styles.footer}
+            >
+              <Column gap="sm" style={styles.column}>
+                {footer}
+              </Column>
+            </SafeAreaView>
+          ) : null}
+        </Column>
+      </View>
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   page: { flex: 1, backgroundColor: palette.page },
+  body: { flex: 1, flexDirection: 'row' },
+  aside: { width: '40%' },
   overHero: {
     marginTop: -radius.hero,
     borderTopLeftRadius: radius.hero,

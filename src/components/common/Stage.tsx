@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../contexts/PaletteContext';
+import { useIsLandscape } from './useIsLandscape';
 import { radius, size, space } from '../../theme/metrics';
 import { Column, layout } from './Layout';
 
@@ -42,8 +43,7 @@ export function Stage({
 }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const backdrop = {
     backgroundColor: ground,
     paddingTop: insets.top,

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import type { Point } from '../../../domain/geo/sphere';
 import { frameAround, WHOLE_COUNTRY } from '../../../domain/maps/bounds';
 import { pinForTap, type PinName } from '../../../domain/maps/pinForTap';
@@ -21,7 +21,7 @@ interface Props {
   onPlace?: (pin: PinName, point: Point) => void;
   /** Where to look while there is no pin. */
   near?: Point | null;
-  height?: number;
+  height?: DimensionValue;
   /** How much of the bottom lies beneath a sheet. */
   overlap?: number;
 }

@@ -126,3 +126,18 @@ test('a second sighting is merged, and says so', async ({ openPhone }) => {
   await expect(phone.text('Report merged')).toBeVisible();
   expect(await storedChecks()).toMatchObject([{ confirmCount: 1 }]);
 });
+
+test('turning the phone keeps what was typed, in view beside the map', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone(await aSpotter());
+  await phone.tap('Report');
+  await field(phone, 'Road number').fill('A2');
+
+  await phone.page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(field(phone, 'Road number')).toBeInViewport({ ratio: 1 });
+  expect(await phone.accessProblems()).toEqual([]);
+  await phone.tap('Submit');
+  await expect.poll(storedChecks).toMatchObject([{ roadNumber: 'A2' }]);
+});

@@ -3,11 +3,10 @@ import { sectionEnd } from '../../../../domain/checks/placement';
 import { BlankState } from '../../../components/common/BlankState';
 import { Column } from '../../../components/common/Layout';
 import { Page } from '../../../components/common/Page';
-import { PlaceMap } from '../../../components/maps/PlaceMap';
+import { MapPage } from '../../../components/maps/MapPage';
 import { useStoreValue } from '../../../hooks/useStore';
 import { selectActionsOnCheck } from '../../../store/outbox/selectors';
 import { selectCheck, selectNow } from '../../../store/sync/selectors';
-import { radius } from '../../../theme/metrics';
 import type { ScreenProps } from '../../../types/routes.types';
 import { OwnReportButtons } from '../report/OwnReportButtons';
 import { QueuedCard } from '../report/QueuedCard';
@@ -52,16 +51,9 @@ export function CheckDetailScreen({
       }
     : check;
   return (
-    <Page
+    <MapPage
       {...frame}
-      hero={
-        <PlaceMap
-          type={check.type}
-          start={check}
-          end={sectionEnd(check)}
-          overlap={radius.hero}
-        />
-      }
+      map={{ type: check.type, start: check, end: sectionEnd(check) }}
       footer={<CheckButtons check={shown} now={now} />}
     >
       <Column gap="lg">
@@ -74,6 +66,6 @@ export function CheckDetailScreen({
         <CheckFacts check={shown} now={now} />
         <ReporterControls check={check} />
       </Column>
-    </Page>
+    </MapPage>
   );
 }

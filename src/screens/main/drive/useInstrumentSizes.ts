@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DIAL_HEIGHT_SHARE } from '../../../components/instruments/SpeedDial';
+import { useIsLandscape } from '../../../components/common/useIsLandscape';
 
 /** The height that all but the dial takes, and at which a warning has scale 1. */
 const PORTRAIT = { besideDial: 490, warning: 616 };
@@ -14,7 +15,7 @@ const within = (least: number, value: number, most: number) =>
 export function useInstrumentSizes() {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const needs = isLandscape ? LANDSCAPE : PORTRAIT;
   const room = {
     width: isLandscape ? width / 2.2 : width,

@@ -3,15 +3,13 @@ import { useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { roadDetailsSchema } from '../../../../domain/outbox/reportForm';
-import { Page } from '../../../components/common/Page';
 import { SubmitButton } from '../../../components/common/SubmitButton';
 import { toast } from '../../../components/common/Toasts';
-import { PlaceMap } from '../../../components/maps/PlaceMap';
+import { MapPage } from '../../../components/maps/MapPage';
 import { useRequest } from '../../../hooks/useRequest';
 import { useStoreDispatch } from '../../../hooks/useStore';
 import { amendReport } from '../../../store/outbox/ownReports';
 import { rememberRoad } from '../../../store/outbox/spotterActions';
-import { radius } from '../../../theme/metrics';
 import type { ScreenProps } from '../../../types/routes.types';
 import { decimalText } from '../../../utils/formatting';
 import { LeaveGuard } from '../../LeaveGuard';
@@ -51,10 +49,10 @@ export function AmendReportScreen({
   });
 
   return (
-    <Page
+    <MapPage
       title={t('report.amend.title')}
       onBack={navigation.goBack}
-      hero={<PlaceMap type="mobile" start={check} overlap={radius.hero} />}
+      map={{ type: 'mobile', start: check }}
       footer={
         <SubmitButton label={t('common.save')} {...request} onPress={save} />
       }
@@ -63,6 +61,6 @@ export function AmendReportScreen({
         <RoadFields place={check} towardsDeg={check.heading ?? check.course} />
       </FormProvider>
       <LeaveGuard hasUnsavedInput={form.formState.isDirty && !isSaved} />
-    </Page>
+    </MapPage>
   );
 }

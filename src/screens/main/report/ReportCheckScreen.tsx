@@ -10,11 +10,9 @@ import {
 import { TEXT_LIMITS } from '../../../../domain/records/fields';
 import { Choice } from '../../../components/common/Choice';
 import { FormField } from '../../../components/common/FormField';
-import { Page } from '../../../components/common/Page';
-import { PlaceMap } from '../../../components/maps/PlaceMap';
+import { MapPage } from '../../../components/maps/MapPage';
 import { useStoreDispatch } from '../../../hooks/useStore';
 import { queueReport } from '../../../store/outbox/spotterActions';
-import { radius } from '../../../theme/metrics';
 import type { ScreenProps } from '../../../types/routes.types';
 import { LeaveGuard } from '../../LeaveGuard';
 import { PinCaption } from './PinCaption';
@@ -64,20 +62,17 @@ export function ReportCheckScreen({
 
   return (
     <FormProvider {...form}>
-      <Page
+      <MapPage
         title={t('report.title')}
         onBack={navigation.goBack}
-        hero={
-          <PlaceMap
-            // Opens afresh on a first pin, which may be kilometres off.
-            key={pin ? 'placed' : 'searching'}
-            height={heldAt ? undefined : SEARCH_MAP_HEIGHT}
-            type="mobile"
-            start={pin}
-            overlap={radius.hero}
-            onPlace={(_end, point) => placePin(point)}
-          />
-        }
+        map={{
+          // Opens afresh on a first pin, which may be kilometres off.
+          key: pin ? 'placed' : 'searching',
+          height: heldAt ? undefined : SEARCH_MAP_HEIGHT,
+          type: 'mobile',
+          start: pin,
+          onPlace: (_end, point) => placePin(point),
+        }}
         footer={<ReportFooter onSubmit={submit} />}
       >
         <PinCaption pin={pin} />
@@ -107,7 +102,7 @@ export function ReportCheckScreen({
           multiline
         />
         <LeaveGuard hasUnsavedInput={form.formState.isDirty && !isQueued} />
-      </Page>
+      </MapPage>
     </FormProvider>
   );
 }
