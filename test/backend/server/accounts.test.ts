@@ -105,7 +105,9 @@ describe('deleting an account', () => {
   });
 
   test('does not shake off a ban, which is kept without the address', async () => {
-    const ban = { bannedUntil: MORNING + DAY_MS, banReason: 'False reports' };
+    // The deletion trigger runs on the real clock, so the ban must outlast that too.
+    const banMs = 100 * 365 * DAY_MS;
+    const ban = { bannedUntil: MORNING + banMs, banReason: 'False reports' };
     const user = await aSpotter(ban);
     await call(user, 'deleteAccount', {});
     expect(await storedText()).not.toContain(user.email);
@@ -114,7 +116,7 @@ describe('deleting an account', () => {
     expect(await call(again, 'openProfile', {})).toMatchObject(ban);
 
     await call(again, 'deleteAccount', {});
-    wait(DAY_MS);
+    wait(banMs);
     expect(
       await call(await createSignIn(user.email), 'openProfile', {}),
     ).toMatchObject({ bannedUntil: null, banReason: null });
