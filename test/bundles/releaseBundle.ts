@@ -40,6 +40,14 @@ export async function bundleRelease(platform: string, settings: object) {
 
 /** Gives the size of the bytecode, which is what a phone gets. */
 export async function compile(file: string): Promise<number> {
-  await run(HERMESC, ['-w', '-O', '-emit-binary', '-out', `${file}.hbc`, file]);
+  await run(HERMESC, [
+    '-w',
+    '-O',
+    '-output-source-map',
+    '-emit-binary',
+    '-out',
+    `${file}.hbc`,
+    file,
+  ]);
   return (await stat(`${file}.hbc`)).size;
 }
