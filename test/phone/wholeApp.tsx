@@ -1,8 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
+import { cacheOf } from '../../dev/seed/cachedChecks';
 import type { Check } from '../../domain/records/check';
-import { positionAt } from '../../domain/sync/cursor';
-import { openCheckCache } from '../../src/store/sync/checkCache';
 import { fakePhone, type FakePhone } from '../fakes/fakePhone';
 import { narrowToHermes } from '../fakes/hermes';
 import { MORNING } from '../support/checks';
@@ -34,18 +33,8 @@ export async function offlinePhone(checks: Check[]): Promise<FakePhone> {
   global.fetch = () => Promise.reject(new TypeError('Network request failed'));
   // Each failed sync is logged.
   jest.spyOn(console, 'warn').mockImplementation();
-  const disk: any = {
-    setMany: async (entries: Record<string, string>) =>
-      Object.entries(entries).forEach(entry => phone.disk.set(...entry)),
-  };
-  await openCheckCache(disk).save({
-    mobile: checks.filter(check => check.type === 'mobile'),
-    cameras: checks.filter(check => check.type !== 'mobile'),
-    closed: [],
-    syncedAt: Date.now(),
-    clockLeadMs: 0,
-    position: positionAt(Date.now()),
-  });
+  const cache = await cacheOf(checks, Date.now());
+  cache.forEach((value, key) => phone.disk.set(key, value));
   return phone;
 }
 
