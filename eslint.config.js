@@ -3,6 +3,7 @@ const {
   createTypeScriptImportResolver,
 } = require('eslint-import-resolver-typescript');
 const { importX } = require('eslint-plugin-import-x');
+const noFolderCycle = require('./tools/lint/noFolderCycle');
 
 const leaves = [
   'src/types',
@@ -31,6 +32,7 @@ const folderImports = {
   'src/api': leaves,
   'src/services': leaves,
   'src/store': leaves,
+  'src/runtime': [...leaves, 'src/store'],
   'src/contexts': leaves,
   'src/hooks': [...leaves, 'src/store'],
   'src/components': [...leaves, 'src/contexts'],
@@ -74,7 +76,10 @@ module.exports = [
   { ignores: ['android/', 'ios/', 'out/', '**/build/'] },
   ...reactNative,
   {
-    plugins: { 'import-x': importX },
+    plugins: {
+      'import-x': importX,
+      kiekuit: { rules: { 'no-folder-cycle': noFolderCycle } },
+    },
     settings: {
       'import-x/resolver-next': [createTypeScriptImportResolver()],
       'import-x/extensions': ['.ts', '.tsx'],
@@ -83,6 +88,7 @@ module.exports = [
     rules: {
       'no-void': ['error', { allowAsStatement: true }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'kiekuit/no-folder-cycle': 'error',
       'import-x/no-restricted-paths': [
         'error',
         {

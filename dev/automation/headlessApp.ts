@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { inMemoryPersistence } from 'firebase/auth';
 import { createBackend } from '../../src/api/createBackend';
+import type { Loop } from '../../src/runtime/runtime.types';
+import { startRuntime } from '../../src/runtime/startRuntime';
 import { createStore } from '../../src/store/createStore';
-import { startLoops } from '../../src/store/startLoops';
-import type { Loop, StoreState } from '../../src/store/store.types';
+import { listen } from '../../src/store/listen';
+import {
+  outcomeReached,
+  type OutboxEvent,
+} from '../../src/store/slices/outboxSlice';
+import type { StoreState } from '../../src/store/store.types';
 import type { Credentials } from '../../src/types/accounts.types';
 import { createSimulatedDevice } from '../hardware/simulatedDevice';
 import { openEmulatedFirebase } from '../preview/emulatedFirebase';
@@ -28,6 +34,9 @@ export async function startHeadlessApp({
   const adapters = { backend, device: hardware.device };
   const store = createStore(adapters);
 
+  const outcomes: OutboxEvent[] = [];
+  listen(store, outcomeReached, ({ payload }) => outcomes.push(payload));
+
   const until = (isSo: (state: StoreState) => unknown) =>
     new Promise<void>(resolve => {
       const unsubscribe = store.subscribe(look);
@@ -43,17 +52,17 @@ export async function startHeadlessApp({
   if (user) {
     await backend.accounts.signIn(user);
   }
-  const stopLoops = await startLoops(store, adapters, loops);
+  const stopRuntime = await startRuntime(store, adapters, loops);
   if (user) {
     await until(state => state.session.account);
   }
 
   function stop() {
-    stopLoops();
+    stopRuntime();
     link.close();
   }
 
-  return { store, backend, hardware, link, until, stop };
+  return { store, backend, hardware, link, outcomes, until, stop };
 }
 
 export type HeadlessApp = Awaited<ReturnType<typeof startHeadlessApp>>;

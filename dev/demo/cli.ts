@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { program } from 'commander';
 import { interruptionSignal } from '../../test/emulator/interruption';
-import { readAloud } from '../../tools/cameras/readAloud';
+import { loadCameraFile } from '../../tools/cameras/loadCameraFile';
 import { openRadioLink } from '../preview/server/radioLink';
 import { startPreview } from '../preview/server/startPreview';
 import { demoEndpoints } from './demoEndpoints';
@@ -12,7 +12,7 @@ import { planRoutes } from './planRoutes';
 const USUAL_PORT = 5180;
 
 async function runDemo({ cameras: file }: { cameras?: string }) {
-  const cameras = file === undefined ? undefined : readAloud(file).cameras;
+  const cameras = file === undefined ? undefined : loadCameraFile(file).cameras;
   console.log('Building the app and starting the emulators…');
   const { site, url, stop } = await startPreview(USUAL_PORT);
   const { seedDemo } = await import('../seed/seedDemo');

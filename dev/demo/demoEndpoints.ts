@@ -1,7 +1,7 @@
 import { Router } from 'express';
-import { heldMail } from '../automation/heldMail';
+import type { Demo } from '../preview/demo.types';
+import { heldMail } from '../preview/server/heldMail';
 import type { RadioLink } from '../preview/server/radioLink';
-import type { Demo } from './demo.types';
 
 /** What the panel asks of the demo's server. */
 export const demoEndpoints = (demo: Demo, link: RadioLink) =>

@@ -7,7 +7,7 @@ import type { Check, CheckType } from '../../domain/records/check';
 import { driveThrough } from '../drives/driveThrough';
 import { fixesAlong } from '../drives/fixesAlong';
 import { routeThrough } from '../drives/route';
-import type { DemoRoute } from './demo.types';
+import type { DemoRoute } from '../preview/demo.types';
 
 /** Over a kilometre, so that a check warns again when its route is repeated. */
 const RUN_UP_M = 1020;

@@ -1,5 +1,4 @@
-import { metresToCheck } from '../../domain/checks/placement';
-import { chordDeg } from '../../domain/drive/sections/direction';
+import { metresToCheck, chordDeg } from '../../domain/checks/placement';
 import { KMH_PER_MPS } from '../../domain/geo/fix';
 import { angleBetweenDeg, pointAt } from '../../domain/geo/sphere';
 import type { Check } from '../../domain/records/check';

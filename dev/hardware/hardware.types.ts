@@ -1,8 +1,8 @@
 import type { Fix } from '../../domain/geo/fix';
 import type { Point } from '../../domain/geo/sphere';
 import type {
-  Access,
-  AccessGate,
+  GrantedPermissions,
+  PermissionsService,
   Language,
   Notice,
   PositionMode,
@@ -10,10 +10,10 @@ import type {
   Tone,
 } from '../../src/types/device.types';
 
-export type Prompt = Parameters<AccessGate['ask']>[0];
+export type Prompt = Parameters<PermissionsService['ask']>[0];
 
 /** What the phone's owner and surroundings decide. It outlives the app. */
-export interface Conditions extends Access {
+export interface Conditions extends GrantedPermissions {
   /** The prompts that will be turned down; all others are allowed. */
   refusals: Partial<Record<Prompt, 'denied' | 'blocked'>>;
   online: boolean;

@@ -3,12 +3,12 @@ import { createChassis } from './chassis';
 import type { Conditions, DeviceEvent, EventOf } from './hardware.types';
 import { createMemoryStorage } from './memoryStorage';
 import { createSignal } from './observable';
-import { simulateAccess } from './simulatedAccess';
 import {
   simulateLoudspeaker,
   simulateNotifier,
   simulateService,
 } from './simulatedOutputs';
+import { simulatePermissions } from './simulatedPermissions';
 import { simulatePosition } from './simulatedPosition';
 
 interface Options extends Partial<Conditions> {
@@ -34,7 +34,7 @@ export function createSimulatedDevice({
 
   const device: Device = {
     position,
-    access: simulateAccess(chassis),
+    permissions: simulatePermissions(chassis),
     loudspeaker: simulateLoudspeaker(chassis),
     notifier: simulateNotifier(chassis),
     background,

@@ -2,9 +2,9 @@ import type { Point } from '../../domain/geo/sphere';
 import type { Check } from '../../domain/records/check';
 import type { PhoneOptions } from '../automation/openPhone';
 import type { Phone } from '../automation/Phone';
-import type { DemoRoute } from '../demo/demo.types';
 import { planRoutes, pointsPast } from '../demo/planRoutes';
 import { placeOn, routeThrough } from '../drives/route';
+import type { DemoRoute } from '../preview/demo.types';
 import type { TestLogin } from '../seed/testLogins';
 
 const ON_THE_A2 = { lat: 52.03, lng: 5.078 };

@@ -1,7 +1,7 @@
 import type { Check } from '../../domain/records/check';
-import { positionAt } from '../../domain/sync/cursor';
-import { withChanges } from '../../domain/sync/heldChecks';
-import { openCheckCache } from '../../src/store/sync/checkCache';
+import { withChanges } from '../../domain/sync/cachedChecks';
+import { syncProgressAt } from '../../domain/sync/cursor';
+import { openCheckCache } from '../../src/store/persistence/checkCache';
 import { createMemoryStorage } from '../hardware/memoryStorage';
 
 export const holding = (checks: Check[]) =>
@@ -12,7 +12,7 @@ export async function cacheOf(checks: Check[], syncedAt: number) {
   const disk = new Map<string, string>();
   await openCheckCache(createMemoryStorage(disk)).save({
     ...holding(checks),
-    position: positionAt(syncedAt),
+    syncProgress: syncProgressAt(syncedAt),
     syncedAt,
     clockLeadMs: 0,
   });

@@ -1,6 +1,6 @@
+import { MOBILE_LIFETIME_MS } from '../../domain/checks/lifetime';
 import type { Check, CheckType } from '../../domain/records/check';
 import { nextNumber, type DayCounter } from '../../domain/reports/dayCounter';
-import { MOBILE_LIFETIME_MS } from '../../domain/reports/lifetime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
 import { plantCheck } from '../drives/plantCheck';
 import { seededRandom, type Random } from '../drives/random';

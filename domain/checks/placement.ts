@@ -1,4 +1,5 @@
 import {
+  bearingDeg,
   M_PER_DEG_LAT,
   metresBetween,
   metresPerDegLng,
@@ -10,6 +11,12 @@ type Placed = Pick<Check, 'lat' | 'lng' | 'endLat' | 'endLng'>;
 
 export const sectionEnd = ({ endLat, endLng }: Placed): Point | null =>
   endLat === null || endLng === null ? null : { lat: endLat, lng: endLng };
+
+export const endOf = (section: Placed): Point => sectionEnd(section) ?? section;
+
+/** The direction of the straight line from a section's start to its end. */
+export const chordDeg = (section: Placed) =>
+  bearingDeg(section, endOf(section));
 
 function nearestOnLine(from: Point, start: Point, end: Point): Point {
   const lngWeight = (metresPerDegLng(start.lat) / M_PER_DEG_LAT) ** 2;

@@ -34,6 +34,8 @@ export interface SectionProgress {
   check: Check;
   limitsKmh: number[];
   averageKmh: number;
+  /** How far the average is over the limit; 0 when it is not. */
+  overKmh: number;
   remainingM: number;
 }
 
@@ -54,7 +56,10 @@ export type DriveEvent =
       kind: 'sectionEnd';
       check: Check;
       averageKmh: number;
+      overKmh: number;
       limitsKmh: number[];
       /** False for the second of two sections that end side by side. */
       announce: boolean;
     };
+
+export type SectionResult = Extract<DriveEvent, { kind: 'sectionEnd' }>;

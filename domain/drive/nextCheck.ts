@@ -1,7 +1,7 @@
 import { angleBetweenDeg } from '../geo/sphere';
 import type { Check } from '../records/check';
+import { facesCourse } from './relevance';
 import { currentRecord, turningDeg, type Scene } from './scene';
-import { entryDeg } from './sections/direction';
 import { sight, sightAhead, type Sighting } from './sightings';
 import { HORIZON_M } from './surroundings';
 import type { Encounter } from './warnings/encounter';
@@ -18,10 +18,8 @@ function isForOtherTraffic(
   offHeadingDeg: number,
   shown: readonly Encounter[],
 ): boolean {
-  const heading = check.type === 'section' ? entryDeg(check) : check.heading;
   return (
-    (heading !== null &&
-      angleBetweenDeg(bearingDeg, heading) > offHeadingDeg) ||
+    !facesCourse(check, bearingDeg, offHeadingDeg) ||
     shown.some(quiet => quiet.check.id === check.id)
   );
 }

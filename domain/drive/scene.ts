@@ -15,7 +15,7 @@ export interface Scene {
   now: number;
 }
 
-export function isWatched(check: Check, { settings, now }: Scene): boolean {
+export function canWarn(check: Check, { settings, now }: Scene): boolean {
   const types: readonly CheckType[] = settings.warnTypes;
   return types.includes(check.type) && isActive(check, now);
 }
@@ -25,7 +25,7 @@ export function currentRecord(known: Check, scene: Scene): Check | null {
   const check = scene.nearby.checks.includes(known)
     ? known
     : scene.nearby.checks.find(({ id }) => id === known.id);
-  return check && isWatched(check, scene) ? check : null;
+  return check && canWarn(check, scene) ? check : null;
 }
 
 /** How far the car has turned since its last stride; negative is to the left. */

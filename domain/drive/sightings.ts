@@ -7,7 +7,7 @@ import {
 } from '../geo/sphere';
 import type { Check } from '../records/check';
 import { flatMetres } from './flatMetres';
-import { isWatched, type Scene } from './scene';
+import { canWarn, type Scene } from './scene';
 
 /** A check as seen from the car. */
 export interface Sighting {
@@ -47,7 +47,7 @@ export function sightAhead(
       squared <= rangeSquared &&
       east * courseEast + north * courseNorth >=
         coneShare * Math.sqrt(squared) &&
-      isWatched(check, scene)
+      canWarn(check, scene)
     );
   };
   return checks

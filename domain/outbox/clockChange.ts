@@ -1,10 +1,8 @@
+import type { ClockReading } from '../time/clock';
 import { SECOND_MS } from '../time/durations';
 import type { PendingAction, Receipt } from './pendingAction';
 
-export interface ClockReading {
-  clockMs: number;
-  /** Unmoved by changes to the clock, but may pause while the phone sleeps. */
-  uptimeMs: number;
+export interface QueueClock extends ClockReading {
   isForeground: boolean;
 }
 
@@ -15,10 +13,7 @@ const JITTER_MS = 2 * SECOND_MS;
  * forward looks just like sleep and counts as time gone by: a report that seems
  * too old is refused in the open, but one that seems fresh would warn of nothing.
  */
-export function clockChangeMs(
-  before: ClockReading,
-  after: ClockReading,
-): number {
+export function clockChangeMs(before: QueueClock, after: QueueClock): number {
   const driftMs =
     after.clockMs - before.clockMs - (after.uptimeMs - before.uptimeMs);
   const mayHaveSlept =
@@ -31,7 +26,7 @@ export function clockChangeMs(
 /** Uptime restarts with the app, so only a clock that went back gives itself away. */
 export const changeWhileClosedMs = (
   lastSeenAt: number,
-  { clockMs }: ClockReading,
+  { clockMs }: QueueClock,
 ) => Math.min(0, clockMs - lastSeenAt);
 
 interface Dated {

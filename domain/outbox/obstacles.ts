@@ -6,9 +6,9 @@ import type { VoteKind } from '../records/vote';
 import { reportRefusal } from '../reports/reportRefusal';
 import { voteRefusal } from '../votes/voteRefusal';
 import {
-  deedOf,
+  contributionOf,
   isUnsent,
-  type Deed,
+  type Contribution,
   type PendingAction,
   type Receipt,
 } from './pendingAction';
@@ -22,7 +22,7 @@ type PhoneReason =
 /** Why an action is not queued: what the server would say, or what only the phone knows. */
 export type Obstacle = Refusal | { reason: PhoneReason };
 
-export interface Circumstances {
+export interface SpotterState {
   isSessionKnown: boolean;
   userId: string | null;
   /** Null until the profile has arrived; the server then has the last word. */
@@ -35,34 +35,34 @@ export interface Circumstances {
   now: number;
 }
 
-export interface VoteWish {
+export interface VoteDraft {
   check: Check;
   kind: VoteKind;
   position: Point | null;
 }
 
 /** What the user has done, whether it has arrived or is on its way. */
-const doneSoFar = ({ actions, receipts }: Circumstances) => [
+const doneSoFar = ({ actions, receipts }: SpotterState) => [
   ...receipts,
   ...actions.filter(isUnsent).map(action => ({
-    kind: deedOf(action),
+    kind: contributionOf(action),
     checkId: action.kind === 'report' ? null : action.payload.checkId,
     at: action.createdAt,
   })),
 ];
 
-const timesOfDeeds = (circumstances: Circumstances, ...kinds: Deed[]) =>
-  doneSoFar(circumstances)
+const timesOfDeeds = (spotter: SpotterState, ...kinds: Contribution[]) =>
+  doneSoFar(spotter)
     .filter(({ kind }) => kinds.includes(kind))
     .map(({ at }) => at);
 
-const deedsOn = (circumstances: Circumstances, { id }: Check) =>
-  doneSoFar(circumstances)
+const deedsOn = (spotter: SpotterState, { id }: Check) =>
+  doneSoFar(spotter)
     .filter(({ checkId }) => checkId === id)
     .map(({ kind }) => kind);
 
-function phoneObstacle(circumstances: Circumstances): Obstacle | null {
-  const { isSessionKnown, isRooted, isMocked, userId, actions } = circumstances;
+function phoneObstacle(spotter: SpotterState): Obstacle | null {
+  const { isSessionKnown, isRooted, isMocked, userId, actions } = spotter;
   if (!isSessionKnown) {
     return { reason: 'signInSlow' };
   }
@@ -77,25 +77,25 @@ function phoneObstacle(circumstances: Circumstances): Obstacle | null {
     : null;
 }
 
-export const reportObstacle = (circumstances: Circumstances): Obstacle | null =>
-  phoneObstacle(circumstances) ??
+export const reportObstacle = (spotter: SpotterState): Obstacle | null =>
+  phoneObstacle(spotter) ??
   reportRefusal(
-    circumstances.ban ?? NO_BAN,
-    timesOfDeeds(circumstances, 'report'),
-    circumstances.now,
+    spotter.ban ?? NO_BAN,
+    timesOfDeeds(spotter, 'report'),
+    spotter.now,
   );
 
 export function voteObstacle(
-  circumstances: Circumstances,
-  wish: VoteWish,
+  spotter: SpotterState,
+  wish: VoteDraft,
 ): Obstacle | null {
-  const { userId, ban, now } = circumstances;
+  const { userId, ban, now } = spotter;
   const { check, kind, position } = wish;
-  const obstacle = phoneObstacle(circumstances);
+  const obstacle = phoneObstacle(spotter);
   if (obstacle || userId === null) {
     return obstacle;
   }
-  const deeds = deedsOn(circumstances, check);
+  const deeds = deedsOn(spotter, check);
   if (deeds.includes('withdrawal')) {
     return { reason: 'checkClosed' };
   }
@@ -110,7 +110,7 @@ export function voteObstacle(
       hasVoted:
         deeds.includes(kind) ||
         (kind === 'confirm' && deeds.includes('report')),
-      voteTimes: timesOfDeeds(circumstances, 'confirm', 'gone'),
+      voteTimes: timesOfDeeds(spotter, 'confirm', 'gone'),
       tappedAt: now,
       now,
     }) ?? (lacksPosition ? { reason: 'noPosition' } : null)

@@ -65,10 +65,10 @@ export type ReportDraft = z.input<typeof reportDraftSchema>;
 export type ActionContent = z.input<typeof reportContent | typeof voteContent>;
 export type PendingAction = z.output<typeof pendingActionSchema>;
 export type Receipt = z.output<typeof receiptSchema>;
-export type Deed = Receipt['kind'];
+export type Contribution = Receipt['kind'];
 
 /** A reporter's Gone is sent as a vote, but is none. */
-export const deedOf = (action: PendingAction): Deed =>
+export const contributionOf = (action: PendingAction): Contribution =>
   action.kind !== 'report' && action.isWithdrawal ? 'withdrawal' : action.kind;
 
 export const isUnsent = ({ state }: PendingAction) => state !== 'refused';

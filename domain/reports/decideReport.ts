@@ -1,5 +1,6 @@
 import type { Account } from '../accounts/account';
 import { counted, timesOf } from '../accounts/hourlyLimits';
+import { ageRefusal, type Timing } from '../checks/lifetime';
 import { RefusalError } from '../contracts/refusal';
 import { refuseIf } from '../contracts/refuseIf';
 import type { Verdict } from '../moderation/judgedCheck';
@@ -9,7 +10,6 @@ import type { Vote } from '../records/vote';
 import { newVote } from '../votes/newVote';
 import { confirmVerdict, seenAgain } from '../votes/verdicts';
 import { nextNumber, type DayCounter } from './dayCounter';
-import { ageRefusal, type Timing } from './lifetime';
 import { mergedDetails } from './merging';
 import { newMobileCheck, type Report } from './newMobileCheck';
 import { reportRefusal } from './reportRefusal';

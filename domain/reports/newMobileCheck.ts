@@ -1,11 +1,11 @@
 import { isNewAccount } from '../accounts/account';
 import { TRUSTED_FROM } from '../accounts/trust';
+import { MOBILE_LIFETIME_MS, type Timing } from '../checks/lifetime';
 import type { CallPayload } from '../contracts/callables';
 import type { Province } from '../places/provinces';
 import type { Check } from '../records/check';
 import type { Profile } from '../records/profile';
 import type { DayCounter } from './dayCounter';
-import { MOBILE_LIFETIME_MS, type Timing } from './lifetime';
 
 export type Report = CallPayload<'submitReport'>;
 

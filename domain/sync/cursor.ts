@@ -6,7 +6,7 @@ export const COMMIT_DELAY_MS = 10 * SECOND_MS;
 /** Counts uptime a little short, in case the phone's oscillator runs fast. */
 const UPTIME_TRUST = 0.999;
 
-export interface SyncPosition {
+export interface SyncProgress {
   /** Every change stamped up to here is held. */
   cursor: number;
   /** The latest stamp seen, which the cursor never passes. */
@@ -24,14 +24,14 @@ export interface Answer {
   askedAtLeast: number;
 }
 
-export const positionAt = (cursor: number): SyncPosition => ({
+export const syncProgressAt = (cursor: number): SyncProgress => ({
   cursor,
   newest: cursor,
   serverLeadMs: null,
 });
 
 export const serverTimeAtLeast = (
-  { serverLeadMs }: SyncPosition,
+  { serverLeadMs }: SyncProgress,
   uptimeMs: number,
 ) =>
   serverLeadMs === null
@@ -42,8 +42,8 @@ export const serverTimeAtLeast = (
  * Moves the cursor as far as no write can still be committing. A fixed overlap
  * would do that too, but would pay for the newest document again at each poll.
  */
-export function advance(position: SyncPosition, answer: Answer): SyncPosition {
-  const newest = Math.max(position.newest, answer.newest);
+export function advance(progress: SyncProgress, answer: Answer): SyncProgress {
+  const newest = Math.max(progress.newest, answer.newest);
   const askedAt = Math.max(
     answer.askedAtLeast,
     Math.floor(answer.newest - answer.elapsedMs),
@@ -51,8 +51,8 @@ export function advance(position: SyncPosition, answer: Answer): SyncPosition {
   const settled = Math.min(newest, askedAt - COMMIT_DELAY_MS);
   const lead = newest - answer.uptimeMs * UPTIME_TRUST;
   return {
-    cursor: Math.max(position.cursor, settled),
+    cursor: Math.max(progress.cursor, settled),
     newest,
-    serverLeadMs: Math.max(position.serverLeadMs ?? lead, lead),
+    serverLeadMs: Math.max(progress.serverLeadMs ?? lead, lead),
   };
 }

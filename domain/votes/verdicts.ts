@@ -1,7 +1,7 @@
 import { TRUST_FOR_CONFIRMED, TRUST_FOR_WITHDRAWN } from '../accounts/trust';
+import { MOBILE_LIFETIME_MS } from '../checks/lifetime';
 import type { Verdict } from '../moderation/judgedCheck';
 import type { Check } from '../records/check';
-import { MOBILE_LIFETIME_MS } from '../reports/lifetime';
 
 const CONFIRMS_TO_ACTIVATE = 2;
 const GONE_VOTES_TO_WITHDRAW = 3;

@@ -1,12 +1,12 @@
 import { banRefusal, type Ban } from '../accounts/bans';
 import { limitRefusal } from '../accounts/hourlyLimits';
+import { ageRefusal, type Timing } from '../checks/lifetime';
 import { isLive } from '../checks/liveness';
 import { metresToCheck } from '../checks/placement';
 import type { Refusal } from '../contracts/refusal';
 import type { Point } from '../geo/sphere';
 import type { Check } from '../records/check';
 import type { VoteKind } from '../records/vote';
-import { ageRefusal, type Timing } from '../reports/lifetime';
 import { MINUTE_MS } from '../time/durations';
 
 const VOTE_WITHIN_M = 5000;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { timingOf } from '../../domain/checks/lifetime';
 import { M_PER_DEG_LAT, metresPerDegLng } from '../../domain/geo/sphere';
 import { voteId } from '../../domain/records/vote';
 import { decideReport } from '../../domain/reports/decideReport';
-import { timingOf } from '../../domain/reports/lifetime';
 import { MERGE_WITHIN_M, mergeTarget } from '../../domain/reports/merging';
 import type { Report } from '../../domain/reports/newMobileCheck';
 import { readAccount } from '../accounts/readAccount';

@@ -1,6 +1,6 @@
+import { timingOf } from '../../domain/checks/lifetime';
 import type { CallPayload } from '../../domain/contracts/callables';
 import { voteId } from '../../domain/records/vote';
-import { timingOf } from '../../domain/reports/lifetime';
 import { DAY_MS } from '../../domain/time/durations';
 import { decideVote } from '../../domain/votes/decideVote';
 import { readAccount } from '../accounts/readAccount';

@@ -37,7 +37,7 @@ export const cameraCounter = collectionOf(
 // Firestore deletes the documents of those below by the time-to-live policies
 // in firestore.indexes.json.
 
-const receiptSchema = z.object({
+const voteAnswerSchema = z.object({
   answer: checkSchema.pick({
     status: true,
     confirmCount: true,
@@ -48,7 +48,7 @@ const receiptSchema = z.object({
 
 /** The answers to a user's votes, kept for when one is sent again. */
 export const receiptsOf = (userId: string) =>
-  collectionOf(`users/${userId}/receipts`, receiptSchema);
+  collectionOf(`users/${userId}/receipts`, voteAnswerSchema);
 
 /** When signed-out callers sent suggestions, by a hash of their address. */
 export const addressLimits = collectionOf(

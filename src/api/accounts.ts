@@ -14,7 +14,7 @@ import { profileSchema } from '../../domain/records/profile';
 import type { Accounts } from '../types/accounts.types';
 import { decodeAll } from './decoding';
 import type { FirebaseClients } from './firebaseClients';
-import { explained } from './signInErrors';
+import { withSignInErrors } from './signInErrors';
 
 const APP_ID = 'nl.kiekuit.app';
 
@@ -37,21 +37,21 @@ export function createAccounts({ auth, db }: FirebaseClients): Accounts {
       ),
 
     signUp: ({ email, password }) =>
-      explained(createUserWithEmailAndPassword(auth, email, password)),
+      withSignInErrors(createUserWithEmailAndPassword(auth, email, password)),
 
     signIn: ({ email, password }) =>
-      explained(signInWithEmailAndPassword(auth, email, password)),
+      withSignInErrors(signInWithEmailAndPassword(auth, email, password)),
 
     mailPasswordReset(email, language) {
       auth.languageCode = language;
-      return explained(
+      return withSignInErrors(
         sendPasswordResetEmail(auth, email).catch(ignoreUnknownAddress),
       );
     },
 
     mailSignInLink(email, language) {
       auth.languageCode = language;
-      return explained(
+      return withSignInErrors(
         sendSignInLinkToEmail(auth, email, {
           url: `https://${auth.app.options.projectId}.firebaseapp.com`,
           handleCodeInApp: true,
@@ -64,7 +64,7 @@ export function createAccounts({ auth, db }: FirebaseClients): Accounts {
     isSignInLink: link => isSignInWithEmailLink(auth, link),
 
     signInByLink: (email, link) =>
-      explained(signInWithEmailLink(auth, email, link), {
+      withSignInErrors(signInWithEmailLink(auth, email, link), {
         'auth/invalid-email': 'otherEmail',
       }),
 

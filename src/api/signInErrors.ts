@@ -18,7 +18,7 @@ const PROBLEMS: Problems = {
 };
 
 /** Turns what Firebase refuses into a `SignInError`; an outage stays as it is. */
-export async function explained(
+export async function withSignInErrors(
   request: Promise<unknown>,
   particular: Problems = {},
 ): Promise<void> {

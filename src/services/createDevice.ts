@@ -8,12 +8,12 @@ import { Share } from 'react-native';
 import { findBestLanguageTag } from 'react-native-localize';
 import { v4 as randomUuid } from 'uuid';
 import type { Device } from '../types/device.types';
-import { createAccessGate } from './access/accessGate';
 import { observeOnline } from './connection';
 import { observeForeground } from './foreground';
 import { observeLinks } from './links';
 import { createBackgroundService } from './notifications/backgroundService';
 import { notifier } from './notifications/notifier';
+import { createPermissionsService } from './permissions/permissionsService';
 import { createPositionSource } from './position';
 import { createLoudspeaker } from './sound/loudspeaker';
 
@@ -22,7 +22,7 @@ export function createDevice(): Device {
   let isRooted: boolean | undefined;
   return {
     position: createPositionSource(),
-    access: createAccessGate(storage),
+    permissions: createPermissionsService(storage),
     loudspeaker: createLoudspeaker(),
     notifier,
     background: createBackgroundService(),

@@ -1,12 +1,16 @@
-import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+} from '@reduxjs/toolkit';
 import type { Adapters } from '../types/adapters.types';
-import { openDisk } from './disk';
-import { serverData } from './serverData';
+import { openDisk } from './persistence/disk';
 import { checksSlice } from './slices/checksSlice';
 import { driveSlice } from './slices/driveSlice';
 import { outboxReducer } from './slices/outboxSlice';
 import { phoneSlice } from './slices/phoneSlice';
 import { preferencesReducer } from './slices/preferencesSlice';
+import { serverData } from './slices/serverData';
 import { sessionReducer } from './slices/sessionSlice';
 
 export function createStore(adapters: Adapters) {
@@ -29,6 +33,8 @@ export function createStore(adapters: Adapters) {
         // In a debug build these would walk every camera at every fix.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(serverData.middleware),
+      })
+        .prepend(createListenerMiddleware().middleware)
+        .concat(serverData.middleware),
   });
 }

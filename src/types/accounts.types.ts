@@ -1,8 +1,7 @@
 import type { Profile } from '../../domain/records/profile';
-import type { failure } from '../content/en/failure';
 import type { Language, Unsubscribe } from './device.types';
 
-export interface Account {
+export interface AuthUser {
   id: string;
   email: string;
 }
@@ -12,7 +11,16 @@ export interface Credentials {
   password: string;
 }
 
-export type SignInProblem = keyof typeof failure.signIn;
+export type SignInProblem =
+  | 'wrongCredentials'
+  | 'emailTaken'
+  | 'invalidEmail'
+  | 'otherEmail'
+  | 'weakPassword'
+  | 'spentLink'
+  | 'tooManyTries'
+  | 'disabled'
+  | 'refused';
 
 export class SignInError extends Error {
   readonly problem: SignInProblem;
@@ -25,7 +33,7 @@ export class SignInError extends Error {
 
 export interface Accounts {
   /** First called once it is known whether anyone is signed in. */
-  observe(listener: (account: Account | null) => void): Unsubscribe;
+  observe(listener: (account: AuthUser | null) => void): Unsubscribe;
   signUp(credentials: Credentials): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
   mailPasswordReset(email: string, language: Language): Promise<void>;

@@ -18,16 +18,18 @@ export interface PositionSource {
   allowInBackground(): void;
 }
 
-export interface Access {
+export interface GrantedPermissions {
   /** `denied` can still be asked for; `blocked` needs the system settings. */
   location: 'always' | 'whileUsing' | 'denied' | 'blocked';
   preciseLocation: boolean;
   notifications: boolean;
 }
 
-export interface AccessGate {
-  read(): Promise<Access>;
-  ask(what: 'whileUsing' | 'always' | 'notifications'): Promise<Access>;
+export interface PermissionsService {
+  read(): Promise<GrantedPermissions>;
+  ask(
+    what: 'whileUsing' | 'always' | 'notifications',
+  ): Promise<GrantedPermissions>;
   openSystemSettings(): Promise<void>;
 }
 
@@ -89,7 +91,7 @@ type Observe<Value> = (listener: (value: Value) => void) => Unsubscribe;
 /** The phone, as the rest of the app knows it. */
 export interface Device {
   position: PositionSource;
-  access: AccessGate;
+  permissions: PermissionsService;
   loudspeaker: Loudspeaker;
   notifier: Notifier;
   background: BackgroundService;

@@ -2,7 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 import { namesakeFinder } from '../../domain/cameras/matchCameras';
 import type { StoredCamera } from '../../domain/cameras/storedCamera';
 import { guardText } from '../files/spreadsheetText';
-import { CAMERA_LAYOUT } from './sources/columns';
+import { CAMERA_LAYOUT } from './values/columns';
 
 /** A name is only read for what it says about the other columns. */
 const COLUMNS = Object.keys(CAMERA_LAYOUT.names).filter(

@@ -1,6 +1,6 @@
 import { program } from 'commander';
 import type { ImportOptions } from './backendCommands';
-import { readAloud } from './readAloud';
+import { loadCameraFile } from './loadCameraFile';
 import { CAMERA_FORMATS } from './sources/entriesIn';
 import { describeCamera, summariseFile } from './wording';
 
@@ -8,7 +8,7 @@ import { describeCamera, summariseFile } from './wording';
 const backend = () => import('./backendCommands');
 
 function check(path: string, { json }: { json: boolean }): void {
-  const file = readAloud(path);
+  const file = loadCameraFile(path);
   const lines = json
     ? file.cameras.map(camera => JSON.stringify(camera))
     : [...file.cameras.map(describeCamera), summariseFile(file)];
@@ -31,7 +31,7 @@ program
   .option('--dry-run', 'show the plan and write nothing', false)
   .option('--retire-gone', 'retire the cameras that have left the file', false)
   .action(async (path: string, options: ImportOptions) => {
-    const file = readAloud(path);
+    const file = loadCameraFile(path);
     console.log(summariseFile(file));
     await (await backend()).importFile(file, options);
   });

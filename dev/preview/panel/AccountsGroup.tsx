@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { Account } from '../../../src/types/accounts.types';
+import type { AuthUser } from '../../../src/types/accounts.types';
 import type { TestLogin } from '../../seed/testLogins';
 import type { PhoneControls } from '../phone/switchOn';
 import { Group } from './controls';
@@ -12,7 +12,7 @@ interface Props {
 
 export function AccountsGroup({ phone, logins }: Props) {
   const { accounts } = phone.backend;
-  const [account, setAccount] = useState<Account | null>(null);
+  const [account, setAccount] = useState<AuthUser | null>(null);
   const [hasFailed, setFailed] = useState(false);
   useEffect(() => accounts.observe(setAccount), [accounts]);
 

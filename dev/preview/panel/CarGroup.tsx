@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { DemoRoute } from '../../demo/demo.types';
+import type { DemoRoute } from '../demo.types';
 import type { PhoneControls } from '../phone/switchOn';
 import { Flip, Group, Menu, Push } from './controls';
 import { TrackPicker } from './TrackPicker';

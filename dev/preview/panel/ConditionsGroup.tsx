@@ -4,7 +4,7 @@ import { Flip, Group, Menu } from './controls';
 import { demoServer } from './demoServer';
 import { useObserved } from './hooks';
 
-const LOCATION_OPTIONS = {
+const LOCATION_CHOICES = {
   denied: 'Not asked yet',
   whileUsing: 'While using',
   always: 'Always',
@@ -57,7 +57,7 @@ export function ConditionsGroup({ phone }: { phone: PhoneControls }) {
       <Menu
         label="Location permission"
         value={now.location}
-        options={LOCATION_OPTIONS}
+        options={LOCATION_CHOICES}
         onChange={location => changeInSettings({ location })}
       />
       <Menu

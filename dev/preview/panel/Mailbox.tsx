@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { SECOND_MS } from '../../../domain/time/durations';
-import type { HeldMail } from '../../automation/heldMail';
+import type { HeldMail } from '../server/heldMail';
 import { Push } from './controls';
 import { demoServer } from './demoServer';
 import { useInterval } from './hooks';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Demo } from '../../demo/demo.types';
+import type { Demo } from '../demo.types';
 import type { PhoneControls } from '../phone/switchOn';
 import { AccountsGroup } from './AccountsGroup';
 import { CarGroup } from './CarGroup';

@@ -1,5 +1,5 @@
-import type { HeldMail } from '../../automation/heldMail';
-import type { Demo } from '../../demo/demo.types';
+import type { Demo } from '../demo.types';
+import type { HeldMail } from '../server/heldMail';
 
 const read = async (path: string) => (await fetch(path)).json();
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
-import { every } from '../../../src/store/subscriptions';
+import { every } from '../../../src/utils/disposables';
 import type { Observable } from '../../hardware/observable';
 
 export const useObserved = <State extends object>({

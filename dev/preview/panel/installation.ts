@@ -1,5 +1,5 @@
-import type { Demo } from '../../demo/demo.types';
 import { NOTHING_GRANTED } from '../../hardware/chassis';
+import type { Demo } from '../demo.types';
 import { readSetup, writeSetup } from '../phone/setup';
 import { demoServer } from './demoServer';
 

@@ -1,9 +1,9 @@
 import { KMH_PER_MPS } from '../../../domain/geo/fix';
 import { SECOND_MS } from '../../../domain/time/durations';
-import type { DemoRoute } from '../../demo/demo.types';
 import { parseGpx } from '../../drives/gpx';
 import { placeOn, routeThrough } from '../../drives/route';
 import type { Reading } from '../../hardware/hardware.types';
+import type { DemoRoute } from '../demo.types';
 
 const LARGEST_TRACK_MB = 50;
 

@@ -1,6 +1,6 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { KEY_PREFIX } from 'redux-persist';
-import { FORMAT_VERSION } from '../../../src/store/persisted';
+import { FORMAT_VERSION } from '../../../src/store/persistence/persisted';
 import type { Accounts } from '../../../src/types/accounts.types';
 import type { Installation } from './setup';
 

@@ -1,13 +1,13 @@
-import { metresToCheck } from '../../checks/placement';
+import { metresToCheck, chordDeg, endOf } from '../../checks/placement';
 import { KMH_PER_MPS } from '../../geo/fix';
 import { bearingDeg, M_PER_DEG_LAT } from '../../geo/sphere';
 import type { Check } from '../../records/check';
 import { HOUR_MS, SECOND_MS } from '../../time/durations';
 import type { Leg } from '../fixes/tracker';
 import { flatMetres } from '../flatMetres';
-import { isWatched, type Scene } from '../scene';
+import { entryDeg, leadsInto } from '../relevance';
+import { canWarn, type Scene } from '../scene';
 import { isCrawling } from '../warnings/warningRule';
-import { chordDeg, endOf, entryDeg, leadsInto } from './direction';
 import { passageThrough, type Passage } from './gate';
 
 /** Dutch sections stray up to 450 m from the line between their ends. */
@@ -49,7 +49,7 @@ export function runsEntered(leg: Leg, scene: Scene): Run[] {
   const legM = flatMetres(leg.from.motion, car);
   const latReach = (legM + GATE_SEARCH_M) / M_PER_DEG_LAT;
   const isCandidate = (check: Check) =>
-    Math.abs(check.lat - car.lat) <= latReach && isWatched(check, scene);
+    Math.abs(check.lat - car.lat) <= latReach && canWarn(check, scene);
   return scene.nearby.sections.filter(isCandidate).flatMap(check => {
     const entry = passageThrough(check, entryDeg(check), leg);
     const courseDeg = directionDeg(leg, legM);

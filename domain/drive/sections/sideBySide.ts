@@ -1,8 +1,8 @@
 import type { Check } from '../../records/check';
 import { flatMetres } from '../flatMetres';
 import { limitsOf } from '../limits';
-import { isWatched, type Scene } from '../scene';
-import { entryDeg, leadsInto } from './direction';
+import { entryDeg, leadsInto } from '../relevance';
+import { canWarn, type Scene } from '../scene';
 import { metresLeft, type Run } from './run';
 
 /** Starts and ends this close together stand at the same gantry. */
@@ -31,7 +31,7 @@ export function limitsAhead(
     .filter(run => metresLeft(run, scene) > beyondM)
     .map(run => run.check);
   const starting = scene.nearby.sections.filter(
-    other => startsBeside(check, other) && isWatched(other, scene),
+    other => startsBeside(check, other) && canWarn(other, scene),
   );
   return limitsOf([check, ...continuing, ...starting], scene.now);
 }

@@ -2,7 +2,8 @@ import { SECOND_MS } from '../../time/durations';
 import type { DriveEvent, SectionProgress } from '../drive.types';
 import type { Leg } from '../fixes/tracker';
 import { limitsOf } from '../limits';
-import { isWatched, type Scene } from '../scene';
+import { canWarn, type Scene } from '../scene';
+import { kmhOver } from '../speeding';
 import type { Passage } from './gate';
 import {
   averageKmh,
@@ -28,6 +29,12 @@ export const noSections: Sections = { runs: [], lastExit: null };
 const areApart = (earlier: Passage, later: Passage) =>
   later.odometerM - earlier.odometerM > SAME_GANTRY_M;
 
+const judged = (average: number, limitsKmh: number[]) => ({
+  averageKmh: average,
+  limitsKmh,
+  overKmh: kmhOver(average, limitsKmh),
+});
+
 function resultOf(
   run: Run,
   exit: Passage,
@@ -40,8 +47,10 @@ function resultOf(
   return {
     kind: 'sectionEnd',
     check: run.check,
-    averageKmh: averageKmh(run.entry, exit),
-    limitsKmh: limitsOf([run.check, ...alongside], now),
+    ...judged(
+      averageKmh(run.entry, exit),
+      limitsOf([run.check, ...alongside], now),
+    ),
     announce: !lastExit || areApart(lastExit, exit),
   };
 }
@@ -56,7 +65,7 @@ function driveLeg(before: SectionStep, leg: Leg, scene: Scene): SectionStep {
   if (started.length === 0 && before.sections.runs.length === 0) {
     return before;
   }
-  const open = before.sections.runs.filter(run => isWatched(run.check, scene));
+  const open = before.sections.runs.filter(run => canWarn(run.check, scene));
   const entered = started.filter(
     ({ check }) => !open.some(run => run.check.id === check.id),
   );
@@ -100,13 +109,15 @@ export function sectionProgress(
   const checks = runs.map(({ check }) => check);
   return {
     check: run.check,
-    // Just past the start, a section beside this one may be yet to begin.
-    limitsKmh: areApart(run.entry, here)
-      ? limitsOf(checks, now)
-      : limitsAhead(run.check, runs, scene),
-    averageKmh: hasSettled
-      ? Math.max(0, averageKmh(run.entry, here))
-      : (car.speedKmh ?? 0),
+    ...judged(
+      hasSettled
+        ? Math.max(0, averageKmh(run.entry, here))
+        : (car.speedKmh ?? 0),
+      // Just past the start, a section beside this one may be yet to begin.
+      areApart(run.entry, here)
+        ? limitsOf(checks, now)
+        : limitsAhead(run.check, runs, scene),
+    ),
     remainingM: metresLeft(run, scene),
   };
 }

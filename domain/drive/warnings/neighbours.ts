@@ -1,9 +1,9 @@
 import type { Check } from '../../records/check';
 import { flatMetres } from '../flatMetres';
-import { isWatched, type Scene } from '../scene';
+import { mayBeForCar } from '../relevance';
+import { canWarn, type Scene } from '../scene';
 import { sight } from '../sightings';
 import type { Encounter } from './encounter';
-import { mayFaceCar } from './rightSide';
 
 /** Checks of one type this close together, as at a junction, sound as one. */
 const NEIGHBOUR_M = 150;
@@ -21,6 +21,6 @@ export const neighboursOf = (check: Check, scene: Scene) =>
   scene.nearby.close.filter(
     other =>
       areNeighbours(check, other) &&
-      isWatched(other, scene) &&
-      mayFaceCar(sight(scene.car, other), scene),
+      canWarn(other, scene) &&
+      mayBeForCar(sight(scene.car, other), scene),
   );

@@ -1,9 +1,9 @@
 import type { Check } from '../../records/check';
+import { checksRoundLoop, mayBeForCar } from '../relevance';
 import type { Scene } from '../scene';
 import type { Sighting } from '../sightings';
 import { isBackOnCourse, type Encounter } from './encounter';
 import { neighboursOf, speaksFor } from './neighbours';
-import { checksRoundLoop, mayFaceCar } from './rightSide';
 import { checksInRange, isCrawling } from './warningRule';
 
 const encounterOf = ({ id }: Check, encounters: readonly Encounter[]) =>
@@ -57,7 +57,7 @@ export function raiseWarnings(
     const isFull =
       known?.level === 'full' ||
       onLoop.includes(sighting) ||
-      mayFaceCar(sighting, scene);
+      mayBeForCar(sighting, scene);
     const level = isFull ? 'full' : 'quiet';
     if (known?.level !== level) {
       const encounter = encounterWith(sighting, level, encounters, scene);

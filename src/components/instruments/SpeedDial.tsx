@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { kmhOver } from '../../../domain/watch/speeding';
 import { instrumentPaint } from '../../theme/instruments';
 import { radius } from '../../theme/metrics';
 import { SpeedReading, type Speed } from './SpeedReading';
@@ -48,7 +47,7 @@ const Tick = memo(
 
 export function SpeedDial({
   speedKmh,
-  limitsKmh,
+  overKmh,
   diameter,
 }: Speed & { diameter: number }) {
   const face = {
@@ -61,7 +60,7 @@ export function SpeedDial({
     if (!speedKmh || kmh > speedKmh) {
       return track;
     }
-    return kmhOver(kmh, limitsKmh) > 0 ? alarm : ink;
+    return kmh > speedKmh - overKmh ? alarm : ink;
   }
 
   return (
@@ -71,7 +70,7 @@ export function SpeedDial({
       ))}
       <SpeedReading
         speedKmh={speedKmh}
-        limitsKmh={limitsKmh}
+        overKmh={overKmh}
         size={diameter * 0.36}
         tooFastColor={alarm}
       />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { kmhOver } from '../../../domain/watch/speeding';
 import { instrumentPaint } from '../../theme/instruments';
 import { GaugeLabel } from './GaugeLabel';
 import { Numeral } from './Numeral';
@@ -8,7 +7,7 @@ import { TooFast } from './TooFast';
 
 export interface Speed {
   speedKmh: number | null;
-  limitsKmh: readonly number[];
+  overKmh: number;
 }
 
 interface Props extends Speed {
@@ -16,14 +15,8 @@ interface Props extends Speed {
   tooFastColor: string;
 }
 
-export function SpeedReading({
-  speedKmh,
-  limitsKmh,
-  size,
-  tooFastColor,
-}: Props) {
+export function SpeedReading({ speedKmh, overKmh, size, tooFastColor }: Props) {
   const { t } = useTranslation();
-  const overKmh = kmhOver(speedKmh, limitsKmh);
   const speed =
     speedKmh === null
       ? t('drive.speedUnknown')

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { kmhOver } from '../../../domain/watch/speeding';
 import { instrumentPaint } from '../../theme/instruments';
 import { radius, space } from '../../theme/metrics';
 import { SpeedReading, type Speed } from './SpeedReading';
@@ -8,7 +7,7 @@ const { well, alarm, onAlarm } = instrumentPaint;
 
 /** The speed where a dial has no room. Over the limit, the whole tile lights up. */
 export function SpeedTile(props: Speed & { size: number }) {
-  const isLit = kmhOver(props.speedKmh, props.limitsKmh) > 0;
+  const isLit = props.overKmh > 0;
   return (
     <View style={[styles.tile, { backgroundColor: isLit ? alarm : well }]}>
       <SpeedReading {...props} tooFastColor={onAlarm} />

@@ -83,7 +83,7 @@ export const report = {
       'Others confirm your report. You can withdraw it within 10 minutes.',
     outsideCountry: 'Kiekuit covers Dutch roads only.',
   },
-  deed: {
+  contribution: {
     report: 'Report',
     confirm: 'Confirm vote',
     gone: 'Gone vote',
@@ -97,17 +97,17 @@ export const report = {
     thanks: 'Thank you for keeping watch.',
   },
   news: {
-    sending: { title: '{{deed}} pending', text: 'Sending it now.' },
+    sending: { title: '{{contribution}} pending', text: 'Sending it now.' },
     pending: {
-      title: '{{deed}} pending',
+      title: '{{contribution}} pending',
       text: 'It will be sent when you are back online.',
     },
     unsaved: {
-      title: '{{deed}} not saved on this phone',
+      title: '{{contribution}} not saved on this phone',
       text: 'Its storage may be full. Keep Kiekuit open until it has been sent.',
     },
     failed: {
-      title: '{{deed}} could not be sent',
+      title: '{{contribution}} could not be sent',
       text: 'You can retry it in Account.',
     },
     merged: {
@@ -118,7 +118,7 @@ export const report = {
       title: 'Report added as unconfirmed',
       text: 'It warns drivers once two others confirm it.',
     },
-    refused: '{{deed}} not accepted',
+    refused: '{{contribution}} not accepted',
   },
   state: {
     pending: 'Pending',

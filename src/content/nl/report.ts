@@ -86,7 +86,7 @@ export const report: typeof english = {
       'Anderen bevestigen je melding. Intrekken kan binnen 10 minuten.',
     outsideCountry: 'Kiekuit is er alleen voor Nederlandse wegen.',
   },
-  deed: {
+  contribution: {
     report: 'Melding',
     confirm: 'Bevestiging',
     gone: 'Afmelding',
@@ -100,17 +100,20 @@ export const report: typeof english = {
     thanks: 'Bedankt voor het uitkijken.',
   },
   news: {
-    sending: { title: '{{deed}} in de wachtrij', text: 'Wordt nu verstuurd.' },
+    sending: {
+      title: '{{contribution}} in de wachtrij',
+      text: 'Wordt nu verstuurd.',
+    },
     pending: {
-      title: '{{deed}} in de wachtrij',
+      title: '{{contribution}} in de wachtrij',
       text: 'Wordt verstuurd zodra je weer online bent.',
     },
     unsaved: {
-      title: '{{deed}} niet bewaard op deze telefoon',
+      title: '{{contribution}} niet bewaard op deze telefoon',
       text: 'Misschien is de opslag vol. Houd Kiekuit open tot het versturen is gelukt.',
     },
     failed: {
-      title: '{{deed}} kon niet worden verstuurd',
+      title: '{{contribution}} kon niet worden verstuurd',
       text: 'Bij Account kun je het opnieuw proberen.',
     },
     merged: {
@@ -121,7 +124,7 @@ export const report: typeof english = {
       title: 'Melding toegevoegd als onbevestigd',
       text: 'Na twee bevestigingen krijgen bestuurders een waarschuwing.',
     },
-    refused: '{{deed}} niet geaccepteerd',
+    refused: '{{contribution}} niet geaccepteerd',
   },
   state: {
     pending: 'Wachtrij',

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { PointList } from '../../components/common/PointList';
+import { BackgroundPoints } from '../../components/onboarding/BackgroundPoints';
+import { DisclaimerPoints } from '../../components/onboarding/DisclaimerPoints';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useRequest } from '../../hooks/useRequest';
 import {
   askForBackground,
   askForWarnings,
-} from '../../store/drive/driveActions';
-import { BackgroundPoints } from './BackgroundPoints';
-import { DisclaimerPoints } from './DisclaimerPoints';
+} from '../../store/thunks/permissionThunks';
 import { WelcomeStep } from './WelcomeStep';
 
 function LocationPoints() {

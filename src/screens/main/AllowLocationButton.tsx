@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
-import { askAccess, openSystemSettings } from '../../store/phoneActions';
+import {
+  askPermission,
+  openSystemSettings,
+} from '../../store/thunks/permissionThunks';
 
 /** Asks while the phone still will, and opens its settings after that. */
 export function AllowLocationButton() {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const isBlocked = useStoreValue(
-    ({ phone }) => phone.access?.location === 'blocked',
+    ({ phone }) => phone.permissions?.location === 'blocked',
   );
   return (
     <Button
@@ -16,7 +19,7 @@ export function AllowLocationButton() {
       onPress={() =>
         isBlocked
           ? dispatch(openSystemSettings())
-          : dispatch(askAccess('whileUsing'))
+          : dispatch(askPermission('whileUsing'))
       }
     />
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
-import { refreshChecks } from '../../store/sync/refreshChecks';
+import { refreshChecks } from '../../store/thunks/syncThunks';
 
 export function RetrySyncButton() {
   const { t } = useTranslation();

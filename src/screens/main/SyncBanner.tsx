@@ -3,10 +3,10 @@ import { View, type ViewProps } from 'react-native';
 import { Banner } from '../../components/common/Banner';
 import { useStoreValue } from '../../hooks/useStore';
 import {
-  selectNow,
   selectSyncStatus,
   selectSyncedAt,
-} from '../../store/sync/selectors';
+} from '../../store/selectors/syncSelectors';
+import { selectNow } from '../../store/selectors/timeSelectors';
 import { momentText } from '../../utils/formatting';
 
 /** Says how old the cached checks are, while they cannot be refreshed. */

@@ -8,7 +8,7 @@ import { AppText } from '../../components/common/AppText';
 import { BlankState } from '../../components/common/BlankState';
 import { Card } from '../../components/common/Card';
 import { Column } from '../../components/common/Layout';
-import { useAuditInfiniteQuery } from '../../store/moderation/moderationData';
+import { useAuditInfiniteQuery } from '../../store/slices/moderationData';
 import { dateTimeText } from '../../utils/formatting';
 import { PagedList } from './PagedList';
 

@@ -8,9 +8,9 @@ import type { IconName } from '../../components/common/Icon';
 import { Column } from '../../components/common/Layout';
 import { Page } from '../../components/common/Page';
 import { RowGroup } from '../../components/common/RowGroup';
+import { DisclaimerPoints } from '../../components/onboarding/DisclaimerPoints';
 import { APP_VERSION } from '../../config/appVersion';
 import type { ScreenProps } from '../../types/routes.types';
-import { DisclaimerPoints } from '../auth/DisclaimerPoints';
 
 function Topic({
   icon,

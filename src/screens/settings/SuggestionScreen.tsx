@@ -15,7 +15,7 @@ import { Page } from '../../components/common/Page';
 import { SubmitButton } from '../../components/common/SubmitButton';
 import { APP_VERSION } from '../../config/appVersion';
 import { useRequest } from '../../hooks/useRequest';
-import { suggestionSender } from '../../store/suggestionActions';
+import { suggestionSender } from '../../store/thunks/suggestionThunks';
 import type { ScreenProps } from '../../types/routes.types';
 import { LeaveGuard } from '../LeaveGuard';
 

@@ -10,7 +10,7 @@ import { Column } from '../../components/common/Layout';
 import { RowGroup } from '../../components/common/RowGroup';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useStoreDispatch } from '../../hooks/useStore';
-import { playSample } from '../../store/drive/driveActions';
+import { sampleRequested } from '../../store/slices/driveSlice';
 import { BackgroundSwitch } from '../main/drive/BackgroundSwitch';
 
 export function WarningsGroup() {
@@ -63,7 +63,7 @@ export function WarningsGroup() {
           look="plain"
           icon="volume-up"
           label={t('preferences.warnings.sample')}
-          onPress={() => dispatch(playSample())}
+          onPress={() => dispatch(sampleRequested())}
         />
       </Column>
       <BackgroundSwitch />

@@ -1,7 +1,6 @@
-let lastTurn = Promise.resolve();
+import { Mutex } from 'async-mutex';
+
+const turns = new Mutex();
 
 /** Showing takes two calls to Notifee, which a later dismissal must not overtake. */
-export function inTurn(step: () => Promise<void>): Promise<void> {
-  lastTurn = lastTurn.then(step, step);
-  return lastTurn;
-}
+export const inTurn = (step: () => Promise<void>) => turns.runExclusive(step);

@@ -1,14 +1,5 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
-import type { SyncPosition } from '../../../domain/sync/cursor';
-import type { HeldChecks } from '../../../domain/sync/heldChecks';
-
-export interface SyncedChecks extends HeldChecks {
-  /** Null until the first sync, and when the cache was damaged. */
-  position: SyncPosition | null;
-  /** When the server last answered, by the phone's clock. */
-  syncedAt: number | null;
-  clockLeadMs: number;
-}
+import type { SyncedChecks } from '../../../domain/sync/cachedChecks';
 
 interface ChecksState extends SyncedChecks {
   isRefreshing: boolean;
@@ -19,7 +10,7 @@ const initialState: ChecksState = {
   mobile: [],
   cameras: [],
   closed: [],
-  position: null,
+  syncProgress: null,
   syncedAt: null,
   clockLeadMs: 0,
   isRefreshing: false,
@@ -31,14 +22,14 @@ export const checksSlice = createSlice({
   initialState,
   reducers: {
     checksArrived(state, { payload }: PayloadAction<SyncedChecks>) {
-      const { mobile, cameras, closed, position, syncedAt, clockLeadMs } =
+      const { mobile, cameras, closed, syncProgress, syncedAt, clockLeadMs } =
         payload;
       // Immer skips what is frozen; otherwise it would walk every check.
       Object.assign(state, {
         mobile: freeze(mobile),
         cameras: freeze(cameras),
         closed: freeze(closed),
-        position,
+        syncProgress,
         syncedAt,
         clockLeadMs,
         hasFailed: false,

@@ -1,110 +1,120 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type {
   DriveEvent,
   DriveView,
+  SectionResult,
   Warning,
 } from '../../../domain/drive/drive.types';
 import { initialDriveState } from '../../../domain/drive/stepDrive';
+import type { Fix } from '../../../domain/geo/fix';
 import type { Check } from '../../../domain/records/check';
-import type { ServiceState } from '../../../domain/watch/health';
-import { isDrivingSpeed, type Pace } from '../../../domain/watch/parking';
-import type { Signal } from '../../../domain/watch/signal';
-import { quickReportQueued } from './outboxSlice';
-
-export type SectionResult = Extract<DriveEvent, { kind: 'sectionEnd' }>;
+import type { ClockReading } from '../../../domain/time/clock';
+import {
+  initialDriveStatus,
+  transition,
+  type DriveStatus,
+  type DriveTransition,
+} from '../../../domain/tracking/driveMachine';
+import { viewAfter } from '../../../domain/tracking/viewAfter';
+import { appShown } from './phoneSlice';
 
 interface DriveSliceState {
+  status: DriveStatus;
   view: DriveView;
   isMocked: boolean;
-  signal: Signal;
-  pace: Pace;
-  /** At the last fix, however long ago that was. */
-  wasMoving: boolean;
-  isLocationOff: boolean;
-  service: ServiceState;
   sectionResult: SectionResult | null;
   /** The check that "Still there?" asks about. */
   passedCheck: Check | null;
-  /** The latest sound asked for by a tap; a new object each time. */
-  cue: { kind: 'sample' | 'reported' } | null;
   isDashboardShown: boolean;
   /** The warning that was closed over another screen. */
   closedOverlay: Warning | null;
 }
 
+/** A fix, and what `stepDrive` made of it. */
+interface SteppedFix {
+  fix: Fix;
+  at: ClockReading;
+  /** Null when the fix is not trusted. */
+  view: DriveView | null;
+  events: DriveEvent[];
+}
+
 const initialState: DriveSliceState = {
+  status: initialDriveStatus,
   view: initialDriveState.view,
   isMocked: false,
-  signal: 'searching',
-  pace: 'idle',
-  wasMoving: false,
-  isLocationOff: false,
-  service: 'off',
   sectionResult: null,
   passedCheck: null,
-  cue: null,
   isDashboardShown: false,
   closedOverlay: null,
 };
 
-const withoutSpeed = ({ motion }: DriveView) =>
-  motion && { ...motion, speedKmh: null };
+function applyTransition(state: DriveSliceState, event: DriveTransition) {
+  const status = transition(state.status, event);
+  state.view = viewAfter(state.view, event, state.status, status);
+  state.status = status;
+}
 
 export const driveSlice = createSlice({
   name: 'drive',
   initialState,
   reducers: {
-    fixBelieved(
+    fixReceived(
       state,
-      { payload }: PayloadAction<{ view: DriveView; isMocked: boolean }>,
+      { payload: { fix, at, view } }: PayloadAction<SteppedFix>,
     ) {
-      const { view, isMocked } = payload;
-      state.isMocked = isMocked;
-      state.signal = 'live';
-      state.wasMoving = isDrivingSpeed(view.motion?.speedKmh ?? null);
-      if (state.wasMoving) {
-        state.pace = 'driving';
+      if (view) {
+        state.view = view;
+        state.isMocked = fix.mocked;
       }
-      state.view = state.pace === 'parked' ? { ...view, warnings: [] } : view;
-      if (view.warnings.length === 0) {
+      if (view?.warnings.length === 0) {
         state.closedOverlay = null;
       }
+      const motion = view?.motion ?? null;
+      applyTransition(state, { type: 'fixReceived', fix, at, motion });
     },
-    signalChanged(state, { payload: signal }: PayloadAction<Signal>) {
-      state.signal = signal;
-      if (signal === 'stale') {
-        state.view.motion = withoutSpeed(state.view);
-      } else if (signal === 'searching') {
-        state.view = initialState.view;
-        state.wasMoving = false;
-      } else if (signal !== 'live') {
-        // A section goes on through a tunnel.
-        state.view = { ...initialState.view, section: state.view.section };
-      }
+    driveTransitioned(state, { payload }: PayloadAction<DriveTransition>) {
+      applyTransition(state, payload);
     },
-    carParked(state) {
-      state.pace = 'parked';
-      state.view.warnings = [];
+    sectionResultShown(state, { payload }: PayloadAction<SectionResult>) {
+      state.sectionResult = payload;
     },
-    watchEnded(state) {
-      state.pace = 'idle';
-      state.isLocationOff = false;
-      state.view = { ...initialState.view, motion: withoutSpeed(state.view) };
+    sectionResultClosed(state) {
+      state.sectionResult = null;
     },
-    driveChanged(state, { payload }: PayloadAction<Partial<DriveSliceState>>) {
-      Object.assign(state, payload);
+    stillThereAsked(state, { payload }: PayloadAction<Check>) {
+      state.passedCheck = payload;
+    },
+    stillThereClosed(state) {
+      state.passedCheck = null;
+    },
+    overlayClosed(state, { payload }: PayloadAction<Warning>) {
+      state.closedOverlay = payload;
+    },
+    dashboardFocusChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isDashboardShown = payload;
     },
   },
   extraReducers: builder =>
-    builder.addCase(quickReportQueued, state => {
-      state.cue = { kind: 'reported' };
+    builder.addCase(appShown, (state, { payload: at }) => {
+      applyTransition(state, { type: 'appShown', at });
     }),
 });
 
 export const {
-  fixBelieved,
-  signalChanged,
-  carParked,
-  watchEnded,
-  driveChanged,
+  fixReceived,
+  driveTransitioned,
+  sectionResultShown,
+  sectionResultClosed,
+  stillThereAsked,
+  stillThereClosed,
+  overlayClosed,
+  dashboardFocusChanged,
 } = driveSlice.actions;
+
+/** The user wants to hear what a warning sounds like. */
+export const sampleRequested = createAction('drive/sampleRequested');

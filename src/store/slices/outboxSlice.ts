@@ -12,18 +12,18 @@ import {
   changeWhileClosedMs,
   clockChangeMs,
   movedBy,
-  type ClockReading,
+  type QueueClock,
 } from '../../../domain/outbox/clockChange';
 import {
-  deedOf,
+  contributionOf,
   isUnsent,
   pendingActionSchema,
   receiptSchema,
-  type Deed,
+  type Contribution,
   type PendingAction,
 } from '../../../domain/outbox/pendingAction';
 import type { KeyValueStorage } from '../../types/device.types';
-import { persisted } from '../persisted';
+import { persisted } from '../persistence/persisted';
 
 const RECEIPTS_KEPT = 200;
 const REFUSALS_KEPT = 500;
@@ -51,18 +51,17 @@ const storedSchema = z.object({
 type Stored = z.output<typeof storedSchema>;
 export type Acceptance = 'accepted' | 'merged' | 'unconfirmed';
 
-export type OutboxNews = { deed: Deed } & (
+export type Outcome =
   | { event: Acceptance | 'pending' | 'unsaved' | 'failed' }
-  | { event: 'refused'; refusal: Refusal }
-);
+  | { event: 'refused'; refusal: Refusal };
+
+export type OutboxEvent = { contribution: Contribution } & Outcome;
 
 interface OutboxState extends Stored {
   /** Actions that are not known to be on disk. */
   unsavedIds: string[];
-  clock: ClockReading | null;
+  clock: QueueClock | null;
   isRooted: boolean;
-  /** The latest thing to tell the user. */
-  news: OutboxNews | null;
 }
 
 const initialState: OutboxState = {
@@ -70,7 +69,6 @@ const initialState: OutboxState = {
   unsavedIds: [],
   clock: null,
   isRooted: false,
-  news: null,
 };
 
 function forget(state: Stored, id: string) {
@@ -100,7 +98,7 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
-    clockRead(state, { payload: clock }: PayloadAction<ClockReading>) {
+    clockRead(state, { payload: clock }: PayloadAction<QueueClock>) {
       const changeMs = state.clock
         ? clockChangeMs(state.clock, clock)
         : changeWhileClosedMs(state.seenAt, clock);
@@ -118,22 +116,12 @@ export const outboxSlice = createSlice({
     actionsSaved(state, { payload: ids }: PayloadAction<string[]>) {
       state.unsavedIds = state.unsavedIds.filter(id => !ids.includes(id));
     },
-    tapAnswered: onAction((state, action) => {
-      if (state.unsavedIds.includes(action.id) && isUnsent(action)) {
-        state.news = { deed: deedOf(action), event: 'unsaved' };
-      } else if (action.state === 'queued') {
-        state.news = { deed: deedOf(action), event: 'pending' };
-      }
-    }),
     holdEnded: onAction((_state, action) => {
       action.state = 'queued';
     }),
     attemptFailed: onAction<{ now: number }>((state, action, { now }) => {
       if (action.state === 'queued') {
         Object.assign(action, afterFault(action, now));
-      }
-      if (action.state === 'failed') {
-        state.news = { deed: deedOf(action), event: 'failed' };
       }
     }),
     backoffLifted(state, { payload: now }: PayloadAction<number>) {
@@ -145,20 +133,23 @@ export const outboxSlice = createSlice({
     },
     actionAccepted: onAction<{
       checkId: string;
-      event: Acceptance;
       now: number;
-    }>((state, action, { checkId, event, now }) => {
+    }>((state, action, { checkId, now }) => {
       const { id, userId } = action;
-      const receipt = { id, userId, kind: deedOf(action), checkId, at: now };
+      const receipt = {
+        id,
+        userId,
+        kind: contributionOf(action),
+        checkId,
+        at: now,
+      };
       forget(state, id);
       state.receipts = [...state.receipts, receipt].slice(-RECEIPTS_KEPT);
-      state.news = { deed: receipt.kind, event };
     }),
     actionRefused: onAction<{ refusal: Refusal }>(
       (state, action, { refusal }) => {
         action.state = 'refused';
         action.refusal = refusal;
-        state.news = { deed: deedOf(action), event: 'refused', refusal };
         state.actions
           .filter(other => !isUnsent(other))
           .slice(0, -REFUSALS_KEPT)
@@ -194,7 +185,6 @@ export const {
   rootChecked,
   actionQueued,
   actionsSaved,
-  tapAnswered,
   holdEnded,
   attemptFailed,
   backoffLifted,
@@ -204,6 +194,11 @@ export const {
   actionDiscarded,
   accountErased,
 } = outboxSlice.actions;
+
+/** What became of a report or vote, which the user should be told. */
+export const outcomeReached = createAction<OutboxEvent>(
+  'outbox/outcomeReached',
+);
 
 /** A one-tap report was taken, which a driver should hear. */
 export const quickReportQueued = createAction('outbox/quickReportQueued');

@@ -1,11 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Access } from '../../types/device.types';
+import type { ClockReading } from '../../../domain/time/clock';
+import type { GrantedPermissions } from '../../types/device.types';
 
 interface PhoneState {
   online: boolean;
   foreground: boolean;
   /** Null until the phone has answered. */
-  access: Access | null;
+  permissions: GrantedPermissions | null;
   /** Ticks coarsely, for ages and expiry on screen. */
   now: number;
 }
@@ -15,20 +16,41 @@ export const phoneSlice = createSlice({
   initialState: (): PhoneState => ({
     online: true,
     foreground: true,
-    access: null,
+    permissions: null,
     now: Date.now(),
   }),
   reducers: {
-    phoneChanged(state, { payload }: PayloadAction<Partial<PhoneState>>) {
-      Object.assign(state, payload);
+    connectionChanged(state, { payload }: PayloadAction<boolean>) {
+      state.online = payload;
+    },
+    appShown(state, { payload }: PayloadAction<ClockReading>) {
+      state.foreground = true;
+      state.now = payload.clockMs;
+    },
+    appHidden(state, { payload }: PayloadAction<ClockReading>) {
+      state.foreground = false;
+      state.now = payload.clockMs;
+    },
+    permissionsChanged(state, { payload }: PayloadAction<GrantedPermissions>) {
+      state.permissions = payload;
+    },
+    clockTicked(state, { payload }: PayloadAction<number>) {
+      state.now = payload;
     },
   },
   selectors: {
     selectIsOnline: phone => phone.online,
-    selectMayLocate: ({ access }) =>
-      access?.location === 'always' || access?.location === 'whileUsing',
+    selectMayLocate: ({ permissions }) =>
+      permissions?.location === 'always' ||
+      permissions?.location === 'whileUsing',
   },
 });
 
-export const { phoneChanged } = phoneSlice.actions;
+export const {
+  connectionChanged,
+  appShown,
+  appHidden,
+  permissionsChanged,
+  clockTicked,
+} = phoneSlice.actions;
 export const { selectIsOnline, selectMayLocate } = phoneSlice.selectors;

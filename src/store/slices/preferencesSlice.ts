@@ -5,7 +5,7 @@ import {
   type Preferences,
 } from '../../../domain/preferences/preferences';
 import type { KeyValueStorage } from '../../types/device.types';
-import { persisted } from '../persisted';
+import { persisted } from '../persistence/persisted';
 
 const preferencesSlice = createSlice({
   name: 'preferences',

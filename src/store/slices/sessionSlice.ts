@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { profileSchema } from '../../../domain/records/profile';
-import type { Account } from '../../types/accounts.types';
+import type { AuthUser } from '../../types/accounts.types';
 import type { KeyValueStorage } from '../../types/device.types';
-import { persisted } from '../persisted';
+import { persisted } from '../persistence/persisted';
 
 const storedSchema = z.object({
   profile: profileSchema.nullable().catch(null),
@@ -16,7 +16,7 @@ const storedSchema = z.object({
 interface SessionState extends z.output<typeof storedSchema> {
   /** False while Firebase is still finding out who is signed in. */
   isKnown: boolean;
-  account: Account | null;
+  account: AuthUser | null;
   hasModeratorClaim: boolean;
   /** A sign-in link that opened the app and is yet to be dealt with. */
   openedLink: string | null;
@@ -34,7 +34,10 @@ const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    accountChanged(state, { payload: account }: PayloadAction<Account | null>) {
+    accountChanged(
+      state,
+      { payload: account }: PayloadAction<AuthUser | null>,
+    ) {
       const hasJustSignedIn = state.isKnown && account !== null;
       if (hasJustSignedIn) {
         state.openedLink = null;

@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { startHeadlessApp } from '../../../dev/automation/headlessApp';
 import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
 import { storedCameras } from '../../../server/cameras/catalogue';
 import * as collections from '../../../server/store/collections';
 import { auth, db } from '../../../server/store/firebase';
-import { selectUnsentCount } from '../../../src/store/outbox/selectors';
-import { sessionLoop } from '../../../src/store/session/sessionLoop';
+import { sessionLoop } from '../../../src/runtime/sessionLoop';
+import { selectUnsentCount } from '../../../src/store/selectors/outboxSelectors';
 import { resetEmulators } from '../../emulator/clearEmulators';
 import { closeClients } from '../../emulator/clients';
 import { runHandler } from '../../emulator/runHandler';
@@ -47,7 +48,7 @@ const MODERATOR = {
 };
 
 async function signInFor({ uid, ...claims }) {
-  const user = { email: `${uid}@example.com`, password: 'test-password' };
+  const user = { email: `${uid}@example.com`, password: randomUUID() };
   await auth.createUser({ uid, ...user });
   await auth.setCustomUserClaims(uid, claims);
   return user;
@@ -91,7 +92,7 @@ describe("the phone's storage at format version 1", () => {
       checks: {
         mobile: JSON.parse(phone['checks:mobile:0']),
         cameras: JSON.parse(phone['checks:cameras:0']),
-        position: { cursor: JSON.parse(phone['checks:index']).cursor },
+        syncProgress: { cursor: JSON.parse(phone['checks:index']).cursor },
       },
     });
     expect([...disk.keys()]).toEqual(Object.keys(phone));

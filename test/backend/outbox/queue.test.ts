@@ -3,18 +3,15 @@ import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
 import { checks, users, votes } from '../../../server/store/collections';
 import { db } from '../../../server/store/firebase';
-import { outboxLoop } from '../../../src/store/outbox/outboxLoop';
+import { outboxLoop } from '../../../src/runtime/outbox/outboxLoop';
+import { phoneLoop } from '../../../src/runtime/phoneLoop';
 import {
   selectOwnActions,
   selectUnsentCount,
-} from '../../../src/store/outbox/selectors';
-import {
-  castVote,
-  queueReport,
-} from '../../../src/store/outbox/spotterActions';
-import { phoneLoop } from '../../../src/store/phoneLoop';
-import { deleteAccount } from '../../../src/store/session/accountActions';
+} from '../../../src/store/selectors/outboxSelectors';
 import { accountChanged } from '../../../src/store/slices/sessionSlice';
+import { deleteAccount } from '../../../src/store/thunks/accountThunks';
+import { castVote, queueReport } from '../../../src/store/thunks/spotterThunks';
 import { resetEmulators } from '../../emulator/clearEmulators';
 import { closeClients } from '../../emulator/clients';
 import { createTestUser } from '../../emulator/testUsers';
@@ -80,7 +77,7 @@ describe.each([
     await drained(app);
 
     expect(calls).toHaveBeenCalledTimes(2);
-    expect(app.store.getState().outbox.news.event).toBe('accepted');
+    expect(app.outcomes.at(-1).event).toBe('accepted');
     expect(await effects()).toBe(1);
   });
 
@@ -101,7 +98,9 @@ describe.each([
     await app.store.dispatch(action);
     await written;
     const restarted = await start({ disk: new Map(app.disk) });
-    await restarted.until(state => state.outbox.news);
+    await drained(restarted);
+
+    expect(restarted.outcomes).toHaveLength(1);
 
     expect([await effects(), leftIn(restarted)]).toEqual([1, []]);
   });

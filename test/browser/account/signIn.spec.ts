@@ -1,4 +1,4 @@
-import { heldMail } from '../../../dev/automation/heldMail';
+import { heldMail } from '../../../dev/preview/server/heldMail';
 import { createTestUser, expect, test, type Phone } from '../fixtures';
 import { button, field, openAccount } from '../support/spotter';
 

@@ -7,13 +7,14 @@ import { act, render } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { Provider } from 'react-redux';
 import { createSimulatedDevice } from '../../../dev/hardware/simulatedDevice';
+import { alertsLoop } from '../../../src/runtime/alerts/alertsLoop';
+import { phoneLoop } from '../../../src/runtime/phoneLoop';
+import { trackingLoop } from '../../../src/runtime/tracking/trackingLoop';
 import { CheckListScreen } from '../../../src/screens/main/list/CheckListScreen';
 import { CheckMapScreen } from '../../../src/screens/main/map/CheckMapScreen';
 import { createStore } from '../../../src/store/createStore';
-import { driveLoop } from '../../../src/store/drive/driveLoop';
-import { phoneLoop } from '../../../src/store/phoneLoop';
 import { preferencesChanged } from '../../../src/store/slices/preferencesSlice';
-import { asDelta, takeIn } from '../../../src/store/sync/refreshChecks';
+import { asDelta, storeFetched } from '../../../src/store/thunks/syncThunks';
 import { MORNING } from '../../support/checks';
 
 jest.mock('react-native-maps', () => require('../../fakes/maps'));
@@ -38,8 +39,8 @@ export async function showOverview(
   const phone = createSimulatedDevice();
   const adapters = { device: phone.device, backend: {} as any };
   const store = createStore(adapters);
-  const deliver = changes => store.dispatch(takeIn(asDelta(changes)));
-  [phoneLoop, driveLoop].forEach(loop => loop(store, adapters));
+  const deliver = changes => store.dispatch(storeFetched(asDelta(changes)));
+  [phoneLoop, trackingLoop, alertsLoop].forEach(loop => loop(store, adapters));
   store.dispatch(
     preferencesChanged({ disclaimerAccepted: true, ...preferences }),
   );

@@ -29,8 +29,8 @@ import {
   amsterdamMidnight,
   amsterdamTime,
 } from '../../../domain/time/amsterdam';
+import { hasDrivenOff } from '../../../domain/tracking/parking';
 import { voteRefusal } from '../../../domain/votes/voteRefusal';
-import { hasDrivenOff } from '../../../domain/watch/parking';
 
 const ids = checks => checks.map(({ id }) => id);
 const DIRECTIONS = [

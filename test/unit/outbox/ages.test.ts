@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
-import { queueReport } from '../../../src/store/outbox/spotterActions';
+import { queueReport } from '../../../src/store/thunks/spotterThunks';
 import { ON_THE_A2 } from '../../support/checks';
 import { changeClock, pass, Rig, withFakeTime } from './rig';
 

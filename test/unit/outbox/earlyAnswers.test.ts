@@ -5,10 +5,7 @@ import {
   reportFormSchema,
 } from '../../../domain/outbox/reportForm';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
-import {
-  castVote,
-  queueReport,
-} from '../../../src/store/outbox/spotterActions';
+import { castVote, queueReport } from '../../../src/store/thunks/spotterThunks';
 import { aMobileCheck, ON_THE_A2 } from '../../support/checks';
 import { changeClock, pass, Rig, withFakeTime } from './rig';
 

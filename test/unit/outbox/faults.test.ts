@@ -1,11 +1,8 @@
 import fc from 'fast-check';
 import { UNDO_MS } from '../../../domain/outbox/attempts';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
-import { retryAction } from '../../../src/store/outbox/queueActions';
-import {
-  castVote,
-  queueReport,
-} from '../../../src/store/outbox/spotterActions';
+import { retryAction } from '../../../src/store/thunks/queueThunks';
+import { castVote, queueReport } from '../../../src/store/thunks/spotterThunks';
 import { aCamera, ON_THE_A2 } from '../../support/checks';
 import { changeClock, pass, Rig, withFakeTime } from './rig';
 

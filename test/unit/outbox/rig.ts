@@ -3,16 +3,18 @@ import { createSimulatedDevice } from '../../../dev/hardware/simulatedDevice';
 import { payloadSchemas } from '../../../domain/contracts/callables';
 import { RefusalError } from '../../../domain/contracts/refusal';
 import { HOUR_MS } from '../../../domain/time/durations';
+import { outboxLoop } from '../../../src/runtime/outbox/outboxLoop';
+import { phoneLoop } from '../../../src/runtime/phoneLoop';
+import { startRuntime } from '../../../src/runtime/startRuntime';
 import { createStore } from '../../../src/store/createStore';
-import { outboxLoop } from '../../../src/store/outbox/outboxLoop';
+import { listen } from '../../../src/store/listen';
 import {
   selectOwnActions,
   selectShownState,
-} from '../../../src/store/outbox/selectors';
-import { queueReport } from '../../../src/store/outbox/spotterActions';
-import { phoneLoop } from '../../../src/store/phoneLoop';
+} from '../../../src/store/selectors/outboxSelectors';
+import { outcomeReached } from '../../../src/store/slices/outboxSlice';
 import { accountChanged } from '../../../src/store/slices/sessionSlice';
-import { startLoops } from '../../../src/store/startLoops';
+import { queueReport } from '../../../src/store/thunks/spotterThunks';
 import { MORNING, ON_THE_A2 } from '../../support/checks';
 
 const DISK_MS = 10;
@@ -78,8 +80,12 @@ export class Rig {
       },
     };
     this.store = createStore(adapters);
+    this.lastOutcome = null;
+    listen(this.store, outcomeReached, ({ payload }) => {
+      this.lastOutcome = payload;
+    });
     let isStarted = false;
-    void startLoops(this.store, adapters, [phoneLoop, outboxLoop]).then(
+    void startRuntime(this.store, adapters, [phoneLoop, outboxLoop]).then(
       () => (isStarted = true),
     );
     while (!isStarted) {
@@ -194,10 +200,6 @@ export class Rig {
     return this.actions.map(action =>
       selectShownState(this.store.getState(), action),
     );
-  }
-
-  get news() {
-    return this.store.getState().outbox.news;
   }
 
   get published() {

@@ -1,11 +1,11 @@
 import { UNDO_MS } from '../../../domain/outbox/attempts';
 import { MINUTE_MS } from '../../../domain/time/durations';
+import { selectUnsentCount } from '../../../src/store/selectors/outboxSelectors';
 import {
   discardAction,
   retryAction,
-} from '../../../src/store/outbox/queueActions';
-import { selectUnsentCount } from '../../../src/store/outbox/selectors';
-import { undoReportHere } from '../../../src/store/outbox/spotterActions';
+} from '../../../src/store/thunks/queueThunks';
+import { undoReportHere } from '../../../src/store/thunks/spotterThunks';
 import { pass, Rig, withFakeTime } from './rig';
 
 withFakeTime();
@@ -22,7 +22,7 @@ test('attempts back off, stop at five, and Retry starts afresh', async () => {
   gaps
     .slice(1)
     .forEach((gap, index) => expect(gap).toBeGreaterThan(2 * gaps[index]));
-  expect(rig.news).toEqual({ deed: 'report', event: 'failed' });
+  expect(rig.lastOutcome).toEqual({ contribution: 'report', event: 'failed' });
   rig.server = 'works';
   await rig.restart();
   await pass(MINUTE_MS);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { MINUTE_MS } from '../../../domain/time/durations';
-import { queueReport } from '../../../src/store/outbox/spotterActions';
 import { preferencesChanged } from '../../../src/store/slices/preferencesSlice';
+import { queueReport } from '../../../src/store/thunks/spotterThunks';
 import { ON_THE_A2 } from '../../support/checks';
 import { pass, Rig, withFakeTime } from './rig';
 
@@ -23,7 +23,7 @@ test('a report is called pending only once it is on disk', async () => {
   const rig = await Rig.started({ online: false });
   const onDisk = new Set();
   rig.store.subscribe(() => {
-    if (rig.shown.includes('pending') || rig.news) {
+    if (rig.shown.includes('pending') || rig.lastOutcome) {
       onDisk.add(rig.stored.get(QUEUE)?.includes('grey van'));
     }
   });
@@ -35,7 +35,7 @@ test('a report is called pending only once it is on disk', async () => {
 test('a full disk is admitted, and the report is saved once there is room', async () => {
   const rig = await Rig.started({ online: false, failing: { writes: true } });
   await rig.report();
-  expect([rig.news.event, rig.shown]).toEqual(['unsaved', ['unsaved']]);
+  expect([rig.lastOutcome.event, rig.shown]).toEqual(['unsaved', ['unsaved']]);
 
   rig.failing.writes = false;
   await pass(15_000, 150);

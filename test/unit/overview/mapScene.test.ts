@@ -3,10 +3,10 @@ import { madeUpChecks } from '../../../dev/seed/madeUpChecks';
 import { metresBetween, pointAt } from '../../../domain/geo/sphere';
 import { frameAround, holds, WHOLE_COUNTRY } from '../../../domain/maps/bounds';
 import { clustererOf } from '../../../domain/maps/clusterer';
-import { frameThatParts } from '../../../domain/maps/frameThatParts';
 import { cameraLayerOf, mapScene } from '../../../domain/maps/mapScene';
 import { pinForTap } from '../../../domain/maps/pinForTap';
 import { viewportOf } from '../../../domain/maps/viewport';
+import { zoomToSeparate } from '../../../domain/maps/zoomToSeparate';
 import {
   aCamera,
   aMobileCheck,
@@ -69,7 +69,7 @@ test('tapping clusters leads to every check, on the smallest screen too', () => 
   const tapsTo = (check, bounds, taps = 0) => {
     const { spots } = show(bounds, { width: 320, height: 320 });
     const { cluster } = spots.find(spot => checksOf(spot).includes(check));
-    const closer = cluster && frameThatParts(cluster.members());
+    const closer = cluster && zoomToSeparate(cluster.members());
     return closer && taps < 20 ? tapsTo(check, closer, taps + 1) : taps;
   };
   expect(
@@ -81,7 +81,7 @@ test('a mobile check among cameras keeps its own pin', () => {
   const cameras = ['a', 'b', 'c'].map(id => aCamera({ id }));
   const { spots } = mapOf([...cameras, aMobileCheck()])(WHOLE_COUNTRY);
   expect(spots.map(checksOf)).toEqual([cameras, [aMobileCheck()]]);
-  expect(frameThatParts(cameras)).toBeNull();
+  expect(zoomToSeparate(cameras)).toBeNull();
 });
 
 test('a cluster steps out from under a pin', () => {

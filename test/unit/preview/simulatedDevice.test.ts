@@ -53,10 +53,10 @@ describe('the simulated device', () => {
   });
 
   it('offers "always" only after "while using"', async () => {
-    const { access } = createSimulatedDevice(NOTHING_GRANTED).device;
-    expect((await access.ask('always')).location).toBe('denied');
-    expect((await access.ask('whileUsing')).location).toBe('whileUsing');
-    expect((await access.ask('always')).location).toBe('always');
+    const { permissions } = createSimulatedDevice(NOTHING_GRANTED).device;
+    expect((await permissions.ask('always')).location).toBe('denied');
+    expect((await permissions.ask('whileUsing')).location).toBe('whileUsing');
+    expect((await permissions.ask('always')).location).toBe('always');
   });
 
   it('shows no second prompt once location is blocked', async () => {
@@ -64,9 +64,11 @@ describe('the simulated device', () => {
       ...NOTHING_GRANTED,
       refusals: { whileUsing: 'blocked' },
     });
-    await device.access.ask('whileUsing');
+    await device.permissions.ask('whileUsing');
     set({ refusals: {} });
-    expect((await device.access.ask('whileUsing')).location).toBe('blocked');
+    expect((await device.permissions.ask('whileUsing')).location).toBe(
+      'blocked',
+    );
     expect(logged('asked')).toHaveLength(1);
   });
 

@@ -1,7 +1,7 @@
 import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
-import { positionAt } from '../../../domain/sync/cursor';
-import { withChanges } from '../../../domain/sync/heldChecks';
-import { openCheckCache } from '../../../src/store/sync/checkCache';
+import { withChanges } from '../../../domain/sync/cachedChecks';
+import { syncProgressAt } from '../../../domain/sync/cursor';
+import { openCheckCache } from '../../../src/store/persistence/checkCache';
 import { aCamera, aMobileCheck, MORNING } from '../../support/checks';
 
 async function savedCache(count: number, fields = {}) {
@@ -13,7 +13,7 @@ async function savedCache(count: number, fields = {}) {
     })),
     mobile: [aMobileCheck()],
     closed: [],
-    position: positionAt(MORNING),
+    syncProgress: syncProgressAt(MORNING),
     syncedAt: MORNING,
     clockLeadMs: 5000,
   };
@@ -74,8 +74,12 @@ test.each([
     const { disk, cache } = await savedCache(1200);
     disk.set('checks:cameras:1', damage(disk.get('checks:cameras:1')));
 
-    const { position, cameras, mobile } = await cache.load();
+    const { syncProgress, cameras, mobile } = await cache.load();
 
-    expect([position, cameras.length, mobile.length]).toEqual([null, 700, 1]);
+    expect([syncProgress, cameras.length, mobile.length]).toEqual([
+      null,
+      700,
+      1,
+    ]);
   },
 );

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {
   advance,
   COMMIT_DELAY_MS,
-  positionAt,
+  syncProgressAt,
   serverTimeAtLeast,
 } from '../../../domain/sync/cursor';
 
@@ -28,12 +28,12 @@ test('the cursor never passes a write that was not seen', () => {
   fc.assert(
     fc.property(writes, polls, (written, asked) => {
       const seen = new Set();
-      let position = positionAt(0);
+      let progress = syncProgressAt(0);
       let [serverMs, uptimeMs] = [EPOCH, 0];
       for (const { idleMs, asleepMs, tookMs } of asked) {
         serverMs += idleMs + asleepMs;
         uptimeMs += idleMs;
-        const askedAtLeast = serverTimeAtLeast(position, uptimeMs);
+        const askedAtLeast = serverTimeAtLeast(progress, uptimeMs);
         const pageAfter = stamp =>
           written.filter(
             write =>
@@ -41,19 +41,19 @@ test('the cursor never passes a write that was not seen', () => {
           );
 
         // The second page is read later, and only looks past the first.
-        const first = pageAfter(position.cursor);
+        const first = pageAfter(progress.cursor);
         serverMs += tookMs;
         uptimeMs += tookMs;
         const answer = [
           ...first,
           ...pageAfter(
-            Math.max(position.cursor, ...first.map(write => write.stamp)),
+            Math.max(progress.cursor, ...first.map(write => write.stamp)),
           ),
         ];
 
         answer.forEach(write => seen.add(write));
         const newest = Math.max(0, ...answer.map(write => write.stamp));
-        position = advance(position, {
+        progress = advance(progress, {
           newest,
           uptimeMs,
           elapsedMs: tookMs,
@@ -61,7 +61,7 @@ test('the cursor never passes a write that was not seen', () => {
         });
         expect(
           written.filter(
-            write => write.stamp <= position.cursor && !seen.has(write),
+            write => write.stamp <= progress.cursor && !seen.has(write),
           ),
         ).toEqual([]);
       }
@@ -71,7 +71,7 @@ test('the cursor never passes a write that was not seen', () => {
 });
 
 test('once nothing can be committing, the newest write is not read again', () => {
-  const heard = advance(positionAt(0), {
+  const heard = advance(syncProgressAt(0), {
     newest: EPOCH,
     uptimeMs: 0,
     elapsedMs: 0,

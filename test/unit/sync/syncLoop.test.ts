@@ -1,12 +1,11 @@
 import { createSimulatedDevice } from '../../../dev/hardware/simulatedDevice';
 import { HOUR_MS } from '../../../domain/time/durations';
+import { phoneLoop } from '../../../src/runtime/phoneLoop';
+import { syncLoop } from '../../../src/runtime/sync/syncLoop';
 import { createStore } from '../../../src/store/createStore';
-import { phoneChanged } from '../../../src/store/slices/phoneSlice';
-import {
-  selectLiveMobile,
-  selectSyncStatus,
-} from '../../../src/store/sync/selectors';
-import { syncLoop } from '../../../src/store/sync/syncLoop';
+import { selectLiveMobile } from '../../../src/store/selectors/checkSelectors';
+import { selectSyncStatus } from '../../../src/store/selectors/syncSelectors';
+import { clockTicked } from '../../../src/store/slices/phoneSlice';
 import { aMobileCheck, MORNING } from '../../support/checks';
 
 const wait = seconds => jest.advanceTimersByTimeAsync(seconds * 1000);
@@ -22,18 +21,20 @@ async function synced() {
     changedAfter: jest.fn(async () => []),
     observeAfter: jest.fn(() => jest.fn()),
   };
+  const { device, set } = createSimulatedDevice();
   const adapters = {
-    device: createSimulatedDevice().device,
-    backend: { checks: feed },
+    device,
+    backend: { checks: feed, setOnline: async () => {} },
   };
   const store = createStore(adapters);
+  phoneLoop(store, adapters);
   syncLoop(store, adapters);
   await wait(0);
   return {
     feed,
     store,
     polls: () => feed.changedAfter.mock.calls.length,
-    set: changes => store.dispatch(phoneChanged(changes)),
+    set,
   };
 }
 
@@ -83,7 +84,7 @@ test('offline a check expires unaided; hours later only what is live is read', a
   const { feed, store, set } = await synced();
   set({ online: false });
   jest.setSystemTime(aMobileCheck().expiresAt);
-  set({ now: Date.now() });
+  store.dispatch(clockTicked(Date.now()));
   expect(selectLiveMobile(store.getState())).toEqual([]);
 
   feed.open.mockClear();
@@ -98,12 +99,12 @@ test('offline a check expires unaided; hours later only what is live is read', a
 describe('once a change has been heard live', () => {
   async function withClockOffBy(offsetMs) {
     jest.setSystemTime(MORNING + offsetMs);
-    const { feed, store, set } = await synced();
+    const { feed, store } = await synced();
     return (id, at, clockAt = at + offsetMs) => {
       const hear = feed.observeAfter.mock.calls[0][1];
       jest.setSystemTime(clockAt);
       hear([aMobileCheck({ id, reportedAt: at, updatedAt: at })]);
-      set({ now: clockAt });
+      store.dispatch(clockTicked(clockAt));
       return selectLiveMobile(store.getState()).map(check => check.id);
     };
   }

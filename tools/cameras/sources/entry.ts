@@ -1,5 +1,5 @@
 import { shown } from '../../files/cells';
-import type { Cells } from './columns';
+import type { Cells } from '../values/columns';
 
 /** What a file says about one camera, still as text. Every format gives these. */
 export interface Entry {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Row } from '../../files/rows';
 import { rowReader } from '../../files/table';
-import { CAMERA_LAYOUT } from './columns';
+import { CAMERA_LAYOUT } from '../values/columns';
 import type { Entry, Findings } from './entry';
 import { asTags, tagsSchema, wellFormed, type JsonItem } from './jsonItems';
 import {

@@ -1,9 +1,9 @@
 import type { Point } from '../../../domain/geo/sphere';
+import type { Cells } from '../values/columns';
 import { roadNamedIn } from '../values/names';
-import type { Cells } from './columns';
 import type { Entry, Findings } from './entry';
-import type { OsmData, OsmNode, OsmRelation, Tags } from './osmData';
 import { coursesOf, sureHeading } from './osmCourses';
+import type { OsmData, OsmNode, OsmRelation, Tags } from './osmData';
 import { limitCells } from './osmLimits';
 
 export const placeCells = (start: Point, end?: Point): Cells => ({

@@ -1,4 +1,4 @@
-import type { Cells } from './columns';
+import type { Cells } from '../values/columns';
 import type { Tags } from './osmData';
 
 const ZONE_LIMITS = new Map([

@@ -6,7 +6,7 @@ import {
   splitAtHeader,
   unreadTitles,
 } from '../../files/table';
-import { CAMERA_LAYOUT } from './columns';
+import { CAMERA_LAYOUT } from '../values/columns';
 import type { Entry, Findings } from './entry';
 
 const isCoordinate = (cell = '') =>

@@ -11,7 +11,7 @@ import {
 import { numberIn, shown } from '../../files/cells';
 import { unguardText } from '../../files/spreadsheetText';
 import { bareWord } from '../../files/table';
-import type { Cells, Column } from '../sources/columns';
+import type { Cells, Column } from './columns';
 
 const PLACEHOLDER = /^([-–—?]|#?n\/?a|n\.?v\.?t\.?|null|nan|none|onbekend)$/i;
 

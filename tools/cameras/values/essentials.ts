@@ -3,7 +3,7 @@ import type { Point } from '../../../domain/geo/sphere';
 import { CHECK_TYPES, type CheckType } from '../../../domain/records/check';
 import { numberIn, shown } from '../../files/cells';
 import { bareWord } from '../../files/table';
-import type { Cells, Column } from '../sources/columns';
+import type { Cells, Column } from './columns';
 import { filled } from './details';
 
 /** Thrown for an entry that gives no camera; the rest of its file still counts. */

@@ -1,4 +1,4 @@
-import type { Cells } from '../sources/columns';
+import type { Cells } from './columns';
 
 const ROAD = /(?<![\p{L}\d])(?:[ANS][ -]?|[ans])\d{1,3}(?![\p{L}\d])/u;
 const SATNAV_LIMIT = /@ ?(\d+)(?: ?km\/?[hu])?/i;

@@ -7,9 +7,9 @@ import { toast } from '../../../components/common/Toasts';
 import { ConfirmSheet } from '../../../components/modals/ConfirmSheet';
 import { useRequest } from '../../../hooks/useRequest';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
-import { selectUnsentCount } from '../../../store/outbox/selectors';
-import { deleteAccount, signOut } from '../../../store/session/accountActions';
+import { selectUnsentCount } from '../../../store/selectors/outboxSelectors';
 import { selectProfile } from '../../../store/slices/sessionSlice';
+import { deleteAccount, signOut } from '../../../store/thunks/accountThunks';
 import { RenameSheet } from './RenameSheet';
 
 function DeleteAccountSheet({ onClose }: { onClose: () => void }) {

@@ -11,8 +11,8 @@ import { FormField } from '../../../components/common/FormField';
 import { Column } from '../../../components/common/Layout';
 import { useRequest } from '../../../hooks/useRequest';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
-import { signInByLink } from '../../../store/session/accountActions';
 import { sessionChanged } from '../../../store/slices/sessionSlice';
+import { signInByLink } from '../../../store/thunks/accountThunks';
 import { emailInput } from './accountInputs';
 
 /** Finishes a sign-in by link. Another phone than the one that asked needs the address. */

@@ -9,8 +9,8 @@ import { Hero } from '../../../components/common/Hero';
 import { Column } from '../../../components/common/Layout';
 import { ProfileStats } from '../../../components/common/ProfileStats';
 import { useStoreValue } from '../../../hooks/useStore';
+import { selectNow } from '../../../store/selectors/timeSelectors';
 import { selectIsOnline } from '../../../store/slices/phoneSlice';
-import { selectNow } from '../../../store/sync/selectors';
 import { selectProfile } from '../../../store/slices/sessionSlice';
 import { refusalText } from '../../../utils/failureText';
 

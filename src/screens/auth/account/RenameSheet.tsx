@@ -8,7 +8,7 @@ import { SubmitButton } from '../../../components/common/SubmitButton';
 import { toast } from '../../../components/common/Toasts';
 import { Sheet } from '../../../components/modals/Sheet';
 import { useRequest } from '../../../hooks/useRequest';
-import { rename } from '../../../store/session/accountActions';
+import { rename } from '../../../store/thunks/accountThunks';
 import { displayNameInput } from './accountInputs';
 
 const nameSchema = signUpSchema.pick({ displayName: true });

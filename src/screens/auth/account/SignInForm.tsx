@@ -20,7 +20,7 @@ import {
   mailSignInLink,
   signIn,
   signUp,
-} from '../../../store/session/accountActions';
+} from '../../../store/thunks/accountThunks';
 import { displayNameInput, emailInput } from './accountInputs';
 
 const MODES = ['signIn', 'signUp'] as const;

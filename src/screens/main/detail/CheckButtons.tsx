@@ -14,9 +14,9 @@ import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
 import {
   selectHasDone,
   selectMayWithdraw,
-} from '../../../store/outbox/selectors';
-import { openShareSheet } from '../../../store/shareActions';
+} from '../../../store/selectors/outboxSelectors';
 import { selectIsSessionKnown } from '../../../store/slices/sessionSlice';
+import { openShareSheet } from '../../../store/thunks/shareThunks';
 import { shareText } from '../../../utils/checkWording';
 import { obstacleText } from '../../../utils/obstacleText';
 import { WithdrawSheet } from '../report/WithdrawSheet';

@@ -11,7 +11,7 @@ import { Column, layout, Row } from '../../../components/common/Layout';
 import { StatsCard } from '../../../components/common/StatsCard';
 import { usePalette } from '../../../contexts/PaletteContext';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectMotion } from '../../../store/drive/selectors';
+import { selectMotion } from '../../../store/selectors/driveSelectors';
 import { headlineOf } from '../../../utils/checkWording';
 import { distanceText } from '../../../utils/formatting';
 

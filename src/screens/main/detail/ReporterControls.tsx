@@ -6,7 +6,7 @@ import { LinkRow, SwitchRow } from '../../../components/common/ActionRow';
 import { Card, Divider } from '../../../components/common/Card';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectUserId } from '../../../store/outbox/selectors';
+import { selectUserId } from '../../../store/selectors/outboxSelectors';
 
 /** Complaining about what another user wrote, and hiding it. */
 export function ReporterControls({ check }: { check: Check }) {

@@ -6,9 +6,9 @@ import type { Obstacle } from '../../../../domain/outbox/obstacles';
 import type { Check } from '../../../../domain/records/check';
 import type { VoteKind } from '../../../../domain/records/vote';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
-import { selectMotion } from '../../../store/drive/selectors';
-import { selectVoteObstacle } from '../../../store/outbox/selectors';
-import { castVote } from '../../../store/outbox/spotterActions';
+import { selectMotion } from '../../../store/selectors/driveSelectors';
+import { selectVoteObstacle } from '../../../store/selectors/outboxSelectors';
+import { castVote } from '../../../store/thunks/spotterThunks';
 
 /** Casting votes on one check, and what stands in their way. */
 export function useVoting(check: Check) {

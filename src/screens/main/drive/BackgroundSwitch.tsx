@@ -4,10 +4,10 @@ import { SwitchRow } from '../../../components/common/ActionRow';
 import { Button } from '../../../components/common/Button';
 import { Column } from '../../../components/common/Layout';
 import { Sheet } from '../../../components/modals/Sheet';
+import { BackgroundPoints } from '../../../components/onboarding/BackgroundPoints';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
-import { switchBackground } from '../../../store/drive/driveActions';
-import { openSystemSettings } from '../../../store/phoneActions';
-import { BackgroundPoints } from '../../auth/BackgroundPoints';
+import { openSystemSettings } from '../../../store/thunks/permissionThunks';
+import { switchBackground } from '../../../store/thunks/serviceThunks';
 
 function DisclosureSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function BackgroundSwitch({ hasBanner }: { hasBanner?: boolean }) {
   const dispatch = useStoreDispatch();
   const isOn = useStoreValue(state => state.preferences.background);
   const hasAlways = useStoreValue(
-    state => state.phone.access?.location === 'always',
+    state => state.phone.permissions?.location === 'always',
   );
   const [isDisclosing, setDisclosing] = useState(false);
   const whenOn = hasAlways ? 'onText' : 'waitingText';

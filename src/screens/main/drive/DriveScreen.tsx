@@ -3,8 +3,11 @@ import { useEffect } from 'react';
 import { StatusBar } from 'react-native';
 import { Stage } from '../../../components/common/Stage';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
-import { selectFullWarning } from '../../../store/drive/selectors';
-import { driveChanged } from '../../../store/slices/driveSlice';
+import {
+  selectFullWarning,
+  selectPhase,
+} from '../../../store/selectors/driveSelectors';
+import { dashboardFocusChanged } from '../../../store/slices/driveSlice';
 import { instrumentPaint } from '../../../theme/instruments';
 import { ReportButtons } from '../report/ReportButtons';
 import { CruiseCards } from './cruise/CruiseCards';
@@ -15,9 +18,9 @@ import { WarningGauges } from './warning/WarningGauges';
 function WhileInView() {
   const dispatch = useStoreDispatch();
   useEffect(() => {
-    dispatch(driveChanged({ isDashboardShown: true }));
+    dispatch(dashboardFocusChanged(true));
     return () => {
-      dispatch(driveChanged({ isDashboardShown: false }));
+      dispatch(dashboardFocusChanged(false));
     };
   }, [dispatch]);
   return <StatusBar barStyle="light-content" />;
@@ -27,14 +30,14 @@ const reportButtons = <ReportButtons />;
 
 export function DriveScreen() {
   const isFocused = useIsFocused();
-  const pace = useStoreValue(state => state.drive.pace);
+  const phase = useStoreValue(selectPhase);
   const warning = useStoreValue(selectFullWarning);
   return (
     <>
       {isFocused && <WhileInView />}
       <Stage
         isAboveTabs
-        scene={warning ? 'warning' : pace}
+        scene={warning ? 'warning' : phase}
         ground={instrumentPaint.ground[warning?.check.type ?? 'cruise']}
         isBare={warning !== undefined}
         lead={warning ? <Countdown warning={warning} /> : <SpeedHero />}

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { CHECK_ICONS } from '../../../components/checks/checkIcons';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { IconDisc } from '../../../components/common/IconDisc';
-import { CHECK_ICONS } from '../../../components/checks/checkIcons';
 import { Column, Row } from '../../../components/common/Layout';
 import { GaugeLabel } from '../../../components/instruments/GaugeLabel';
 import { PlaceLine } from '../../../components/instruments/PlaceLine';
 import { themedStyles, usePalette } from '../../../contexts/PaletteContext';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
-import { answerStillThere } from '../../../store/drive/afterPassing';
-import { selectQuestion } from '../../../store/drive/selectors';
+import { selectQuestion } from '../../../store/selectors/driveSelectors';
+import { answerStillThere } from '../../../store/thunks/spotterThunks';
 
 export function StillThere() {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
 import {
   selectOverlayWarning,
   selectQuestion,
-} from '../../../store/drive/selectors';
-import { driveChanged } from '../../../store/slices/driveSlice';
+} from '../../../store/selectors/driveSelectors';
+import { overlayClosed } from '../../../store/slices/driveSlice';
 import { instrumentPaint } from '../../../theme/instruments';
 import { radius, shadow, size, space } from '../../../theme/metrics';
 import { StillThere } from './StillThere';
@@ -25,7 +25,7 @@ function ClosableWarning({ warning }: { warning: Warning }) {
       icon="close"
       label={t('drive.warning.hide')}
       color={instrumentPaint.ink}
-      onPress={() => dispatch(driveChanged({ closedOverlay: warning }))}
+      onPress={() => dispatch(overlayClosed(warning))}
     />
   );
   return <WarningStrip warning={warning} action={close} />;

@@ -9,8 +9,8 @@ import { usePalette } from '../../../contexts/PaletteContext';
 import { useOpenCheck } from '../../../hooks/useOpenCheck';
 import { useStoreDispatch } from '../../../hooks/useStore';
 import { useValueInView } from '../../../hooks/useValueInView';
-import { selectNow } from '../../../store/sync/selectors';
-import { refreshChecks } from '../../../store/sync/refreshChecks';
+import { selectNow } from '../../../store/selectors/timeSelectors';
+import { refreshChecks } from '../../../store/thunks/syncThunks';
 import { size, space } from '../../../theme/metrics';
 import { useHeldUnderFinger } from './useHeldUnderFinger';
 

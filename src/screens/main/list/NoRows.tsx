@@ -4,7 +4,7 @@ import { CHECK_ICONS } from '../../../components/checks/checkIcons';
 import { BlankState, BusyState } from '../../../components/common/BlankState';
 import { Button } from '../../../components/common/Button';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectFirstSyncStatus } from '../../../store/sync/firstSyncStatus';
+import { selectFirstSyncStatus } from '../../../store/selectors/syncSelectors';
 import { RetrySyncButton } from '../RetrySyncButton';
 
 interface Props {

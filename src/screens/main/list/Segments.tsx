@@ -5,7 +5,7 @@ import { Row } from '../../../components/common/Layout';
 import { Tappable } from '../../../components/common/Tappable';
 import { themedStyles, usePalette } from '../../../contexts/PaletteContext';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectFirstSyncStatus } from '../../../store/sync/firstSyncStatus';
+import { selectFirstSyncStatus } from '../../../store/selectors/syncSelectors';
 import { radius, size, space } from '../../../theme/metrics';
 
 interface Props {

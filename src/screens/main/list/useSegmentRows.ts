@@ -6,10 +6,14 @@ import { filterChecks } from '../../../../domain/lists/filters';
 import { orderOf, sortChecks } from '../../../../domain/lists/sorting';
 import type { Check, CheckType } from '../../../../domain/records/check';
 import { useValueInView } from '../../../hooks/useValueInView';
-import { selectMotion } from '../../../store/drive/selectors';
-import { selectHasPosition } from '../../../store/positionSelectors';
-import { selectCameras } from '../../../store/sync/selectors';
-import { selectShownMobile } from '../../../store/sync/shownMobile';
+import {
+  selectCameras,
+  selectShownMobile,
+} from '../../../store/selectors/checkSelectors';
+import {
+  selectMotion,
+  selectHasPosition,
+} from '../../../store/selectors/driveSelectors';
 
 /** Distances are measured afresh after this far, rather than at every fix. */
 const REMEASURE_AFTER_M = 100;

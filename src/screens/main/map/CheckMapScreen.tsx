@@ -8,13 +8,13 @@ import {
 import type { Point } from '../../../../domain/geo/sphere';
 import { frameAround, WHOLE_COUNTRY } from '../../../../domain/maps/bounds';
 import type { Cluster } from '../../../../domain/maps/clusterer';
-import { frameThatParts } from '../../../../domain/maps/frameThatParts';
+import { zoomToSeparate } from '../../../../domain/maps/zoomToSeparate';
 import type { Check } from '../../../../domain/records/check';
 import { Column, Row } from '../../../components/common/Layout';
 import { BaseMap, type MapHandle } from '../../../components/maps/BaseMap';
 import { themedStyles } from '../../../contexts/PaletteContext';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectMotion } from '../../../store/drive/selectors';
+import { selectMotion } from '../../../store/selectors/driveSelectors';
 import { space } from '../../../theme/metrics';
 import { ChecksLayer } from './ChecksLayer';
 import { Legend, LEGEND_HEIGHT } from './Legend';
@@ -48,7 +48,7 @@ export function CheckMapScreen() {
 
   const openCluster = useCallback((cluster: Cluster) => {
     const members = cluster.members();
-    const frame = frameThatParts(members);
+    const frame = zoomToSeparate(members);
     if (frame) {
       map.current?.show(frame);
     } else {

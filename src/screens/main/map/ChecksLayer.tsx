@@ -8,9 +8,12 @@ import { HOUR_MS } from '../../../../domain/time/durations';
 import { SceneMarkers } from '../../../components/maps/SceneMarkers';
 import { useOpenCheck } from '../../../hooks/useOpenCheck';
 import { useValueInView } from '../../../hooks/useValueInView';
+import {
+  selectCameras,
+  selectShownMobile,
+} from '../../../store/selectors/checkSelectors';
+import { selectNow } from '../../../store/selectors/timeSelectors';
 import type { StoreState } from '../../../store/store.types';
-import { selectCameras, selectNow } from '../../../store/sync/selectors';
-import { selectShownMobile } from '../../../store/sync/shownMobile';
 
 interface Props {
   bounds: Bounds;

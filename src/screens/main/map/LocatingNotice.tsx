@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/common/Banner';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectHasPosition } from '../../../store/positionSelectors';
+import { selectHasPosition } from '../../../store/selectors/driveSelectors';
 import { selectMayLocate } from '../../../store/slices/phoneSlice';
 import { AllowLocationButton } from '../AllowLocationButton';
 

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/common/Banner';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectFirstSyncStatus } from '../../../store/sync/firstSyncStatus';
-import { selectCameras, selectLiveMobile } from '../../../store/sync/selectors';
+import {
+  selectCameras,
+  selectLiveMobile,
+} from '../../../store/selectors/checkSelectors';
+import { selectFirstSyncStatus } from '../../../store/selectors/syncSelectors';
 import { RetrySyncButton } from '../RetrySyncButton';
 import { SyncBanner } from '../SyncBanner';
 

@@ -4,7 +4,7 @@ import { CheckCard } from '../../../components/checks/CheckCard';
 import { Sheet } from '../../../components/modals/Sheet';
 import { useOpenCheck } from '../../../hooks/useOpenCheck';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectNow } from '../../../store/sync/selectors';
+import { selectNow } from '../../../store/selectors/timeSelectors';
 
 /** More than any junction has; only a faulty import piles up more. */
 const MAX_CARDS = 50;

@@ -1,8 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { toast } from '../../../components/common/Toasts';
 import { i18n } from '../../../content/i18n';
-import { useStoreValue } from '../../../hooks/useStore';
-import type { OutboxNews } from '../../../store/slices/outboxSlice';
+import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
+import { listen } from '../../../store/listen';
+import {
+  outcomeReached,
+  type OutboxEvent,
+} from '../../../store/slices/outboxSlice';
 import { selectIsOnline } from '../../../store/slices/phoneSlice';
 import { refusalText } from '../../../utils/failureText';
 
@@ -15,43 +19,43 @@ const TONES = {
 } as const;
 
 function toastOf(
-  news: OutboxNews,
+  outcome: OutboxEvent,
   isOnline: boolean,
 ): Parameters<typeof toast> {
-  const deed = i18n.t(`report.deed.${news.deed}`);
-  if (news.event === 'refused') {
+  const contribution = i18n.t(`report.contribution.${outcome.contribution}`);
+  if (outcome.event === 'refused') {
     return [
       'danger',
-      i18n.t('report.news.refused', { deed }),
-      refusalText(news.refusal),
+      i18n.t('report.news.refused', { contribution }),
+      refusalText(outcome.refusal),
     ];
   }
-  if (news.event === 'accepted') {
+  if (outcome.event === 'accepted') {
     return [
       'good',
-      i18n.t(`report.accepted.${news.deed}`),
+      i18n.t(`report.accepted.${outcome.contribution}`),
       i18n.t('report.accepted.thanks'),
     ];
   }
-  const event = news.event === 'pending' && isOnline ? 'sending' : news.event;
+  const event =
+    outcome.event === 'pending' && isOnline ? 'sending' : outcome.event;
   return [
-    TONES[news.event],
-    i18n.t(`report.news.${event}.title`, { deed }),
+    TONES[outcome.event],
+    i18n.t(`report.news.${event}.title`, { contribution }),
     i18n.t(`report.news.${event}.text`),
   ];
 }
 
 /** Tells what became of a report or vote, on whichever screen is open by then. */
 export function OutboxToasts() {
-  const news = useStoreValue(state => state.outbox.news);
+  const dispatch = useStoreDispatch();
   const isOnline = useStoreValue(selectIsOnline);
-  const tell = useEffectEvent((latest: OutboxNews) =>
-    toast(...toastOf(latest, isOnline)),
+  const tell = useEffectEvent((outcome: OutboxEvent) =>
+    toast(...toastOf(outcome, isOnline)),
   );
-  useEffect(() => {
-    if (news) {
-      tell(news);
-    }
-  }, [news]);
+  useEffect(
+    () => listen({ dispatch }, outcomeReached, ({ payload }) => tell(payload)),
+    [dispatch],
+  );
   return null;
 }

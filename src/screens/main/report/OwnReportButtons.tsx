@@ -9,8 +9,8 @@ import { useStoreValue } from '../../../hooks/useStore';
 import {
   selectMayWithdraw,
   selectUserId,
-} from '../../../store/outbox/selectors';
-import { selectNow } from '../../../store/sync/selectors';
+} from '../../../store/selectors/outboxSelectors';
+import { selectNow } from '../../../store/selectors/timeSelectors';
 import { WithdrawSheet } from './WithdrawSheet';
 
 /** What a reporter can still do with a live report; nothing for anyone else. */

@@ -8,12 +8,12 @@ import { Card } from '../../../components/common/Card';
 import { Column } from '../../../components/common/Layout';
 import { GroupHeading } from '../../../components/common/RowGroup';
 import { useStoreValue } from '../../../hooks/useStore';
-import { useOwnReportsQuery } from '../../../store/outbox/ownReports';
 import {
   selectOwnActions,
   selectOwnReceipts,
   selectUserId,
-} from '../../../store/outbox/selectors';
+} from '../../../store/selectors/outboxSelectors';
+import { useOwnReportsQuery } from '../../../store/slices/ownReportsData';
 import { selectIsOnline } from '../../../store/slices/phoneSlice';
 import { PastReportCard } from './PastReportCard';
 import { QueuedCard } from './QueuedCard';

@@ -8,7 +8,7 @@ import { Row } from '../../../components/common/Layout';
 import { Tappable } from '../../../components/common/Tappable';
 import { usePalette } from '../../../contexts/PaletteContext';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectHoldUps } from '../../../store/outbox/selectors';
+import { selectDelayedStates } from '../../../store/selectors/outboxSelectors';
 import { radius, size, space } from '../../../theme/metrics';
 import { QUEUE_LOOKS, QUEUE_STATES } from './queueLooks';
 
@@ -17,7 +17,7 @@ export function QueueHint() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { accents, isDark } = usePalette();
-  const states = useStoreValue(selectHoldUps, shallowEqual);
+  const states = useStoreValue(selectDelayedStates, shallowEqual);
   const worst = QUEUE_STATES.find(state => states.includes(state));
   if (!worst) {
     return null;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_ATTEMPTS } from '../../../../domain/outbox/attempts';
 import {
-  deedOf,
+  contributionOf,
   type PendingAction,
 } from '../../../../domain/outbox/pendingAction';
 import { RoadShield } from '../../../components/checks/RoadShield';
@@ -11,10 +11,10 @@ import { Button } from '../../../components/common/Button';
 import { Card, Divider } from '../../../components/common/Card';
 import { Column, layout, Row } from '../../../components/common/Layout';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
-import { discardAction, retryAction } from '../../../store/outbox/queueActions';
-import { selectShownState } from '../../../store/outbox/selectors';
+import { selectShownState } from '../../../store/selectors/outboxSelectors';
+import { selectNow } from '../../../store/selectors/timeSelectors';
 import { selectIsOnline } from '../../../store/slices/phoneSlice';
-import { selectNow } from '../../../store/sync/selectors';
+import { discardAction, retryAction } from '../../../store/thunks/queueThunks';
 import { headlineOf } from '../../../utils/checkWording';
 import { momentText } from '../../../utils/formatting';
 import { obstacleText } from '../../../utils/obstacleText';
@@ -123,7 +123,7 @@ export function QueuedCard({ action }: Props) {
     <Card edge={QUEUE_LOOKS[shown].accent}>
       <Row wrap>
         <AppText variant="secondary" muted style={layout.grow}>
-          {t(`report.deed.${deedOf(action)}`)} ·{' '}
+          {t(`report.contribution.${contributionOf(action)}`)} ·{' '}
           {momentText(action.createdAt, now)}
         </AppText>
         <Badge label={t(`report.state.${shown}`)} {...QUEUE_LOOKS[shown]} />

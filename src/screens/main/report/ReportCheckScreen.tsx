@@ -12,7 +12,7 @@ import { Choice } from '../../../components/common/Choice';
 import { FormField } from '../../../components/common/FormField';
 import { MapPage } from '../../../components/maps/MapPage';
 import { useStoreDispatch } from '../../../hooks/useStore';
-import { queueReport } from '../../../store/outbox/spotterActions';
+import { queueReport } from '../../../store/thunks/spotterThunks';
 import type { ScreenProps } from '../../../types/routes.types';
 import { LeaveGuard } from '../../LeaveGuard';
 import { PinCaption } from './PinCaption';

@@ -6,7 +6,7 @@ import type { ReportFormInput } from '../../../../domain/outbox/reportForm';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectReportObstacle } from '../../../store/outbox/selectors';
+import { selectReportObstacle } from '../../../store/selectors/outboxSelectors';
 import { obstacleText } from '../../../utils/obstacleText';
 
 export function ReportFooter({ onSubmit }: { onSubmit: () => void }) {

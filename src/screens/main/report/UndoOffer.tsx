@@ -9,10 +9,10 @@ import { Column, layout, Row } from '../../../components/common/Layout';
 import { toast } from '../../../components/common/Toasts';
 import { usePalette } from '../../../contexts/PaletteContext';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
-import { selectHeldAction } from '../../../store/outbox/selectors';
-import { undoReportHere } from '../../../store/outbox/spotterActions';
-import { every } from '../../../store/subscriptions';
+import { selectHeldAction } from '../../../store/selectors/outboxSelectors';
+import { undoReportHere } from '../../../store/thunks/spotterThunks';
 import { radius } from '../../../theme/metrics';
+import { every } from '../../../utils/disposables';
 
 function useSecondsLeft(): number {
   const dueAt = useStoreValue(state => selectHeldAction(state)?.dueAt ?? 0);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Check } from '../../../../domain/records/check';
 import { ConfirmSheet } from '../../../components/modals/ConfirmSheet';
 import { useStoreDispatch } from '../../../hooks/useStore';
-import { castVote } from '../../../store/outbox/spotterActions';
+import { castVote } from '../../../store/thunks/spotterThunks';
 import { toastObstacle } from './toastObstacle';
 
 export function WithdrawSheet({

@@ -6,7 +6,7 @@ import type { Point } from '../../../../domain/geo/sphere';
 import { reportFormSchema } from '../../../../domain/outbox/reportForm';
 import { provinceAt } from '../../../../domain/places/provinceAt';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectMotion } from '../../../store/drive/selectors';
+import { selectMotion } from '../../../store/selectors/driveSelectors';
 
 /** The Report form's state, with a province that follows the pin. */
 export function useReportForm(heldAt: Motion | null) {

@@ -4,8 +4,8 @@ import { CheckCard } from '../../../components/checks/CheckCard';
 import { Button } from '../../../components/common/Button';
 import { layout, Row } from '../../../components/common/Layout';
 import { useStoreValue } from '../../../hooks/useStore';
-import { moderate } from '../../../store/moderation/moderationData';
-import { selectNow } from '../../../store/sync/selectors';
+import { selectNow } from '../../../store/selectors/timeSelectors';
+import { moderate } from '../../../store/thunks/moderationThunks';
 import { DestructiveButton } from '../DestructiveButton';
 import { useModeration } from '../useModeration';
 

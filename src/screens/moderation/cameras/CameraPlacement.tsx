@@ -12,7 +12,7 @@ import { Column } from '../../../components/common/Layout';
 import { FieldError } from '../../../components/common/TextField';
 import { PlaceMap } from '../../../components/maps/PlaceMap';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectMotion } from '../../../store/drive/selectors';
+import { selectMotion } from '../../../store/selectors/driveSelectors';
 import { radius } from '../../../theme/metrics';
 
 const EDIT = { shouldDirty: true };

@@ -13,7 +13,7 @@ import { SubmitButton } from '../../../components/common/SubmitButton';
 import { toast } from '../../../components/common/Toasts';
 import { Sheet } from '../../../components/modals/Sheet';
 import { useRequest } from '../../../hooks/useRequest';
-import { cameraSaver } from '../../../store/moderation/moderationData';
+import { cameraSaver } from '../../../store/thunks/moderationThunks';
 import { RoadFields } from '../../main/report/RoadFields';
 import { CameraPlacement } from './CameraPlacement';
 

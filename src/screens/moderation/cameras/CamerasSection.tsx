@@ -7,7 +7,7 @@ import { Button } from '../../../components/common/Button';
 import { Column } from '../../../components/common/Layout';
 import { TextField } from '../../../components/common/TextField';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectCameras } from '../../../store/sync/selectors';
+import { selectCameras } from '../../../store/selectors/checkSelectors';
 import { SyncBanner } from '../../main/SyncBanner';
 import { CardList } from '../CardList';
 import { CameraCard } from './CameraCard';

@@ -7,7 +7,7 @@ import {
 import { BlankState } from '../../../components/common/BlankState';
 import { Choice } from '../../../components/common/Choice';
 import { Column } from '../../../components/common/Layout';
-import { useInboxInfiniteQuery } from '../../../store/moderation/moderationData';
+import { useInboxInfiniteQuery } from '../../../store/slices/moderationData';
 import type { InboxFilter } from '../../../types/moderation.types';
 import { PagedList } from '../PagedList';
 import { SuggestionCard } from './SuggestionCard';

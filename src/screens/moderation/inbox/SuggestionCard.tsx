@@ -6,7 +6,7 @@ import { Badge } from '../../../components/common/Badge';
 import { Card } from '../../../components/common/Card';
 import { Chip, ChipRow } from '../../../components/common/Chip';
 import { layout, Row } from '../../../components/common/Layout';
-import { moderate } from '../../../store/moderation/moderationData';
+import { moderate } from '../../../store/thunks/moderationThunks';
 import { dateTimeText } from '../../../utils/formatting';
 import { useModeration } from '../useModeration';
 

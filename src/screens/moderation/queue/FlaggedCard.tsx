@@ -6,10 +6,10 @@ import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
 import { Row } from '../../../components/common/Layout';
 import { useStoreValue } from '../../../hooks/useStore';
-import { useUserProfileQuery } from '../../../store/moderation/moderationData';
-import { selectNow } from '../../../store/sync/selectors';
+import { selectNow } from '../../../store/selectors/timeSelectors';
+import { useUserProfileQuery } from '../../../store/slices/moderationData';
+import { ReviewButtons } from '../ReviewButtons';
 import { UserRow } from '../users/UserRow';
-import { ReviewButtons } from './ReviewButtons';
 
 export function FlaggedCard({ check }: { check: Check }) {
   const { t } = useTranslation();

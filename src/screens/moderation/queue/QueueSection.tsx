@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { BlankState } from '../../../components/common/BlankState';
-import { useFlaggedInfiniteQuery } from '../../../store/moderation/moderationData';
+import { useFlaggedInfiniteQuery } from '../../../store/slices/moderationData';
 import { PagedList } from '../PagedList';
 import { FlaggedCard } from './FlaggedCard';
 

@@ -14,7 +14,7 @@ import { SubmitButton } from '../../../components/common/SubmitButton';
 import { toast } from '../../../components/common/Toasts';
 import { Sheet } from '../../../components/modals/Sheet';
 import { useRequest } from '../../../hooks/useRequest';
-import { moderate } from '../../../store/moderation/moderationData';
+import { moderate } from '../../../store/thunks/moderationThunks';
 import { dateText, dateTimeText } from '../../../utils/formatting';
 
 const PRESETS = [

@@ -3,9 +3,9 @@ import { isLive, statusAt } from '../../../../domain/checks/liveness';
 import { CheckCard } from '../../../components/checks/CheckCard';
 import { AppText } from '../../../components/common/AppText';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectNow } from '../../../store/sync/selectors';
+import { selectNow } from '../../../store/selectors/timeSelectors';
 import type { PastReport } from '../../../types/backend.types';
-import { ReviewButtons } from '../queue/ReviewButtons';
+import { ReviewButtons } from '../ReviewButtons';
 
 export function HistoryCard({
   report: { check, merged },

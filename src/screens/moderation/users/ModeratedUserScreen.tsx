@@ -10,7 +10,7 @@ import { GroupHeading } from '../../../components/common/RowGroup';
 import {
   useUserProfileQuery,
   useUserReportsQuery,
-} from '../../../store/moderation/moderationData';
+} from '../../../store/slices/moderationData';
 import type { ScreenProps } from '../../../types/routes.types';
 import { LoadState } from '../LoadState';
 import { BanControls } from './BanControls';

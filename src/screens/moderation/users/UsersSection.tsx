@@ -13,7 +13,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import {
   useUserSearchQuery,
   useUsersInfiniteQuery,
-} from '../../../store/moderation/moderationData';
+} from '../../../store/slices/moderationData';
 import { space } from '../../../theme/metrics';
 import type { UserGroup } from '../../../types/moderation.types';
 import { CardList } from '../CardList';

@@ -1,11 +1,11 @@
 import { newAccount } from '../../../../domain/accounts/account';
+import { timingOf } from '../../../../domain/checks/lifetime';
 import { payloadSchemas } from '../../../../domain/contracts/callables';
 import { decideBan } from '../../../../domain/moderation/decideBan';
 import { decideReview } from '../../../../domain/moderation/decideReview';
 import { settleVerdict } from '../../../../domain/moderation/settleVerdict';
 import { voteId } from '../../../../domain/records/vote';
 import { decideReport } from '../../../../domain/reports/decideReport';
-import { timingOf } from '../../../../domain/reports/lifetime';
 import { mergeTarget } from '../../../../domain/reports/merging';
 import { decideVote } from '../../../../domain/votes/decideVote';
 

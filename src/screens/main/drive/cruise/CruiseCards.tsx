@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../../components/common/Card';
 import { useStoreValue } from '../../../../hooks/useStore';
-import { selectOutage } from '../../../../store/drive/healthSelectors';
-import { selectQuietWarning } from '../../../../store/drive/selectors';
+import { selectQuietWarning } from '../../../../store/selectors/driveSelectors';
+import { selectOutage } from '../../../../store/selectors/healthSelectors';
 import { space } from '../../../../theme/metrics';
 import { BackgroundSwitch } from '../BackgroundSwitch';
-import { Hindrances } from '../health/Hindrances';
+import { LimitationBanners } from '../health/LimitationBanners';
 import { ProblemBanner } from '../health/ProblemBanner';
 import { StillThere } from '../StillThere';
 import { WarningStrip } from '../warning/WarningStrip';
@@ -30,7 +30,7 @@ export function CruiseCards() {
       <SectionCard />
       {!outage && <NextCheckCard />}
       <QuietWarning />
-      <Hindrances />
+      <LimitationBanners />
       <DriveStats />
       <Card style={styles.switchCard}>
         <BackgroundSwitch hasBanner />

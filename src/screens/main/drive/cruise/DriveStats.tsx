@@ -4,8 +4,9 @@ import { DAY_MS } from '../../../../../domain/time/durations';
 import { StatsCard } from '../../../../components/common/StatsCard';
 import { usePreferences } from '../../../../hooks/usePreferences';
 import { useStoreValue } from '../../../../hooks/useStore';
-import { selectMobileCount } from '../../../../store/drive/selectors';
-import { selectNow, selectSyncedAt } from '../../../../store/sync/selectors';
+import { selectMobileCount } from '../../../../store/selectors/checkSelectors';
+import { selectSyncedAt } from '../../../../store/selectors/syncSelectors';
+import { selectNow } from '../../../../store/selectors/timeSelectors';
 import { ageText } from '../../../../utils/checkWording';
 
 const UNKNOWN = '–';

@@ -14,10 +14,10 @@ import { PlaceLine } from '../../../../components/instruments/PlaceLine';
 import { usePalette } from '../../../../contexts/PaletteContext';
 import { useStoreValue } from '../../../../hooks/useStore';
 import {
+  selectIsInSection,
   selectKnowsRoadAhead,
   selectNextCheck,
-  selectSection,
-} from '../../../../store/drive/selectors';
+} from '../../../../store/selectors/driveSelectors';
 import { numeralSize, signSize } from '../../../../theme/instruments';
 import { space } from '../../../../theme/metrics';
 
@@ -47,7 +47,7 @@ export function NextCheckCard() {
   const { accents, text, caption } = usePalette();
   const navigation = useNavigation();
   const next = useStoreValue(selectNextCheck);
-  const isInSection = useStoreValue(state => selectSection(state) !== null);
+  const isInSection = useStoreValue(selectIsInSection);
   if (!next) {
     return isInSection ? null : <NothingAhead />;
   }

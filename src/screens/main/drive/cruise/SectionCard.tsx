@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sectionEnd } from '../../../../../domain/checks/placement';
 import { metresBetween } from '../../../../../domain/geo/sphere';
-import { kmhOver } from '../../../../../domain/watch/speeding';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import { Column, layout, Row } from '../../../../components/common/Layout';
@@ -13,7 +12,7 @@ import { ProgressBar } from '../../../../components/instruments/ProgressBar';
 import { TooFast } from '../../../../components/instruments/TooFast';
 import { usePalette } from '../../../../contexts/PaletteContext';
 import { useStoreValue } from '../../../../hooks/useStore';
-import { selectSection } from '../../../../store/drive/selectors';
+import { selectSection } from '../../../../store/selectors/driveSelectors';
 import { numeralSize, signSize } from '../../../../theme/instruments';
 import { space } from '../../../../theme/metrics';
 import { distanceText } from '../../../../utils/formatting';
@@ -26,9 +25,8 @@ export function SectionCard() {
   if (!section) {
     return null;
   }
-  const { check, averageKmh, limitsKmh, remainingM } = section;
+  const { check, averageKmh, overKmh, limitsKmh, remainingM } = section;
   const lengthM = Math.max(1, metresBetween(check, sectionEnd(check) ?? check));
-  const overKmh = kmhOver(averageKmh, limitsKmh);
   return (
     <Card edge="section" accessible style={styles.card}>
       <Row>

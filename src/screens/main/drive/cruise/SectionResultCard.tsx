@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { kmhOver } from '../../../../../domain/watch/speeding';
 import { Badge } from '../../../../components/common/Badge';
 import { Card } from '../../../../components/common/Card';
 import { Row } from '../../../../components/common/Layout';
@@ -19,8 +18,7 @@ export function SectionResultCard() {
   if (!result) {
     return null;
   }
-  const { averageKmh, limitsKmh } = result;
-  const overKmh = kmhOver(averageKmh, limitsKmh);
+  const { averageKmh, overKmh, limitsKmh } = result;
   return (
     <Card edge="section" accessible role="status" style={styles.card}>
       <GaugeLabel color={accents.section.ink}>

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { Column, Row } from '../../../../components/common/Layout';
 import { SpeedDial } from '../../../../components/instruments/SpeedDial';
 import { SpeedTile } from '../../../../components/instruments/SpeedTile';
 import { useStoreValue } from '../../../../hooks/useStore';
 import {
-  selectSection,
+  selectIsInSection,
+  selectOverKmh,
   selectSpeedKmh,
-} from '../../../../store/drive/selectors';
+} from '../../../../store/selectors/driveSelectors';
 import { numeralSize } from '../../../../theme/instruments';
 import { StatusLine } from '../health/StatusLine';
 import { useInstrumentSizes } from '../useInstrumentSizes';
@@ -17,18 +17,15 @@ const ROOMY_DIAL = 220;
 
 export function SpeedHero() {
   const speedKmh = useStoreValue(selectSpeedKmh);
-  // Only in a section is the limit known for the spot where the car is.
-  const sectionLimits = useStoreValue(
-    state => selectSection(state)?.limitsKmh,
-    shallowEqual,
-  );
+  const overKmh = useStoreValue(selectOverKmh);
+  const isInSection = useStoreValue(selectIsInSection);
   const { dial } = useInstrumentSizes();
-  const reading = { speedKmh, limitsKmh: sectionLimits ?? [] };
+  const reading = { speedKmh, overKmh };
   return (
     <Column gap="sm" style={styles.centred}>
       <StatusLine />
       <Row style={[styles.centred, { width: dial }]}>
-        {sectionLimits && dial < ROOMY_DIAL ? (
+        {isInSection && dial < ROOMY_DIAL ? (
           <SpeedTile {...reading} size={numeralSize.average} />
         ) : (
           <SpeedDial {...reading} diameter={dial} />

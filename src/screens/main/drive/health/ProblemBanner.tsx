@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import type { Problem } from '../../../../../domain/watch/health';
+import type { Problem } from '../../../../../domain/tracking/health';
 import { Banner } from '../../../../components/common/Banner';
 import { Button } from '../../../../components/common/Button';
 import type { IconName } from '../../../../components/common/Icon';
 import { layout, Row } from '../../../../components/common/Layout';
 import { useStoreDispatch, useStoreValue } from '../../../../hooks/useStore';
-import { askForWarnings } from '../../../../store/drive/driveActions';
-import { selectNow, selectSyncedAt } from '../../../../store/sync/selectors';
+import { selectSyncedAt } from '../../../../store/selectors/syncSelectors';
+import { selectNow } from '../../../../store/selectors/timeSelectors';
+import { askForWarnings } from '../../../../store/thunks/permissionThunks';
 import { momentText } from '../../../../utils/formatting';
 import { useRemedy } from './useRemedy';
 
@@ -40,7 +41,7 @@ export function ProblemBanner({
   );
   const mayAsk = useStoreValue(
     ({ phone }) =>
-      problem === 'noPermission' && phone.access?.location === 'denied',
+      problem === 'noPermission' && phone.permissions?.location === 'denied',
   );
   return (
     <Banner

@@ -4,11 +4,11 @@ import { Icon, type IconName } from '../../../../components/common/Icon';
 import { layout, Row } from '../../../../components/common/Layout';
 import { GaugeLabel } from '../../../../components/instruments/GaugeLabel';
 import { useStoreValue } from '../../../../hooks/useStore';
-import { selectWatchStatus } from '../../../../store/drive/healthSelectors';
+import { selectWarningStatus } from '../../../../store/selectors/healthSelectors';
 import { instrumentPaint } from '../../../../theme/instruments';
 import { radius, space } from '../../../../theme/metrics';
 
-const ICONS: Record<ReturnType<typeof selectWatchStatus>, IconName> = {
+const ICONS: Record<ReturnType<typeof selectWarningStatus>, IconName> = {
   on: 'check-circle',
   whileOpen: 'check-circle-outline',
   searching: 'gps-not-fixed',
@@ -20,7 +20,7 @@ const ICONS: Record<ReturnType<typeof selectWatchStatus>, IconName> = {
 /** Whether warnings are working. */
 export function StatusLine() {
   const { t } = useTranslation();
-  const status = useStoreValue(selectWatchStatus);
+  const status = useStoreValue(selectWarningStatus);
   const ink = status === 'off' ? instrumentPaint.onAlarm : instrumentPaint.ink;
   return (
     <Row

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { Problem } from '../../../../../domain/watch/health';
+import type { Problem } from '../../../../../domain/tracking/health';
 import { useStoreDispatch } from '../../../../hooks/useStore';
 import {
   allowNotifications,
-  startService,
-} from '../../../../store/drive/driveActions';
-import { openSystemSettings } from '../../../../store/phoneActions';
-import { refreshChecks } from '../../../../store/sync/refreshChecks';
+  openSystemSettings,
+} from '../../../../store/thunks/permissionThunks';
+import { startService } from '../../../../store/thunks/serviceThunks';
+import { refreshChecks } from '../../../../store/thunks/syncThunks';
 
 interface Remedy {
   label: string;

@@ -5,7 +5,6 @@ import type {
   SectionProgress,
   Warning,
 } from '../../../../../domain/drive/drive.types';
-import { kmhOver } from '../../../../../domain/watch/speeding';
 import { CHECK_ICONS } from '../../../../components/checks/checkIcons';
 import { Icon, type IconName } from '../../../../components/common/Icon';
 import { layout, Row } from '../../../../components/common/Layout';
@@ -16,7 +15,7 @@ import {
   Numeral,
 } from '../../../../components/instruments/Numeral';
 import { useStoreValue } from '../../../../hooks/useStore';
-import { selectAside } from '../../../../store/drive/selectors';
+import { selectAside } from '../../../../store/selectors/driveSelectors';
 import {
   instrumentPaint,
   numeralSize,
@@ -45,9 +44,9 @@ const Line = ({ icon, title, color, limitsKmh, children }: LineProps) => (
   </Row>
 );
 
-function Average({ averageKmh, limitsKmh }: SectionProgress) {
+function Average({ averageKmh, overKmh, limitsKmh }: SectionProgress) {
   const { t } = useTranslation();
-  const isOver = kmhOver(averageKmh, limitsKmh) > 0;
+  const isOver = overKmh > 0;
   const color = isOver ? alarm : ink;
   return (
     <Line

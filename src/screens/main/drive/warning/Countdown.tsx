@@ -11,7 +11,7 @@ import { DistanceNumeral } from '../../../../components/instruments/Numeral';
 import { PlaceLine } from '../../../../components/instruments/PlaceLine';
 import { ProgressBar } from '../../../../components/instruments/ProgressBar';
 import { useStoreValue } from '../../../../hooks/useStore';
-import { selectAside } from '../../../../store/drive/selectors';
+import { selectAside } from '../../../../store/selectors/driveSelectors';
 import { instrumentPaint, numeralSize } from '../../../../theme/instruments';
 import { useInstrumentSizes } from '../useInstrumentSizes';
 

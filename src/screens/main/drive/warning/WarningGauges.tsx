@@ -3,7 +3,10 @@ import { Row } from '../../../../components/common/Layout';
 import { LimitSigns } from '../../../../components/instruments/LimitSigns';
 import { SpeedTile } from '../../../../components/instruments/SpeedTile';
 import { useStoreValue } from '../../../../hooks/useStore';
-import { selectSpeedKmh } from '../../../../store/drive/selectors';
+import {
+  selectOverKmh,
+  selectSpeedKmh,
+} from '../../../../store/selectors/driveSelectors';
 import { numeralSize, signSize } from '../../../../theme/instruments';
 import { useInstrumentSizes } from '../useInstrumentSizes';
 import { Aside } from './Aside';
@@ -16,13 +19,14 @@ export function WarningGauges({
 }) {
   const { scale } = useInstrumentSizes();
   const speedKmh = useStoreValue(selectSpeedKmh);
+  const overKmh = useStoreValue(selectOverKmh);
   return (
     <>
       <Row gap="md">
         <LimitSigns limitsKmh={limitsKmh} size={signSize.warning * scale} />
         <SpeedTile
           speedKmh={speedKmh}
-          limitsKmh={limitsKmh}
+          overKmh={overKmh}
           size={numeralSize.speed * scale}
         />
       </Row>

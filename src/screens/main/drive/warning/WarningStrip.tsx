@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Warning } from '../../../../../domain/drive/drive.types';
-import { kmhOver } from '../../../../../domain/watch/speeding';
 import { CHECK_ICONS } from '../../../../components/checks/checkIcons';
 import { Icon, type IconName } from '../../../../components/common/Icon';
 import { Column, layout, Row } from '../../../../components/common/Layout';
@@ -11,7 +10,7 @@ import { LimitSigns } from '../../../../components/instruments/LimitSigns';
 import { DistanceNumeral } from '../../../../components/instruments/Numeral';
 import { TooFast } from '../../../../components/instruments/TooFast';
 import { useStoreValue } from '../../../../hooks/useStore';
-import { selectSpeedKmh } from '../../../../store/drive/selectors';
+import { selectOverKmh } from '../../../../store/selectors/driveSelectors';
 import {
   instrumentPaint,
   numeralSize,
@@ -41,9 +40,9 @@ function ForOthers({ check, distanceM }: Warning) {
   );
 }
 
-function ForDriver({ check, distanceM, limitsKmh }: Warning) {
+function ForDriver({ check, distanceM }: Warning) {
   const { t } = useTranslation();
-  const overKmh = kmhOver(useStoreValue(selectSpeedKmh), limitsKmh);
+  const overKmh = useStoreValue(selectOverKmh);
   return (
     <Column fill accessible>
       <Heading

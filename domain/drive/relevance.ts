@@ -1,0 +1,130 @@
+import { chordDeg } from '../checks/placement';
+import { KMH_PER_MPS } from '../geo/fix';
+import { angleBetweenDeg, RAD_PER_DEG, turnDeg } from '../geo/sphere';
+import type { Check } from '../records/check';
+import { turningDeg, type Scene } from './scene';
+import { sightAhead, type Sighting } from './sightings';
+
+// Is this check meant for this car? There is no road map, so each rule asks
+// whether some ordinary piece of road could bring the car to the check, facing
+// the way that the check faces.
+
+/** Wide, as a winding road can set off well away from the line to its end. */
+const OFF_ENTRY_DEG = 75;
+const BEND = { missM: 90, totalDeg: 65, arriveDeg: 28 };
+/** With little time left to find out, a sharper bend is believed too. */
+const LAST_CALL = { seconds: 11, arriveDeg: 50 };
+const CORNER = { distanceM: 150, arriveDeg: 70 };
+const LOOP = { distanceM: 180, missM: 50, leaveDeg: 80, turningDeg: 15 };
+const SECTION_ASIDE_M = 120;
+/** Any nearer, a car bound for the check would already be pointing its way. */
+const COMMITTED_SECONDS = 5;
+/** A car this slow, or braking this hard, may be about to turn. */
+const CORNERING_KMH = 45;
+const BRAKING_SHARE = 0.85;
+
+/** The circular arc from the car to a check. Turns to the left are negative. */
+interface Arc {
+  distanceM: number;
+  seconds: number;
+  /** From the car's course to the bearing of the check. */
+  leaveDeg: number;
+  /** From that bearing to the check's heading; on a true arc the same again. */
+  arriveDeg: number;
+  /** How far beside the check the best-fitting arc runs. */
+  missM: number;
+}
+
+export const entryDeg = (section: Check) =>
+  section.heading ?? chordDeg(section);
+
+const headingOf = (check: Check) =>
+  check.type === 'section' ? entryDeg(check) : check.heading;
+
+/** Does it check traffic on this course? Without a heading, it may. */
+export function facesCourse(
+  check: Check,
+  courseDeg: number,
+  toleranceDeg: number,
+): boolean {
+  const heading = headingOf(check);
+  return (
+    heading === null || angleBetweenDeg(courseDeg, heading) <= toleranceDeg
+  );
+}
+
+/** Does traffic on this course drive into the section, not out or across? */
+export const leadsInto = (section: Check, courseDeg: number) =>
+  facesCourse(section, courseDeg, OFF_ENTRY_DEG);
+
+function arcTo(
+  { check, distanceM, bearingDeg }: Sighting,
+  { car }: Scene,
+): Arc {
+  const leaveDeg = turnDeg(car.courseDeg ?? bearingDeg, bearingDeg);
+  const arriveDeg = turnDeg(bearingDeg, headingOf(check) ?? bearingDeg);
+  const skewRad = ((leaveDeg - arriveDeg) / 2) * RAD_PER_DEG;
+  return {
+    distanceM,
+    seconds: (distanceM * KMH_PER_MPS) / (car.speedKmh ?? 0),
+    leaveDeg,
+    arriveDeg,
+    missM: distanceM * Math.abs(Math.sin(skewRad)),
+  };
+}
+
+const isRoundBend = ({ seconds, leaveDeg, arriveDeg, missM }: Arc) =>
+  missM <= BEND.missM &&
+  Math.abs(leaveDeg + arriveDeg) <= BEND.totalDeg &&
+  Math.abs(arriveDeg) <=
+    (seconds <= LAST_CALL.seconds ? LAST_CALL : BEND).arriveDeg;
+
+function mayTurnOff({ car, leg }: Scene): boolean {
+  const brakingKmh = BRAKING_SHARE * (leg.to.odometer.stride?.speedKmh ?? 0);
+  return (car.speedKmh ?? 0) <= Math.max(CORNERING_KMH, brakingKmh);
+}
+
+const isRoundCorner = (arc: Arc, scene: Scene) =>
+  arc.distanceM <= CORNER.distanceM &&
+  arc.seconds >= COMMITTED_SECONDS &&
+  Math.abs(arc.arriveDeg) <= CORNER.arriveDeg &&
+  mayTurnOff(scene);
+
+/** A section's direction is rough, so any start near the car's own line will do. */
+const mayEnterSection = (check: Check, arc: Arc, { car }: Scene) =>
+  check.type === 'section' &&
+  leadsInto(check, car.courseDeg ?? entryDeg(check)) &&
+  arc.distanceM * Math.abs(Math.sin(arc.leaveDeg * RAD_PER_DEG)) <=
+    SECTION_ASIDE_M;
+
+/** Could a check ahead be meant for this car? Without a heading, it is. */
+export function mayBeForCar(sighting: Sighting, scene: Scene): boolean {
+  if (headingOf(sighting.check) === null) {
+    return true;
+  }
+  const arc = arcTo(sighting, scene);
+  return (
+    isRoundBend(arc) ||
+    isRoundCorner(arc, scene) ||
+    mayEnterSection(sighting.check, arc, scene)
+  );
+}
+
+const isRoundLoop = (arc: Arc, turnedDeg: number) =>
+  arc.seconds >= COMMITTED_SECONDS &&
+  arc.missM <= LOOP.missM &&
+  Math.sign(arc.leaveDeg) === Math.sign(turnedDeg);
+
+/** On a cloverleaf, a check lies off to the side until the last few seconds. */
+export function checksRoundLoop(scene: Scene): Sighting[] {
+  const turnedDeg = turningDeg(scene);
+  if (Math.abs(turnedDeg) < LOOP.turningDeg) {
+    return [];
+  }
+  return sightAhead(
+    scene.nearby.close,
+    scene,
+    LOOP.distanceM,
+    LOOP.leaveDeg,
+  ).filter(sighting => isRoundLoop(arcTo(sighting, scene), turnedDeg));
+}

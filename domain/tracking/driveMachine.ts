@@ -1,0 +1,147 @@
+import type { Motion } from '../drive/drive.types';
+import type { Fix } from '../geo/fix';
+import { msBetween, type ClockReading } from '../time/clock';
+import { hasDrivenOff, isDrivingSpeed, PARKED_AFTER_MS } from './parking';
+import { signalAfter, type Signal } from './signal';
+
+/** `idle` has not driven yet; `driving` lasts through jams and traffic lights. */
+export type Phase = 'idle' | 'driving' | 'parked';
+
+/** `dismissed` is the driver's own doing: Stop, in the notification. */
+export type ServiceState = 'off' | 'running' | 'dismissed' | 'failed';
+
+/** Only `transition` changes this. `health.ts` says when it is hindered. */
+export interface DriveStatus {
+  phase: Phase;
+  signal: Signal;
+  service: ServiceState;
+  isLocationOff: boolean;
+  /** The last fix that was trusted, however long ago that was. */
+  lastFix: { at: ClockReading; isMoving: boolean } | null;
+  /** Follows the car, and stays put while it is parked. */
+  parkingSpot: Fix | null;
+  fullPowerSince: ClockReading | null;
+  standingSince: ClockReading | null;
+}
+
+export type DriveTransition =
+  /** `motion` is null when the fix is not trusted. */
+  | { type: 'fixReceived'; at: ClockReading; fix: Fix; motion: Motion | null }
+  | { type: 'secondPassed'; at: ClockReading }
+  | { type: 'fullPowerStarted'; at: ClockReading }
+  | { type: 'appShown'; at: ClockReading }
+  | { type: 'watchEnded' }
+  | { type: 'locationSwitchedOff' }
+  | { type: 'serviceStarted' }
+  | { type: 'serviceChecked'; isRunning: boolean }
+  | { type: 'serviceDismissed' }
+  | { type: 'serviceSwitchedOff' };
+
+export const initialDriveStatus: DriveStatus = {
+  phase: 'idle',
+  signal: 'searching',
+  service: 'off',
+  isLocationOff: false,
+  lastFix: null,
+  parkingSpot: null,
+  fullPowerSince: null,
+  standingSince: null,
+};
+
+export const isOnTheMove = ({ lastFix }: DriveStatus) =>
+  lastFix?.isMoving ?? false;
+
+export const expectsService = ({ service }: DriveStatus) =>
+  service === 'running' || service === 'failed';
+
+const wake = (status: DriveStatus, at: ClockReading): DriveStatus => ({
+  ...status,
+  phase: status.phase === 'parked' ? 'idle' : status.phase,
+  standingSince: at,
+});
+
+/** Even a fix too coarse to trust can show that a parked car has left. */
+function afterAnyFix(
+  status: DriveStatus,
+  fix: Fix,
+  at: ClockReading,
+): DriveStatus {
+  const located = { ...status, isLocationOff: false };
+  if (status.phase !== 'parked' || !status.parkingSpot) {
+    return { ...located, parkingSpot: fix };
+  }
+  return hasDrivenOff(status.parkingSpot, fix) ? wake(located, at) : located;
+}
+
+function afterTrustedFix(
+  status: DriveStatus,
+  { speedKmh }: Motion,
+  at: ClockReading,
+): DriveStatus {
+  const isMoving = isDrivingSpeed(speedKmh);
+  const live: DriveStatus = {
+    ...status,
+    signal: 'live',
+    lastFix: { at, isMoving },
+  };
+  return isMoving ? { ...live, phase: 'driving', standingSince: at } : live;
+}
+
+function afterTime(status: DriveStatus, now: ClockReading): DriveStatus {
+  const { lastFix, fullPowerSince, standingSince } = status;
+  const signal = signalAfter({
+    sinceFixMs: lastFix ? msBetween(lastFix.at, now) : Infinity,
+    watchedMs: msBetween(fullPowerSince ?? now, now),
+    isMoving: isOnTheMove(status),
+  });
+  const hasParked = msBetween(standingSince ?? now, now) >= PARKED_AFTER_MS;
+  const phase = hasParked ? 'parked' : status.phase;
+  if (signal === status.signal && phase === status.phase) {
+    return status;
+  }
+  // A new search knows nothing of how the car moved before it.
+  return {
+    ...status,
+    signal,
+    phase,
+    lastFix: signal === 'searching' ? null : lastFix,
+  };
+}
+
+export function transition(
+  status: DriveStatus,
+  event: DriveTransition,
+): DriveStatus {
+  switch (event.type) {
+    case 'fixReceived': {
+      const { fix, motion, at } = event;
+      const located = afterAnyFix(status, fix, at);
+      return motion ? afterTrustedFix(located, motion, at) : located;
+    }
+    case 'secondPassed':
+      return afterTime(status, event.at);
+    case 'fullPowerStarted': {
+      const { at } = event;
+      return afterTime(
+        { ...status, fullPowerSince: at, standingSince: at },
+        at,
+      );
+    }
+    case 'appShown':
+      return wake(status, event.at);
+    case 'watchEnded':
+      return { ...status, phase: 'idle', isLocationOff: false };
+    case 'locationSwitchedOff':
+      return { ...status, isLocationOff: true };
+    case 'serviceStarted':
+      return { ...status, service: 'running' };
+    case 'serviceChecked':
+      return expectsService(status)
+        ? { ...status, service: event.isRunning ? 'running' : 'failed' }
+        : status;
+    case 'serviceDismissed':
+      return { ...status, service: 'dismissed' };
+    case 'serviceSwitchedOff':
+      return { ...status, service: 'off' };
+  }
+}

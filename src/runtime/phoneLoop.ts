@@ -1,0 +1,58 @@
+import { SECOND_MS } from '../../domain/time/durations';
+import { i18n } from '../content/i18n';
+import {
+  appHidden,
+  appShown,
+  clockTicked,
+  connectionChanged,
+  permissionsChanged,
+} from '../store/slices/phoneSlice';
+import { clockReadingOf } from '../utils/clock';
+import { every, together } from '../utils/disposables';
+import type { Loop } from './runtime.types';
+import { follow } from './subscriptions';
+
+const CLOCK_TICK_MS = 10 * SECOND_MS;
+
+/** Mirrors the phone's connection, visibility, permissions and language. */
+export const phoneLoop: Loop = (store, { device, backend }) => {
+  const tick = () => store.dispatch(clockTicked(Date.now()));
+
+  function applyLanguage() {
+    const { language } = store.getState().preferences;
+    const wanted = language === 'system' ? device.language() : language;
+    if (wanted !== i18n.language) {
+      void i18n.changeLanguage(wanted);
+    }
+  }
+
+  return together(
+    device.observeOnline(online => {
+      if (online !== store.getState().phone.online) {
+        void backend.setOnline(online);
+        store.dispatch(connectionChanged(online));
+      }
+    }),
+    device.observeForeground(foreground => {
+      if (foreground !== store.getState().phone.foreground) {
+        store.dispatch(
+          (foreground ? appShown : appHidden)(clockReadingOf(device)),
+        );
+      }
+      // Both may have been changed in the system's settings meanwhile.
+      applyLanguage();
+      device.permissions
+        .read()
+        .then(
+          permissions => store.dispatch(permissionsChanged(permissions)),
+          console.warn,
+        );
+    }),
+    follow(store, state => state.preferences.language, applyLanguage),
+    follow(
+      store,
+      state => state.phone.foreground,
+      foreground => (foreground ? every(CLOCK_TICK_MS, tick) : undefined),
+    ),
+  );
+};

@@ -1,0 +1,76 @@
+import { kmhOver } from '../../../domain/drive/speeding';
+import { expectsService } from '../../../domain/tracking/driveMachine';
+import { selectMayLocate } from '../slices/phoneSlice';
+import type { StoreState } from '../store.types';
+
+export const selectPhase = ({ drive }: StoreState) => drive.status.phase;
+
+/** Null without a recent position. Changes at every fix. */
+export const selectMotion = (state: StoreState) =>
+  selectMayLocate(state) ? state.drive.view.motion : null;
+
+export const selectHasPosition = (state: StoreState) =>
+  selectMotion(state) !== null;
+
+export const selectIsMocked = ({ drive }: StoreState) => drive.isMocked;
+
+/** In whole km/h; null when it is unknown or stale. */
+export function selectSpeedKmh(state: StoreState): number | null {
+  const speedKmh = selectMotion(state)?.speedKmh ?? null;
+  return speedKmh === null ? null : Math.round(speedKmh);
+}
+
+export const selectNextCheck = ({ drive }: StoreState) => drive.view.next;
+
+export const selectSection = ({ drive }: StoreState) => drive.view.section;
+
+export const selectIsInSection = (state: StoreState) =>
+  selectSection(state) !== null;
+
+export const selectWarnings = ({ drive }: StoreState) => drive.view.warnings;
+
+export const selectFullWarning = (state: StoreState) =>
+  selectWarnings(state).find(({ level }) => level === 'full');
+
+/** How much too fast the car goes, for the check that warns or else the section. */
+export const selectOverKmh = (state: StoreState) =>
+  kmhOver(
+    selectSpeedKmh(state),
+    (selectFullWarning(state) ?? selectSection(state))?.limitsKmh ?? [],
+  );
+
+/** What a full warning would hide: a section's average, or else a check of another type. */
+export function selectAside(state: StoreState) {
+  const shownType = selectFullWarning(state)?.check.type;
+  return (
+    selectSection(state) ??
+    selectWarnings(state).find(
+      ({ level, check }) => level === 'full' && check.type !== shownType,
+    )
+  );
+}
+
+/** A closed warning comes back when it turns from quiet to full. */
+export function selectOverlayWarning(state: StoreState) {
+  const [warning] = selectWarnings(state);
+  const closed = state.drive.closedOverlay;
+  const isClosed =
+    closed?.check.id === warning?.check.id && closed?.level === warning?.level;
+  return isClosed ? undefined : warning;
+}
+
+export const selectQuietWarning = (state: StoreState) =>
+  selectWarnings(state).find(({ level }) => level === 'quiet');
+
+/** The check to ask "Still there?" about. A full warning comes first. */
+export const selectQuestion = (state: StoreState) =>
+  selectFullWarning(state) ? null : state.drive.passedCheck;
+
+/** Even with a failed service, the fixes that still arrive are worth having. */
+export const selectShouldTrack = (state: StoreState) =>
+  state.phone.foreground || expectsService(state.drive.status);
+
+/** Without a course or without checks, finding nothing ahead means nothing. */
+export const selectKnowsRoadAhead = (state: StoreState) =>
+  typeof selectMotion(state)?.courseDeg === 'number' &&
+  state.checks.syncedAt !== null;

@@ -1,0 +1,61 @@
+import {
+  driveModeOf,
+  limitationsOf,
+  outageOf,
+  stopReasonOf,
+  type Health,
+} from '../../../domain/tracking/health';
+import type { StoreState } from '../store.types';
+
+/** Null until the phone has told its permissions. */
+const selectHealth = ({
+  checks,
+  drive,
+  phone,
+  preferences,
+}: StoreState): Health | null =>
+  phone.permissions && {
+    ...drive.status,
+    permission: phone.permissions.location,
+    isPrecise: phone.permissions.preciseLocation,
+    mayNotify: phone.permissions.notifications,
+    wantsWarnings: preferences.warnTypes.length > 0,
+    wantsBackground: preferences.background,
+    canSync: phone.online && !checks.hasFailed,
+    dataAgeMs: checks.syncedAt === null ? null : phone.now - checks.syncedAt,
+  };
+
+const diagnosis =
+  <Result>(diagnose: (health: Health) => Result, untilKnown: Result) =>
+  (state: StoreState) => {
+    const health = selectHealth(state);
+    return health ? diagnose(health) : untilKnown;
+  };
+
+export const selectOutage = diagnosis(outageOf, null);
+
+/** A new array each time. */
+export const selectLimitations = diagnosis(limitationsOf, []);
+
+export const selectStopReason = diagnosis(stopReasonOf, null);
+
+const selectDriveMode = diagnosis(driveModeOf, 'idle');
+
+/** Whether warnings work, in a word. */
+export function selectWarningStatus(state: StoreState) {
+  const { service, signal } = state.drive.status;
+  const mode = selectDriveMode(state);
+  if (mode === 'hindered') {
+    return 'off';
+  }
+  if (mode === 'parked') {
+    return 'parked';
+  }
+  if (signal !== 'live') {
+    return 'searching';
+  }
+  if (state.checks.syncedAt === null) {
+    return 'loading';
+  }
+  return service === 'running' ? 'on' : 'whileOpen';
+}

@@ -1,0 +1,35 @@
+import { i18n } from '../../content/i18n';
+import { driveTransitioned } from '../slices/driveSlice';
+import { preferencesChanged } from '../slices/preferencesSlice';
+import type { Thunk } from '../store.types';
+import { askForBackground } from './permissionThunks';
+
+/** The wish outlasts a refusal, so that granting "always" later is enough. */
+export const switchBackground =
+  (on: boolean): Thunk<Promise<void>> =>
+  async dispatch => {
+    if (on) {
+      await dispatch(askForBackground());
+    }
+    dispatch(preferencesChanged({ background: on }));
+  };
+
+export const checkService =
+  (): Thunk<Promise<void>> =>
+  (dispatch, _getState, { device }) =>
+    device.background.isRunning().then(isRunning => {
+      dispatch(driveTransitioned({ type: 'serviceChecked', isRunning }));
+    }, console.warn);
+
+export const startService =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { device }) => {
+    // Set first, so that locking the phone at once does not end the watch.
+    dispatch(driveTransitioned({ type: 'serviceStarted' }));
+    await device.background
+      .start(i18n.t('drive.service', { returnObjects: true }))
+      .catch(error =>
+        console.warn('The background service did not start', error),
+      );
+    await dispatch(checkService());
+  };

@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+import { kmhOver } from '../../../domain/drive/speeding';
+import { hasDrivenOff } from '../../../domain/tracking/parking';
+import { signalAfter } from '../../../domain/tracking/signal';
+import { approachSentence } from '../../../src/utils/warningWording';
+import { north } from '../../support/road';
+
+const holds = (property: fc.IProperty<any>) => fc.assert(property, { seed: 1 });
+const upTo = (max: number) => fc.integer({ min: 0, max });
+
+test('the signal never improves without a fix', () => {
+  const order = ['live', 'stale', 'searching', 'lost', 'longLost'];
+  const span = fc.oneof(upTo(70_000), upTo(900_000));
+  holds(
+    fc.property(
+      span,
+      span,
+      span,
+      fc.boolean(),
+      (sinceFixMs, watchedMs, laterMs, isMoving) => {
+        const rankAfter = (ms: number) =>
+          order.indexOf(
+            signalAfter({
+              sinceFixMs: sinceFixMs + ms,
+              watchedMs: watchedMs + ms,
+              isMoving,
+            }),
+          );
+        return rankAfter(laterMs) >= rankAfter(0);
+      },
+    ),
+  );
+});
+
+test('a fix that strays within its own accuracy never wakes a parked phone', () => {
+  const standing = { at: 0, speedMps: null, headingDeg: null, mocked: false };
+  const spot = { ...standing, ...north(0), accuracyM: 5 };
+  holds(
+    fc.property(
+      upTo(3000),
+      upTo(100),
+      (accuracyM, percent) =>
+        !hasDrivenOff(spot, {
+          ...standing,
+          ...north((accuracyM * percent) / 100),
+          accuracyM,
+        }),
+    ),
+  );
+});
+
+test('a spoken distance is round, and within 50 m of the truth', () => {
+  holds(
+    fc.property(upTo(1000), metres => {
+      const [, amount, unit] = approachSentence('fixed', metres).match(
+        /(\d+) (\w+)$/,
+      )!;
+      const spokenM = Number(amount) * (unit === 'metres' ? 1 : 1000);
+      return (
+        spokenM > 0 && spokenM % 50 === 0 && Math.abs(spokenM - metres) <= 50
+      );
+    }),
+  );
+});
+
+test.each([
+  [100.4, [100], 0],
+  [100.5, [100], 1],
+  [95, [80, 100], 15],
+  [150, [], 0],
+  [null, [50], 0],
+])('%s km/h against %j is %d too fast', (speedKmh, limitsKmh, over) => {
+  expect(kmhOver(speedKmh, limitsKmh)).toBe(over);
+});

@@ -1,0 +1,38 @@
+import fc from 'fast-check';
+import { withChanges } from '../../../domain/sync/cachedChecks';
+import { aCamera, aMobileCheck, MORNING } from '../../support/checks';
+
+const NOTHING = { mobile: [], cameras: [], closed: [] };
+
+test('versions in any order, repeats included, end at the newest', () => {
+  const versions = ['pending', 'active', 'withdrawn', 'active', 'removed'].map(
+    (status, step) => aMobileCheck({ status, updatedAt: MORNING + step }),
+  );
+  fc.assert(
+    fc.property(
+      fc.array(fc.constantFrom(...versions), { minLength: 1 }),
+      arrivals => {
+        const held = arrivals.reduce(
+          (before, check) => withChanges(before, [check]),
+          NOTHING,
+        );
+        const newest = versions.findLast(version => arrivals.includes(version));
+        const group = ['pending', 'active'].includes(newest.status)
+          ? 'mobile'
+          : 'closed';
+        expect(held).toEqual({ ...NOTHING, [group]: [newest] });
+      },
+    ),
+    { seed: 4 },
+  );
+});
+
+test('the catalogue keeps its identity until a camera really changes', () => {
+  const held = withChanges(NOTHING, [aCamera()]);
+  expect(withChanges(held, [aMobileCheck(), aCamera()]).cameras).toBe(
+    held.cameras,
+  );
+  expect(
+    withChanges(held, [aCamera({ speedLimit: 80 })]).cameras,
+  ).toMatchObject([{ speedLimit: 80 }]);
+});
