@@ -5,6 +5,7 @@ import { callServer } from './callables';
 import { createCheckFeed } from './checkFeed';
 import type { FirebaseClients } from './firebaseClients';
 import { createModerationReads } from './moderationReads';
+import { createPackSource } from './packSource';
 import { readReportHistory } from './reportHistory';
 
 export function createBackend(clients: FirebaseClients): Backend {
@@ -13,6 +14,7 @@ export function createBackend(clients: FirebaseClients): Backend {
     call: (name, input) => callServer(functions, name, input),
     setOnline: online => (online ? enableNetwork(db) : disableNetwork(db)),
     checks: createCheckFeed(db),
+    packs: createPackSource(db),
     accounts: createAccounts(clients),
     moderation: createModerationReads(db),
     reportHistory: (userId, count) => readReportHistory(db, userId, count),

@@ -3,6 +3,7 @@ import type {
   CallInput,
   CallName,
 } from '../../domain/contracts/callables';
+import type { PackManifest, PackName } from '../../domain/packs/pack';
 import type { Check } from '../../domain/records/check';
 import type { ReportEntry } from '../../domain/records/reportEntry';
 import type { Accounts } from './accounts.types';
@@ -25,6 +26,13 @@ export interface CheckFeed {
   byIds(ids: string[]): Promise<Check[]>;
 }
 
+export interface PackSource {
+  /** Null when the pack was never published. */
+  manifest(name: PackName): Promise<PackManifest | null>;
+  /** Fails once a later edition has replaced the part. */
+  part(name: PackName, id: string): Promise<Uint8Array>;
+}
+
 export type PastReport = ReportEntry & { check: Check };
 
 export interface Backend {
@@ -36,6 +44,7 @@ export interface Backend {
   /** Lets connections rest while offline, and resume without their backoff. */
   setOnline(online: boolean): Promise<void>;
   checks: CheckFeed;
+  packs: PackSource;
   accounts: Accounts;
   moderation: ModerationReads;
   /** A user's latest reports, newest first. */
