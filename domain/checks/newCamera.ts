@@ -7,6 +7,8 @@ export function newCamera(
   { id, number, now }: { id: string; number: number; now: number },
 ): Check {
   return {
+    street: null,
+    inferredDirection: null,
     ...camera,
     id,
     number,

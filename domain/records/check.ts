@@ -13,6 +13,7 @@ import {
   provinceField,
   roadNumberField,
   speedLimitField,
+  streetField,
 } from './fields';
 
 export const CAMERA_TYPES = ['fixed', 'section', 'local'] as const;
@@ -39,8 +40,11 @@ export const checkSchema = z.object({
   endLat: orNull(latField),
   endLng: orNull(lngField),
   roadNumber: orNull(roadNumberField),
+  street: orNull(streetField),
   hectometre: orNull(hectometreField),
   direction: directionField.default(''),
+  /** What the roads gave as `direction`; anything else there was typed. */
+  inferredDirection: orNull(directionField),
   province: provinceField,
   /** Where the checked traffic is going; null is unknown or both ways. */
   heading: orNull(headingField),

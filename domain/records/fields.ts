@@ -4,6 +4,7 @@ import { PROVINCES } from '../places/provinces';
 /** Lengths of user text, for the schemas and for the forms' counters. */
 export const TEXT_LIMITS = {
   direction: { max: 60 },
+  street: { max: 60 },
   note: { max: 140 },
   displayName: { min: 3, max: 20 },
   suggestion: { min: 10, max: 1000 },
@@ -68,6 +69,7 @@ export const roadNumberField = z
   .pipe(z.string().regex(ROAD_PATTERN, 'expected a road such as A2 or N201'));
 
 export const directionField = text(TEXT_LIMITS.direction);
+export const streetField = text(TEXT_LIMITS.street);
 export const noteField = text(TEXT_LIMITS.note);
 export const displayNameField = text(TEXT_LIMITS.displayName);
 export const suggestionTextField = text(TEXT_LIMITS.suggestion);
