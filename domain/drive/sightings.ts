@@ -6,7 +6,7 @@ import {
   type Point,
 } from '../geo/sphere';
 import type { Check } from '../records/check';
-import { flatMetres } from './flatMetres';
+import { flatMetres } from '../geo/flatMetres';
 import { canWarn, type Scene } from './scene';
 
 /** A check as seen from the car. */

@@ -1,7 +1,7 @@
 import type { Point } from '../geo/sphere';
 import type { Check } from '../records/check';
 import { checksAround, type CheckIndex } from './checkIndex';
-import { flatMetres } from './flatMetres';
+import { flatMetres } from '../geo/flatMetres';
 
 /** How far ahead the Dashboard looks. */
 export const HORIZON_M = 3000;

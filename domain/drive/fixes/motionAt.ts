@@ -2,7 +2,7 @@ import { KMH_PER_MPS, type Fix } from '../../geo/fix';
 import { angleBetweenDeg, bearingDeg } from '../../geo/sphere';
 import { SECOND_MS } from '../../time/durations';
 import type { Motion } from '../drive.types';
-import { flatMetres } from '../flatMetres';
+import { flatMetres } from '../../geo/flatMetres';
 
 /** Over less than this, position noise swamps a derived speed and course. */
 const BASELINE_M = 30;

@@ -1,7 +1,7 @@
 import { KMH_PER_MPS } from '../../geo/fix';
 import { angleBetweenDeg, bearingDeg, RAD_PER_DEG } from '../../geo/sphere';
 import type { Motion } from '../drive.types';
-import { flatMetres } from '../flatMetres';
+import { flatMetres } from '../../geo/flatMetres';
 import { speedBetweenMps } from './motionAt';
 
 /** Summing every fix would count GPS jitter as driving, most of all in a jam. */

@@ -2,7 +2,7 @@ import { KMH_PER_MPS, type Fix } from '../../geo/fix';
 import { pointAt } from '../../geo/sphere';
 import { SECOND_MS } from '../../time/durations';
 import type { Motion } from '../drive.types';
-import { flatMetres } from '../flatMetres';
+import { flatMetres } from '../../geo/flatMetres';
 
 const TOP_SPEED_MPS = 70;
 const FAST_TRAFFIC_MPS = 42;

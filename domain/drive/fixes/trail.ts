@@ -1,7 +1,7 @@
 import type { Fix } from '../../geo/fix';
 import { SECOND_MS } from '../../time/durations';
 import type { Motion } from '../drive.types';
-import { flatMetres } from '../flatMetres';
+import { flatMetres } from '../../geo/flatMetres';
 import { motionAt } from './motionAt';
 import { advanceOdometer, startOdometer, type Odometer } from './odometer';
 import { accuracyOf } from './plausibility';

@@ -4,7 +4,7 @@ import { bearingDeg, M_PER_DEG_LAT } from '../../geo/sphere';
 import type { Check } from '../../records/check';
 import { HOUR_MS, SECOND_MS } from '../../time/durations';
 import type { Leg } from '../fixes/tracker';
-import { flatMetres } from '../flatMetres';
+import { flatMetres } from '../../geo/flatMetres';
 import { entryDeg, leadsInto } from '../relevance';
 import { canWarn, type Scene } from '../scene';
 import { isCrawling } from '../warnings/warningRule';

@@ -1,5 +1,5 @@
 import type { Check } from '../../records/check';
-import { flatMetres } from '../flatMetres';
+import { flatMetres } from '../../geo/flatMetres';
 import { limitsOf } from '../limits';
 import { entryDeg, leadsInto } from '../relevance';
 import { canWarn, type Scene } from '../scene';

@@ -3,7 +3,7 @@ import { angleBetweenDeg, bearingDeg } from '../../geo/sphere';
 import type { Check } from '../../records/check';
 import type { Motion, Warning } from '../drive.types';
 import type { Leg } from '../fixes/tracker';
-import { flatMetres } from '../flatMetres';
+import { flatMetres } from '../../geo/flatMetres';
 
 /** Closer than this, the car went by the check rather than turned off. */
 const DROVE_BY_M = 40;

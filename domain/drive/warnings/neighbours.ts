@@ -1,5 +1,5 @@
 import type { Check } from '../../records/check';
-import { flatMetres } from '../flatMetres';
+import { flatMetres } from '../../geo/flatMetres';
 import { mayBeForCar } from '../relevance';
 import { canWarn, type Scene } from '../scene';
 import { sight } from '../sightings';

@@ -6,7 +6,7 @@ import { plantCheck } from '../../../dev/drives/plantCheck';
 import { seededRandom } from '../../../dev/drives/random';
 import { routeThrough } from '../../../dev/drives/route';
 import { indexChecks } from '../../../domain/drive/checkIndex';
-import { flatMetres } from '../../../domain/drive/flatMetres';
+import { flatMetres } from '../../../domain/geo/flatMetres';
 import { initialDriveState, stepDrive } from '../../../domain/drive/stepDrive';
 import {
   angleBetweenDeg,

@@ -1,4 +1,4 @@
-import { M_PER_DEG_LAT, RAD_PER_DEG, type Point } from '../geo/sphere';
+import { M_PER_DEG_LAT, RAD_PER_DEG, type Point } from './sphere';
 
 /**
  * `metresBetween` at a third of the cost, for the dozen distances that each fix
