@@ -1,5 +1,5 @@
 const transformIgnorePatterns = [
-  'node_modules/(?!@?react-native|@react-navigation|@notifee|@sayem314|jail-monkey|@?firebase/|immer|react-redux|(geo)?kdbush|tinyqueue|supercluster|uuid)',
+  'node_modules/(?!@?react-native|@react-navigation|@notifee|@sayem314|jail-monkey|@?firebase/|immer|react-redux|(geo)?kdbush|tinyqueue|supercluster|uuid|pbf|quick-lru)',
 ];
 
 const inNode = (displayName, options) => ({
@@ -7,7 +7,7 @@ const inNode = (displayName, options) => ({
   testEnvironment: 'node',
   testMatch: [`<rootDir>/test/${displayName}/**/*.test.ts`],
   transformIgnorePatterns: [
-    'node_modules/(?!(geo)?kdbush|tinyqueue|supercluster)',
+    'node_modules/(?!(geo)?kdbush|tinyqueue|supercluster|pbf|quick-lru|osm-pbf-parser-node)',
   ],
   modulePathIgnorePatterns: ['<rootDir>/out/'],
   ...options,

@@ -1,11 +1,9 @@
 import { KMH_PER_MPS } from '../../domain/geo/fix';
 import { pointAt, RAD_PER_DEG, type Point } from '../../domain/geo/sphere';
+import { driverSpeeds, STEP_M } from './driverSpeeds';
 import type { Random } from './random';
 import { routeThrough, type Route } from './route';
 
-const STEP_M = 5;
-const CORNERING_MPS2 = 2.5;
-const BRAKING_MPS2 = 1.5;
 const ROUNDABOUT_RADIUS_M = 18;
 
 /** A stretch that bends evenly, to the right if `turnDeg` is positive. */
@@ -68,23 +66,6 @@ function turnsPerStep(random: Random, kind: RoadKind, lengthM: number) {
   return turns;
 }
 
-/** Holds each speed to what can be reached from the one before it. */
-function gentle(speedsMps: number[]): number[] {
-  let mps = Infinity;
-  return speedsMps.map(wantedMps => {
-    mps = Math.min(wantedMps, Math.sqrt(mps ** 2 + 2 * BRAKING_MPS2 * STEP_M));
-    return mps;
-  });
-}
-
-function speedsPerStep(turns: number[], cruiseMps: number): number[] {
-  const wanted = turns.map(turnDeg => {
-    const radiusM = STEP_M / Math.abs(turnDeg * RAD_PER_DEG);
-    return Math.min(cruiseMps, Math.sqrt(CORNERING_MPS2 * radiusM));
-  });
-  return gentle(gentle(wanted).reverse()).reverse();
-}
-
 /** A made-up road of at least `lengthM`, from the middle of the country. */
 export function randomRoad(
   random: Random,
@@ -94,7 +75,6 @@ export function randomRoad(
   const turns = turnsPerStep(random, kind, lengthM);
   const [leastKmh, mostKmh] = KINDS[kind].kmh;
   const cruiseMps = random.between(leastKmh, mostKmh) / KMH_PER_MPS;
-  const speeds = speedsPerStep(turns, cruiseMps);
   let headingDeg = random.between(0, 360);
   let point: Point = { lat: 52.15, lng: 5.4 };
   const points = turns.map(turnDeg => {
@@ -104,7 +84,6 @@ export function randomRoad(
   });
   return {
     route: routeThrough(points),
-    kmhAt: metres =>
-      (speeds[Math.floor(metres / STEP_M)] ?? cruiseMps) * KMH_PER_MPS,
+    kmhAt: driverSpeeds(turns, () => cruiseMps),
   };
 }

@@ -1,0 +1,127 @@
+import { flatMetres } from '../geo/flatMetres';
+import { angleBetweenDeg, type Point } from '../geo/sphere';
+import { pathAhead } from './pathAhead';
+import { positionsNear } from './positionsNear';
+import type { Link, NearPosition, RoadNetwork } from './roads.types';
+
+// Each road near the car carries a doubt: how much worse it explains the drive
+// so far than the best one does. Doubt is handed on along connected links only,
+// which is how a car keeps the carriageway that it took at the last split.
+
+const REACH_M = 45;
+const OFF_COURSE_DEG = 70;
+/** A lane's offset and GPS drift explain this much, however long it lasts. */
+const ASIDE = { freeM: 5, spreadM: 11 };
+const ASKEW = { freeDeg: 8, spreadDeg: 25 };
+/** The doubt of a road that the car could not have driven to. */
+const JUMP_DOUBT = 14;
+const LIKELY_DOUBT = 5;
+/** A fix counts in full once the car has moved this far, so a jam proves nothing. */
+const FULL_EVIDENCE_M = 20;
+const MOST_CANDIDATES = 6;
+/** Further than this from even the best road, the car is on one that the map lacks. */
+const OFF_MAP_M = 28;
+const WINDING = { factor: 1.5, slackM: 30 };
+/** Beyond this, as through a tunnel, only straight on is followed. */
+const LONGEST_SEARCH_M = 400;
+const LONGEST_GAP_M = 10_000;
+
+interface Candidate extends NearPosition {
+  doubt: number;
+}
+
+/** The road that a car is on. */
+export interface RoadMatch {
+  best: NearPosition;
+  /** All that are nearly as likely, the best first. */
+  likely: readonly NearPosition[];
+  /** How far the car has followed the map without a break. */
+  followedM: number;
+  car: Point;
+  candidates: readonly Candidate[];
+}
+
+function misfit({ distanceM, headingDeg }: NearPosition, courseDeg: number) {
+  const aside = Math.max(0, distanceM - ASIDE.freeM) / ASIDE.spreadM;
+  const askewDeg = angleBetweenDeg(headingDeg, courseDeg);
+  const askew = Math.max(0, askewDeg - ASKEW.freeDeg) / ASKEW.spreadDeg;
+  return askewDeg > OFF_COURSE_DEG ? Infinity : aside * aside + askew * askew;
+}
+
+/** The least doubt with which the car can have come to each link. */
+function inheritedDoubts(
+  candidates: readonly Candidate[],
+  movedM: number,
+  network: RoadNetwork,
+): Map<number, number> {
+  const doubts = new Map<number, number>();
+  const rangeM = movedM * WINDING.factor + WINDING.slackM;
+
+  // Candidates come best first, so the first to reach a link is the least doubted.
+  function spread(link: Link, beyondM: number, doubt: number): void {
+    if (doubts.has(link.id)) {
+      return;
+    }
+    doubts.set(link.id, doubt);
+    if (beyondM > 0) {
+      for (const next of network.linksAfter(link)) {
+        spread(next, beyondM - next.lengthM, doubt);
+      }
+    }
+  }
+
+  for (const from of candidates) {
+    const { link, alongM, doubt } = from;
+    const searchM = Math.min(rangeM, LONGEST_SEARCH_M);
+    spread(link, alongM + searchM - link.lengthM, doubt);
+    if (rangeM > searchM && movedM < LONGEST_GAP_M) {
+      for (const onward of pathAhead(network, from, rangeM).links) {
+        spread(onward, 0, doubt);
+      }
+    }
+  }
+  return doubts;
+}
+
+/** Takes a car's match one fix further; null when it is off the map. */
+export function matchRoad(
+  previous: RoadMatch | null,
+  car: Point & { courseDeg: number | null },
+  network: RoadNetwork,
+): RoadMatch | null {
+  const { courseDeg } = car;
+  if (courseDeg === null) {
+    return null;
+  }
+  const movedM = previous ? flatMetres(previous.car, car) : FULL_EVIDENCE_M;
+  const weight = Math.min(1, movedM / FULL_EVIDENCE_M);
+  const doubts = inheritedDoubts(previous?.candidates ?? [], movedM, network);
+  const scored = positionsNear(network, car, REACH_M)
+    .map(position =>
+      Object.assign(position, {
+        doubt:
+          (doubts.get(position.link.id) ?? JUMP_DOUBT) +
+          weight * misfit(position, courseDeg),
+      }),
+    )
+    .filter(({ doubt }) => doubt < Infinity)
+    .sort((a, b) => a.doubt - b.doubt || a.distanceM - b.distanceM);
+  const best = scored[0];
+  if (!best || scored.every(({ distanceM }) => distanceM > OFF_MAP_M)) {
+    return null;
+  }
+  const leastDoubt = best.doubt;
+  const candidates = scored
+    .slice(0, MOST_CANDIDATES)
+    .filter(({ doubt }) => doubt - leastDoubt < JUMP_DOUBT);
+  for (const candidate of candidates) {
+    candidate.doubt -= leastDoubt;
+  }
+  return {
+    best,
+    likely: candidates.filter(({ doubt }) => doubt <= LIKELY_DOUBT),
+    followedM: previous ? previous.followedM + movedM : 0,
+    car,
+    candidates,
+  };
+}

@@ -1,0 +1,101 @@
+import { memoise } from './memoise';
+import type { Link, RoadNetwork, RoadPath, RoadPosition } from './roads.types';
+import { detourDeg } from './turns';
+
+/** A link this short is part of a junction, and has no direction to speak of. */
+const JUNCTION_M = 12;
+const LARGEST_JUNCTION_LINKS = 40;
+/** Of two ways across a junction that are otherwise alike, the shorter wins. */
+const DEG_PER_CROSSED_LINK = 2;
+
+const isInJunction = ({ road, lengthM }: Link) =>
+  road.isRoundabout || lengthM < JUNCTION_M;
+
+/**
+ * The links across a junction or roundabout, up to the road beyond it that is
+ * most nearly straight on; none where the road ends.
+ */
+function crossJunction(
+  from: Link,
+  neighbours: (link: Link) => readonly Link[],
+  detourTo: (link: Link) => number,
+): Link[] {
+  const seen = new Set([from.id]);
+  const crossings: Link[][] = [[]];
+  let best: Link[] = [];
+  let leastDeg = Infinity;
+  for (const crossed of crossings) {
+    for (const link of neighbours(crossed[crossed.length - 1] ?? from)) {
+      if (seen.has(link.id) || seen.size > LARGEST_JUNCTION_LINKS) {
+        continue;
+      }
+      seen.add(link.id);
+      if (isInJunction(link)) {
+        crossings.push(crossed.concat(link));
+        continue;
+      }
+      const deg = detourTo(link) + crossed.length * DEG_PER_CROSSED_LINK;
+      if (deg < leastDeg) {
+        best = crossed.concat(link);
+        leastDeg = deg;
+      }
+    }
+  }
+  return best;
+}
+
+const straightOnIn = memoise((network: RoadNetwork) =>
+  memoise((from: Link) =>
+    crossJunction(from, network.linksAfter, to => detourDeg(from, to)),
+  ),
+);
+
+/** The links beyond `first`, until they cover `metres` or come full circle. */
+function follow(first: Link, metres: number, next: (link: Link) => Link[]) {
+  const links = [first];
+  let coveredM = 0;
+  while (coveredM < metres) {
+    const onward = next(links[links.length - 1] as Link);
+    const reached = onward[onward.length - 1];
+    if (!reached || links.some(({ id }) => id === reached.id)) {
+      break;
+    }
+    for (const link of onward) {
+      links.push(link);
+      coveredM += link.lengthM;
+    }
+  }
+  return { links, coveredM };
+}
+
+/** Where driving straight on leads; shorter than asked where the road ends. */
+export function pathAhead(
+  network: RoadNetwork,
+  { link, alongM }: RoadPosition,
+  metres: number,
+): RoadPath {
+  const restM = link.lengthM - alongM;
+  const { links, coveredM } = follow(
+    link,
+    metres - restM,
+    straightOnIn(network),
+  );
+  return { links, startM: alongM, lengthM: Math.min(metres, restM + coveredM) };
+}
+
+/** The path by which a car most likely came to a position. */
+export function pathBehind(
+  network: RoadNetwork,
+  { link, alongM }: RoadPosition,
+  metres: number,
+): RoadPath {
+  const { links, coveredM } = follow(link, metres - alongM, to =>
+    crossJunction(to, network.linksBefore, from => detourDeg(from, to)),
+  );
+  const lengthM = Math.min(metres, alongM + coveredM);
+  return {
+    links: links.reverse(),
+    startM: alongM + coveredM - lengthM,
+    lengthM,
+  };
+}
