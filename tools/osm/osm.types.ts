@@ -24,6 +24,6 @@ export interface OsmExtract {
   nodes: Map<number, ExtractNode>;
   ways: Map<number, ExtractWay>;
   relations: ExtractRelation[];
-  /** Where a node of one of the ways lies, if the file holds it. */
+  /** Where a node lies, for the ways kept by their own tags or as members. */
   pointOf(nodeId: number): Point | undefined;
 }

@@ -9,12 +9,15 @@ import type {
   OsmExtract,
   Tags,
 } from './osm.types';
-import { elementsIn, listBlocks, type Element } from './pbfBlocks';
+import { elementsIn, listBlocks, type Block, type Element } from './pbfBlocks';
 import { printProgress } from './progress';
 
-/** Which elements to keep, by their tags. */
+/**
+ * Which elements to keep, by their tags. `wayThroughNode` picks among the ways
+ * that pass through a kept node, at the cost of reading the ways twice.
+ */
 export type Selection = Partial<
-  Record<Element['type'], (tags: Tags) => boolean>
+  Record<Element['type'] | 'wayThroughNode', (tags: Tags) => boolean>
 >;
 
 const FILE_ORDER = { node: 0, way: 1, relation: 2 };
@@ -79,6 +82,26 @@ function collector(selection: Selection) {
   };
 }
 
+function addWaysThroughNodes(
+  { nodes, ways }: OsmExtract,
+  elements: readonly Element[],
+  { wayThroughNode }: Selection,
+): void {
+  for (const element of elements) {
+    const { id, tags = {} } = element;
+    if (
+      element.type === 'way' &&
+      wayThroughNode?.(tags) &&
+      element.refs.some(ref => nodes.has(ref))
+    ) {
+      ways.set(id, { id, nodeIds: element.refs, tags });
+    }
+  }
+}
+
+const sizeOf = (blocks: readonly Block[]) =>
+  blocks.reduce((sum, { size }) => sum + size, 0);
+
 /**
  * A file has its nodes first and its relations last. Read backwards, each
  * element comes after all that refer to it, so that one pass will do.
@@ -89,15 +112,32 @@ async function readBackwards(
   onProgress: (share: number) => void,
 ): Promise<OsmExtract> {
   const blocks = (await listBlocks(file)).reverse();
-  const totalBytes = blocks.reduce((sum, { size }) => sum + size, 0);
-  const { add, finish } = collector(selection);
-  let readBytes = 0;
-  for (const block of blocks) {
-    (await elementsIn(file, block)).reverse().forEach(add);
+  const toReadAgain: Block[] = [];
+  let [readBytes, totalBytes] = [0, sizeOf(blocks)];
+  async function read(block: Block): Promise<Element[]> {
+    const elements = await elementsIn(file, block);
     readBytes += block.size;
     onProgress(readBytes / totalBytes);
+    return elements;
   }
-  return finish();
+
+  const { add, finish } = collector(selection);
+  for (const block of blocks) {
+    const elements = await read(block);
+    elements.reverse().forEach(add);
+    if (
+      selection.wayThroughNode &&
+      elements.some(({ type }) => type === 'way')
+    ) {
+      toReadAgain.push(block);
+      totalBytes += block.size;
+    }
+  }
+  const extract = finish();
+  for (const block of toReadAgain) {
+    addWaysThroughNodes(extract, await read(block), selection);
+  }
+  return extract;
 }
 
 /** Streams a `.osm.pbf` file, naming it in any error. */
