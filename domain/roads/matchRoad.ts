@@ -1,6 +1,6 @@
 import { flatMetres } from '../geo/flatMetres';
 import { angleBetweenDeg, type Point } from '../geo/sphere';
-import { pathAhead } from './pathAhead';
+import { pathAhead, straightOn } from './pathAhead';
 import { positionsNear } from './positionsNear';
 import type { Link, NearPosition, RoadNetwork } from './roads.types';
 
@@ -11,11 +11,14 @@ import type { Link, NearPosition, RoadNetwork } from './roads.types';
 const REACH_M = 45;
 const OFF_COURSE_DEG = 70;
 /** A lane's offset and GPS drift explain this much, however long it lasts. */
-const ASIDE = { freeM: 5, spreadM: 11 };
+const ASIDE = { freeM: 9, spreadM: 10 };
 const ASKEW = { freeDeg: 8, spreadDeg: 25 };
 /** The doubt of a road that the car could not have driven to. */
 const JUMP_DOUBT = 14;
+/** Most cars pass an exit by, so it takes some evidence to believe in a turn. */
+const TURN_DOUBT = 2;
 const LIKELY_DOUBT = 5;
+const LEADING_DOUBT = 1.5;
 /** A fix counts in full once the car has moved this far, so a jam proves nothing. */
 const FULL_EVIDENCE_M = 20;
 const MOST_CANDIDATES = 6;
@@ -35,6 +38,8 @@ export interface RoadMatch {
   best: NearPosition;
   /** All that are nearly as likely, the best first. */
   likely: readonly NearPosition[];
+  /** Those of them that nothing yet tells from the best. */
+  leading: readonly NearPosition[];
   /** How far the car has followed the map without a break. */
   followedM: number;
   car: Point;
@@ -57,15 +62,20 @@ function inheritedDoubts(
   const doubts = new Map<number, number>();
   const rangeM = movedM * WINDING.factor + WINDING.slackM;
 
-  // Candidates come best first, so the first to reach a link is the least doubted.
   function spread(link: Link, beyondM: number, doubt: number): void {
-    if (doubts.has(link.id)) {
+    if (doubt > (doubts.get(link.id) ?? JUMP_DOUBT)) {
       return;
     }
     doubts.set(link.id, doubt);
     if (beyondM > 0) {
+      const [straight] = straightOn(network, link);
       for (const next of network.linksAfter(link)) {
-        spread(next, beyondM - next.lengthM, doubt);
+        const turnsOff = straight !== undefined && next.id !== straight.id;
+        spread(
+          next,
+          beyondM - next.lengthM,
+          doubt + (turnsOff ? TURN_DOUBT : 0),
+        );
       }
     }
   }
@@ -120,6 +130,7 @@ export function matchRoad(
   return {
     best,
     likely: candidates.filter(({ doubt }) => doubt <= LIKELY_DOUBT),
+    leading: candidates.filter(({ doubt }) => doubt <= LEADING_DOUBT),
     followedM: previous ? previous.followedM + movedM : 0,
     car,
     candidates,

@@ -8,12 +8,15 @@ const LARGEST_JUNCTION_LINKS = 40;
 /** Of two ways across a junction that are otherwise alike, the shorter wins. */
 const DEG_PER_CROSSED_LINK = 2;
 
+/** Past this, a way is not straight on, and is followed only if it is the only one. */
+const STRAIGHT_ON_DEG = 95;
+
 const isInJunction = ({ road, lengthM }: Link) =>
   road.isRoundabout || lengthM < JUNCTION_M;
 
 /**
  * The links across a junction or roundabout, up to the road beyond it that is
- * most nearly straight on; none where the road ends.
+ * straight on; none where the road ends, or from within a roundabout.
  */
 function crossJunction(
   from: Link,
@@ -21,7 +24,8 @@ function crossJunction(
   detourTo: (link: Link) => number,
 ): Link[] {
   const seen = new Set([from.id]);
-  const crossings: Link[][] = [[]];
+  const crossings: Link[][] = from.road.isRoundabout ? [] : [[]];
+  let waysOn = 0;
   let best: Link[] = [];
   let leastDeg = Infinity;
   for (const crossed of crossings) {
@@ -35,13 +39,14 @@ function crossJunction(
         continue;
       }
       const deg = detourTo(link) + crossed.length * DEG_PER_CROSSED_LINK;
+      waysOn += Number(deg < Infinity);
       if (deg < leastDeg) {
         best = crossed.concat(link);
         leastDeg = deg;
       }
     }
   }
-  return best;
+  return leastDeg <= STRAIGHT_ON_DEG || waysOn === 1 ? best : [];
 }
 
 const straightOnIn = memoise((network: RoadNetwork) =>
@@ -49,6 +54,9 @@ const straightOnIn = memoise((network: RoadNetwork) =>
     crossJunction(from, network.linksAfter, to => detourDeg(from, to)),
   ),
 );
+
+export const straightOn = (network: RoadNetwork, from: Link) =>
+  straightOnIn(network)(from);
 
 /** The links beyond `first`, until they cover `metres` or come full circle. */
 function follow(first: Link, metres: number, next: (link: Link) => Link[]) {
