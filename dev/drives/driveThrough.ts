@@ -7,6 +7,7 @@ import type {
 import { initialDriveState, stepDrive } from '../../domain/drive/stepDrive';
 import type { Fix } from '../../domain/geo/fix';
 import { WARNING_TYPES, type Check } from '../../domain/records/check';
+import type { RoadNetwork } from '../../domain/roads/roads.types';
 
 export const EVERY_WARNING: WarningSettings = {
   warnTypes: WARNING_TYPES,
@@ -20,13 +21,19 @@ export function driveThrough(
   fixes: readonly Fix[],
   checks: readonly Check[],
   changes: Partial<WarningSettings> = {},
+  roads: RoadNetwork | null = null,
 ): { events: TimedEvent[]; views: DriveView[] } {
   const indexes = [indexChecks(checks)];
   const settings = { ...EVERY_WARNING, ...changes };
   const events: TimedEvent[] = [];
   let state = initialDriveState;
   const views = fixes.map(fix => {
-    const step = stepDrive(state, fix, { indexes, settings, now: fix.at });
+    const step = stepDrive(state, fix, {
+      indexes,
+      roads,
+      settings,
+      now: fix.at,
+    });
     events.push(...step.events.map(event => ({ ...event, at: fix.at })));
     state = step.state;
     return step.view;

@@ -4,11 +4,10 @@ import { amsterdamHour } from '../time/amsterdam';
 const DAY_STARTS_HOUR = 6;
 const NIGHT_STARTS_HOUR = 19;
 
-/** The speed limit in force at a check, in km/h. */
-export function limitAt(
-  check: Pick<Check, 'speedLimit' | 'nightSpeedLimit'>,
-  now: number,
-): number | null {
+export type Limits = Pick<Check, 'speedLimit' | 'nightSpeedLimit'>;
+
+/** The speed limit in force at a check or on a road, in km/h. */
+export function limitAt(check: Limits, now: number): number | null {
   if (check.nightSpeedLimit === null) {
     return check.speedLimit;
   }

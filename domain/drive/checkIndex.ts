@@ -20,6 +20,12 @@ export function indexChecks(all: readonly Check[]): CheckIndex {
   return { checks, tree: tree.finish() };
 }
 
+export const areSameIndexes = (
+  a: readonly CheckIndex[],
+  b: readonly CheckIndex[],
+) =>
+  a.length === b.length && a.every((index, position) => index === b[position]);
+
 /** The checks in the square that reaches `reachM` to each side of a point. */
 export function checksAround(
   { checks, tree }: CheckIndex,

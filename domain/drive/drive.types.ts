@@ -39,9 +39,20 @@ export interface SectionProgress {
   remainingM: number;
 }
 
+/** The road that the car is on. What is unknown or in doubt is left out. */
+export interface CurrentRoad {
+  number: string | null;
+  name: string | null;
+  /** Lowest first; several while carriageways cannot be told apart. */
+  limitsKmh: number[];
+  headingDeg: number;
+  isTunnel: boolean;
+}
+
 /** What the screens show of a drive. */
 export interface DriveView {
   motion: Motion | null;
+  road: CurrentRoad | null;
   next: Approach | null;
   /** Checks warned of and not yet passed: full before quiet, then nearest. */
   warnings: Warning[];

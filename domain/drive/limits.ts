@@ -1,11 +1,10 @@
-import { limitAt } from '../checks/limitAt';
-import type { Check } from '../records/check';
+import { limitAt, type Limits } from '../checks/limitAt';
 
-/** The different limits that these checks enforce now, lowest first. */
-export function limitsOf(checks: readonly Check[], now: number): number[] {
+/** The different limits in force now at these checks or roads, lowest first. */
+export function limitsOf(places: readonly Limits[], now: number): number[] {
   const limits: number[] = [];
-  for (const check of checks) {
-    const limit = limitAt(check, now);
+  for (const place of places) {
+    const limit = limitAt(place, now);
     if (limit !== null && !limits.includes(limit)) {
       limits.push(limit);
     }

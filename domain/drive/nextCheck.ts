@@ -1,7 +1,8 @@
 import { angleBetweenDeg } from '../geo/sphere';
 import type { Check } from '../records/check';
 import { facesCourse } from './relevance';
-import { currentRecord, turningDeg, type Scene } from './scene';
+import { firstOnRoad, type RoadAhead } from './roadAhead';
+import { canWarn, currentRecord, turningDeg, type Scene } from './scene';
 import { sight, sightAhead, type Sighting } from './sightings';
 import { HORIZON_M } from './surroundings';
 import type { Encounter } from './warnings/encounter';
@@ -58,10 +59,14 @@ function hasMovedOn({ car, leg, nearby }: Scene): boolean {
 export function nextCheck(
   previous: Check | undefined,
   shown: readonly Encounter[],
+  ahead: RoadAhead | null,
   scene: Scene,
 ): Pick<Sighting, 'check' | 'distanceM'> | null {
   if (shown[0]?.level === 'full') {
     return shown[0];
+  }
+  if (ahead) {
+    return firstOnRoad(ahead, check => canWarn(check, scene));
   }
   const kept = previous ? stillAhead(previous, shown, scene) : null;
   const isDue = (previous && !kept) || hasMovedOn(scene);

@@ -2,13 +2,16 @@ import { chordDeg } from '../checks/placement';
 import { KMH_PER_MPS } from '../geo/fix';
 import { angleBetweenDeg, RAD_PER_DEG, turnDeg } from '../geo/sphere';
 import type { Check } from '../records/check';
-import { turningDeg, type Scene } from './scene';
+import { areOnMap, isJustBeyondTurn, sightAlongRoad } from './alongRoad';
+import { mayTurnOff, turningDeg, type Scene } from './scene';
 import { sightAhead, type Sighting } from './sightings';
 
-// Is this check meant for this car? There is no road map, so each rule asks
-// whether some ordinary piece of road could bring the car to the check, facing
-// the way that the check faces.
+// Is this check meant for this car? The road map says, where it has both. Off
+// the map, each rule asks whether some ordinary piece of road could bring the
+// car to the check, facing the way that the check faces.
 
+/** Whatever the map says, a check that the car is about to drive at sounds. */
+const DEAD_AHEAD = { seconds: 10, asideM: 12, arriveDeg: 25 };
 /** Wide, as a winding road can set off well away from the line to its end. */
 const OFF_ENTRY_DEG = 75;
 const BEND = { missM: 90, totalDeg: 65, arriveDeg: 28 };
@@ -19,9 +22,6 @@ const LOOP = { distanceM: 180, missM: 50, leaveDeg: 80, turningDeg: 15 };
 const SECTION_ASIDE_M = 120;
 /** Any nearer, a car bound for the check would already be pointing its way. */
 const COMMITTED_SECONDS = 5;
-/** A car this slow, or braking this hard, may be about to turn. */
-const CORNERING_KMH = 45;
-const BRAKING_SHARE = 0.85;
 
 /** The circular arc from the car to a check. Turns to the left are negative. */
 interface Arc {
@@ -73,16 +73,15 @@ function arcTo(
   };
 }
 
+/** How far beside the car's line of travel the check stands. */
+const asideM = ({ distanceM, leaveDeg }: Arc) =>
+  distanceM * Math.abs(Math.sin(leaveDeg * RAD_PER_DEG));
+
 const isRoundBend = ({ seconds, leaveDeg, arriveDeg, missM }: Arc) =>
   missM <= BEND.missM &&
   Math.abs(leaveDeg + arriveDeg) <= BEND.totalDeg &&
   Math.abs(arriveDeg) <=
     (seconds <= LAST_CALL.seconds ? LAST_CALL : BEND).arriveDeg;
-
-function mayTurnOff({ car, leg }: Scene): boolean {
-  const brakingKmh = BRAKING_SHARE * (leg.to.odometer.stride?.speedKmh ?? 0);
-  return (car.speedKmh ?? 0) <= Math.max(CORNERING_KMH, brakingKmh);
-}
 
 const isRoundCorner = (arc: Arc, scene: Scene) =>
   arc.distanceM <= CORNER.distanceM &&
@@ -94,16 +93,25 @@ const isRoundCorner = (arc: Arc, scene: Scene) =>
 const mayEnterSection = (check: Check, arc: Arc, { car }: Scene) =>
   check.type === 'section' &&
   leadsInto(check, car.courseDeg ?? entryDeg(check)) &&
-  arc.distanceM * Math.abs(Math.sin(arc.leaveDeg * RAD_PER_DEG)) <=
-    SECTION_ASIDE_M;
+  asideM(arc) <= SECTION_ASIDE_M;
 
-/** Could a check ahead be meant for this car? Without a heading, it is. */
+const isDeadAhead = (arc: Arc) =>
+  arc.seconds <= DEAD_AHEAD.seconds &&
+  Math.abs(arc.arriveDeg) <= DEAD_AHEAD.arriveDeg &&
+  asideM(arc) <= DEAD_AHEAD.asideM;
+
+/** Could a check ahead be meant for this car? When in doubt, it is. */
 export function mayBeForCar(sighting: Sighting, scene: Scene): boolean {
-  if (headingOf(sighting.check) === null) {
+  const { check } = sighting;
+  if (sightAlongRoad(check, scene) || isJustBeyondTurn(check, scene)) {
     return true;
   }
   const arc = arcTo(sighting, scene);
+  if (areOnMap(check, scene)) {
+    return check.type !== 'section' && isDeadAhead(arc);
+  }
   return (
+    headingOf(check) === null ||
     isRoundBend(arc) ||
     isRoundCorner(arc, scene) ||
     mayEnterSection(sighting.check, arc, scene)
@@ -126,5 +134,9 @@ export function checksRoundLoop(scene: Scene): Sighting[] {
     scene,
     LOOP.distanceM,
     LOOP.leaveDeg,
-  ).filter(sighting => isRoundLoop(arcTo(sighting, scene), turnedDeg));
+  ).filter(
+    sighting =>
+      !areOnMap(sighting.check, scene) &&
+      isRoundLoop(arcTo(sighting, scene), turnedDeg),
+  );
 }

@@ -1,9 +1,15 @@
 import { isActive } from '../checks/liveness';
 import { turnDeg } from '../geo/sphere';
 import type { Check, CheckType } from '../records/check';
+import type { RoadMatch } from '../roads/matchRoad';
+import type { RoadNetwork } from '../roads/roads.types';
 import type { Motion, WarningSettings } from './drive.types';
 import type { Leg } from './fixes/tracker';
 import type { Surroundings } from './surroundings';
+
+/** A car this slow, or braking this hard, may be about to turn. */
+const CORNERING_KMH = 45;
+const BRAKING_SHARE = 0.85;
 
 /** What every rule gets to see at one trusted fix. */
 export interface Scene {
@@ -11,6 +17,8 @@ export interface Scene {
   leg: Leg;
   sureLegs: readonly Leg[];
   nearby: Surroundings;
+  roads: RoadNetwork | null;
+  match: RoadMatch | null;
   settings: WarningSettings;
   now: number;
 }
@@ -34,4 +42,9 @@ export function turningDeg({ car: { courseDeg }, leg }: Scene): number {
   return stride && courseDeg !== null
     ? turnDeg(stride.courseDeg, courseDeg)
     : 0;
+}
+
+export function mayTurnOff({ car, leg }: Scene): boolean {
+  const brakingKmh = BRAKING_SHARE * (leg.to.odometer.stride?.speedKmh ?? 0);
+  return (car.speedKmh ?? 0) <= Math.max(CORNERING_KMH, brakingKmh);
 }

@@ -1,5 +1,9 @@
 import type { Fix } from '../geo/fix';
+import { matchRoad, type RoadMatch } from '../roads/matchRoad';
+import type { RoadNetwork } from '../roads/roads.types';
+import { approachTo } from './approach';
 import type { CheckIndex } from './checkIndex';
+import { currentRoad } from './currentRoad';
 import type {
   DriveEvent,
   DriveView,
@@ -8,6 +12,7 @@ import type {
 } from './drive.types';
 import { initialTracker, trackFix, type Tracker } from './fixes/tracker';
 import { nextCheck } from './nextCheck';
+import { followRoad, type RoadAhead } from './roadAhead';
 import type { Scene } from './scene';
 import { limitsAhead } from './sections/sideBySide';
 import {
@@ -25,6 +30,8 @@ import { raiseWarnings } from './warnings/raiseWarnings';
 export interface DriveState {
   tracker: Tracker;
   nearby: Surroundings | null;
+  match: RoadMatch | null;
+  ahead: RoadAhead | null;
   encounters: readonly Encounter[];
   sections: Sections;
   view: DriveView;
@@ -32,6 +39,7 @@ export interface DriveState {
 
 export interface DriveContext {
   indexes: readonly CheckIndex[];
+  roads?: RoadNetwork | null;
   settings: WarningSettings;
   /** Decides expiry and night limits. Durations go by the fixes' own times. */
   now: number;
@@ -47,22 +55,28 @@ export interface DriveStep {
 export const initialDriveState: DriveState = {
   tracker: initialTracker,
   nearby: null,
+  match: null,
+  ahead: null,
   encounters: [],
   sections: noSections,
-  view: { motion: null, next: null, warnings: [], section: null },
+  view: { motion: null, road: null, next: null, warnings: [], section: null },
 };
 
 const warningOf = (
   { check, distanceM, level, neighbours }: Encounter,
   { runs }: Sections,
   scene: Scene,
-): Warning => ({
-  check,
-  distanceM,
-  level,
-  limitsKmh:
-    level === 'full' ? limitsAhead(check, runs, scene, neighbours) : [],
-});
+): Warning =>
+  level === 'full'
+    ? {
+        level,
+        ...approachTo(
+          { check, distanceM },
+          limitsAhead(check, runs, scene, neighbours),
+          scene,
+        ),
+      }
+    : { level, check, distanceM, limitsKmh: [] };
 
 const byUrgency = (a: Encounter, b: Encounter) =>
   Number(b.level === 'full') - Number(a.level === 'full') ||
@@ -70,19 +84,17 @@ const byUrgency = (a: Encounter, b: Encounter) =>
 
 function viewOf(
   before: DriveView,
-  encounters: readonly Encounter[],
-  sections: Sections,
+  { encounters, sections, ahead }: Omit<DriveState, 'view'>,
   scene: Scene,
 ): DriveView {
   const shown = encounters.filter(({ isShown }) => isShown).sort(byUrgency);
-  const next = nextCheck(before.next?.check, shown, scene);
+  const next = nextCheck(before.next?.check, shown, ahead, scene);
   return {
     motion: scene.car,
-    next: next && {
-      check: next.check,
-      distanceM: next.distanceM,
-      limitsKmh: limitsAhead(next.check, sections.runs, scene),
-    },
+    road: currentRoad(scene),
+    next:
+      next &&
+      approachTo(next, limitsAhead(next.check, sections.runs, scene), scene),
     warnings: shown.map(encounter => warningOf(encounter, sections, scene)),
     section: sectionProgress(sections, scene),
   };
@@ -92,7 +104,7 @@ function viewOf(
 export function stepDrive(
   state: DriveState,
   fix: Fix,
-  { indexes, settings, now }: DriveContext,
+  { indexes, roads = null, settings, now }: DriveContext,
 ): DriveStep {
   const { tracker, leg, sureLegs } = trackFix(state.tracker, fix);
   if (!leg) {
@@ -100,7 +112,8 @@ export function stepDrive(
   }
   const car = leg.to.motion;
   const nearby = surroundingsAt(state.nearby, car, indexes);
-  const scene = { car, leg, sureLegs, nearby, settings, now };
+  const match = roads && matchRoad(state.match, car, roads);
+  const scene = { car, leg, sureLegs, nearby, roads, match, settings, now };
 
   const { sections, events: results } = stepSections(state.sections, scene);
   const followed = followEncounters(state.encounters, scene);
@@ -110,9 +123,11 @@ export function stepDrive(
     announce: encounter.wasAnnounced,
     ...warningOf(encounter, sections, scene),
   }));
-  const view = viewOf(state.view, encounters, sections, scene);
+  const ahead = followRoad(state.ahead, scene);
+  const memory = { tracker, nearby, match, ahead, encounters, sections };
+  const view = viewOf(state.view, memory, scene);
   return {
-    state: { tracker, nearby, encounters, sections, view },
+    state: { ...memory, view },
     view,
     events: followed.events.concat(results, warnings),
   };

@@ -1,7 +1,7 @@
 import type { Point } from '../geo/sphere';
 import type { Check } from '../records/check';
-import { checksAround, type CheckIndex } from './checkIndex';
 import { flatMetres } from '../geo/flatMetres';
+import { areSameIndexes, checksAround, type CheckIndex } from './checkIndex';
 
 /** How far ahead the Dashboard looks. */
 export const HORIZON_M = 3000;
@@ -20,16 +20,17 @@ export interface Surroundings {
   sections: readonly Check[];
 }
 
-const areSame = (a: readonly CheckIndex[], b: readonly CheckIndex[]) =>
-  a.length === b.length && a.every((index, position) => index === b[position]);
-
 export function surroundingsAt(
   known: Surroundings | null,
   centre: Point,
   indexes: readonly CheckIndex[],
 ): Surroundings {
   const movedM = known ? flatMetres(known.centre, centre) : 0;
-  if (known && movedM < REFRESH_AFTER_M && areSame(known.indexes, indexes)) {
+  if (
+    known &&
+    movedM < REFRESH_AFTER_M &&
+    areSameIndexes(known.indexes, indexes)
+  ) {
     return known;
   }
   const reachM =

@@ -1,6 +1,7 @@
 import { flatMetres } from '../geo/flatMetres';
 import { angleBetweenDeg, type Point } from '../geo/sphere';
 import { pathAhead, straightOn } from './pathAhead';
+import { runsAlong } from './placeOnRoad';
 import { positionsNear } from './positionsNear';
 import type { Link, NearPosition, RoadNetwork } from './roads.types';
 
@@ -22,8 +23,8 @@ const LEADING_DOUBT = 1.5;
 /** A fix counts in full once the car has moved this far, so a jam proves nothing. */
 const FULL_EVIDENCE_M = 20;
 const MOST_CANDIDATES = 6;
-/** Further than this from even the best road, the car is on one that the map lacks. */
-const OFF_MAP_M = 28;
+const ON_ROAD_M = 25;
+const END_M = 0.01;
 const WINDING = { factor: 1.5, slackM: 30 };
 /** Beyond this, as through a tunnel, only straight on is followed. */
 const LONGEST_SEARCH_M = 400;
@@ -40,8 +41,9 @@ export interface RoadMatch {
   likely: readonly NearPosition[];
   /** Those of them that nothing yet tells from the best. */
   leading: readonly NearPosition[];
-  /** How far the car has followed the map without a break. */
-  followedM: number;
+  /** False when the car is so far beside them that it may be on another street. */
+  isOnRoad: boolean;
+  network: RoadNetwork;
   car: Point;
   candidates: readonly Candidate[];
 }
@@ -51,6 +53,28 @@ function misfit({ distanceM, headingDeg }: NearPosition, courseDeg: number) {
   const askewDeg = angleBetweenDeg(headingDeg, courseDeg);
   const askew = Math.max(0, askewDeg - ASKEW.freeDeg) / ASKEW.spreadDeg;
   return askewDeg > OFF_COURSE_DEG ? Infinity : aside * aside + askew * askew;
+}
+
+/** Not a link that the car has yet to enter from a nearer one, or has left for one. */
+function isAbeam(
+  position: NearPosition,
+  near: readonly NearPosition[],
+  network: RoadNetwork,
+): boolean {
+  const { link, alongM, distanceM } = position;
+  const leadsInto = (from: Link, to: Link) =>
+    network.linksAfter(from).some(({ id }) => id === to.id);
+  return (
+    (alongM > 0 && alongM < link.lengthM - END_M) ||
+    !near.some(
+      other =>
+        other.distanceM < distanceM &&
+        (alongM > 0
+          ? leadsInto(link, other.link)
+          : leadsInto(other.link, link)) &&
+        runsAlong(other, position.headingDeg),
+    )
+  );
 }
 
 /** The least doubt with which the car can have come to each link. */
@@ -105,8 +129,14 @@ export function matchRoad(
   }
   const movedM = previous ? flatMetres(previous.car, car) : FULL_EVIDENCE_M;
   const weight = Math.min(1, movedM / FULL_EVIDENCE_M);
-  const doubts = inheritedDoubts(previous?.candidates ?? [], movedM, network);
-  const scored = positionsNear(network, car, REACH_M)
+  const doubts = inheritedDoubts(
+    previous?.network === network ? previous.candidates : [],
+    movedM,
+    network,
+  );
+  const near = positionsNear(network, car, REACH_M);
+  const scored = near
+    .filter(position => isAbeam(position, near, network))
     .map(position =>
       Object.assign(position, {
         doubt:
@@ -117,7 +147,7 @@ export function matchRoad(
     .filter(({ doubt }) => doubt < Infinity)
     .sort((a, b) => a.doubt - b.doubt || a.distanceM - b.distanceM);
   const best = scored[0];
-  if (!best || scored.every(({ distanceM }) => distanceM > OFF_MAP_M)) {
+  if (!best) {
     return null;
   }
   const leastDoubt = best.doubt;
@@ -131,7 +161,8 @@ export function matchRoad(
     best,
     likely: candidates.filter(({ doubt }) => doubt <= LIKELY_DOUBT),
     leading: candidates.filter(({ doubt }) => doubt <= LEADING_DOUBT),
-    followedM: previous ? previous.followedM + movedM : 0,
+    isOnRoad: best.distanceM <= ON_ROAD_M,
+    network,
     car,
     candidates,
   };

@@ -1,3 +1,4 @@
+import { sightAlongRoad } from '../alongRoad';
 import type { DriveEvent } from '../drive.types';
 import { currentRecord, type Scene } from '../scene';
 import { isPassed, mayWarnAgain, remeasure, type Encounter } from './encounter';
@@ -11,7 +12,11 @@ export function followEncounters(
   const events: DriveEvent[] = [];
   for (const known of before) {
     const encounter = remeasure(known, scene.leg);
-    if (encounter.isShown && isPassed(encounter, scene.car)) {
+    if (
+      encounter.isShown &&
+      isPassed(encounter, scene.car) &&
+      !sightAlongRoad(known.check, scene)
+    ) {
       const { check, level, closestM } = encounter;
       events.push({ kind: 'passed', check, level, closestM });
       encounter.isShown = false;

@@ -1,0 +1,88 @@
+import { KMH_PER_MPS } from '../geo/fix';
+import type { Check } from '../records/check';
+import { checkPositions } from '../roads/checkPositions';
+import { memoise } from '../roads/memoise';
+import { pathAhead, straightOn } from '../roads/pathAhead';
+import { metresAlongPath } from '../roads/paths';
+import type { Link, Road } from '../roads/roads.types';
+import { turnBetweenDeg } from '../roads/turns';
+import { mayTurnOff, type Scene } from './scene';
+import { LONGEST_WARNING_M } from './surroundings';
+
+/** A check within warning distance may be this much further by a winding road. */
+const WINDING_M = 300;
+/** A check beyond a fork sounds this long before the car could be there. */
+const LAST_CALL = { seconds: 10, leastM: 130 };
+/** A sharper turn than this takes slowing down first. */
+const FORK_DEG = 35;
+
+export interface RoadSighting {
+  check: Check;
+  /** Along the road. */
+  distanceM: number;
+  /** The car's road where it passes the check. */
+  road: Road;
+}
+
+/** Does the map know where both the car and the check are? */
+export const areOnMap = (check: Check, { roads, match }: Scene) =>
+  roads !== null &&
+  match?.isOnRoad === true &&
+  checkPositions(roads, check).length > 0;
+
+const pathsAhead = memoise(({ roads, match }: Scene) =>
+  roads && match
+    ? match.leading.map(position =>
+        pathAhead(roads, position, LONGEST_WARNING_M + WINDING_M),
+      )
+    : [],
+);
+
+/** A nearby check, if driving straight on takes the car past it. */
+export function sightAlongRoad(
+  check: Check,
+  scene: Scene,
+): RoadSighting | null {
+  const positions = scene.roads ? checkPositions(scene.roads, check) : [];
+  for (const position of positions) {
+    for (const path of pathsAhead(scene)) {
+      const distanceM = metresAlongPath(path, position);
+      if (distanceM !== null) {
+        return { check, distanceM, road: position.link.road };
+      }
+    }
+  }
+  return null;
+}
+
+/** Could the car be at the check within seconds, by any turn that it can make? */
+export function isJustBeyondTurn(check: Check, scene: Scene): boolean {
+  const { roads, match, car } = scene;
+  if (!roads || !match) {
+    return false;
+  }
+  const positions = checkPositions(roads, check);
+  const isSlowing = mayTurnOff(scene);
+  const canTake = (from: Link, to: Link) =>
+    isSlowing ||
+    turnBetweenDeg(from, to) <= FORK_DEG ||
+    straightOn(roads, from)[0]?.id === to.id;
+  const reaches = (link: Link, fromM: number, toM: number): boolean =>
+    positions.some(
+      ({ link: { id }, alongM }) =>
+        id === link.id && alongM >= fromM && alongM <= toM,
+    ) ||
+    (toM > link.lengthM &&
+      roads
+        .linksAfter(link)
+        .some(
+          next => canTake(link, next) && reaches(next, 0, toM - link.lengthM),
+        ));
+  const reachM = Math.max(
+    LAST_CALL.leastM,
+    ((car.speedKmh ?? 0) / KMH_PER_MPS) * LAST_CALL.seconds,
+  );
+  return match.likely.some(({ link, alongM }) =>
+    reaches(link, alongM, alongM + reachM),
+  );
+}
