@@ -12,7 +12,8 @@ import { planRoutes } from './planRoutes';
 const USUAL_PORT = 5180;
 
 async function runDemo({ cameras: file }: { cameras?: string }) {
-  const cameras = file === undefined ? undefined : loadCameraFile(file).cameras;
+  const cameras =
+    file === undefined ? undefined : (await loadCameraFile(file)).cameras;
   console.log('Building the app and starting the emulators…');
   const { site, url, stop } = await startPreview(USUAL_PORT);
   const { seedDemo } = await import('../seed/seedDemo');

@@ -3,7 +3,7 @@ import type { Fix } from '../../domain/geo/fix';
 import type { Point } from '../../domain/geo/sphere';
 import { HOUR_MS, SECOND_MS } from '../../domain/time/durations';
 import { numberIn, shown } from '../../tools/files/cells';
-import { FileError } from '../../tools/files/fileError';
+import { lineError } from '../../tools/files/fileError';
 
 type Field = 'time' | 'lat' | 'lng' | 'speed' | 'heading' | 'accuracy';
 
@@ -21,9 +21,6 @@ const SMALLEST_UNIX_MILLISECONDS = 1e11;
 const ISO_TIME =
   /^(\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(?:[.,]\d+)?) ?(?:Z|UTC|([+-]\d\d(?::?\d\d)?))?$/;
 const UNKNOWN = /^(nan|null|none|#?n\/?a|-)?$/i;
-
-export const lineError = (line: number, cause: string) =>
-  new FileError(`line ${line}: ${cause}`);
 
 function refuse({ line, cells }: TrackPoint, field: Field, expected: string) {
   const cell = cells[field];

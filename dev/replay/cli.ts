@@ -1,7 +1,8 @@
 import { Option, program } from 'commander';
 import type { WarnDistance } from '../../domain/drive/drive.types';
+import { ROADS_OPTION, type MapFiles } from '../../tools/cameras/mapFiles';
 import { readCheckFile } from '../../tools/cameras/readCheckFile';
-import { describeRemark } from '../../tools/cameras/sources/entry';
+import { describeSkipped } from '../../tools/cameras/wording';
 import { FileError } from '../../tools/files/fileError';
 import { readTextFile } from '../../tools/files/readTextFile';
 import { driveThrough } from '../drives/driveThrough';
@@ -18,22 +19,22 @@ const DISTANCES = {
   auto: 'auto',
 } satisfies Record<WarnDistance, WarnDistance>;
 
-interface Options {
+interface Options extends MapFiles {
   checks: string;
   track: string;
   distance: keyof typeof DISTANCES;
   json: boolean;
 }
 
-function replay(options: Options): void {
-  const { checks, skipped } = readCheckFile(options.checks);
+async function replay(options: Options): Promise<void> {
+  const { checks, skipped } = await readCheckFile(options.checks, options);
   const { fixes, remark } = readTextFile(
     options.track,
     parseTrack,
     TRACK_FORMATS,
   );
-  for (const row of skipped) {
-    console.error(`${options.checks}: skipped ${describeRemark(row)}`);
+  for (const line of describeSkipped(skipped)) {
+    console.error(`${options.checks}: skipped ${line}`);
   }
   if (remark) {
     console.error(`${options.track}: ${remark}`);
@@ -61,15 +62,16 @@ program
     'a camera file, which may hold mobile checks',
   )
   .requiredOption('--track <file>', 'a GPX or CSV track')
+  .addOption(ROADS_OPTION)
   .addOption(
     new Option('--distance <metres>', 'the warning distance')
       .choices(Object.keys(DISTANCES))
       .default('500'),
   )
   .option('--json', 'print one JSON object a line', false)
-  .action((options: Options) => {
+  .action(async (options: Options) => {
     try {
-      replay(options);
+      await replay(options);
     } catch (error) {
       if (error instanceof FileError) {
         program.error(error.message);
@@ -77,4 +79,4 @@ program
       throw error;
     }
   })
-  .parse();
+  .parseAsync();

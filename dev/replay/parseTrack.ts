@@ -1,10 +1,12 @@
 import { speedBetweenMps } from '../../domain/drive/fixes/motionAt';
 import type { Fix } from '../../domain/geo/fix';
 import { POINT_COLUMNS } from '../../tools/files/cells';
+import { lineError } from '../../tools/files/fileError';
 import { readTable } from '../../tools/files/table';
+import { isXml } from '../../tools/files/xml';
 import { median } from '../bench/figure';
 import { gpxPoints } from '../drives/gpx';
-import { fixOf, lineError, type TrackPoint } from '../drives/trackPoint';
+import { fixOf, type TrackPoint } from '../drives/trackPoint';
 
 /** No logger is this fast: the times are days or minutes, or run backwards. */
 const SHORTEST_INTERVAL_MS = 20;
@@ -61,7 +63,7 @@ export function parseTrack(text: string): {
   fixes: Fix[];
   remark: string | null;
 } {
-  const points = /^\s*</.test(text) ? gpxPoints(text) : csvPoints(text);
+  const points = isXml(text) ? gpxPoints(text) : csvPoints(text);
   if (!points.length) {
     throw lineError(1, 'the track has no fixes');
   }

@@ -1,6 +1,6 @@
 import type { Camera } from '../records/camera';
 
-const TOWN_LIMIT_KMH = 50;
+export const TOWN_LIMIT_KMH = 50;
 
 /** The type of a camera whose file gives none. In doubt, it is one that warns. */
 export function impliedType({

@@ -1,115 +1,116 @@
-import { metresBetween, type Point } from '../geo/sphere';
-import { nearestFinder } from '../places/nearestFinder';
-import type { ImportedCamera } from '../records/camera';
-import { isOsmId, isPlaceId } from './sourceIds';
+import { indexSources, sourcesOf, type Source } from './cameraSources';
+import { earlierEditions, metresToSource } from './earlierEditions';
+import type { ListedCamera } from './listedCamera';
+import {
+  isSamePole,
+  isSameSpot,
+  SAME_POLE_WITHIN_M,
+  standAlike,
+} from './samePole';
+import { isOsmId, isPlaceId, OSM_LIST } from './sourceIds';
 import type { StoredCamera } from './storedCamera';
 
-/** For each stored camera that a file names, the file's version of it. */
-type Matches = Map<StoredCamera, ImportedCamera>;
+/** A file's row for a stored camera, and the list that the row speaks for. */
+export interface Match {
+  camera: ListedCamera;
+  list: string | null;
+  /** Known by the catalogue's own id, so the row is no part of a list. */
+  isDirect: boolean;
+}
 
 interface Pair {
-  camera: ImportedCamera;
-  stored: StoredCamera;
+  camera: ListedCamera;
+  source: Source;
   metres: number;
 }
 
-const SAME_ID_WITHIN_M = 500;
-/** Without an id, only a small correction can be told from another camera. */
-const NUDGED_WITHIN_M = 30;
+/** With an id on both sides, a row that also shifted may be a neighbour. */
+const mayBeSameRow = ({ camera, source }: Pair) =>
+  standAlike(camera, source.stored) &&
+  (isSameSpot(camera, source) ||
+    [camera.sourceId, source.id ?? ''].some(isPlaceId));
 
-const listedPlace = (stored: StoredCamera): Point => stored.movedFrom ?? stored;
-
-const pairOf = (camera: ImportedCamera, stored: StoredCamera): Pair => ({
-  camera,
-  stored,
-  metres: Math.min(
-    metresBetween(camera, stored),
-    metresBetween(camera, listedPlace(stored)),
-  ),
-});
-
-/** Finds the cameras that go by an id: their own, or the one in their file. */
-export function namesakeFinder(catalogue: StoredCamera[]) {
-  const byId = new Map<string, StoredCamera[]>();
-  const namesakes = (id: string) => byId.get(id) ?? [];
-  for (const stored of catalogue) {
-    for (const id of new Set([stored.id, stored.sourceId ?? stored.id])) {
-      byId.set(id, [...namesakes(id), stored]);
-    }
-  }
-  return namesakes;
-}
+const fitsPole = ({ camera, source }: Pair) =>
+  isSamePole(camera, source.stored);
 
 /**
- * The cameras of the tables that a file is a newer edition of. Many tables
- * number their rows 1, 2, 3 and a file's name changes, so places decide: at
- * least half of the rows that use a table's ids must stand where it has them.
+ * Pairs each camera at most once, by the surest sign first. `newList` names the
+ * file's rows if it continues no earlier table.
  */
-function earlierEditions(sameId: Pair[], catalogue: StoredCamera[]) {
-  const spot = ({ sourceList }: StoredCamera, { lat, lng }: Point) =>
-    `${sourceList} ${lat} ${lng}`;
-  const tabled = catalogue.filter(
-    ({ sourceId }) => sourceId && !isOsmId(sourceId),
-  );
-  const spots = new Set(tabled.map(each => spot(each, listedPlace(each))));
-  const votes = new Map<string | undefined, number>();
-  for (const { camera, stored, metres } of sameId) {
-    const fits = metres <= SAME_ID_WITHIN_M || spots.has(spot(stored, camera));
-    const { sourceList } = stored;
-    votes.set(sourceList, (votes.get(sourceList) ?? 0) + (fits ? 1 : -1));
-  }
-  return new Set(
-    tabled.filter(each => (votes.get(each.sourceList) ?? -1) >= 0),
-  );
-}
-
-/** Rows that were renumbered, and rows without an id that were nudged. */
-function pairsByPlace(cameras: ImportedCamera[], candidates: StoredCamera[]) {
-  if (candidates.length === 0) {
-    return [];
-  }
-  const nearest = nearestFinder(
-    candidates.map(stored => ({ ...listedPlace(stored), stored })),
-  );
-  return cameras
-    .filter(({ sourceId }) => !isOsmId(sourceId))
-    .map(camera => pairOf(camera, nearest(camera).stored))
-    .filter(
-      ({ camera, metres }) =>
-        metres <= (isPlaceId(camera.sourceId) ? NUDGED_WITHIN_M : 0),
-    );
-}
-
-const hasUniqueId = ({ camera, stored }: Pair) =>
-  isOsmId(camera.sourceId) || camera.sourceId === stored.id;
-
-/** Pairs each camera at most once, by the surest sign first. */
 export function matchCameras(
-  cameras: ImportedCamera[],
+  cameras: ListedCamera[],
   catalogue: StoredCamera[],
-): Matches {
-  const matches: Matches = new Map();
+  newList: string,
+) {
+  const matches = new Map<StoredCamera, Match>();
   const unmatched = new Set(cameras);
-  function accept({ camera, stored }: Pair): void {
-    if (!matches.has(stored) && unmatched.delete(camera)) {
-      matches.set(stored, camera);
+  function accept(stored: StoredCamera, match: Match): void {
+    if (!matches.has(stored) && unmatched.delete(match.camera)) {
+      matches.set(stored, match);
     }
   }
 
-  const namesakes = namesakeFinder(catalogue);
-  const sameId = cameras
-    .flatMap(camera =>
-      namesakes(camera.sourceId).map(stored => pairOf(camera, stored)),
-    )
-    .sort((a, b) => a.metres - b.metres);
-  const earlier = earlierEditions(sameId, catalogue);
+  const byCheckId = new Map(catalogue.map(stored => [stored.id, stored]));
+  for (const camera of cameras) {
+    const stored = byCheckId.get(camera.exported?.checkId ?? camera.sourceId);
+    if (stored) {
+      const list = stored.sourceList ?? null;
+      accept(stored, { camera, list, isDirect: true });
+    }
+  }
 
-  const sameRow = sameId.filter(({ stored }) => earlier.has(stored));
+  const sources = indexSources(catalogue);
+  const tableRows = [...unmatched].filter(each => !isOsmId(each.sourceId));
+  const editions = earlierEditions(tableRows, sources);
+  const lists = new Set<string | null>(
+    tableRows.length < unmatched.size ? [...editions, OSM_LIST] : editions,
+  );
+  const listOf = ({ sourceId }: ListedCamera) =>
+    isOsmId(sourceId) ? OSM_LIST : (editions[0] ?? newList);
 
-  sameId.filter(hasUniqueId).forEach(accept);
-  sameRow.filter(({ metres }) => metres === 0).forEach(accept);
-  const unclaimed = [...earlier].filter(stored => !matches.has(stored));
-  pairsByPlace([...unmatched], unclaimed).forEach(accept);
-  sameRow.forEach(accept);
-  return matches;
+  const pairs = (sourcesFor: (camera: ListedCamera) => Source[]): Pair[] =>
+    [...unmatched]
+      .flatMap(camera =>
+        sourcesFor(camera).map(source => ({
+          camera,
+          source,
+          metres: metresToSource(camera, source),
+        })),
+      )
+      .sort((a, b) => a.metres - b.metres);
+  const continueRow = ({ camera, source: { stored, list } }: Pair) =>
+    accept(stored, { camera, list, isDirect: false });
+  const joinPole = ({ camera, source: { stored } }: Pair) =>
+    accept(stored, { camera, list: listOf(camera), isDirect: false });
+
+  const sameId = pairs(({ sourceId }) => sources.withId(sourceId)).filter(
+    ({ source }) => lists.has(source.list),
+  );
+  sameId
+    .filter(({ source, metres }) => source.list === OSM_LIST || metres === 0)
+    .forEach(continueRow);
+
+  const nearby = pairs(camera => sources.near(camera, SAME_POLE_WITHIN_M));
+  const sameRow = nearby.filter(
+    pair =>
+      !isOsmId(pair.camera.sourceId) &&
+      editions.includes(pair.source.list ?? '') &&
+      mayBeSameRow(pair),
+  );
+  sameRow
+    .filter(({ camera, source }) => camera.sourceId === source.id)
+    .forEach(continueRow);
+  sameRow.filter(fitsPole).forEach(continueRow);
+  sameRow.forEach(continueRow);
+  sameId.forEach(continueRow);
+
+  const isInOtherListsOnly = ({ source }: Pair) =>
+    sourcesOf(source.stored).every(({ list }) => !lists.has(list));
+  nearby.filter(isInOtherListsOnly).filter(fitsPole).forEach(joinPole);
+
+  const additions = [...unmatched].map(camera => ({
+    camera,
+    list: listOf(camera),
+  }));
+  return { matches, additions, lists };
 }

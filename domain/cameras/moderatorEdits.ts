@@ -26,9 +26,17 @@ const HELD_WITH: Partial<Record<CameraField, CameraField[]>> = {
   roadNumber: SHAPE,
 };
 
-/** The fields in which a moderator's word stands above a file's. */
-export const heldFields = ({ editedFields = [] }: StoredCamera) =>
-  editedFields.flatMap(field => [field, ...(HELD_WITH[field] ?? [])]);
+/** The fields that a list may not change, once a person has changed `fields`. */
+export const heldFields = (fields: CameraField[] = []) =>
+  fields.flatMap(field => [field, ...(HELD_WITH[field] ?? [])]);
+
+/** Its list goes on giving the old place, so a moved camera remembers that. */
+export function rememberPlace(stored: StoredCamera, changed: CameraField[]) {
+  const { lat, lng, movedFrom = { lat, lng } } = stored;
+  return changed.includes('lat') || changed.includes('lng')
+    ? { movedFrom }
+    : {};
+}
 
 function requireInCatalogue({ type, status }: StoredCamera): void {
   if (type === 'mobile') {
@@ -49,11 +57,10 @@ export function decideEdit(
   if (fields.length === 0) {
     return null;
   }
-  const { lat, lng, movedFrom = { lat, lng }, editedFields = [] } = stored;
-  const isMoved = camera.lat !== lat || camera.lng !== lng;
+  const { editedFields = [] } = stored;
   return {
     ...valuesOf(camera, fields),
-    ...(isMoved && { movedFrom }),
+    ...rememberPlace(stored, fields),
     editedFields: [...new Set([...editedFields, ...fields])],
   };
 }

@@ -1,104 +1,136 @@
 import type { ImportedCamera } from '../records/camera';
-import { matchCameras } from './matchCameras';
-import { heldFields, RETIRED } from './moderatorEdits';
-import { isOsmId } from './sourceIds';
+import { goneCameras, type UnreadRow } from './goneCameras';
+import { withoutFileFacts, type ListedCamera } from './listedCamera';
+import { matchCameras, type Match } from './matchCameras';
+import { mergeFields, originsAfter, type Holder } from './mergeFields';
 import {
-  differingFields,
-  valuesOf,
+  CAMERA_FIELDS,
   type CameraField,
+  type CameraUpdate,
   type StoredCamera,
 } from './storedCamera';
 
-const OSM_LIST = 'osm';
-
 export interface ImportSource {
   /** Each with a different `sourceId`. */
-  cameras: ImportedCamera[];
-  /** The ids of rows that could not be read: a typo does not retire a camera. */
-  skippedIds?: string[];
-}
-
-export interface CameraUpdate {
-  stored: StoredCamera;
-  changes: Partial<StoredCamera>;
+  cameras: ListedCamera[];
+  /** So that a typo does not retire a camera. */
+  unreadRows?: UnreadRow[];
 }
 
 export interface ImportPlan {
-  additions: (ImportedCamera & { sourceList: string })[];
+  additions: (ImportedCamera & Pick<StoredCamera, 'sourceList' | 'origins'>)[];
   updates: CameraUpdate[];
-  /** Where the file differs from what a moderator decided. */
-  overruled: { stored: StoredCamera; fields: (CameraField | 'status')[] }[];
+  /** Where the file differs from a word that counts for more. */
+  overruled: {
+    stored: StoredCamera;
+    holder: Holder;
+    fields: (CameraField | 'status')[];
+  }[];
   /** What would retire the cameras that have left the file. */
   gone: CameraUpdate[];
+  /** What would leave a camera to the other lists that still hold it. */
+  listedElsewhere: CameraUpdate[];
+  /** The cameras that are not retired, before the import. */
+  catalogueSize: number;
 }
 
-function planKnown(
+/** Keeps track of the row by which a list knows a camera. */
+function sourceChanges(
   stored: StoredCamera,
-  camera: ImportedCamera,
-  { updates, overruled }: ImportPlan,
-): void {
-  if (stored.status === 'removed' && !stored.isDelisted) {
-    overruled.push({ stored, fields: ['status'] });
+  { camera: { sourceId: id, lat, lng }, list, isDirect }: Match,
+): CameraUpdate['changes'] {
+  if (isDirect || list === null) {
+    return {};
+  }
+  if (list === stored.sourceList) {
+    return id === stored.sourceId ? {} : { sourceId: id };
+  }
+  const { otherSources = [] } = stored;
+  const known = otherSources.find(source => source.list === list);
+  const others = otherSources.filter(source => source !== known);
+  return known?.id === id && known.lat === lat && known.lng === lng
+    ? {}
+    : { otherSources: [...others, { list, id, lat, lng }] };
+}
+
+/** Only the kind of file that retired a camera brings it back. */
+function revival(stored: StoredCamera, { camera, list }: Match) {
+  const isExportRow = camera.exported !== undefined;
+  return stored.isDelisted && isExportRow === !!stored.isDeletedFromExport
+    ? ({
+        status: 'active',
+        goneCount: 0,
+        isDelisted: false,
+        ...(list && { sourceList: list }),
+      } as const)
+    : null;
+}
+
+function planKnown(stored: StoredCamera, match: Match, plan: ImportPlan): void {
+  const revived = revival(stored, match);
+  if (stored.status === 'removed' && !revived) {
+    const byImport = stored.isDeletedFromExport ? 'correction' : 'otherList';
+    const holder = stored.isDelisted ? byImport : 'moderator';
+    plan.overruled.push({ stored, holder, fields: ['status'] });
     return;
   }
-  const held = heldFields(stored);
-  const differing = differingFields(stored, camera);
-  const fields = differing.filter(field => held.includes(field));
-  const { sourceId } = camera;
-  const hasNewId = sourceId !== stored.sourceId && sourceId !== stored.id;
-  const changes: CameraUpdate['changes'] = {
-    ...valuesOf(
-      camera,
-      differing.filter(field => !held.includes(field)),
-    ),
-    ...(hasNewId && { sourceId }),
-    ...(stored.isDelisted && {
-      status: 'active',
-      goneCount: 0,
-      isDelisted: false,
-    }),
-  };
-  if (fields.length > 0) {
-    overruled.push({ stored, fields });
+  const current = { ...stored, ...revived };
+  const merged = mergeFields({ stored: current, ...match });
+  for (const holder of new Set(merged.kept.map(each => each.holder))) {
+    const fields = merged.kept
+      .filter(each => each.holder === holder)
+      .map(({ field }) => field);
+    plan.overruled.push({ stored, holder, fields });
   }
+  const changes = {
+    ...merged.changes,
+    ...sourceChanges(current, match),
+    ...revived,
+  };
   if (Object.keys(changes).length > 0) {
-    updates.push({ stored, changes });
+    plan.updates.push({ stored, changes });
   }
 }
+
+/** A movable pole that has left must not hide the next camera in its place. */
+const hasMovedOn = ({ status, expiresAt }: StoredCamera) =>
+  status === 'removed' && expiresAt !== null;
 
 /** `newList` names the file's cameras if it continues no earlier table. */
 export function planImport(
-  { cameras, skippedIds }: ImportSource,
+  { cameras, unreadRows = [] }: ImportSource,
   catalogue: StoredCamera[],
   newList: string,
 ): ImportPlan {
-  const matches = matchCameras(cameras, catalogue);
-  const lists = new Set(
-    [...matches.keys()].flatMap(({ sourceList }) => sourceList ?? []),
+  const checkIds = new Set(catalogue.map(({ id }) => id));
+  // Another catalogue's export is a list like any other.
+  const rows = cameras.map((camera): ListedCamera => {
+    const isForeign = camera.exported && !checkIds.has(camera.exported.checkId);
+    return isForeign ? withoutFileFacts(camera) : camera;
+  });
+  const exportIds = new Set(rows.map(({ exported }) => exported?.checkId));
+  const { matches, additions, lists } = matchCameras(
+    rows,
+    catalogue.filter(stored => !hasMovedOn(stored) || exportIds.has(stored.id)),
+    newList,
   );
-  const tableList = [...lists].find(list => list !== OSM_LIST) ?? newList;
+  const inUse = catalogue.filter(({ status }) => status !== 'removed');
+  const exportedAt = rows.find(row => row.exported)?.exported?.updatedAt;
 
-  const matched = new Set(matches.values());
-  const additions = cameras
-    .filter(camera => !matched.has(camera))
-    .map(camera => ({
-      ...camera,
-      sourceList: isOsmId(camera.sourceId) ? OSM_LIST : tableList,
-    }));
-  additions.forEach(({ sourceList }) => lists.add(sourceList));
-
-  const skipped = new Set<string | null>(skippedIds);
-  const hasLeft = (stored: StoredCamera) =>
-    stored.status !== 'removed' &&
-    lists.has(stored.sourceList ?? '') &&
-    !matches.has(stored) &&
-    !skipped.has(stored.sourceId) &&
-    !skipped.has(stored.id);
-  const gone = catalogue
-    .filter(hasLeft)
-    .map(stored => ({ stored, changes: { ...RETIRED, isDelisted: true } }));
-
-  const plan: ImportPlan = { additions, updates: [], overruled: [], gone };
-  matches.forEach((camera, stored) => planKnown(stored, camera, plan));
+  const plan: ImportPlan = {
+    additions: additions.map(row => ({
+      ...withoutFileFacts(row.camera),
+      sourceList: row.list,
+      ...originsAfter({ sourceList: row.list }, row, CAMERA_FIELDS),
+    })),
+    updates: [],
+    overruled: [],
+    ...goneCameras(
+      inUse.filter(stored => !matches.has(stored)),
+      { lists, exportedAt, unreadRows },
+    ),
+    catalogueSize: inUse.length,
+  };
+  matches.forEach((match, stored) => planKnown(stored, match, plan));
   return plan;
 }

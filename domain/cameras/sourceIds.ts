@@ -2,6 +2,9 @@ import type { Camera } from '../records/camera';
 
 const PLACE_PREFIX = 'at/';
 
+/** All OpenStreetMap files are editions of this one list. */
+export const OSM_LIST = 'osm';
+
 /** These name one camera whichever file they are in; a table's ids need not. */
 export const isOsmId = (sourceId: string) =>
   /^(node|relation)\/\d+$/.test(sourceId);

@@ -33,12 +33,11 @@ type Survey = Awaited<ReturnType<typeof surveyImport>>;
 
 /** The writes that are still to do, valid while `last` is the latest number. */
 function workFrom({ plan, snapshots, last }: Survey, { retireGone }: Order) {
-  const updates = [...plan.updates, ...(retireGone ? plan.gone : [])].flatMap(
-    ({ stored, changes }) => {
-      const read = snapshots.get(stored);
-      return read ? { read, changes } : [];
-    },
-  );
+  const left = retireGone ? [...plan.gone, ...plan.listedElsewhere] : [];
+  const updates = [...plan.updates, ...left].flatMap(({ stored, changes }) => {
+    const read = snapshots.get(stored);
+    return read ? { read, changes } : [];
+  });
   return { additions: plan.additions, updates, last };
 }
 
@@ -99,7 +98,8 @@ export async function runImport(order: Order) {
     const written = added + changed + retired;
     order.onProgress?.(written, written + sizeOf(work));
   }
-  const unchanged = order.cameras.length - added - changed;
+  const unlisted = order.retireGone ? survey.plan.listedElsewhere.length : 0;
+  const unchanged = order.cameras.length + unlisted - added - changed;
   return { added, changed, unchanged, retired };
 }
 

@@ -1,4 +1,5 @@
 import { writeFileSync } from 'node:fs';
+import { isTooManyToRetire } from '../../domain/cameras/goneCameras';
 import type { ImportPlan } from '../../domain/cameras/planImport';
 import { readCatalogue } from '../../server/cameras/catalogue';
 import { runImport, surveyImport } from '../../server/cameras/importCameras';
@@ -6,22 +7,39 @@ import { OPERATOR } from '../../server/moderation/audit';
 import { targetProject } from '../targetProject';
 import { cameraCsv } from './cameraCsv';
 import type { CameraFile } from './readCameraFile';
-import { describePlan } from './wording';
+import { describePlan, summariseFile } from './wording';
 
 export interface ImportOptions {
   dryRun: boolean;
   retireGone: boolean;
+  force: boolean;
+}
+
+function refuseMassRetirement({ gone, catalogueSize }: ImportPlan): void {
+  if (isTooManyToRetire(gone.length, catalogueSize)) {
+    throw new Error(
+      `Stopped: this file would retire ${gone.length} of the ${catalogueSize} cameras. ` +
+        'It may be cut short, or hold only one region. Nothing was written. ' +
+        'If they really are gone, add --force.',
+    );
+  }
 }
 
 export async function importFile(
-  { cameras, skipped }: CameraFile,
-  { dryRun, retireGone }: ImportOptions,
+  file: CameraFile,
+  { dryRun, retireGone, force }: ImportOptions,
 ): Promise<void> {
   const project = targetProject();
-  const source = { cameras, skippedIds: skipped.flatMap(({ id }) => id ?? []) };
-  const onPlan = (plan: ImportPlan) =>
+  const { cameras, skipped, unreadRows } = file;
+  const source = { cameras, unreadRows };
+  function onPlan(plan: ImportPlan): void {
     console.log(describePlan(plan, retireGone).join('\n'));
+    if (retireGone && !force) {
+      refuseMassRetirement(plan);
+    }
+  }
 
+  console.log(summariseFile(file));
   console.log(`Comparing with ${project}…`);
   if (dryRun) {
     onPlan((await surveyImport(source)).plan);

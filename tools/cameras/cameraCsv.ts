@@ -1,13 +1,9 @@
 import { stringify } from 'csv-stringify/sync';
-import { namesakeFinder } from '../../domain/cameras/matchCameras';
+import { indexSources } from '../../domain/cameras/cameraSources';
 import type { StoredCamera } from '../../domain/cameras/storedCamera';
 import { guardText } from '../files/spreadsheetText';
-import { CAMERA_LAYOUT } from './values/columns';
-
-/** A name is only read for what it says about the other columns. */
-const COLUMNS = Object.keys(CAMERA_LAYOUT.names).filter(
-  each => each !== 'name',
-);
+import { exportKey } from './exportKey';
+import { TABLE_FIELDS } from './values/columns';
 
 /** A short whole number comes out of a spreadsheet as it went in. */
 const guardId = (id: string) =>
@@ -15,19 +11,27 @@ const guardId = (id: string) =>
 
 /** The cameras that are not retired, as CSV that imports back unchanged. */
 export function cameraCsv(catalogue: StoredCamera[]) {
-  const namesakes = namesakeFinder(catalogue);
+  const { withId } = indexSources(catalogue);
   const uniqueId = ({ id, sourceId }: StoredCamera) =>
-    sourceId && namesakes(sourceId).length === 1 ? sourceId : id;
+    sourceId && withId(sourceId).length === 1 ? sourceId : id;
+  const updatedAt = catalogue.reduce(
+    (latest, camera) => Math.max(latest, camera.updatedAt),
+    0,
+  );
   const rows = catalogue
     .filter(({ status }) => status !== 'removed')
-    .map(camera => ({
-      ...camera,
-      id: guardId(uniqueId(camera)),
-      direction: guardText(camera.direction),
-      note: guardText(camera.note ?? ''),
-    }));
+    .map(camera => {
+      const id = uniqueId(camera);
+      return {
+        ...camera,
+        id: guardId(id),
+        direction: guardText(camera.direction),
+        note: guardText(camera.note ?? ''),
+        exportKey: exportKey(camera, id, updatedAt),
+      };
+    });
   const csv = stringify(rows, {
-    columns: COLUMNS,
+    columns: ['id', ...TABLE_FIELDS, 'exportKey'],
     header: true,
     // Without the mark, Excel misreads accents.
     bom: true,

@@ -1,16 +1,18 @@
 import { program } from 'commander';
+import { withoutFileFacts } from '../../domain/cameras/listedCamera';
 import type { ImportOptions } from './backendCommands';
 import { loadCameraFile } from './loadCameraFile';
+import { ROADS_OPTION, type MapFiles } from './mapFiles';
 import { CAMERA_FORMATS } from './sources/entriesIn';
 import { describeCamera, summariseFile } from './wording';
 
 /** Loaded when needed, so that `check` starts without Firebase. */
 const backend = () => import('./backendCommands');
 
-function check(path: string, { json }: { json: boolean }): void {
-  const file = loadCameraFile(path);
-  const lines = json
-    ? file.cameras.map(camera => JSON.stringify(camera))
+async function check(path: string, options: MapFiles & { json: boolean }) {
+  const file = await loadCameraFile(path, options);
+  const lines = options.json
+    ? file.cameras.map(camera => JSON.stringify(withoutFileFacts(camera)))
     : [...file.cameras.map(describeCamera), summariseFile(file)];
   console.log(lines.join('\n'));
 }
@@ -22,17 +24,19 @@ program
 program
   .command('check <file>')
   .description('show what an import would hold; needs no server')
+  .addOption(ROADS_OPTION)
   .option('--json', 'print one JSON object a line', false)
   .action(check);
 
 program
   .command('import <file>')
   .description("add the file's new cameras and update its known ones")
+  .addOption(ROADS_OPTION)
   .option('--dry-run', 'show the plan and write nothing', false)
   .option('--retire-gone', 'retire the cameras that have left the file', false)
-  .action(async (path: string, options: ImportOptions) => {
-    const file = loadCameraFile(path);
-    console.log(summariseFile(file));
+  .option('--force', 'retire them, however many they are', false)
+  .action(async (path: string, options: ImportOptions & MapFiles) => {
+    const file = await loadCameraFile(path, options);
     await (await backend()).importFile(file, options);
   });
 

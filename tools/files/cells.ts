@@ -1,6 +1,7 @@
+/** A title that can also be a size, such as "lengte", comes after x and y. */
 export const POINT_COLUMNS = {
-  lat: ['latitude', 'breedtegraad', 'breedte', 'y'],
-  lng: ['lon', 'long', 'longitude', 'lengtegraad', 'lengte', 'x'],
+  lat: ['latitude', 'breedtegraad', 'y', 'breedte'],
+  lng: ['lon', 'longitude', 'lengtegraad', 'long', 'x', 'lengte'],
 };
 
 /** A cell's number, with a decimal point or comma; NaN for anything else. */

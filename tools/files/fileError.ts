@@ -3,3 +3,6 @@ export class FileError extends Error {}
 
 /** The file is of another kind than its reader takes. */
 export class FormatError extends FileError {}
+
+export const lineError = (line: number, cause: string) =>
+  new FileError(`line ${line}: ${cause}`);

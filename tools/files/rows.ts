@@ -1,5 +1,5 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { FileError, FormatError } from './fileError';
+import { FileError, FormatError, lineError } from './fileError';
 
 export interface Row {
   line: number;
@@ -22,13 +22,22 @@ const LENIENT = {
 };
 
 const unbalancedQuote = (line: number) =>
-  new FileError(`line ${line}: a quote (") is not closed where its cell ends`);
+  lineError(line, 'a quote (") is not closed where its cell ends');
+
+const isDecimal = (cell: string) => /^[\s"]*-?\d+[.,]\d+[\s"]*$/.test(cell);
 
 function splitRows(text: string, delimiter: string): Row[] {
   const rows: Row[] = [];
   let line = 1;
+  // Every row of ours has two coordinates; a line of a note does not.
+  const isRow = (cells: string[]) =>
+    cells.length > 2 && cells.filter(isDecimal).length > 1;
+  // Between two stray quotes, such as ditto marks, all rows become one cell.
   const hasSwallowedRows = (cell: string) =>
-    cell.startsWith('"') && LINE_BREAK.test(cell) && cell.includes(delimiter);
+    LINE_BREAK.test(cell) &&
+    cell.includes(delimiter) &&
+    (cell.startsWith('"') ||
+      cell.split(LINE_BREAK).some(part => isRow(part.split(delimiter))));
 
   function collect(cells: string[]): null {
     if (cells.some(hasSwallowedRows)) {

@@ -1,4 +1,4 @@
-import { shown } from './cells';
+import { numberIn, shown } from './cells';
 import { FileError, FormatError } from './fileError';
 import { readRows, type Row } from './rows';
 
@@ -16,6 +16,9 @@ export interface TableRow<Column extends string> {
   fault: string | null;
 }
 
+/** With the first row under it, which tells what its columns hold. */
+type Header = Row & { sample?: string[] };
+
 /** "Max. snelheid (km/u)" and "max_snelheid" are the same title. */
 export const bareWord = (title: string) =>
   title
@@ -23,16 +26,25 @@ export const bareWord = (title: string) =>
     .toLowerCase()
     .replace(/\([^()]*\)|\[[^[\]]*\]|[^a-z\d]/g, '');
 
+const MAX_DEG = 180;
+
+/** Dutch tables often give the national grid's metres as x and y, beside degrees. */
+const isGridMetres = (word: string, cell?: string) =>
+  /^[xy]$/.test(word) && numberIn(cell) > MAX_DEG;
+
 function positionsIn<Column extends string>(
-  titles: string[],
+  { cells: titles, sample = [] }: Omit<Header, 'line'>,
   { names }: Layout<Column>,
 ): Map<Column, number> {
   const words = titles.map(bareWord);
   const positions = new Map<Column, number>();
   for (const column of Object.keys(names) as Column[]) {
-    const word = [column, ...names[column]]
+    const found = [column, ...names[column]]
       .map(bareWord)
-      .find(name => words.includes(name));
+      .filter(name => words.includes(name));
+    const word =
+      found.find(name => !isGridMetres(name, sample[words.indexOf(name)])) ??
+      found[0];
     if (word) {
       positions.set(column, words.indexOf(word));
     }
@@ -44,16 +56,21 @@ export function isHeader<Column extends string>(
   titles: string[],
   layout: Layout<Column>,
 ): boolean {
-  const positions = positionsIn(titles, layout);
+  const positions = positionsIn({ cells: titles }, layout);
   return layout.required.every(column => positions.has(column));
 }
 
+export const columnsIn = <Column extends string>(
+  header: Header,
+  layout: Layout<Column>,
+) => [...positionsIn(header, layout).keys()];
+
 export function unreadTitles<Column extends string>(
-  titles: string[],
+  header: Header,
   layout: Layout<Column>,
 ): string[] {
-  const read = new Set(positionsIn(titles, layout).values());
-  return titles.filter((title, position) => title && !read.has(position));
+  const read = new Set(positionsIn(header, layout).values());
+  return header.cells.filter((title, position) => title && !read.has(position));
 }
 
 function refuseTwinTitles(header: Row, positions: Iterable<number>): void {
@@ -70,10 +87,10 @@ function refuseTwinTitles(header: Row, positions: Iterable<number>): void {
 
 /** Gives the function that puts a row's cells under the header's columns. */
 export function rowReader<Column extends string>(
-  header: Row,
+  header: Header,
   layout: Layout<Column>,
 ) {
-  const positions = positionsIn(header.cells, layout);
+  const positions = positionsIn(header, layout);
   refuseTwinTitles(header, positions.values());
   return (row: Row): TableRow<Column> => {
     const cells: TableRow<Column>['cells'] = {};
@@ -100,7 +117,8 @@ export function splitAtHeader<Column extends string>(
     const columns = layout.required.join(', ');
     throw new FormatError(`line 1: no header names the columns ${columns}`);
   }
-  return { header, body: rows.slice(start + 1) };
+  const body = rows.slice(start + 1);
+  return { header: { ...header, sample: body[0]?.cells }, body };
 }
 
 /** Reads CSV or TSV as people save it. */

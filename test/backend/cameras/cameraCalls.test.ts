@@ -111,7 +111,7 @@ test('refused calls write nothing', async () => {
 test('saves and imports at once give each camera one number, without gaps', async () => {
   await store(aCamera());
   await Promise.all([
-    ...times(5, () => save()),
+    ...times(5, () => save({ lat: 52.1 })),
     ...times(3, () => bulk(...times(4, listed))),
   ]);
   expect(await numbers()).toEqual(times(10, index => index + 1));

@@ -47,11 +47,26 @@ test("an export, a moderator's own camera included, imports back without a write
 
   const path = aFile('export.csv', '');
   cameraCommand('export', path);
-  expect(readFileSync(path, 'utf8')).toContain(",'=1+1\n");
+  expect(readFileSync(path, 'utf8')).toContain(",'=1+1,");
   expect(cameraCommand('import', path, '--retire-gone').stdout).toContain(
     '4 unchanged',
   );
   expect(await everything()).toEqual(before);
+});
+
+test('a file that would retire much of the catalogue stops, unless forced', async () => {
+  const rows = times(10, index => `${index},${52 + index / 100},5.1`);
+  importText(['id,lat,lng', ...rows].join('\n'));
+  const before = await everything();
+  const path = aFile('cut.csv', `id,lat,lng\n${rows[0]}\nnew,51.6,5.1`);
+  expect(cameraCommand('import', path, '--retire-gone')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('would retire 9 of the 10 cameras'),
+  });
+  expect(await everything()).toEqual(before);
+  expect(
+    cameraCommand('import', path, '--retire-gone', '--force').stdout,
+  ).toContain('9 retired');
 });
 
 test('an interrupted import is finished by running it again', async () => {

@@ -1,5 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
+import { withoutFileFacts } from '../../../domain/cameras/listedCamera';
 import { PROVINCES } from '../../../domain/places/provinces';
 import {
   cameraSchema,
@@ -35,7 +36,7 @@ function expectCamerasOrAMessage(text) {
     return;
   }
   expect(cameras.map(camera => importedCameraSchema.parse(camera))).toEqual(
-    cameras,
+    cameras.map(withoutFileFacts),
   );
   expect(planFor(text, imported(text))).toMatchObject(NOTHING_TO_DO);
 }
@@ -45,6 +46,9 @@ test.each([
   '5,1;52,1;N201@80\n5,2;52,2;"Kerkweg@50"',
   '{"elements":[{"type":"node","id":1,"lat":52.1,"lon":5.1,"tags":{"highway":"speed_camera","maxspeed":"80","name":"A2 links"}}]}',
   '{"features":[{"id":"a","properties":{"limit":80,"note":"Brug"},"geometry":{"type":"Point","coordinates":[5.1,52.1]}}]}',
+  'X,Y,TYPE,SPEED,DIRTYPE,DIRECTION\n5.1,52.1,1,80,1,180\n5.2,52.2,4,100,0,0',
+  '<gpx><wpt lat="52.1" lon="5.1"><name>A2@80</name><desc>Brug</desc></wpt></gpx>',
+  '<kml><Placemark><name>A2</name><LineString><coordinates>5.1,52.1 5.12,52.15 5.1,52.2</coordinates></LineString></Placemark></kml>',
 ])('damaged sample %# gives valid cameras or a message', sample => {
   const damage = fc.array(fc.tuple(fc.nat(sample.length), fc.nat(3), piece), {
     maxLength: 3,

@@ -23,12 +23,13 @@ const way = (id, nodes, tags) => ({
   nodes,
   tags: { highway: 'primary', ...tags },
 });
+/** Ids from 100 are ways. */
 const relation = (id, tags, roles) => ({
   type: 'relation',
   id,
   tags,
   members: Object.entries(roles).flatMap(([role, refs]) =>
-    refs.map(ref => ({ type: 'node', ref, role })),
+    refs.map(ref => ({ type: ref < 100 ? 'node' : 'way', ref, role })),
   ),
 });
 
@@ -69,11 +70,91 @@ describe('Overpass JSON', () => {
           roadNumber: 'A12',
         },
       ],
-      skipped: [
-        { line: 3, id: 'node/2', reason: 'part of the section relation/9' },
-      ],
+      skipped: [{ line: 3, id: 'node/2', reason: 'part of a section' }],
     });
   });
+
+  describe('a section is found, however it is mapped', () => {
+    const ONE_WAY = { oneway: 'yes', ref: 'A2' };
+    const ELEMENTS = [
+      ...[1, 2, 3, 4, 5].map(id => node(id)),
+      way(100, [5, 4]),
+      way(101, [4, 3], ONE_WAY),
+      way(102, [2, 3], { ...ONE_WAY, oneway: '-1' }),
+      way(103, [1, 2]),
+    ];
+
+    test.each([
+      ['as a spot with two devices', SPOT, { device: [2, 4] }],
+      [
+        'as a spot with ways for devices',
+        SPOT,
+        { from: [4], to: [2], device: [101, 102] },
+      ],
+      ['as a spot with only ways', SPOT, { '': [102, 101] }],
+      ['with ways for ends', SECTION, { from: [100], to: [103] }],
+      [
+        'with ways for ends, and devices',
+        SECTION,
+        { from: [100], to: [103], device: [2, 4] },
+      ],
+      ['without a `to`', SECTION, { from: [4], section: [101, 102] }],
+      ['without a `from`', SECTION, { to: [2], device: [2, 4] }],
+    ])('%s', (_, tags, roles) => {
+      const { cameras, remarks } = overpass(
+        ...ELEMENTS,
+        relation(9, tags, roles),
+      );
+      expect(cameras).toMatchObject([
+        { type: 'section', lat: 52.04, endLat: 52.02, heading: 180 },
+      ]);
+      expect(remarks).toHaveLength(tags === SPOT ? 1 : 0);
+    });
+
+    test('and where its direction is unknown, its cameras warn', () => {
+      const tags = { ...SECTION, name: undefined, maxspeed: '50' };
+      expect(
+        overpass(node(1), node(2), relation(9, tags, { device: [1, 2] })),
+      ).toMatchObject({
+        cameras: [
+          { type: 'fixed', speedLimit: 50 },
+          { type: 'fixed', speedLimit: 50 },
+        ],
+        remarks: [{ id: 'relation/9' }],
+      });
+    });
+  });
+
+  test.each([
+    ['130', 100, 130],
+    ['100', 100, 130],
+    ['signals', 100, 130],
+    ['80', 80, null],
+  ])(
+    'maxspeed=%s on a road with a day limit',
+    (maxspeed, speedLimit, nightSpeedLimit) => {
+      const road = {
+        maxspeed: '130',
+        'maxspeed:conditional': '100 @ (06:00-19:00)',
+      };
+      expect(
+        overpass(node(1, { ...CAMERA, maxspeed }), way(7, [1], road)).cameras,
+      ).toMatchObject([{ speedLimit, nightSpeedLimit }]);
+    },
+  );
+
+  test.each([
+    ['yes', 0],
+    ['-1', 180],
+    ['no', null],
+  ])(
+    'a node of a road with oneway=%s has the heading %s',
+    (oneway, heading) => {
+      expect(
+        overpass(node(1), node(2, CAMERA), way(7, [1, 2], { oneway })).cameras,
+      ).toMatchObject([{ heading }]);
+    },
+  );
 
   test('a section takes its ends from `out geom`, and is skipped without them', () => {
     const bare = relation(9, SECTION, { from: [1], to: [2] });
@@ -109,7 +190,8 @@ describe('Overpass JSON', () => {
   test.each([
     ['one relation', [southward], 180],
     ['relations both ways', [northward, southward], null],
-    ['a relation without its end', [{ from: [1], device: [2] }], null],
+    ['a relation without a `to`', [{ from: [3], device: [2] }], 180],
+    ['a relation without a `from`', [{ device: [2] }], null],
     [
       'a relation with ends on both sides',
       [{ from: [1, 3], to: [2], device: [2] }],
@@ -200,6 +282,16 @@ describe('GeoJSON', () => {
     expect(
       geoJson({ id: 'way/1', properties: SECTION, geometry: line }),
     ).toMatchObject({ cameras: [], skipped: [{ id: 'way/1' }] });
+  });
+
+  test("in Osmium's export, a node without an id is no camera by itself", () => {
+    const bare = (id, properties) => ({
+      ...point(id, properties),
+      id: undefined,
+    });
+    expect(
+      geoJson(bare(1, CAMERA), bare(2, { source: 'survey' })).cameras,
+    ).toMatchObject([{ lat: 52.01 }]);
   });
 
   test('other properties are read as the columns of a table', () => {

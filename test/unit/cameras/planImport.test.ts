@@ -49,8 +49,9 @@ test.each([
 test('one row that is the same by chance does not join two tables', () => {
   const other = table('1,52.00,5.1,60', '2,51.55,5.1,80', '3,51.6,5.1,80');
   expect(planFor(other, imported(UTRECHT))).toMatchObject({
-    ...NOTHING_TO_DO,
-    additions: [{}, {}, {}],
+    additions: [{ sourceId: '2' }, { sourceId: '3' }],
+    overruled: [{ holder: 'otherList', fields: ['speedLimit'] }],
+    gone: [],
   });
 });
 

@@ -92,6 +92,73 @@ test.each([
   });
 });
 
+test.each([
+  '"80km/h", "Dijk"',
+  '"max @80","Dijk"',
+  'Dijk 80 km/u',
+  'Dijk max. 80',
+  'Dijk,80',
+  'Flitser,Dijk@80',
+])('the satnav text %s gives a limit and a note', words => {
+  expect(only(`5.1,52.1,${words}`)).toMatchObject({
+    speedLimit: 80,
+    note: 'Dijk',
+  });
+});
+
+test('numbers that count the rows of a satnav list are no limits', () => {
+  expect(parseCameras('5.1,52.1,49\n5.1,52.2,50').cameras).toMatchObject([
+    { speedLimit: null },
+    { speedLimit: null, type: 'fixed' },
+  ]);
+});
+
+test.each([
+  ['Roodlicht', 0],
+  ['red-light camera@0', 0],
+  ['roodlicht @50', 1],
+  ['roodlicht en snelheid', 1],
+])('the satnav text %s gives %d cameras', (words, count) => {
+  expect(parseCameras(`5.1,52.1,${words}`).cameras).toHaveLength(count);
+});
+
+test.each([
+  'x,y,lengte,breedte\n5.1,52.1,5.6,7.5',
+  'x,y,lengte,breedte\n135000,457000,5.1,52.1',
+])('the coordinates of %j are the columns with degrees', text => {
+  expect(only(text)).toMatchObject({ lat: 52.1, lng: 5.1 });
+});
+
+describe('an iGO list', () => {
+  const ROWS_OF_IGO = [
+    '5.1,52.10,1,100,1,180',
+    '5.1,52.11,2,50,2,90 // Kerkweg',
+    '5.1,52.12,3,0,0,0',
+    '5.1,52.13,4,0,0,0',
+    '5.1,52.14,5,80,0,0',
+  ];
+  const TITLES = 'X,Y,TYPE,SPEED,DirType,Direction';
+
+  test.each([
+    ['a header', [TITLES, ...ROWS_OF_IGO]],
+    ['no header', ROWS_OF_IGO],
+    [
+      'an index',
+      [`IDX,${TITLES}`, ...ROWS_OF_IGO.map((row, index) => `${index},${row}`)],
+    ],
+  ])('with %s gives its speed cameras', (_, rows) => {
+    expect(parseCameras(rows.join('\r\n'))).toMatchObject({
+      cameras: [
+        { type: 'fixed', speedLimit: 100, heading: 180, direction: '' },
+        { type: 'local', heading: null, note: 'Kerkweg' },
+        { type: 'fixed', lat: 52.13, speedLimit: null },
+      ],
+      skipped: [{}, {}],
+      remarks: [{ reason: expect.stringContaining('section') }],
+    });
+  });
+});
+
 test('a broken first row of a satnav list is reported', () => {
   expect(parseCameras('five,52.2,a@80\n5.1,52.1,b@0')).toMatchObject({
     cameras: [{ speedLimit: null }],
@@ -137,6 +204,11 @@ test('lines are counted through empty rows and cells of several lines', () => {
 test.each([
   ['lat,lng,note\n52.1,5.1,"open\n52.2,5.1,', 'line 2: a quote'],
   ['lat,lng,note\n52.1,5.1,"open\n52.2,5.1,"shut"', 'line 2: a quote'],
+  [
+    'id,lat,lng,note\n1,52.1,5.1,Brug\n2,52.2,5.1,"\n3,52.3,5.1,"',
+    'line 3: a quote',
+  ],
+  ['note;lat;lng\nBrug;52,1;5,1\n";52,2;5,1\n";52,3;5,1', 'line 3: a quote'],
   ['lat,lng,Lat\n52.1,5.1,52.2', 'line 1: two columns are named "lat"'],
   ['place,limit\nUtrecht,50', 'no header names the columns lat, lng'],
 ])('the table %j is refused', (text, cause) => {

@@ -2,15 +2,17 @@ import { z } from 'zod';
 import { shown } from '../../files/cells';
 import { FileError, FormatError } from '../../files/fileError';
 import { parseJson } from '../../files/json';
+import { isXml } from '../../files/xml';
 import type { Entry, Findings } from './entry';
 import { geoJsonEntries } from './geoJson';
 import { osmEntries } from './osmEntries';
 import { overpassData } from './overpass';
 import { tableEntries } from './tableEntries';
+import { xmlFeatures } from './xmlFeatures';
 
 export const CAMERA_FORMATS =
-  'Cameras are read from OpenStreetMap (Overpass JSON or GeoJSON), from CSV or TSV with ' +
-  'an English or Dutch header, and from satnav lists (longitude, latitude, name@80).';
+  'Cameras are read from OpenStreetMap (.osm.pbf, Overpass JSON or GeoJSON), from CSV or TSV with ' +
+  'an English or Dutch header, from satnav lists (longitude, latitude, name@80; iGO), and from GPX and KML.';
 
 const documentSchema = z
   .object({
@@ -44,8 +46,8 @@ function jsonEntries(text: string, findings: Findings): Entry[] {
 
 /** The content decides the format, whatever the file is called. */
 export function entriesIn(text: string, findings: Findings): Entry[] {
-  if (/^\s*</.test(text)) {
-    throw new FormatError('XML (GPX, KML, OSM) is not read');
+  if (isXml(text)) {
+    return geoJsonEntries(xmlFeatures(text), findings);
   }
   return /^\s*(\{|\[\s*[[\]{])/.test(text)
     ? jsonEntries(text, findings)

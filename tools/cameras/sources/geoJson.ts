@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { numberIn } from '../../files/cells';
 import type { Row } from '../../files/rows';
 import { rowReader } from '../../files/table';
+import type { Tags } from '../../osm/osm.types';
 import { CAMERA_LAYOUT } from '../values/columns';
-import type { Entry, Findings } from './entry';
+import { placeCells, type Entry, type Findings } from './entry';
 import { asTags, tagsSchema, wellFormed, type JsonItem } from './jsonItems';
 import {
   addMember,
@@ -11,11 +13,19 @@ import {
   type OsmNode,
   type OsmRelation,
 } from './osmData';
-import { osmEntries, placeCells } from './osmEntries';
+import { osmEntries } from './osmEntries';
+
+/** Text is read as a table's cell is, so that a typo gets the same message. */
+const degreesSchema = z.union([z.number(), z.string()]).transform(String);
 
 const positionSchema = z
-  .tuple([z.number(), z.number()], z.unknown())
+  .tuple([degreesSchema, degreesSchema], z.unknown())
   .transform(([lng, lat]) => ({ lat, lng }));
+
+const pointOf = ({ lat, lng }: z.output<typeof positionSchema>) => ({
+  lat: numberIn(lat),
+  lng: numberIn(lng),
+});
 
 const geometrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Point'), coordinates: positionSchema }),
@@ -24,7 +34,13 @@ const geometrySchema = z.discriminatedUnion('type', [
     coordinates: z.tuple([positionSchema], positionSchema),
   }),
   z.object({
-    type: z.enum(['MultiPoint', 'MultiLineString', 'Polygon', 'MultiPolygon']),
+    type: z.enum([
+      'MultiPoint',
+      'MultiLineString',
+      'Polygon',
+      'MultiPolygon',
+      'GeometryCollection',
+    ]),
   }),
 ]);
 
@@ -34,6 +50,10 @@ const membershipSchema = z.object({
   role: z.string(),
   reltags: tagsSchema,
 });
+
+/** Osmium gives the two parts of `node/1` as two properties. */
+const osmIdIn = ({ '@type': type, '@id': id }: Tags) =>
+  type && id ? `${type}/${id}` : id;
 
 const featureSchema = z
   .object({
@@ -49,7 +69,7 @@ const featureSchema = z
   .transform(({ id, geometry, properties }) => {
     const tags = { ...asTags(properties ?? {}), ...properties?.tags };
     return {
-      id: tags['@id'] ?? id?.toString() ?? tags.id,
+      id: osmIdIn(tags) ?? id?.toString() ?? tags.id,
       geometry,
       tags,
       memberships: properties?.['@relations'] ?? [],
@@ -60,21 +80,27 @@ type Feature = z.output<typeof featureSchema> & { line: number };
 
 const isFromOsm = ({ id = '', tags }: Feature) =>
   /^(node|way|relation)\//.test(id) ||
-  Boolean(tags.highway ?? tags.enforcement);
+  /^[a-z_;]+$/.test(tags.highway ?? tags.enforcement ?? '');
 
 function osmData(features: Feature[], { skipped }: Findings): OsmData {
   const nodes: OsmNode[] = [];
   const relations = new Map<number, OsmRelation>();
   for (const { id, line, tags, geometry, memberships } of features) {
     if (geometry.type === 'Point') {
-      const node = { id, line, tags, roads: [], ...geometry.coordinates };
+      const node = {
+        id: id?.replace(/^n(?=\d+$)/, 'node/'),
+        line,
+        tags,
+        roads: [],
+        ...pointOf(geometry.coordinates),
+      };
       nodes.push(node);
       for (const { rel, role, reltags } of memberships) {
         const relation = relations.get(rel) ?? newRelation(rel, line, reltags);
         addMember(relation, role, node);
         relations.set(rel, relation);
       }
-    } else if (memberships.length === 0) {
+    } else if (memberships.length === 0 && !tags.highway) {
       const reason = `a ${geometry.type} does not say which way is checked; a section needs its from and to nodes`;
       skipped.push({ line, id, reason });
     }
@@ -105,19 +131,24 @@ function plainEntries(features: Feature[], { skipped }: Findings): Entry[] {
       return [];
     }
 
-    const place =
-      geometry.type === 'Point'
-        ? placeCells(geometry.coordinates)
-        : placeCells(geometry.coordinates[0], geometry.coordinates.at(-1));
-    return { line, cells: { id, ...cellsOf(feature), ...place } };
+    const cells = cellsOf(feature);
+    cells.id ||= id;
+    if (geometry.type === 'Point') {
+      return { line, cells: { ...cells, ...placeCells(geometry.coordinates) } };
+    }
+    const { coordinates } = geometry;
+    const place = placeCells(coordinates[0], coordinates.at(-1));
+    const path = coordinates.map(pointOf);
+    // Two points say nothing of the road between them.
+    const isDrawn = path.length > 2 && path.every(({ lat, lng }) => lat && lng);
+    return { line, cells: { ...cells, ...place }, ...(isDrawn && { path }) };
   });
 }
 
 export function geoJsonEntries(items: JsonItem[], findings: Findings): Entry[] {
   const features = wellFormed(items, featureSchema, findings);
-  const plain = features.filter(feature => !isFromOsm(feature));
-  return [
-    ...osmEntries(osmData(features.filter(isFromOsm), findings), findings),
-    ...plainEntries(plain, findings),
-  ];
+  // A node of OpenStreetMap's may look like anything, so the file decides.
+  return features.some(isFromOsm)
+    ? osmEntries(osmData(features, findings), findings)
+    : plainEntries(features, findings);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import type { Tags } from '../../osm/osm.types';
 import type { Findings } from './entry';
-import type { Tags } from './osmData';
 
 export interface JsonItem {
   line: number;
@@ -23,6 +23,12 @@ export const tagsSchema = z
   .nullish()
   .transform(tags => asTags(tags ?? {}));
 
+/** As Overpass or GeoJSON gives it. */
+function idOf(value: unknown): string | undefined {
+  const { type = '', id } = tagsSchema.safeParse(value).data ?? {};
+  return id && /^(node|relation)$/.test(type) ? `${type}/${id}` : id;
+}
+
 /** The items that have the right shape; the others are skipped. */
 export function wellFormed<Item extends object>(
   items: JsonItem[],
@@ -35,7 +41,8 @@ export function wellFormed<Item extends object>(
       return { ...data, line };
     }
     const part = error?.issues[0]?.path.join('.') || 'entry';
-    skipped.push({ line, reason: `its ${part} is missing or malformed` });
+    const reason = `its ${part} is missing or malformed`;
+    skipped.push({ line, id: idOf(value), reason });
     return [];
   });
 }

@@ -1,13 +1,15 @@
 import { numberIn, shown } from '../../files/cells';
 import { readRows, type Row } from '../../files/rows';
 import {
+  columnsIn,
   isHeader,
   rowReader,
   splitAtHeader,
   unreadTitles,
 } from '../../files/table';
 import { CAMERA_LAYOUT } from '../values/columns';
-import type { Entry, Findings } from './entry';
+import { skipOf, type Entry, type Findings } from './entry';
+import { igoEntries, isIgoStart } from './igoEntries';
 
 const isCoordinate = (cell = '') =>
   /[.,]/.test(cell) && Math.abs(numberIn(cell)) <= 180;
@@ -17,34 +19,57 @@ const isSatnavRow = ([lng, lat]: string[]) => [lng, lat].every(isCoordinate);
 const isStart = (cells: string[]) =>
   isSatnavRow(cells) || isHeader(cells, CAMERA_LAYOUT);
 
-function satnavEntry({ line, cells: [lng, lat, ...words] }: Row): Entry {
-  return { line, cells: { lat, lng, name: words.filter(Boolean).join(', ') } };
+const isBareLimit = (cell = '') => /^((1[0-3]|[3-9])?0)?$/.test(cell);
+
+function satnavEntries(rows: Row[]): Entry[] {
+  // A number on its own may be an id, unless the whole column reads as limits.
+  const limitColumn = [2, 3].find(
+    column =>
+      rows.some(({ cells }) => cells[column]) &&
+      rows.every(({ cells }) => isBareLimit(cells[column])),
+  );
+  return rows.map(({ line, cells }) => {
+    const [lng, lat, ...words] = cells.map((cell, column) =>
+      cell && column === limitColumn ? `@${cell}` : cell,
+    );
+    return {
+      line,
+      cells: { lat, lng, name: words.filter(Boolean).join(', ') },
+    };
+  });
 }
 
 function headedEntries(rows: Row[], findings: Findings): Entry[] {
   const { header, body } = splitAtHeader(rows, CAMERA_LAYOUT);
-  for (const title of unreadTitles(header.cells, CAMERA_LAYOUT)) {
+  for (const title of unreadTitles(header, CAMERA_LAYOUT)) {
     const reason = `the column ${shown(title)} is not read`;
     findings.remarks.push({ line: header.line, reason });
   }
+  const blank = Object.fromEntries(
+    columnsIn(header, CAMERA_LAYOUT).map(column => [column, '']),
+  );
   const entries: Entry[] = [];
   for (const { line, cells, fault } of body.map(
     rowReader(header, CAMERA_LAYOUT),
   )) {
     if (fault) {
-      findings.skipped.push({ line, id: cells.id, reason: fault });
+      findings.skipped.push(skipOf({ line, cells }, fault));
     } else {
-      entries.push({ line, cells });
+      entries.push({ line, cells: { ...blank, ...cells }, isTableRow: true });
     }
   }
   return entries;
 }
 
-/** A table with a header, or a satnav list: longitude, latitude, `name@80`. */
+/** A table with a header, an iGO list, or a satnav list: longitude, latitude, `name@80`. */
 export function tableEntries(text: string, findings: Findings): Entry[] {
   const rows = readRows(text, isStart);
-  const first = rows.find(({ cells }) => isStart(cells));
-  return first && isSatnavRow(first.cells)
-    ? rows.map(satnavEntry)
+  const start = rows.findIndex(({ cells }) => isStart(cells));
+  const first = rows[start]?.cells ?? [];
+  if (isIgoStart(first)) {
+    return igoEntries(rows.slice(start));
+  }
+  return isSatnavRow(first)
+    ? satnavEntries(rows)
     : headedEntries(rows, findings);
 }

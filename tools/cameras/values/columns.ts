@@ -1,3 +1,7 @@
+import {
+  CAMERA_FIELDS,
+  type CameraField,
+} from '../../../domain/cameras/storedCamera';
 import { POINT_COLUMNS } from '../../files/cells';
 
 const LAT_TITLES = ['lat', ...POINT_COLUMNS.lat];
@@ -42,6 +46,7 @@ export const CAMERA_LAYOUT = {
     hectometre: ['hectometer', 'hectometerpaal', 'hm', 'hmp'],
     province: ['provincie'],
     note: ['notes', 'opmerking', 'opmerkingen', 'toelichting', 'notitie'],
+    exportKey: [],
     name: [
       'naam',
       'description',
@@ -55,3 +60,9 @@ export const CAMERA_LAYOUT = {
 
 export type Column = keyof typeof CAMERA_LAYOUT.names;
 export type Cells = Partial<Record<Column, string>>;
+
+/** The fields of a camera that have a column, in the columns' order. */
+export const TABLE_FIELDS = Object.keys(CAMERA_LAYOUT.names).filter(
+  (column): column is Column & CameraField =>
+    CAMERA_FIELDS.some(field => field === column),
+);

@@ -19,6 +19,11 @@ const PLACEHOLDER = /^([-–—?]|#?n\/?a|n\.?v\.?t\.?|null|nan|none|onbekend)$/
 export const filled = (cell?: string) =>
   !cell || PLACEHOLDER.test(cell) ? undefined : cell;
 
+/** As a heading: both directions are checked, so none is to be inferred. */
+export const BOTH_WAYS = 'both';
+
+export const saysBothWays = (cell = '') => /^(both|beide)$/i.test(cell);
+
 const PROVINCE_BY_WORD = new Map<string, string>([
   ...PROVINCES.map(province => [bareWord(province), province] as const),
   ['fryslan', 'Friesland'],
@@ -34,6 +39,7 @@ interface Rule<Value> {
 const numberWithout = (unit: RegExp) => (cell: string) =>
   numberIn(cell.replace(unit, '').trim());
 const kmhIn = numberWithout(/(km ?(\/|p\/?)?(h|u|uur)?|kph)$/i);
+const degreesIn = numberWithout(/°$/);
 
 const LIMIT: Rule<number | null> = {
   schema: speedLimitField.nullable(),
@@ -41,9 +47,9 @@ const LIMIT: Rule<number | null> = {
   tidy: cell => (cell === '0' ? null : kmhIn(cell)),
   expected: 'a limit from 5 to 130 km/h',
 };
-const HEADING: Rule<number> = {
-  schema: headingField,
-  tidy: numberWithout(/°$/),
+const HEADING: Rule<number | null> = {
+  schema: headingField.nullable(),
+  tidy: cell => (saysBothWays(cell) ? null : degreesIn(cell)),
   expected: 'an angle from 0 to 360',
 };
 const ROAD: Rule<string> = {

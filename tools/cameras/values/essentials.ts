@@ -5,6 +5,7 @@ import { numberIn, shown } from '../../files/cells';
 import { bareWord } from '../../files/table';
 import type { Cells, Column } from './columns';
 import { filled } from './details';
+import { ROUTINE_SKIPS } from './routineSkips';
 
 /** Thrown for an entry that gives no camera; the rest of its file still counts. */
 export class UnusableEntry extends Error {}
@@ -28,7 +29,7 @@ export function readType(cells: Cells): CheckType | null {
   if (!type) {
     throw new UnusableEntry(
       RED_LIGHT_WORDS.test(word)
-        ? 'this camera checks red lights, not speed'
+        ? ROUTINE_SKIPS.redLight
         : `type ${shown(cell)} is not fixed, section or local`,
     );
   }
@@ -50,7 +51,11 @@ function readDegrees(cells: Cells, column: Column, maxDeg: number): number {
 }
 
 /** Around the Netherlands the two ranges are far apart, so a swap is undone. */
-function readPoint(cells: Cells, latColumn: Column, lngColumn: Column): Point {
+export function readPoint(
+  cells: Cells,
+  latColumn: Column,
+  lngColumn: Column,
+): Point {
   const lat = readDegrees(cells, latColumn, 90);
   const lng = readDegrees(cells, lngColumn, 180);
   const isSwapped = lat > 2 && lat < 8 && lng > 50 && lng < 54;

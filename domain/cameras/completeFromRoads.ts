@@ -1,0 +1,92 @@
+import type { Camera } from '../records/camera';
+import { pointOn } from '../roads/links';
+import { positionOnPath } from '../roads/paths';
+import { positionsNear } from '../roads/positionsNear';
+import type { Road, RoadNetwork, RoadPath } from '../roads/roads.types';
+import { sectionPath } from '../roads/sectionPath';
+import { usualKmh } from '../roads/usualSpeed';
+import { impliedType, TOWN_LIMIT_KMH } from './impliedType';
+import { basedOn, basisOf, isEmpty, type FileFacts } from './listedCamera';
+import { certainHeading, roadsUnder } from './roadUnderCamera';
+import type { CameraField } from './storedCamera';
+
+type Listed = Camera & FileFacts;
+
+/** Lists place a camera this far from where it stands. */
+const FASTER_ROAD_WITHIN_M = 60;
+/** A section's ends may lie just past the sign, or on a slip road. */
+const SAMPLE_SHARES = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
+
+/** What all of these roads have in common. */
+function agreed(roads: Road[]) {
+  const shared = <Key extends keyof Road>(key: Key) =>
+    (roads.every(road => road[key] === roads[0]?.[key]) && roads[0]?.[key]) ||
+    null;
+  const speedLimit = shared('speedLimit');
+  return {
+    roadNumber: shared('number'),
+    speedLimit,
+    nightSpeedLimit: speedLimit && shared('nightSpeedLimit'),
+  };
+}
+
+const alongSection = (path: RoadPath | null) => ({
+  ...agreed(
+    SAMPLE_SHARES.flatMap(share =>
+      path ? positionOnPath(path, share * path.lengthM).link.road : [],
+    ),
+  ),
+  heading:
+    path && Math.round(pointOn(positionOnPath(path, 0)).headingDeg) % 360,
+});
+
+const atPole = (network: RoadNetwork, camera: Camera) => ({
+  ...agreed(roadsUnder(network, camera).map(({ link }) => link.road)),
+  heading: certainHeading(network, camera),
+});
+
+/** A local camera never warns, so a limit that is only inferred must be beyond doubt. */
+function typeOf(network: RoadNetwork, camera: Listed): Camera['type'] {
+  const type = impliedType(camera);
+  const isInDoubt =
+    type === 'local' &&
+    basisOf(camera, 'speedLimit') === 'inferred' &&
+    positionsNear(network, camera, FASTER_ROAD_WITHIN_M).some(
+      ({ link }) => usualKmh(link.road) > TOWN_LIMIT_KMH,
+    );
+  return isInDoubt ? 'fixed' : type;
+}
+
+/** Fills in what a camera's file leaves open, from the road that it stands by. */
+export function completeFromRoads<Row extends Listed>(
+  camera: Row,
+  network: RoadNetwork | null,
+): Row {
+  if (!network || camera.isOnSideStreet) {
+    return camera;
+  }
+  const road =
+    camera.type === 'section'
+      ? alongSection(sectionPath(network, { ...camera, heading: null }))
+      : atPole(network, camera);
+  // The road's night limit goes with its day limit, not with another.
+  const hasOtherLimit =
+    (camera.speedLimit ?? road.speedLimit) !== road.speedLimit;
+  const found: Partial<Camera> = {
+    ...road,
+    ...(hasOtherLimit && { nightSpeedLimit: null }),
+  };
+
+  const isOpen = (field: CameraField) =>
+    isEmpty(camera[field]) &&
+    ['empty', 'absent'].includes(basisOf(camera, field));
+  const fields = (Object.keys(found) as CameraField[]).filter(isOpen);
+  const completed: Row = {
+    ...camera,
+    ...Object.fromEntries(fields.map(field => [field, found[field]])),
+    bases: { ...camera.bases, ...basedOn('inferred', fields) },
+  };
+  return basisOf(camera, 'type') === 'inferred'
+    ? { ...completed, type: typeOf(network, completed) }
+    : completed;
+}

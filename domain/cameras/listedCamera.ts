@@ -1,0 +1,42 @@
+import type { Camera, ImportedCamera } from '../records/camera';
+import { CAMERA_FIELDS, valuesOf } from './storedCamera';
+
+/**
+ * What a field's value rests on, which decides what it may overwrite:
+ * - `corrected`: the operator changed it in a spreadsheet;
+ * - `given`: the file says so;
+ * - `inferred`: it follows from the roads or from other fields;
+ * - `empty`: the file leaves it empty;
+ * - `absent`: the file does not speak of it.
+ */
+export type Basis = 'corrected' | 'given' | 'inferred' | 'empty' | 'absent';
+
+export type FieldBases = Partial<Record<keyof Camera, Basis>>;
+
+/** What a file tells of a camera besides its fields. */
+export interface FileFacts {
+  bases?: FieldBases;
+  /** Its road is known, and is none of the main roads. */
+  isOnSideStreet?: boolean;
+  /** For a row of an export: its camera, and the catalogue's latest change then. */
+  exported?: { checkId: string; updatedAt: number };
+}
+
+/** A camera as a file lists it. */
+export type ListedCamera = ImportedCamera & FileFacts;
+
+export const isEmpty = (value: unknown) => value === null || value === '';
+
+export const basisOf = (
+  camera: Camera & FileFacts,
+  field: keyof Camera,
+): Basis =>
+  camera.bases?.[field] ?? (isEmpty(camera[field]) ? 'empty' : 'given');
+
+export const basedOn = (basis: Basis, fields: (keyof Camera)[]): FieldBases =>
+  Object.fromEntries(fields.map(field => [field, basis]));
+
+export const withoutFileFacts = (camera: ListedCamera): ImportedCamera => ({
+  sourceId: camera.sourceId,
+  ...valuesOf(camera, CAMERA_FIELDS),
+});
