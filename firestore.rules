@@ -32,6 +32,15 @@ service cloud.firestore {
       allow read: if true;
     }
 
+    // Each is found by name, so nobody needs to list them.
+    match /packs/{name} {
+      allow get: if true;
+    }
+
+    match /packs/{name}/parts/{partId} {
+      allow get: if true;
+    }
+
     match /users/{userId} {
       allow read: if isUser(userId) || isModerator();
       allow update: if isUser(userId)

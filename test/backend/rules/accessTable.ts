@@ -37,6 +37,8 @@ const PRIVATE = ['owner', 'moderator'];
 /** A document of each collection, and who may read it. */
 const READERS = {
   'checks/one': EVERYONE,
+  'packs/roads': EVERYONE,
+  'packs/roads/parts/one': EVERYONE,
   'users/owner': PRIVATE,
   'users/owner/reports/one': PRIVATE,
   'votes/one': PRIVATE,
@@ -86,10 +88,11 @@ const OPERATIONS = {
 
 function allowedTo(operation, path) {
   const holdsOtherPeoples = ['users', 'votes'].includes(parentOf(path));
+  const listers = path.startsWith('packs/') ? [] : READERS[path];
   return (
     {
       get: READERS[path],
-      list: holdsOtherPeoples ? ['moderator'] : READERS[path],
+      list: holdsOtherPeoples ? ['moderator'] : listers,
       update: path === 'users/owner' ? ['owner'] : [],
     }[operation] ?? []
   );

@@ -60,8 +60,13 @@ describe('the table notices a loosened rule', () => {
     `${match} { allow ${operation}: if request.auth != null;`,
     title,
   ];
+  const PACKS = {
+    'match /packs/{name}': 'packs/roads',
+    'match /packs/{name}/parts/{partId}': 'packs/roads/parts/one',
+  };
+  const PUBLIC = { 'match /checks/{checkId}': 'checks/one', ...PACKS };
   const MATCHES = {
-    'match /checks/{checkId}': 'checks/one',
+    ...PUBLIC,
     'match /users/{userId}': 'users/owner',
     'match /users/{reporterId}/reports/{reportId}': 'users/owner/reports/one',
     'match /votes/{voteId}': 'votes/one',
@@ -117,8 +122,11 @@ describe('the table notices a loosened rule', () => {
     ...Object.entries(MATCHES).map(([match, path]) =>
       opening(match, 'write', `owner: delete ${path}`),
     ),
+    ...Object.entries(PACKS).map(([match, path]) =>
+      opening(match, 'list', `owner: list ${path}`),
+    ),
     ...Object.entries(MATCHES)
-      .slice(1)
+      .filter(([match]) => !(match in PUBLIC))
       .map(([match, path]) => opening(match, 'read', `other: get ${path}`)),
   ])('%s as %s lets through "%s"', async (strict, loose, title) => {
     const row = ACCESS_TABLE.find(candidate => candidate.title === title);
