@@ -62,12 +62,17 @@ export class Phone {
     );
   }
 
-  /** Far faster than real time. No fix follows the last one. */
+  /** Far faster than real time. The last fix is then repeated, speed and all. */
   drive(through: Point[], kmh: Pace['kmh'] = 80) {
     return this.page.evaluate(
       async fixes => (await window.phone).drive(fixes),
       fixesAlong(routeThrough(through), { kmh, startAt: 0 }),
     );
+  }
+
+  /** No more fixes come, as in a tunnel. */
+  loseSignal() {
+    return this.page.evaluate(async () => (await window.phone).loseSignal());
   }
 
   emitFix(reading: Reading) {

@@ -9,6 +9,7 @@ const SETTLING_FIXES = 15;
 /** Gives fixes a second apart, on a clock that may run ahead of the real one. */
 export function createReceiver(emitFix: (reading: Reading) => boolean) {
   let position = readSetup().position;
+  let frozen: Reading | undefined;
   let at = 0;
 
   /** Null is a second without a fix. */
@@ -21,6 +22,7 @@ export function createReceiver(emitFix: (reading: Reading) => boolean) {
 
   function standAt(point: Point | null) {
     position = point;
+    frozen = undefined;
     changeSetup({ position });
   }
 
@@ -30,9 +32,17 @@ export function createReceiver(emitFix: (reading: Reading) => boolean) {
       receive(reading);
       await new Promise(resolve => setTimeout(resolve));
     }
+    frozen = readings.at(-1);
   }
 
-  const repeatPosition = () => position && receive(position);
+  /** After a drive the car's clock all but stops, so that its last moment can be looked at. */
+  function repeatPosition() {
+    if (position) {
+      receive(position);
+    } else if (frozen) {
+      emitFix({ ...frozen, at: ++at });
+    }
+  }
   setInterval(repeatPosition, SECOND_MS);
 
   const jumpTo = ({ lat, lng }: Point) =>
@@ -43,6 +53,7 @@ export function createReceiver(emitFix: (reading: Reading) => boolean) {
     jumpTo,
     repeatPosition,
     drive,
+    loseSignal: () => standAt(null),
     moveTo(point: Point) {
       jumpTo(point);
       standAt(point);
