@@ -1,16 +1,15 @@
 import whichPolygon from 'which-polygon';
-import { pointAt, type Point } from '../geo/sphere';
+import type { Point } from '../geo/sphere';
+import { isInCountry, isNearBorder } from './country';
 import { lazy } from './lazy';
 import { nearestFinder } from './nearestFinder';
-import { countryOutline, provinceOutlines } from './outlines';
+import { provinceOutlines } from './outlines';
 import type { Province } from './provinces';
 
 /** Roads run along the border, and neither GPS nor the outline is exact. */
 const BORDER_MARGIN_M = 1000;
-const COMPASS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 
 const provinceUnder = lazy(() => whichPolygon(provinceOutlines));
-const countryUnder = lazy(() => whichPolygon(countryOutline));
 
 const nearestShore = lazy(() =>
   nearestFinder(
@@ -22,12 +21,8 @@ const nearestShore = lazy(() =>
   ),
 );
 
-const isInCountry = ({ lat, lng }: Point) =>
-  countryUnder()([lng, lat]) !== null;
-
 const isNearCountry = (point: Point) =>
-  isInCountry(point) ||
-  COMPASS_DEG.some(deg => isInCountry(pointAt(point, deg, BORDER_MARGIN_M)));
+  isInCountry(point) || isNearBorder(point, BORDER_MARGIN_M);
 
 /** The outlines predate 2019, when Vijfheerenlanden went over to Utrecht. */
 const isVijfheerenlanden = (drawnIn: Province, { lat, lng }: Point) =>

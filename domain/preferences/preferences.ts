@@ -3,6 +3,7 @@ import { WARNING_TYPES } from '../records/check';
 import { provinceField, roadNumberField } from '../records/fields';
 
 export const WARN_DISTANCES = [300, 500, 1000, 'auto'] as const;
+export const SPEED_MARGINS = [0, 3, 5, 10] as const;
 export const LIST_SORTS = ['date', 'road', 'number', 'nearest'] as const;
 export const LANGUAGE_CHOICES = ['system', 'nl', 'en'] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -11,6 +12,8 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const preferencesSchema = z.object({
   warnTypes: z.array(z.enum(WARNING_TYPES)).catch([...WARNING_TYPES]),
   warnDistanceM: z.literal(WARN_DISTANCES).catch(500),
+  speedMarginKmh: z.literal(SPEED_MARGINS).catch(3),
+  roadSpeedAlert: z.boolean().catch(false),
   voice: z.boolean().catch(true),
   background: z.boolean().catch(false),
   /** None means all, as for `roadFilter`. */

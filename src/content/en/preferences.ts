@@ -20,6 +20,14 @@ export const preferences = {
     sound: 'Sound',
     sample: 'Play a sample',
   },
+  speeding: {
+    title: 'Too fast',
+    margin: 'Margin in km/h',
+    marginHint:
+      'Kiekuit stays quiet up to this far over the limit. A fine can come sooner.',
+    anyRoad: 'Alert on any road',
+    anyRoadHint: 'Also away from checks, where the limit is known.',
+  },
   filters: {
     title: 'Default filters',
     provinces: 'Provinces',

@@ -22,6 +22,14 @@ export const preferences: typeof english = {
     sound: 'Geluid',
     sample: 'Laat horen',
   },
+  speeding: {
+    title: 'Te hard',
+    margin: 'Marge in km/u',
+    marginHint:
+      'Tot zoveel boven de limiet blijft Kiekuit stil. Een boete kan eerder komen.',
+    anyRoad: 'Seintje op elke weg',
+    anyRoadHint: 'Ook zonder controle, waar de limiet bekend is.',
+  },
   filters: {
     title: 'Standaardfilters',
     provinces: 'Provincies',

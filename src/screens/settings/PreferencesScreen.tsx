@@ -12,6 +12,7 @@ import {
 } from '../../store/slices/sessionSlice';
 import { DisplayGroup } from './DisplayGroup';
 import { FiltersGroup } from './FiltersGroup';
+import { SpeedingGroup } from './SpeedingGroup';
 import { WarningsGroup } from './WarningsGroup';
 
 export function PreferencesScreen() {
@@ -41,6 +42,7 @@ export function PreferencesScreen() {
         )}
       </Card>
       <WarningsGroup />
+      <SpeedingGroup />
       <FiltersGroup />
       <DisplayGroup />
       <RowGroup icon="visibility" title={t('preferences.app.title')}>
