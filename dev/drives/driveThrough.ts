@@ -12,6 +12,8 @@ import type { RoadNetwork } from '../../domain/roads/roads.types';
 export const EVERY_WARNING: WarningSettings = {
   warnTypes: WARNING_TYPES,
   warnDistanceM: 500,
+  speedMarginKmh: 3,
+  roadSpeedAlert: false,
 };
 
 export type TimedEvent = DriveEvent & { at: number };

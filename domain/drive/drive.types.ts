@@ -6,6 +6,8 @@ export type WarnDistance = 300 | 500 | 1000 | 'auto';
 export interface WarningSettings {
   warnTypes: readonly WarningType[];
   warnDistanceM: WarnDistance;
+  speedMarginKmh: number;
+  roadSpeedAlert: boolean;
 }
 
 /** Where the car is, from the fixes that could be trusted. */

@@ -1,5 +1,20 @@
-/** In whole km/h, as shown. Of two limits side by side, the lower one counts. */
-export const kmhOver = (
+// Speeds are judged in whole km/h, as shown. Where several limits are possible,
+// a speed between them is neither too fast nor within the limit.
+
+/** How far over the limit; 0 within the margin, or with no speed or no limit. */
+export function kmhOver(
   speedKmh: number | null,
   limitsKmh: readonly number[],
-) => Math.max(0, Math.round(speedKmh ?? 0) - Math.min(...limitsKmh));
+  marginKmh: number,
+): number {
+  const overKmh = Math.round(speedKmh ?? 0) - Math.max(...limitsKmh);
+  return limitsKmh.length > 0 && overKmh > marginKmh ? overKmh : 0;
+}
+
+export const isWithinLimit = (
+  speedKmh: number | null,
+  limitsKmh: readonly number[],
+) =>
+  speedKmh !== null &&
+  limitsKmh.length > 0 &&
+  Math.round(speedKmh) <= Math.min(...limitsKmh);

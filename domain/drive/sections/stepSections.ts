@@ -29,17 +29,17 @@ export const noSections: Sections = { runs: [], lastExit: null };
 const areApart = (earlier: Passage, later: Passage) =>
   later.odometerM - earlier.odometerM > SAME_GANTRY_M;
 
-const judged = (average: number, limitsKmh: number[]) => ({
+const judged = (average: number, limitsKmh: number[], { settings }: Scene) => ({
   averageKmh: average,
   limitsKmh,
-  overKmh: kmhOver(average, limitsKmh),
+  overKmh: kmhOver(average, limitsKmh, settings.speedMarginKmh),
 });
 
 function resultOf(
   run: Run,
   exit: Passage,
   { runs, lastExit }: Sections,
-  now: number,
+  scene: Scene,
 ): DriveEvent {
   const alongside = runs
     .filter(({ entry }) => areApart(entry, exit))
@@ -49,7 +49,8 @@ function resultOf(
     check: run.check,
     ...judged(
       averageKmh(run.entry, exit),
-      limitsOf([run.check, ...alongside], now),
+      limitsOf([run.check, ...alongside], scene.now),
+      scene,
     ),
     announce: !lastExit || areApart(lastExit, exit),
   };
@@ -76,7 +77,7 @@ function driveLeg(before: SectionStep, leg: Leg, scene: Scene): SectionStep {
     const exit = exitOf(run, leg);
     const continued = continueRun(run, leg);
     if (exit) {
-      events.push(resultOf(run, exit, { runs: open, lastExit }, scene.now));
+      events.push(resultOf(run, exit, { runs: open, lastExit }, scene));
       lastExit = exit;
     } else if (continued) {
       runs.push(continued);
@@ -117,6 +118,7 @@ export function sectionProgress(
       areApart(run.entry, here)
         ? limitsOf(checks, now)
         : limitsAhead(run.check, runs, scene),
+      scene,
     ),
     remainingM: metresLeft(run, scene),
   };

@@ -37,6 +37,7 @@ export const selectOverKmh = (state: StoreState) =>
   kmhOver(
     selectSpeedKmh(state),
     (selectFullWarning(state) ?? selectSection(state))?.limitsKmh ?? [],
+    state.preferences.speedMarginKmh,
   );
 
 /** What a full warning would hide: a section's average, or else a check of another type. */

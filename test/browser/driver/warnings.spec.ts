@@ -81,9 +81,9 @@ test('a section shows its average, both limits, what is left and its result', as
   const phone = await openPhone({ width: 360, height: 640 });
   await untilChecksArrive(phone);
 
-  await driveNorth(phone, -600, 2010, 120);
-  await expect(phone.text(/^Section average120 km\/h$/)).toBeVisible();
-  await expect(phone.text(/^2\.0 km left.*20 too fast$/)).toBeInViewport({
+  await driveNorth(phone, -600, 2010, 126);
+  await expect(phone.text(/^Section average126 km\/h$/)).toBeVisible();
+  await expect(phone.text(/^2\.0 km left.*6 too fast$/)).toBeInViewport({
     ratio: 1,
   });
   await expect(picture(phone, /^Limit/)).toHaveText(['100', '120']);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { kmhOver } from '../../../domain/drive/speeding';
+import { isWithinLimit, kmhOver } from '../../../domain/drive/speeding';
 import { hasDrivenOff } from '../../../domain/tracking/parking';
 import { signalAfter } from '../../../domain/tracking/signal';
 import { approachSentence } from '../../../src/utils/warningWording';
@@ -64,11 +64,19 @@ test('a spoken distance is round, and within 50 m of the truth', () => {
 });
 
 test.each([
-  [100.4, [100], 0],
-  [100.5, [100], 1],
-  [95, [80, 100], 15],
-  [150, [], 0],
-  [null, [50], 0],
-])('%s km/h against %j is %d too fast', (speedKmh, limitsKmh, over) => {
-  expect(kmhOver(speedKmh, limitsKmh)).toBe(over);
-});
+  [100.4, [100], 0, 0, true],
+  [100.5, [100], 0, 1, false],
+  [103.4, [100], 3, 0, false],
+  [103.5, [100], 3, 4, false],
+  [80, [80, 100], 3, 0, true],
+  [98, [80, 100], 3, 0, false],
+  [110, [80, 100], 3, 10, false],
+  [150, [], 3, 0, false],
+  [null, [50], 3, 0, false],
+])(
+  '%s km/h against %j with a margin of %d is %d too fast; within the limit: %s',
+  (speedKmh, limitsKmh, marginKmh, over, isWithin) => {
+    expect(kmhOver(speedKmh, limitsKmh, marginKmh)).toBe(over);
+    expect(isWithinLimit(speedKmh, limitsKmh)).toBe(isWithin);
+  },
+);

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isWithinLimit } from '../../../../../domain/drive/speeding';
 import { Badge } from '../../../../components/common/Badge';
 import { Card } from '../../../../components/common/Card';
 import { Row } from '../../../../components/common/Layout';
@@ -32,7 +33,7 @@ export function SectionResultCard() {
           color={text}
         />
         {overKmh > 0 && <TooFast kmh={overKmh} />}
-        {overKmh === 0 && limitsKmh.length > 0 && (
+        {isWithinLimit(averageKmh, limitsKmh) && (
           <Badge
             icon="check"
             accent="good"
