@@ -8,12 +8,14 @@ import { phoneLoop } from './phoneLoop';
 import type { Loop } from './runtime.types';
 import { sessionLoop } from './sessionLoop';
 import { connectCache } from './sync/connectCache';
+import { roadsLoop } from './sync/roadsLoop';
 import { syncLoop } from './sync/syncLoop';
 import { trackingLoop } from './tracking/trackingLoop';
 
 const ALL_LOOPS = [
   phoneLoop,
   syncLoop,
+  roadsLoop,
   sessionLoop,
   trackingLoop,
   alertsLoop,

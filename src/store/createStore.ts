@@ -10,6 +10,7 @@ import { driveSlice } from './slices/driveSlice';
 import { outboxReducer } from './slices/outboxSlice';
 import { phoneSlice } from './slices/phoneSlice';
 import { preferencesReducer } from './slices/preferencesSlice';
+import { roadsSlice } from './slices/roadsSlice';
 import { serverData } from './slices/serverData';
 import { sessionReducer } from './slices/sessionSlice';
 
@@ -22,6 +23,7 @@ export function createStore(adapters: Adapters) {
     outbox: outboxReducer(storage),
     phone: phoneSlice.reducer,
     preferences: preferencesReducer(storage),
+    roads: roadsSlice.reducer,
     session: sessionReducer(storage),
     [serverData.reducerPath]: serverData.reducer,
   });

@@ -19,10 +19,11 @@ export function createFixHandler(store: AppStore, device: Device) {
 
   return function onFix(fix: Fix) {
     const at = clockReadingOf(device);
-    const { checks, preferences } = store.getState();
+    const { checks, preferences, roads } = store.getState();
     const mobile = hideText(checks.mobile, preferences.hiddenReporterIds);
     const { state, view, events } = stepDrive(drive, fix, {
       indexes: [indexCameras(checks.cameras), indexMobile(mobile)],
+      roads: roads.network,
       settings: preferences,
       now: selectServerTime(store.getState(), at.clockMs),
     });

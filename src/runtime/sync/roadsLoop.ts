@@ -1,0 +1,53 @@
+import { openRoadPack } from '../../../domain/roads/openRoadPack';
+import type { RoadNetwork } from '../../../domain/roads/roads.types';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time/durations';
+import { listen } from '../../store/listen';
+import { checksArrived } from '../../store/slices/checksSlice';
+import { roadsLoaded } from '../../store/slices/roadsSlice';
+import { startStopwatch } from '../../utils/clock';
+import { together } from '../../utils/disposables';
+import type { Loop } from '../runtime.types';
+import { openPackCache } from './packCache';
+
+/** The first screen goes first; the phone has no course by then anyway. */
+const LOAD_AFTER_MS = SECOND_MS / 2;
+
+/** Loads the stored roads, and looks for a new edition at launch and daily. */
+export const roadsLoop: Loop = (store, adapters) => {
+  const cache = openPackCache('roads', openRoadPack, adapters);
+  let isDue = () => true;
+  let timer: ReturnType<typeof setTimeout>;
+
+  const show = (network: RoadNetwork | null) =>
+    network && store.dispatch(roadsLoaded(network));
+
+  const loaded = new Promise<void>(resolve => {
+    timer = setTimeout(resolve, LOAD_AFTER_MS);
+  })
+    .then(cache.load)
+    .then(show, error =>
+      console.warn('The stored roads are unreadable', error),
+    );
+
+  function lookAgainAfter(waitMs: number) {
+    const waitedMs = startStopwatch(adapters.device);
+    isDue = () => waitedMs() >= waitMs;
+  }
+
+  async function update() {
+    lookAgainAfter(DAY_MS);
+    try {
+      await loaded;
+      show(await cache.update());
+    } catch (error) {
+      console.warn('The roads could not be updated', error);
+      lookAgainAfter(MINUTE_MS);
+    }
+  }
+
+  return together(
+    // So the checks come first, and a phone that rests asks nothing.
+    listen(store, checksArrived, () => isDue() && update()),
+    () => clearTimeout(timer),
+  );
+};
