@@ -21,8 +21,11 @@ export function fixesAlong(route: Route, { kmh, startAt }: Pace): TrueFix[] {
   const fixes: TrueFix[] = [];
   for (let alongM = 0, seconds = 0; alongM <= route.lengthM; seconds++) {
     const speedMps = kmhAt(alongM, seconds) / KMH_PER_MPS;
+    const { lat, lng, headingDeg } = placeOn(route, alongM);
     fixes.push({
-      ...placeOn(route, alongM),
+      lat,
+      lng,
+      headingDeg,
       at: startAt + seconds * SECOND_MS,
       speedMps,
       accuracyM: OPEN_SKY_ACCURACY_M,

@@ -2,19 +2,17 @@ import { KMH_PER_MPS } from '../geo/fix';
 import type { Check } from '../records/check';
 import { checkPositions } from '../roads/checkPositions';
 import { memoise } from '../roads/memoise';
-import { pathAhead, straightOn } from '../roads/pathAhead';
+import { pathAhead } from '../roads/pathAhead';
 import { metresAlongPath } from '../roads/paths';
-import type { Link, Road } from '../roads/roads.types';
-import { turnBetweenDeg } from '../roads/turns';
-import { mayTurnOff, type Scene } from './scene';
+import type { Road } from '../roads/roads.types';
+import { isSoonReached } from '../roads/soonReached';
+import type { Scene } from './scene';
 import { LONGEST_WARNING_M } from './surroundings';
 
 /** A check within warning distance may be this much further by a winding road. */
 const WINDING_M = 300;
 /** A check beyond a fork sounds this long before the car could be there. */
-const LAST_CALL = { seconds: 10, leastM: 130 };
-/** A sharper turn than this takes slowing down first. */
-const FORK_DEG = 35;
+const LAST_CALL_SECONDS = 9;
 
 export interface RoadSighting {
   check: Check;
@@ -62,27 +60,8 @@ export function isJustBeyondTurn(check: Check, scene: Scene): boolean {
     return false;
   }
   const positions = checkPositions(roads, check);
-  const isSlowing = mayTurnOff(scene);
-  const canTake = (from: Link, to: Link) =>
-    isSlowing ||
-    turnBetweenDeg(from, to) <= FORK_DEG ||
-    straightOn(roads, from)[0]?.id === to.id;
-  const reaches = (link: Link, fromM: number, toM: number): boolean =>
-    positions.some(
-      ({ link: { id }, alongM }) =>
-        id === link.id && alongM >= fromM && alongM <= toM,
-    ) ||
-    (toM > link.lengthM &&
-      roads
-        .linksAfter(link)
-        .some(
-          next => canTake(link, next) && reaches(next, 0, toM - link.lengthM),
-        ));
-  const reachM = Math.max(
-    LAST_CALL.leastM,
-    ((car.speedKmh ?? 0) / KMH_PER_MPS) * LAST_CALL.seconds,
-  );
+  const mps = (car.speedKmh ?? 0) / KMH_PER_MPS;
   return match.likely.some(({ link, alongM }) =>
-    reaches(link, alongM, alongM + reachM),
+    isSoonReached(roads, { link, alongM, mps }, positions, LAST_CALL_SECONDS),
   );
 }

@@ -84,7 +84,9 @@ const byUrgency = (a: Encounter, b: Encounter) =>
 
 function viewOf(
   before: DriveView,
-  { encounters, sections, ahead }: Omit<DriveState, 'view'>,
+  encounters: readonly Encounter[],
+  sections: Sections,
+  ahead: RoadAhead | null,
   scene: Scene,
 ): DriveView {
   const shown = encounters.filter(({ isShown }) => isShown).sort(byUrgency);
@@ -124,10 +126,9 @@ export function stepDrive(
     ...warningOf(encounter, sections, scene),
   }));
   const ahead = followRoad(state.ahead, scene);
-  const memory = { tracker, nearby, match, ahead, encounters, sections };
-  const view = viewOf(state.view, memory, scene);
+  const view = viewOf(state.view, encounters, sections, ahead, scene);
   return {
-    state: { ...memory, view },
+    state: { tracker, nearby, match, ahead, encounters, sections, view },
     view,
     events: followed.events.concat(results, warnings),
   };

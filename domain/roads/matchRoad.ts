@@ -1,6 +1,6 @@
 import { flatMetres } from '../geo/flatMetres';
 import { angleBetweenDeg, type Point } from '../geo/sphere';
-import { pathAhead, straightOn } from './pathAhead';
+import { pathAhead, turnsOff } from './pathAhead';
 import { runsAlong } from './placeOnRoad';
 import { positionsNear } from './positionsNear';
 import type { Link, NearPosition, RoadNetwork } from './roads.types';
@@ -92,13 +92,11 @@ function inheritedDoubts(
     }
     doubts.set(link.id, doubt);
     if (beyondM > 0) {
-      const [straight] = straightOn(network, link);
       for (const next of network.linksAfter(link)) {
-        const turnsOff = straight !== undefined && next.id !== straight.id;
         spread(
           next,
           beyondM - next.lengthM,
-          doubt + (turnsOff ? TURN_DOUBT : 0),
+          doubt + (turnsOff(network, link, next) ? TURN_DOUBT : 0),
         );
       }
     }

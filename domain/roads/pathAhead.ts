@@ -58,6 +58,12 @@ const straightOnIn = memoise((network: RoadNetwork) =>
 export const straightOn = (network: RoadNetwork, from: Link) =>
   straightOnIn(network)(from);
 
+/** Is there a way straight on, and is this another? */
+export function turnsOff(network: RoadNetwork, from: Link, to: Link): boolean {
+  const straight = straightOn(network, from)[0];
+  return straight !== undefined && straight.id !== to.id;
+}
+
 /** The links beyond `first`, until they cover `metres` or come full circle. */
 function follow(first: Link, metres: number, next: (link: Link) => Link[]) {
   const links = [first];
