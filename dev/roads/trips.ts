@@ -1,13 +1,14 @@
 import { KMH_PER_MPS } from '../../domain/geo/fix';
-import { bearingDeg, turnDeg, type Point } from '../../domain/geo/sphere';
-import { pointsOfPath } from '../../domain/roads/paths';
-import type {
-  Link,
-  RoadNetwork,
-  RoadPath,
-  RoadPosition,
-} from '../../domain/roads/roads.types';
-import { detourDeg } from '../../domain/roads/turns';
+import {
+  bearingDeg,
+  pointAt,
+  turnDeg,
+  type Point,
+} from '../../domain/geo/sphere';
+import { metresAlongPath, pointsOfPath } from '../../domain/roads/paths';
+import { positionsNear } from '../../domain/roads/positionsNear';
+import type { RoadNetwork, RoadPath } from '../../domain/roads/roads.types';
+import { routeBetween } from '../../domain/roads/routeBetween';
 import { usualKmh } from '../../domain/roads/usualSpeed';
 import { driverSpeeds, STEP_M } from '../drives/driverSpeeds';
 import { fixesAlong } from '../drives/fixesAlong';
@@ -19,8 +20,10 @@ import { lineBeside } from './sketch';
 /** A car rounds a corner over this many steps to each side of it. */
 const ROUNDING_STEPS = 3;
 const LANE_OFFSET_M = { least: -2, most: 5 };
-/** How often a driver takes another way than straight on, where there is one. */
-const TURNING_SHARE = 0.15;
+/** The map draws a sweeping bend as slight kinks, for which nobody brakes. */
+const KINK_DEG_PER_STEP = 2.5;
+const NEAREST_ROADS = { withinM: 700, most: 4 };
+const ACROSS = { awayM: 1800, skewDeg: 45, nearM: 400, longestM: 7000 };
 
 function rounded(points: readonly Point[]): Point[] {
   return points.map((_, index) => {
@@ -66,16 +69,11 @@ export function roadAlong(path: RoadPath, { kmh, laneM = 0 }: Driver = {}) {
   return {
     route: routeThrough(lineBeside(points, laneM)),
     kmhAt: driverSpeeds(
-      turns.map(withoutKink),
+      turns.map(deg => (Math.abs(deg) < KINK_DEG_PER_STEP ? 0 : deg)),
       step => (kmh ?? (cruiseKmh[step] as number)) / KMH_PER_MPS,
     ),
   };
 }
-
-/** The map draws a sweeping bend as slight kinks, for which nobody brakes. */
-const KINK_DEG_PER_STEP = 2.5;
-const withoutKink = (deg: number) =>
-  Math.abs(deg) < KINK_DEG_PER_STEP ? 0 : deg;
 
 /** A drive along a path, and the fixes that a troubled phone gives of it. */
 export function tripAlong(
@@ -86,55 +84,40 @@ export function tripAlong(
   const laneM = random.between(LANE_OFFSET_M.least, LANE_OFFSET_M.most);
   const { route, kmhAt } = roadAlong(path, { kmh, laneM });
   const truth = fixesAlong(route, { kmh: kmhAt, startAt });
-  return { route, truth, fixes: withPhoneNoise(truth, random) };
+  return { path, route, truth, fixes: withPhoneNoise(truth, random) };
 }
 
-/** The links from `first` on, mostly straight, until they cover `metres`. */
-function wander(
-  first: Link,
-  metres: number,
-  random: Random,
-  waysOn: (link: Link) => { link: Link; deg: number }[],
-) {
-  const links = [first];
-  let coveredM = 0;
-  while (coveredM < metres) {
-    const [straight, ...turns] = waysOn(links.at(-1) as Link)
-      .filter(({ deg }) => deg < Infinity)
-      .filter(way => !links.some(({ id }) => id === way.link.id))
-      .sort((a, b) => a.deg - b.deg);
-    if (!straight) {
-      break;
-    }
-    const turnsOff = turns.length > 0 && random.chance(TURNING_SHARE);
-    const { link } = turnsOff ? random.oneOf(turns) : straight;
-    links.push(link);
-    coveredM += link.lengthM;
-  }
-  return { links, coveredM };
-}
+export type Trip = ReturnType<typeof tripAlong>;
 
-/** Some way that a driver might take across a position. */
-export function pathThrough(
+/** The quickest route between the roads nearest to two places. */
+export function pathBetween(
   network: RoadNetwork,
-  position: RoadPosition,
-  random: Random,
-  { beforeM, afterM }: { beforeM: number; afterM: number },
-): RoadPath {
-  const { alongM } = position;
-  const restM = position.link.lengthM - alongM;
-  const back = wander(position.link, beforeM - alongM, random, to =>
-    network.linksBefore(to).map(link => ({ link, deg: detourDeg(link, to) })),
+  from: Point,
+  to: Point,
+  maxM = Infinity,
+): RoadPath | null {
+  const roadsAt = (point: Point) =>
+    positionsNear(network, point, NEAREST_ROADS.withinM).slice(
+      0,
+      NEAREST_ROADS.most,
+    );
+  return routeBetween(network, roadsAt(from), roadsAt(to), { maxM });
+}
+
+/** A route between places on two sides of a point, if it happens to pass near it. */
+export function pathAcross(network: RoadNetwork, point: Point, random: Random) {
+  const fromDeg = random.between(0, 360);
+  const toDeg = fromDeg + 180 + random.between(-ACROSS.skewDeg, ACROSS.skewDeg);
+  const path = pathBetween(
+    network,
+    pointAt(point, fromDeg, ACROSS.awayM),
+    pointAt(point, toDeg, ACROSS.awayM),
+    ACROSS.longestM,
   );
-  const on = wander(position.link, afterM - restM, random, from =>
-    network
-      .linksAfter(from)
-      .map(link => ({ link, deg: detourDeg(from, link) })),
-  );
-  const leadM = Math.min(beforeM, alongM + back.coveredM);
-  return {
-    links: back.links.reverse().concat(on.links.slice(1)),
-    startM: alongM + back.coveredM - leadM,
-    lengthM: leadM + Math.min(afterM, restM + on.coveredM),
-  };
+  const passesNear =
+    path &&
+    positionsNear(network, point, ACROSS.nearM).some(
+      position => metresAlongPath(path, position) !== null,
+    );
+  return passesNear ? path : null;
 }
