@@ -22,7 +22,7 @@ const NO_TURN_DEG = 20;
 export interface Site {
   check: Check;
   watched: readonly RoadPosition[];
-  /** Nobody knows if it watches these, so passing them counts neither way. */
+  /** Nobody knows if it watches these, so neither sound nor silence is wrong. */
   unknown: readonly RoadPosition[];
 }
 

@@ -4,7 +4,6 @@ import type { Check } from '../../domain/records/check';
 import { buildNetwork } from '../../domain/roads/buildNetwork';
 import { isSameRoad, pointOn } from '../../domain/roads/links';
 import { positionOnPath } from '../../domain/roads/paths';
-import { positionsNear } from '../../domain/roads/positionsNear';
 import type { RoadNetwork, RoadPosition } from '../../domain/roads/roads.types';
 import { SECOND_MS } from '../../domain/time/durations';
 import { driveThrough } from '../drives/driveThrough';
@@ -19,7 +18,7 @@ const RUN_UP_M = 700;
 const IN_TIME_MS = 8 * SECOND_MS;
 const TRIP_AREA_M = 2500;
 const MISSING_SHARE = 0.06;
-const REPORT = { withinM: 200, errorM: 5, errorDeg: 4 };
+const REPORT = { withinM: 200, spacingM: 20, errorM: 5, errorDeg: 4 };
 
 /** What became of one check on one trip. */
 export interface Meeting {
@@ -54,11 +53,8 @@ function meetingsOn(
     .filter(({ level }) => level === 'full');
   return sites.flatMap(site => {
     const passedM = passedAfterM(trip, site.watched);
-    const canJudge =
-      passedM === null
-        ? passedAfterM(trip, site.unknown) === null
-        : passedM >= RUN_UP_M && passedM <= lastM;
-    if (!canJudge) {
+    const metM = passedM ?? passedAfterM(trip, site.unknown);
+    if (metM !== null && (metM < RUN_UP_M || metM > lastM)) {
       return [];
     }
     const sound = sounds.find(({ check }) => check.id === site.check.id);
@@ -67,7 +63,7 @@ function meetingsOn(
     return {
       isPassed: passedM !== null,
       wasOnTheWay:
-        passedM !== null ||
+        metM !== null ||
         (sound !== undefined &&
           roadLedTo(network, site, trip, { at: sound.at, metres: RUN_UP_M })),
       sounded: sound !== undefined,
@@ -110,25 +106,24 @@ function reportsAlong(network: RoadNetwork, { path }: Trip, random: Random) {
     path,
     random.between(RUN_UP_M, path.lengthM - RUN_UP_M),
   );
-  const others = positionsNear(network, pointOn(own), REPORT.withinM).filter(
-    ({ link }) =>
-      !isSameRoad(link.road, own.link.road) &&
-      !path.links.some(({ id }) => id === link.id),
-  );
-  const sites = [reportSite('own', own, random)];
-  if (others.length > 0) {
-    const { link, alongM, distanceM } = random.oneOf(others);
-    const slackM = REPORT.withinM - distanceM;
-    const other = {
-      link,
-      alongM: random.between(
-        Math.max(0, alongM - slackM),
-        Math.min(link.lengthM, alongM + slackM),
+  const spot = pointOn(own);
+  const others = network
+    .linksAround(spot, REPORT.withinM)
+    .filter(({ road }) => !isSameRoad(road, own.link.road))
+    .filter(link => !path.links.some(({ id }) => id === link.id))
+    .flatMap(link =>
+      Array.from(
+        { length: Math.round(link.lengthM / REPORT.spacingM) },
+        () => ({
+          link,
+          alongM: random.between(0, link.lengthM),
+        }),
       ),
-    };
-    sites.push(reportSite('other', other, random));
-  }
-  return sites;
+    )
+    .filter(other => flatMetres(pointOn(other), spot) <= REPORT.withinM);
+  return [reportSite('own', own, random)].concat(
+    others.length > 0 ? reportSite('other', random.oneOf(others), random) : [],
+  );
 }
 
 /**

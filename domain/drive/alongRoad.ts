@@ -6,7 +6,7 @@ import { pathAhead } from '../roads/pathAhead';
 import { metresAlongPath } from '../roads/paths';
 import type { Road } from '../roads/roads.types';
 import { isSoonReached } from '../roads/soonReached';
-import type { Scene } from './scene';
+import { mayTurnOff, type Scene } from './scene';
 import { LONGEST_WARNING_M } from './surroundings';
 
 /** A check within warning distance may be this much further by a winding road. */
@@ -61,7 +61,14 @@ export function isJustBeyondTurn(check: Check, scene: Scene): boolean {
   }
   const positions = checkPositions(roads, check);
   const mps = (car.speedKmh ?? 0) / KMH_PER_MPS;
+  // Poles stand at junctions. Mobile checks seldom do, so they wait for a sign.
+  const mayBrake = check.type === 'fixed' || mayTurnOff(scene);
   return match.likely.some(({ link, alongM }) =>
-    isSoonReached(roads, { link, alongM, mps }, positions, LAST_CALL_SECONDS),
+    isSoonReached(
+      roads,
+      { link, alongM, mps, mayBrake },
+      positions,
+      LAST_CALL_SECONDS,
+    ),
   );
 }

@@ -1,4 +1,5 @@
 import { memoise } from './memoise';
+import { isSameRoad } from './links';
 import type { Link, RoadNetwork, RoadPath, RoadPosition } from './roads.types';
 import { detourDeg } from './turns';
 
@@ -8,45 +9,61 @@ const LARGEST_JUNCTION_LINKS = 40;
 /** Of two ways across a junction that are otherwise alike, the shorter wins. */
 const DEG_PER_CROSSED_LINK = 2;
 
-/** Past this, a way is not straight on, and is followed only if it is the only one. */
-const STRAIGHT_ON_DEG = 95;
+/** Onto another road, a way is straight on only if it stands out like this. */
+const CLEAR = { mostDeg: 85, aheadByDeg: 30 };
+
+/** The links across a junction or roundabout, and the one that leaves it. */
+interface Exit {
+  crossed: Link[];
+  link: Link;
+}
 
 const isInJunction = ({ road, lengthM }: Link) =>
   road.isRoundabout || lengthM < JUNCTION_M;
 
+function exitsFrom(from: Link, neighbours: (link: Link) => readonly Link[]) {
+  const seen = new Set([from.id]);
+  const crossings: Link[][] = [[]];
+  const exits: Exit[] = [];
+  for (const crossed of crossings) {
+    for (const link of neighbours(crossed[crossed.length - 1] ?? from)) {
+      if (!seen.has(link.id) && seen.size <= LARGEST_JUNCTION_LINKS) {
+        seen.add(link.id);
+        if (isInJunction(link)) {
+          crossings.push(crossed.concat(link));
+        } else {
+          exits.push({ crossed, link });
+        }
+      }
+    }
+  }
+  return exits;
+}
+
 /**
- * The links across a junction or roundabout, up to the road beyond it that is
- * straight on; none where the road ends, or from within a roundabout.
+ * The links that lead straight on across a junction. There are none where the
+ * road ends, where it leaves the driver a choice, or from within a roundabout.
  */
 function crossJunction(
   from: Link,
   neighbours: (link: Link) => readonly Link[],
   detourTo: (link: Link) => number,
 ): Link[] {
-  const seen = new Set([from.id]);
-  const crossings: Link[][] = from.road.isRoundabout ? [] : [[]];
-  let waysOn = 0;
-  let best: Link[] = [];
-  let leastDeg = Infinity;
-  for (const crossed of crossings) {
-    for (const link of neighbours(crossed[crossed.length - 1] ?? from)) {
-      if (seen.has(link.id) || seen.size > LARGEST_JUNCTION_LINKS) {
-        continue;
-      }
-      seen.add(link.id);
-      if (isInJunction(link)) {
-        crossings.push(crossed.concat(link));
-        continue;
-      }
-      const deg = detourTo(link) + crossed.length * DEG_PER_CROSSED_LINK;
-      waysOn += Number(deg < Infinity);
-      if (deg < leastDeg) {
-        best = crossed.concat(link);
-        leastDeg = deg;
-      }
-    }
-  }
-  return leastDeg <= STRAIGHT_ON_DEG || waysOn === 1 ? best : [];
+  const [best, rival] = (
+    from.road.isRoundabout ? [] : exitsFrom(from, neighbours)
+  )
+    .map(exit => ({
+      exit,
+      deg: detourTo(exit.link) + exit.crossed.length * DEG_PER_CROSSED_LINK,
+    }))
+    .filter(({ deg }) => deg < Infinity)
+    .sort((a, b) => a.deg - b.deg);
+  const isClear =
+    best &&
+    (!rival ||
+      isSameRoad(from.road, best.exit.link.road) ||
+      (best.deg <= CLEAR.mostDeg && rival.deg - best.deg >= CLEAR.aheadByDeg));
+  return isClear ? best.exit.crossed.concat(best.exit.link) : [];
 }
 
 const straightOnIn = memoise((network: RoadNetwork) =>

@@ -43,11 +43,11 @@ function driveTo({ link, alongM, mps }: Run, toM: number, endMps: number) {
 
 /**
  * Could a car be at one of the goals within so many seconds? It can take any
- * turn for which it still has room to slow down.
+ * fork and, if it may brake, any turn for which it has room to slow down.
  */
 export function isSoonReached(
   network: RoadNetwork,
-  car: RoadPosition & { mps: number },
+  car: RoadPosition & { mps: number; mayBrake: boolean },
   goals: readonly RoadPosition[],
   seconds: number,
 ): boolean {
@@ -65,7 +65,9 @@ export function isSoonReached(
       return (
         drive.seconds < secondsLeft &&
         turns <= MOST_TURNS &&
-        car.mps <= mpsAfter(turnMps, drivenM) &&
+        (car.mayBrake
+          ? car.mps <= mpsAfter(turnMps, drivenM)
+          : turns === 0 || turnMps === Infinity) &&
         reaches({
           link: next,
           alongM: 0,
@@ -78,5 +80,12 @@ export function isSoonReached(
     };
     return goals.some(isReached) || network.linksAfter(link).some(reachesVia);
   }
-  return reaches({ ...car, drivenM: 0, secondsLeft: seconds, turns: 0 });
+  return reaches({
+    link: car.link,
+    alongM: car.alongM,
+    mps: car.mps,
+    drivenM: 0,
+    secondsLeft: seconds,
+    turns: 0,
+  });
 }
