@@ -6,6 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/common/CrashBoundary';
 import { layout } from './components/common/Layout';
+import { TapShield } from './components/common/TapShield';
 import { Toasts } from './components/common/Toasts';
 import { PaletteContext } from './contexts/PaletteContext';
 import { TopLayerContext } from './contexts/TopLayerContext';
@@ -19,6 +20,7 @@ const topLayer = (
   <>
     <Toasts />
     <WarningOverlay />
+    <TapShield />
   </>
 );
 

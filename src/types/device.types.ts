@@ -35,22 +35,37 @@ export interface PermissionsService {
 
 export type Tone = 'mobile' | 'fixed' | 'section' | 'done';
 
+/** Nothing is spoken through a call. */
+export type SpeechResult = 'ended' | 'inCall';
+
 export interface Loudspeaker {
   /** Resolves when spoken or hushed, with music ducked meanwhile; rejects without a voice. */
-  speak(text: string, language: Language): Promise<void>;
+  speak(
+    text: string,
+    language: Language,
+    onStart?: () => void,
+  ): Promise<SpeechResult>;
   /** Resolves when played or hushed. */
   play(tone: Tone): Promise<void>;
   /** Cuts off whatever sounds and gives music its volume back. */
   hush(): Promise<void>;
+  hasVoice(language: Language): Promise<boolean>;
+  /** Opens the system's page for that. */
+  installVoice(): Promise<void>;
 }
+
+export type ChannelId = 'warnings' | 'questions' | 'status' | 'background';
+export type ButtonId = 'report' | 'undo' | 'stop' | 'confirm' | 'gone';
 
 export interface Notice {
   /** A notice replaces an earlier one with the same id. */
   id: string;
   /** The channel's name is what Android's settings show. */
-  channel: { id: 'warnings' | 'status'; name: string };
+  channel: { id: ChannelId; name: string };
   title: string;
   body: string;
+  /** They act without opening the app. */
+  buttons?: { id: ButtonId; label: string }[];
 }
 
 export interface Notifier {
@@ -59,21 +74,17 @@ export interface Notifier {
   showLater(notice: Notice, delayMs: number): Promise<void>;
   /** Also calls off a notice that is yet to show. */
   dismiss(id: string): Promise<void>;
-}
-
-export interface ServiceWording {
-  channelName: string;
-  title: string;
-  body: string;
-  stopLabel: string;
+  onButtonPressed(listener: (id: ButtonId) => void): Unsubscribe;
 }
 
 /** Keeps the app running with the screen off. Start it while the app is visible. */
 export interface BackgroundService {
-  start(wording: ServiceWording): Promise<void>;
+  /** Android shows the notice for as long as the service runs. */
+  start(notice: Notice): Promise<void>;
+  /** Rewords that notice, and never starts anything. */
+  update(notice: Notice): Promise<void>;
   stop(): Promise<void>;
   isRunning(): Promise<boolean>;
-  onStopPressed(listener: () => void): Unsubscribe;
 }
 
 export interface KeyValueStorage {

@@ -4,18 +4,34 @@ import { emit, emitterOf, isIos, rejection } from './nativeSide';
 
 const IOS_BUNDLE = 'ios/Kiekuit/Tones';
 const ANDROID_RESOURCES = 'android/app/src/main/res/raw';
+const ENGINE = 'com.google.android.tts';
+const BLUETOOTH_WAKES_IN_MS = 300;
+const TONE_MS = 1000;
 
+/** What the driver hears through a car radio, over Bluetooth. */
 function createSession() {
+  let awakeAt = Infinity;
   const session = {
     heard: [] as string[],
     music: 'full' as 'full' | 'ducked' | 'stopped',
     mixes: false,
+    isInPhoneCall: false,
     activate() {
       const survives = session.mixes && session.music !== 'stopped';
       session.music = survives ? 'ducked' : 'stopped';
+      awakeAt = Math.min(awakeAt, Date.now() + BLUETOOTH_WAKES_IN_MS);
     },
     deactivate() {
       session.music = session.music === 'ducked' ? 'full' : session.music;
+      awakeAt = Infinity;
+    },
+    sound(what: string) {
+      session.activate();
+      if (what !== 'tone_lead_in.wav') {
+        session.heard.push(
+          Date.now() < awakeAt ? `(start lost) ${what}` : what,
+        );
+      }
     },
   };
   return session;
@@ -25,10 +41,13 @@ type Session = ReturnType<typeof createSession>;
 
 /** TextToSpeech.m and TextToSpeechModule.java, as patched. */
 function fakeSpeech(session: Session) {
-  let isReady = isIos;
+  let isReady = isIos ? true : null;
+  let isBound = true;
   let utteranceId: string | null = null;
+  let ending: ReturnType<typeof setTimeout>;
 
   function end(event: string) {
+    clearTimeout(ending);
     if (utteranceId) {
       session.deactivate();
       emit(event, { utteranceId });
@@ -39,30 +58,48 @@ function fakeSpeech(session: Session) {
   const speech = {
     voices: ['nl-NL', 'en-GB'],
     voice: '',
-    isInPhoneCall: false,
-    finish: () => end('tts-finish'),
+    lastsMs: 3000,
+    cutOff: 0,
+    isEngineUpdating: false,
+    installersOpened: 0,
+    /** Android then unbinds it, and binds nothing again. */
+    updateEngine: () => (isBound = false),
     fail: () => end('tts-error'),
   };
 
   NativeModules.TextToSpeech = {
     ...emitterOf('tts-start', 'tts-finish', 'tts-progress', 'tts-cancel'),
-    getInitStatus: async () => (isReady = true),
+    getInitStatus: async () => (isReady ??= true) || rejection('no_engine'),
+    engines: async () => [{ name: ENGINE, default: true }],
+    setDefaultEngine: async name =>
+      name === ENGINE
+        ? (isReady = isBound = !speech.isEngineUpdating)
+        : rejection('not_found'),
+    requestInstallData: async () => speech.installersOpened++,
     setDucking: async ducks => (session.mixes = ducks),
     async setDefaultLanguage(voice) {
-      if (!isReady || !speech.voices.includes(voice)) {
-        return rejection(isReady ? 'not_found' : 'not_ready');
+      if (!isReady) {
+        return rejection('not_ready');
+      }
+      if (!isBound || !speech.voices.includes(voice)) {
+        return rejection(isIos ? 'not_found' : 'lang_not_supported');
       }
       speech.voice = voice;
     },
     async speak(text) {
-      if (speech.isInPhoneCall && !isIos) {
-        return rejection('Android AudioManager error');
+      if (session.isInPhoneCall || !isBound) {
+        return rejection(isBound ? 'in_call' : 'error');
       }
-      session.activate();
-      session.heard.push(text);
-      return (utteranceId = `hash of ${text}`);
+      session.sound(text);
+      utteranceId = `hash of ${text}`;
+      setTimeout(emit, 0, 'tts-start', { utteranceId });
+      ending = setTimeout(end, speech.lastsMs, 'tts-finish');
+      return utteranceId;
     },
-    stop: async () => end('tts-cancel'),
+    async stop() {
+      speech.cutOff += utteranceId ? 1 : 0;
+      end('tts-cancel');
+    },
   };
   return speech;
 }
@@ -70,15 +107,22 @@ function fakeSpeech(session: Session) {
 /** RNSound.mm and Sound.kt, as patched. They find the projects' real files. */
 function fakePlayer(session: Session) {
   const loaded = new Map<number, string>();
-  let last: { key: number; onEnd: (isPlayed: boolean) => void } | undefined;
+  let lastKey = -1;
 
   function playLast() {
-    const file = last && loaded.get(last.key);
+    const file = loaded.get(lastKey);
     if (file) {
-      session.activate();
-      session.heard.push(file.split('/').pop()!);
+      session.sound(file.split('/').pop()!);
     }
   }
+
+  const player = {
+    works: true,
+    endPhoneCall() {
+      session.isInPhoneCall = false;
+      return isIos && playLast();
+    },
+  };
 
   NativeModules.RNSound = {
     ...emitterOf('onPlayChange'),
@@ -94,8 +138,9 @@ function fakePlayer(session: Session) {
       onLoad(existsSync(file) ? null : { message: 'resource not found' });
     },
     play(key, onEnd) {
-      last = { key, onEnd };
+      lastKey = key;
       playLast();
+      setTimeout(() => loaded.has(key) && onEnd(player.works), TONE_MS);
     },
     release(key) {
       loaded.delete(key);
@@ -104,10 +149,7 @@ function fakePlayer(session: Session) {
       }
     },
   };
-  return {
-    finish: (isPlayed = true) => last?.onEnd(isPlayed),
-    endPhoneCall: () => isIos && playLast(),
-  };
+  return player;
 }
 
 export function fakeAudio() {

@@ -18,5 +18,6 @@ export function fakeLifecycle() {
   AppState.addEventListener = listen;
   Linking.addEventListener = listen;
   Linking.getInitialURL = async () => lifecycle.launchLink;
+  Linking.openURL = jest.fn(async () => {});
   return lifecycle;
 }

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { NativeModules } from 'react-native';
+import { AppState, NativeModules } from 'react-native';
 import { emit, emitterOf, isIos } from './nativeSide';
 
 const NETWORK_EVENT = 'netInfo.networkStatusDidChange';
@@ -16,22 +16,32 @@ export function fakeDisk() {
   return disk;
 }
 
-/** Only Android says itself whether the internet can be reached. */
+type Connection = 'cellular' | 'none' | 'unknown';
+
+/** RNCConnectionStateWatcher.m and ConnectivityReceiver.java. */
 export function fakeNetwork() {
-  const stateOf = (isConnected: boolean | null) => ({
-    isConnected,
-    ...(!isIos && { isInternetReachable: isConnected }),
-  });
-  let state = stateOf(true);
+  function stateOf(type: Connection) {
+    const isConnected = type === 'cellular';
+    // Only Android says itself whether the internet can be reached.
+    return {
+      type,
+      isConnected,
+      ...(!isIos && { isInternetReachable: isConnected }),
+    };
+  }
+  let state = stateOf('cellular');
   NativeModules.RNCNetInfo = {
     ...emitterOf(NETWORK_EVENT),
     configure() {},
     getCurrentState: async () => state,
   };
   return {
-    setConnected(isConnected: boolean | null) {
-      state = stateOf(isConnected);
-      emit(NETWORK_EVENT, state);
+    /** iOS may not tell an app in the background, and asking gives the old answer. */
+    connect(type: Connection) {
+      if (!isIos || AppState.currentState !== 'background') {
+        state = stateOf(type);
+        emit(NETWORK_EVENT, state);
+      }
     },
   };
 }

@@ -7,9 +7,9 @@ test('only a lost connection is offline, and no address is probed', async () => 
   device.observeOnline(onChange);
   await settled();
   expect(onChange).toHaveBeenLastCalledWith(true);
-  network.setConnected(false);
+  network.connect('none');
   expect(onChange).toHaveBeenLastCalledWith(false);
-  network.setConnected(null);
+  network.connect('unknown');
   expect(onChange).toHaveBeenLastCalledWith(true);
   expect(fetched).not.toHaveBeenCalled();
 });

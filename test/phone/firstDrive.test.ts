@@ -1,5 +1,5 @@
 import { fireEvent, screen, act } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { aCamera, aMobileCheck, ON_THE_A2 } from '../support/checks';
 import { expectText, offlinePhone, startApp, tap, wait } from './wholeApp';
 
@@ -20,8 +20,11 @@ test('a new driver looks around offline, and is warned with the screen off', asy
 
   await startApp();
   await tap('Accept');
-  await tap('Allow location');
-  await tap('Allow always');
+  for (const allow of ['Allow location', 'Allow always']) {
+    const offered = Platform.OS === 'ios' ? ['Continue'] : [allow, 'Not now'];
+    expect(screen.getAllByRole('button')).toHaveLength(offered.length);
+    await tap(offered[0]);
+  }
   expect(
     Platform.OS === 'ios' ? gps.worksInBackground : tray.service,
   ).toBeTruthy();
@@ -46,13 +49,18 @@ test('a new driver looks around offline, and is warned with the screen off', asy
   await tap('Settings', 'tab');
   for (const [row, text] of [
     [/^Suggestions/, 'Your message'],
-    [/^About/, 'What leaves your phone'],
     [/^Sign in/, 'Become a spotter'],
   ] as const) {
     await tap(row);
     expectText(text);
     await tap('Back');
   }
+
+  await tap(/^About/);
+  expectText('What leaves your phone');
+  await tap(/^Privacy policy/);
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/privacy');
+  await tap('Back');
 
   await tap('Dashboard', 'tab');
   await driveNorth(740, 600);

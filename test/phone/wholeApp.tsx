@@ -29,7 +29,7 @@ export const expectText = (text: string | RegExp) =>
 /** A phone with no network, which last synced these checks. */
 export async function offlinePhone(checks: Check[]): Promise<FakePhone> {
   const phone = fakePhone();
-  phone.network.setConnected(false);
+  phone.network.connect('none');
   global.fetch = () => Promise.reject(new TypeError('Network request failed'));
   // Each failed sync is logged.
   jest.spyOn(console, 'warn').mockImplementation();
@@ -52,6 +52,7 @@ export async function startApp() {
   narrowToHermes();
   process.env.FIREBASE_PROJECT_ID = 'demo-kiekuit';
   process.env.FIREBASE_API_KEY = 'key';
+  process.env.PRIVACY_POLICY_URL = 'https://example.com/privacy';
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   require('../../index');
   const Root = register.mock.calls[0][1]();

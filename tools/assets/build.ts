@@ -7,7 +7,7 @@ import {
   squareIcon,
   whiteSilhouette,
 } from './icons';
-import { MELODIES, wavOf } from './tones';
+import { leadInWav, MELODIES, wavOf } from './tones';
 
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/Kiekuit';
@@ -32,11 +32,13 @@ const iosLaunchMark = (scale: number): Asset => [
   bareMark(LAUNCH_MARK_POINTS * scale),
 ];
 
-const tonesIn = (folder: string) =>
-  Object.entries(MELODIES).map(([name, melody]): Asset => [
+const tonesIn = (folder: string): Asset[] => [
+  [`${folder}/tone_lead_in.wav`, leadInWav()],
+  ...Object.entries(MELODIES).map(([name, melody]): Asset => [
     `${folder}/tone_${name}.wav`,
     wavOf(melody),
-  ]);
+  ]),
+];
 
 const assets: Asset[] = [
   ...Object.entries(DENSITIES).flatMap(androidImages),

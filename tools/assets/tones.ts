@@ -48,9 +48,9 @@ function samplesOf([pitchHz, durationS]: Note): number[] {
   });
 }
 
-export function wavOf(melody: Note[]): Uint8Array {
+export function wavOf(melody: Note[], peak = PEAK): Uint8Array {
   const samples = melody.flatMap(samplesOf);
-  const gain = PEAK / Math.max(...samples.map(Math.abs));
+  const gain = peak / Math.max(...samples.map(Math.abs));
   const wav = new WaveFile();
   wav.fromScratch(
     1,
@@ -60,3 +60,6 @@ export function wavOf(melody: Note[]): Uint8Array {
   );
   return wav.toBuffer();
 }
+
+/** Too faint to hear in a car, but not the pure silence that a radio sleeps through. */
+export const leadInWav = () => wavOf([[60, 0.4]], PEAK / 300);

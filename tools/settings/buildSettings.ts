@@ -22,9 +22,16 @@ const everyBuild = z.object({
   BUILD_NUMBER: buildNumber.default('1'),
 });
 
+const everyRelease = {
+  BUILD_NUMBER: buildNumber,
+  PRIVACY_POLICY_URL: text.pipe(
+    z.url({ protocol: /^https$/, error: 'is not an https:// address' }),
+  ),
+};
+
 const androidDebug = everyBuild.extend({ ANDROID_MAPS_API_KEY: apiKey });
 const androidRelease = androidDebug.extend({
-  BUILD_NUMBER: buildNumber,
+  ...everyRelease,
   ANDROID_KEYSTORE_FILE: text
     .refine(existsSync, 'names no file')
     .transform(file => path.resolve(file)),
@@ -38,7 +45,7 @@ const iosDebug = everyBuild.extend({
   IOS_TEAM_ID: teamId.default(''),
 });
 const iosRelease = iosDebug.extend({
-  BUILD_NUMBER: buildNumber,
+  ...everyRelease,
   IOS_TEAM_ID: teamId,
 });
 

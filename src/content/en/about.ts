@@ -24,6 +24,11 @@ export const about = {
       },
     },
   },
+  policy: {
+    title: 'Privacy policy',
+    text: 'Opens in your browser',
+    failed: 'No browser could open it',
+  },
   credits: {
     title: 'Data',
     points: {

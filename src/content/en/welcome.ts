@@ -1,5 +1,6 @@
 export const welcome = {
   step: 'Step {{step}} of {{steps}}',
+  continue: 'Continue',
   notNow: 'Not now',
   disclaimer: {
     title: 'Welcome to Kiekuit',

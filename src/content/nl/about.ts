@@ -27,6 +27,11 @@ export const about: typeof english = {
       },
     },
   },
+  policy: {
+    title: 'Privacybeleid',
+    text: 'Opent in je browser',
+    failed: 'Geen browser kon het openen',
+  },
   credits: {
     title: 'Bronnen',
     points: {

@@ -2,6 +2,7 @@ import type { welcome as english } from '../en/welcome';
 
 export const welcome: typeof english = {
   step: 'Stap {{step}} van {{steps}}',
+  continue: 'Ga door',
   notNow: 'Niet nu',
   disclaimer: {
     title: 'Welkom bij Kiekuit',

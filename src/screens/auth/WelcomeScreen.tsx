@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { Button } from '../../components/common/Button';
+import { PermissionButtons } from '../../components/common/PermissionButtons';
 import { PointList } from '../../components/common/PointList';
 import { BackgroundPoints } from '../../components/onboarding/BackgroundPoints';
 import { DisclaimerPoints } from '../../components/onboarding/DisclaimerPoints';
@@ -44,19 +45,12 @@ function PermissionStep({ step, onAnswer }: PermissionProps) {
   const { busy, send } = useRequest();
   const { ask, Points } = QUESTIONS[step];
   const buttons = (
-    <>
-      <Button
-        label={t(`welcome.${step}.allow`)}
-        busy={busy}
-        onPress={() => send(dispatch => dispatch(ask()).then(onAnswer))}
-      />
-      <Button
-        label={t('welcome.notNow')}
-        look="plain"
-        disabled={busy}
-        onPress={() => onAnswer(false)}
-      />
-    </>
+    <PermissionButtons
+      allowLabel={t(`welcome.${step}.allow`)}
+      busy={busy}
+      onAsk={() => send(dispatch => dispatch(ask()).then(onAnswer))}
+      onDecline={() => onAnswer(false)}
+    />
   );
   return (
     <WelcomeStep step={step} buttons={buttons}>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { displayName } from '../../../app.json';
 import { LinkRow } from '../../components/common/ActionRow';
 import { AppText } from '../../components/common/AppText';
@@ -9,7 +10,9 @@ import { Column } from '../../components/common/Layout';
 import { Page } from '../../components/common/Page';
 import { RowGroup } from '../../components/common/RowGroup';
 import { DisclaimerPoints } from '../../components/onboarding/DisclaimerPoints';
+import { toast } from '../../components/common/Toasts';
 import { APP_VERSION } from '../../config/appVersion';
+import { PRIVACY_POLICY_URL } from '../../config/privacyPolicyUrl';
 import type { ScreenProps } from '../../types/routes.types';
 
 function Topic({
@@ -38,6 +41,23 @@ function Topic({
   );
 }
 
+function PrivacyPolicyRow({ url }: { url: string }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <LinkRow
+        title={t('about.policy.title')}
+        subtitle={t('about.policy.text')}
+        onPress={() =>
+          Linking.openURL(url).catch(() =>
+            toast('danger', t('about.policy.failed'), url),
+          )
+        }
+      />
+    </Card>
+  );
+}
+
 export function AboutScreen({ navigation }: ScreenProps<'About'>) {
   const { t } = useTranslation();
   return (
@@ -56,6 +76,9 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
         <DisclaimerPoints />
       </RowGroup>
       <Topic icon="lock-outline" topic="privacy" />
+      {PRIVACY_POLICY_URL ? (
+        <PrivacyPolicyRow url={PRIVACY_POLICY_URL} />
+      ) : null}
       <Topic icon="public" topic="credits" />
       <Card>
         <LinkRow

@@ -1,103 +1,122 @@
 import notifee, {
   AndroidForegroundServiceType,
-  AndroidImportance,
-  type Event,
+  EventType,
+  type NotificationAndroid,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import type {
-  BackgroundService,
-  ServiceWording,
-} from '../../types/device.types';
+import type { BackgroundService, Notice } from '../../types/device.types';
 import { isInForeground } from '../foreground';
-import { ANDROID_APPEARANCE, plainText } from './appearance';
+import { onNotificationEvent } from './events';
 import { inTurn } from './inTurn';
+import { mayNotify } from './permission';
+import { prepareNotification } from './prepareNotification';
 
-const SERVICE_ID = 'background';
-const STOP_ACTION_ID = 'stop';
+/** Notifee answers before Android has acted, and nothing tells when it has. */
+const STOPPING_MS = 500;
+const APPEARING_MS = 3000;
 
-async function showAndroidService(wording: ServiceWording) {
-  await notifee.createChannel({
-    id: SERVICE_ID,
-    name: wording.channelName,
-    importance: AndroidImportance.LOW,
-    badge: false,
-  });
-  // Notifee does not catch Android's refusal, which would end the app.
-  if (!isInForeground()) {
-    throw new Error('The background service can only start from the screen');
-  }
-  await notifee.displayNotification({
-    id: SERVICE_ID,
-    title: plainText(wording.title),
-    body: plainText(wording.body),
-    android: {
-      ...ANDROID_APPEARANCE,
-      channelId: SERVICE_ID,
-      asForegroundService: true,
-      foregroundServiceTypes: [
-        AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
-      ],
-      ongoing: true,
-      autoCancel: false,
-      onlyAlertOnce: true,
-      actions: [
-        {
-          title: plainText(wording.stopLabel),
-          pressAction: { id: STOP_ACTION_ID },
-        },
-      ],
-    },
-  });
-}
+const AS_SERVICE: NotificationAndroid = {
+  asForegroundService: true,
+  foregroundServiceTypes: [
+    AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
+  ],
+  ongoing: true,
+  autoCancel: false,
+  onlyAlertOnce: true,
+};
+
+const show = async (notice: Notice) =>
+  notifee.displayNotification(await prepareNotification(notice, AS_SERVICE));
 
 /** In the background, Android runs timers only while `ended` is pending. */
-function beginRun() {
+function beginRun({ id }: Notice) {
   let end = () => {};
   const ended = new Promise<void>(resolve => (end = resolve));
-  return { ended, end, isStarted: false };
+  return { id, ended, end, startedAt: performance.now(), isSwipedAway: false };
 }
 
 /**
- * Registers with Notifee, so create it at launch and outside React. iOS has no
- * service: there the position watch itself keeps the app running.
+ * Notifee never learns that Android has ended its service, and showing the
+ * notification again then crashes the app. The only sign is that it is gone.
  */
-export function createBackgroundService(): BackgroundService {
-  const stopListeners = new Set<() => void>();
+function createAndroidService(): BackgroundService {
   let run: ReturnType<typeof beginRun> | undefined;
+
+  const isShown = async () =>
+    (await notifee.getDisplayedNotifications()).some(
+      ({ id }) => id === run?.id,
+    );
+
+  async function isRunning() {
+    if (!run) {
+      return false;
+    }
+    const mayBeHidden =
+      run.isSwipedAway ||
+      performance.now() - run.startedAt < APPEARING_MS ||
+      !(await mayNotify('background'));
+    return mayBeHidden || isShown();
+  }
 
   async function stop() {
     if (run) {
+      await notifee.stopForegroundService();
+      // A start that overtakes the stop crashes the app too.
+      await new Promise<void>(resolve => setTimeout(resolve, STOPPING_MS));
       run.end();
       run = undefined;
-      await notifee.stopForegroundService();
     }
   }
 
-  async function onEvent({ detail }: Event) {
-    if (detail.pressAction?.id === STOP_ACTION_ID) {
-      stopListeners.forEach(listener => listener());
-      await inTurn(stop);
+  async function start(notice: Notice) {
+    if (await isShown()) {
+      await show(notice);
+      return;
     }
+    await stop();
+    // Notifee does not catch Android's refusal, which would end the app.
+    if (!isInForeground()) {
+      throw new Error('The background service can only start from the screen');
+    }
+    run = beginRun(notice);
+    await show(notice).catch(error => {
+      run = undefined;
+      throw error;
+    });
   }
 
   notifee.registerForegroundService(async () => run?.ended);
-  notifee.onForegroundEvent(onEvent);
-  notifee.onBackgroundEvent(onEvent);
+  onNotificationEvent(({ type, detail }) => {
+    if (
+      run &&
+      type === EventType.DISMISSED &&
+      detail.notification?.id === run.id
+    ) {
+      run.isSwipedAway = true;
+    }
+  });
 
   return {
-    start: wording =>
+    start: notice => inTurn(() => start(notice)),
+    update: notice =>
       inTurn(async () => {
-        run ??= beginRun();
-        if (Platform.OS === 'android') {
-          await showAndroidService(wording);
+        if (await isShown()) {
+          await show(notice);
         }
-        run.isStarted = true;
       }),
     stop: () => inTurn(stop),
-    isRunning: async () => run?.isStarted ?? false,
-    onStopPressed(listener) {
-      stopListeners.add(listener);
-      return () => stopListeners.delete(listener);
-    },
+    isRunning: () => inTurn(isRunning),
   };
 }
+
+/** iOS has no service: there the position watch itself keeps the app running. */
+const iosService: BackgroundService = {
+  start: async () => {},
+  update: async () => {},
+  stop: async () => {},
+  isRunning: async () => true,
+};
+
+/** Registers with Notifee, so create it at launch and outside React. */
+export const createBackgroundService = () =>
+  Platform.OS === 'android' ? createAndroidService() : iosService;

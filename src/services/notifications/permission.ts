@@ -1,13 +1,13 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
-import type { Notice } from '../../types/device.types';
+import type { ChannelId } from '../../types/device.types';
 
-const WARNINGS_CHANNEL: Notice['channel']['id'] = 'warnings';
-
-export async function mayNotify(): Promise<boolean> {
+export async function mayNotify(
+  channelId: ChannelId = 'warnings',
+): Promise<boolean> {
   const { authorizationStatus } = await notifee.getNotificationSettings();
   return (
     authorizationStatus === AuthorizationStatus.AUTHORIZED &&
-    !(await notifee.isChannelBlocked(WARNINGS_CHANNEL))
+    !(await notifee.isChannelBlocked(channelId))
   );
 }
 

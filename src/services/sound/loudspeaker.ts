@@ -1,16 +1,20 @@
 import type { Loudspeaker } from '../../types/device.types';
-import { endAudioSession, playTone } from './tones';
-import { say } from './voice';
+import { endAudioSession, playLeadIn, playTone } from './tones';
+import { hasVoice, installVoice, say } from './voice';
 
 export function createLoudspeaker(): Loudspeaker {
   const sounding = new Set<AbortController>();
 
-  async function untilHushed(sound: (hushed: AbortSignal) => Promise<void>) {
+  async function afterLeadIn<Result>(
+    sound: (hushed: AbortSignal) => Promise<Result>,
+  ) {
     const controller = new AbortController();
     sounding.add(controller);
+    const leadIn = await playLeadIn().catch(console.warn);
     try {
-      await sound(controller.signal);
+      return await sound(controller.signal);
     } finally {
+      leadIn?.release();
       sounding.delete(controller);
       if (sounding.size === 0) {
         endAudioSession();
@@ -19,9 +23,11 @@ export function createLoudspeaker(): Loudspeaker {
   }
 
   return {
-    speak: (text, language) =>
-      untilHushed(hushed => say(text, language, hushed)),
-    play: tone => untilHushed(hushed => playTone(tone, hushed)),
+    speak: (text, language, onStart) =>
+      afterLeadIn(hushed => say({ text, language, onStart }, hushed)),
+    play: tone => afterLeadIn(hushed => playTone(tone, hushed)),
     hush: async () => sounding.forEach(controller => controller.abort()),
+    hasVoice,
+    installVoice,
   };
 }

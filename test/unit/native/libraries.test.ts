@@ -34,3 +34,34 @@ test.each(readdirSync('patches'))('%s is applied to its version', patch => {
     expect(patched.filter(lines => !installed.includes(lines))).toEqual([]);
   }
 });
+
+test.each([
+  [
+    'react-native-tts/android/src/main/java/net/no_mad/tts/TextToSpeechModule.java',
+    'USAGE_ASSISTANCE_NAVIGATION_GUIDANCE',
+  ],
+  [
+    'react-native-sound/android/src/main/java/com/zmxv/RNSound/Sound.kt',
+    'USAGE_ASSISTANCE_NAVIGATION_GUIDANCE',
+  ],
+  [
+    'react-native-tts/ios/TextToSpeech/TextToSpeech.m',
+    /ModeVoicePrompt\s+options:\w+DuckOthers \| \w+InterruptSpokenAudio/,
+  ],
+  [
+    'react-native-sound/ios/RNSound.mm',
+    /ModeVoicePrompt\s+options:\w+DuckOthers \| \w+InterruptSpokenAudio/,
+  ],
+])('%s plays as navigation guidance', (file, usage) => {
+  expect(read(`node_modules/${file}`)).toMatch(usage);
+});
+
+test("Android's map starts one renderer, however often it is attached", () => {
+  const source = read(
+    'node_modules/react-native-maps/android/src/main/java/com/rnmaps/maps/MapView.java',
+  );
+  expect(source.match(/super\.onCreate\(/g)).toHaveLength(1);
+  expect(source).toMatch(
+    /if \(!created\) \{\s+created = true;\s+super\.onCreate/,
+  );
+});

@@ -21,6 +21,7 @@ export const COMPLETE_SETTINGS = {
   ANDROID_MAPS_API_KEY: 'android-key',
   IOS_MAPS_API_KEY: 'ios-key',
   BUILD_NUMBER: '7',
+  PRIVACY_POLICY_URL: 'https://example.com/privacy',
   ANDROID_KEYSTORE_FILE: 'package.json',
   ANDROID_KEYSTORE_PASSWORD: 'store-secret',
   ANDROID_KEY_ALIAS: 'upload',

@@ -28,6 +28,7 @@ test.each([
   ['FIREBASE_PROJECT_ID', 'demo-kiekuit.firebaseapp.com'],
   ['IOS_MAPS_API_KEY', '<your key>'],
   ['BUILD_NUMBER', '1.0.0'],
+  ['PRIVACY_POLICY_URL', 'example.com/privacy'],
   ['ANDROID_KEYSTORE_FILE', 'nowhere.jks'],
   ['IOS_TEAM_ID', 'Kiekuit'],
 ])('a release stops at %s=%s', (name, value) => {
