@@ -93,8 +93,12 @@ export class Phone {
     return this.page.evaluate(async () => (await window.phone).killService());
   }
 
-  pressStop() {
-    return this.page.evaluate(async () => (await window.phone).pressStop());
+  /** In a notification. */
+  pressButton(label: string) {
+    return this.page.evaluate(
+      async name => (await window.phone).pressButton(name),
+      label,
+    );
   }
 
   activity() {

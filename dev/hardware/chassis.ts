@@ -13,6 +13,7 @@ const EVERYDAY_CONDITIONS: Conditions = {
   mocked: false,
   language: 'en',
   speech: 'works',
+  inCall: false,
 };
 
 /** A phone on which the app has asked for nothing yet. */

@@ -6,7 +6,6 @@ import type {
   Language,
   Notice,
   PositionMode,
-  ServiceWording,
   Tone,
 } from '../../src/types/device.types';
 
@@ -24,12 +23,13 @@ export interface Conditions extends GrantedPermissions {
   mocked: boolean;
   language: Language;
   speech: 'works' | 'noVoice' | 'neverEnds';
+  inCall: boolean;
 }
 
 /** What the app has running on the phone. */
 export interface Activity {
   watch: PositionMode | null;
-  service: ServiceWording | null;
+  service: Notice | null;
   notices: Notice[];
   screenAwake: boolean;
 }

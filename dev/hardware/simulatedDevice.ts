@@ -26,7 +26,8 @@ export function createSimulatedDevice({
   const chassis = createChassis(initial);
   const { conditions, activity, events } = chassis;
   const { position, emitFix } = simulatePosition(chassis);
-  const { background, killService, pressStop } = simulateService(chassis);
+  const { background, killService } = simulateService(chassis);
+  const { notifier, pressButton } = simulateNotifier(chassis);
   const links = createSignal<string>();
   const launchedAt = performance.now();
   const log: DeviceEvent[] = [];
@@ -36,7 +37,7 @@ export function createSimulatedDevice({
     position,
     permissions: simulatePermissions(chassis),
     loudspeaker: simulateLoudspeaker(chassis),
-    notifier: simulateNotifier(chassis),
+    notifier,
     background,
     storage,
     observeOnline: listener => conditions.observe('online', listener),
@@ -67,7 +68,7 @@ export function createSimulatedDevice({
     },
     emitFix,
     killService,
-    pressStop,
+    pressButton,
     openLink: links.emit,
     log,
     logged: <Kind extends DeviceEvent['kind']>(kind: Kind) =>

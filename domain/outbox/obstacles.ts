@@ -1,5 +1,5 @@
 import { NO_BAN, type Ban } from '../accounts/bans';
-import type { Refusal } from '../contracts/refusal';
+import { REFUSALS, type Refusal } from '../contracts/refusal';
 import type { Point } from '../geo/sphere';
 import type { Check } from '../records/check';
 import type { VoteKind } from '../records/vote';
@@ -21,6 +21,9 @@ type PhoneReason =
 
 /** Why an action is not queued: what the server would say, or what only the phone knows. */
 export type Obstacle = Refusal | { reason: PhoneReason };
+
+export const isRefusal = (obstacle: Obstacle): obstacle is Refusal =>
+  obstacle.reason in REFUSALS;
 
 export interface SpotterState {
   isSessionKnown: boolean;

@@ -6,7 +6,7 @@ import { provinceField } from '../records/fields';
 import type { ReportDraft } from './pendingAction';
 
 export const SIDES = ['mine', 'other', 'both'] as const;
-type Side = (typeof SIDES)[number];
+export type Side = (typeof SIDES)[number];
 
 /** Further from the car, the road may run another way. */
 const COURSE_HOLDS_M = 1000;

@@ -30,6 +30,9 @@ export const amsterdamTime = (at: number) =>
 
 export const amsterdamHour = (at: number) => wallClock(at).getUTCHours();
 
+/** 0 is Sunday. */
+export const amsterdamWeekday = (at: number) => wallClock(at).getUTCDay();
+
 /** The moment at which the day `YYYY-MM-DD` begins in Amsterdam. */
 export function amsterdamMidnight(day: string): number {
   const utcMidnight = Date.parse(day);

@@ -7,8 +7,7 @@ import { signalAfter, type Signal } from './signal';
 /** `idle` has not driven yet; `driving` lasts through jams and traffic lights. */
 export type Phase = 'idle' | 'driving' | 'parked';
 
-/** `dismissed` is the driver's own doing: Stop, in the notification. */
-export type ServiceState = 'off' | 'running' | 'dismissed' | 'failed';
+export type ServiceState = 'off' | 'running' | 'failed';
 
 /** Only `transition` changes this. `health.ts` says when it is hindered. */
 export interface DriveStatus {
@@ -16,6 +15,10 @@ export interface DriveStatus {
   signal: Signal;
   service: ServiceState;
   isLocationOff: boolean;
+  /** Until the app is next opened. */
+  isPaused: boolean;
+  /** Until the drive ends. */
+  isMuted: boolean;
   /** The last fix that was trusted, however long ago that was. */
   lastFix: { at: ClockReading; isMoving: boolean } | null;
   /** Follows the car, and stays put while it is parked. */
@@ -31,10 +34,13 @@ export type DriveTransition =
   | { type: 'fullPowerStarted'; at: ClockReading }
   | { type: 'appShown'; at: ClockReading }
   | { type: 'watchEnded' }
+  /** The watch ended in plain view, where an old position would mislead. */
+  | { type: 'positionForgotten' }
+  | { type: 'pauseSwitched'; isPaused: boolean }
+  | { type: 'muteSwitched'; isMuted: boolean; at: ClockReading }
   | { type: 'locationSwitchedOff' }
   | { type: 'serviceStarted' }
   | { type: 'serviceChecked'; isRunning: boolean }
-  | { type: 'serviceDismissed' }
   | { type: 'serviceSwitchedOff' };
 
 export const initialDriveStatus: DriveStatus = {
@@ -42,6 +48,8 @@ export const initialDriveStatus: DriveStatus = {
   signal: 'searching',
   service: 'off',
   isLocationOff: false,
+  isPaused: false,
+  isMuted: false,
   lastFix: null,
   parkingSpot: null,
   fullPowerSince: null,
@@ -53,6 +61,15 @@ export const isOnTheMove = ({ lastFix }: DriveStatus) =>
 
 export const expectsService = ({ service }: DriveStatus) =>
   service === 'running' || service === 'failed';
+
+const hasStoodLong = ({ standingSince }: DriveStatus, now: ClockReading) =>
+  msBetween(standingSince ?? now, now) >= PARKED_AFTER_MS;
+
+const park = (status: DriveStatus): DriveStatus => ({
+  ...status,
+  phase: 'parked',
+  isMuted: false,
+});
 
 const wake = (status: DriveStatus, at: ClockReading): DriveStatus => ({
   ...status,
@@ -88,25 +105,29 @@ function afterTrustedFix(
 }
 
 function afterTime(status: DriveStatus, now: ClockReading): DriveStatus {
-  const { lastFix, fullPowerSince, standingSince } = status;
+  const { lastFix, fullPowerSince } = status;
   const signal = signalAfter({
     sinceFixMs: lastFix ? msBetween(lastFix.at, now) : Infinity,
     watchedMs: msBetween(fullPowerSince ?? now, now),
     isMoving: isOnTheMove(status),
   });
-  const hasParked = msBetween(standingSince ?? now, now) >= PARKED_AFTER_MS;
-  const phase = hasParked ? 'parked' : status.phase;
-  if (signal === status.signal && phase === status.phase) {
+  const hasParked = status.phase !== 'parked' && hasStoodLong(status, now);
+  if (signal === status.signal && !hasParked) {
     return status;
   }
   // A new search knows nothing of how the car moved before it.
   return {
-    ...status,
+    ...(hasParked ? park(status) : status),
     signal,
-    phase,
     lastFix: signal === 'searching' ? null : lastFix,
   };
 }
+
+/** Without a watch, nothing has told that the drive ended meanwhile. */
+const afterAbsence = (status: DriveStatus, at: ClockReading): DriveStatus => ({
+  ...wake(hasStoodLong(status, at) ? park(status) : status, at),
+  isPaused: false,
+});
 
 export function transition(
   status: DriveStatus,
@@ -128,9 +149,22 @@ export function transition(
       );
     }
     case 'appShown':
-      return wake(status, event.at);
+      return afterAbsence(status, event.at);
     case 'watchEnded':
-      return { ...status, phase: 'idle', isLocationOff: false };
+      return { ...status, isLocationOff: false };
+    case 'positionForgotten':
+      return {
+        ...status,
+        phase: 'idle',
+        signal: 'searching',
+        isLocationOff: false,
+        lastFix: null,
+      };
+    case 'pauseSwitched':
+      return { ...status, isPaused: event.isPaused };
+    case 'muteSwitched':
+      // A car that stayed parked would never end the mute.
+      return { ...wake(status, event.at), isMuted: event.isMuted };
     case 'locationSwitchedOff':
       return { ...status, isLocationOff: true };
     case 'serviceStarted':
@@ -139,8 +173,6 @@ export function transition(
       return expectsService(status)
         ? { ...status, service: event.isRunning ? 'running' : 'failed' }
         : status;
-    case 'serviceDismissed':
-      return { ...status, service: 'dismissed' };
     case 'serviceSwitchedOff':
       return { ...status, service: 'off' };
   }

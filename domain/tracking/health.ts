@@ -6,6 +6,8 @@ export interface Health extends DriveStatus {
   permission: 'always' | 'whileUsing' | 'denied' | 'blocked';
   isPrecise: boolean;
   mayNotify: boolean;
+  /** Speech is wanted, in a language that the phone cannot speak. */
+  lacksVoice: boolean;
   wantsWarnings: boolean;
   wantsBackground: boolean;
   canSync: boolean;
@@ -19,6 +21,7 @@ type Tests = Record<string, (health: Health) => boolean>;
 
 /** With one of these, nothing warns. The first explains those after it. */
 const OUTAGES = {
+  paused: ({ isPaused }) => isPaused,
   noPermission: ({ permission }) =>
     permission === 'denied' || permission === 'blocked',
   locationOff: ({ isLocationOff }) => isLocationOff,
@@ -30,14 +33,14 @@ const OUTAGES = {
 
 /** With these, warnings work, but not everywhere or not for every check. */
 const LIMITATIONS = {
-  serviceStopped: ({ service }) =>
-    service === 'failed' || service === 'dismissed',
+  serviceStopped: ({ service }) => service === 'failed',
   needsAlways: ({ wantsBackground, permission }) =>
     wantsBackground && permission === 'whileUsing',
   oldData: ({ canSync, dataAgeMs }) =>
     !canSync && (dataAgeMs ?? 0) >= OLD_DATA_MS,
   notificationsBlocked: health =>
     !health.mayNotify && !OUTAGES.noPermission(health),
+  noVoice: ({ lacksVoice }) => lacksVoice,
 } satisfies Tests;
 
 type Outage = keyof typeof OUTAGES;
@@ -55,16 +58,21 @@ export const outageOf = (health: Health): Outage | null =>
 export const limitationsOf = (health: Health): Limitation[] =>
   foundAmong(LIMITATIONS, health);
 
-/** An outage suspends the phase, which goes on when it is over. */
-export const driveModeOf = (health: Health): Phase | 'hindered' =>
-  outageOf(health) ? 'hindered' : health.phase;
+/** A pause or an outage suspends the phase, which goes on when it is over. */
+export function driveModeOf(health: Health): Phase | 'paused' | 'hindered' {
+  if (health.isPaused) {
+    return 'paused';
+  }
+  return outageOf(health) ? 'hindered' : health.phase;
+}
 
-export type StopReason = Outage | 'serviceStopped' | 'appHidden';
+export type StopReason =
+  Outage | 'serviceStopped' | 'needsAlways' | 'appHidden';
 
 /** Why nothing warns with the app out of sight, if that is worth a notification. */
 export function stopReasonOf(health: Health): StopReason | null {
-  const { service, signal, wantsWarnings } = health;
-  if (!wantsWarnings || service === 'dismissed') {
+  const { service, signal, wantsWarnings, wantsBackground, isPaused } = health;
+  if (!wantsWarnings || isPaused) {
     return null;
   }
   const outage = outageOf(health);
@@ -75,6 +83,10 @@ export function stopReasonOf(health: Health): StopReason | null {
     return outage;
   }
   return (
-    { off: 'appHidden', failed: 'serviceStopped', running: null } as const
+    {
+      off: wantsBackground ? 'needsAlways' : 'appHidden',
+      failed: 'serviceStopped',
+      running: null,
+    } as const
   )[service];
 }

@@ -33,6 +33,9 @@ export function viewAfter(
   if (event.type === 'watchEnded') {
     return { ...NOTHING, motion: withoutSpeed(view) };
   }
+  if (event.type === 'positionForgotten') {
+    return NOTHING;
+  }
   const known = signal === before.signal ? view : viewWith(signal, view);
   return phase === 'parked' ? { ...known, warnings: [] } : known;
 }

@@ -1,11 +1,12 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { usePalette } from '../contexts/PaletteContext';
-import { useStoreValue } from '../hooks/useStore';
+import { useStoreDispatch, useStoreValue } from '../hooks/useStore';
 import { AccountScreen } from '../screens/auth/AccountScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { CheckDetailScreen } from '../screens/main/detail/CheckDetailScreen';
@@ -15,13 +16,22 @@ import { ModerationScreen } from '../screens/moderation/ModerationScreen';
 import { ModeratedUserScreen } from '../screens/moderation/users/ModeratedUserScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { SuggestionScreen } from '../screens/settings/SuggestionScreen';
+import { screenChanged } from '../store/slices/phoneSlice';
 import { selectIsModerator } from '../store/slices/sessionSlice';
 import type { Palette } from '../theme/palettes';
-import type { StackRoutes } from '../types/routes.types';
+import type { StackRoutes, TabRoutes } from '../types/routes.types';
 import { crashLayout } from './crashLayout';
 import { TabsNavigator } from './TabsNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** These get a position also while warnings rest. */
+const SHOWING_POSITION: (keyof StackRoutes | keyof TabRoutes)[] = [
+  'CheckList',
+  'CheckMap',
+  'CheckDetail',
+  'ReportCheck',
+];
 
 const themeOf = ({
   isDark,
@@ -49,8 +59,23 @@ export function RootNavigator() {
       preferences.disclaimerAccepted && preferences.welcomeFinished,
   );
   const isModerator = useStoreValue(selectIsModerator);
+  const dispatch = useStoreDispatch();
+  const navigation = useNavigationContainerRef();
+
+  function tellScreen() {
+    const name = navigation.getCurrentRoute()?.name;
+    dispatch(
+      screenChanged({
+        showsPosition: SHOWING_POSITION.some(each => each === name),
+      }),
+    );
+  }
+
   return (
     <NavigationContainer
+      ref={navigation}
+      onReady={tellScreen}
+      onStateChange={tellScreen}
       theme={themeOf(usePalette())}
       documentTitle={{ enabled: false }}
     >

@@ -6,6 +6,7 @@ import {
   clockTicked,
   connectionChanged,
   permissionsChanged,
+  voiceChecked,
 } from '../store/slices/phoneSlice';
 import { clockReadingOf } from '../utils/clock';
 import { every, together } from '../utils/disposables';
@@ -14,7 +15,7 @@ import { follow } from './subscriptions';
 
 const CLOCK_TICK_MS = 10 * SECOND_MS;
 
-/** Mirrors the phone's connection, visibility, permissions and language. */
+/** Mirrors the phone's connection, visibility, permissions, language and voice. */
 export const phoneLoop: Loop = (store, { device, backend }) => {
   const tick = () => store.dispatch(clockTicked(Date.now()));
 
@@ -23,6 +24,11 @@ export const phoneLoop: Loop = (store, { device, backend }) => {
     const wanted = language === 'system' ? device.language() : language;
     if (wanted !== i18n.language) {
       void i18n.changeLanguage(wanted);
+    }
+    if (store.getState().phone.foreground) {
+      void device.loudspeaker
+        .hasVoice(wanted)
+        .then(hasVoice => store.dispatch(voiceChecked(hasVoice)));
     }
   }
 

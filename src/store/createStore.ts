@@ -7,6 +7,7 @@ import type { Adapters } from '../types/adapters.types';
 import { openDisk } from './persistence/disk';
 import { checksSlice } from './slices/checksSlice';
 import { driveSlice } from './slices/driveSlice';
+import { keptReportsReducer } from './slices/keptReportsSlice';
 import { outboxReducer } from './slices/outboxSlice';
 import { phoneSlice } from './slices/phoneSlice';
 import { preferencesReducer } from './slices/preferencesSlice';
@@ -20,6 +21,7 @@ export function createStore(adapters: Adapters) {
   const reducer = combineReducers({
     checks: checksSlice.reducer,
     drive: driveSlice.reducer,
+    keptReports: keptReportsReducer(storage),
     outbox: outboxReducer(storage),
     phone: phoneSlice.reducer,
     preferences: preferencesReducer(storage),

@@ -68,13 +68,14 @@ export interface Notice {
   buttons?: { id: ButtonId; label: string }[];
 }
 
+/** Its calls take effect in the order in which they are made. */
 export interface Notifier {
   show(notice: Notice): Promise<void>;
   /** Shows it even if the app is gone by then. The same id moves the time. */
   showLater(notice: Notice, delayMs: number): Promise<void>;
   /** Also calls off a notice that is yet to show. */
   dismiss(id: string): Promise<void>;
-  onButtonPressed(listener: (id: ButtonId) => void): Unsubscribe;
+  onButtonPressed(id: ButtonId, listener: () => void): Unsubscribe;
 }
 
 /** Keeps the app running with the screen off. Start it while the app is visible. */

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Motion } from '../../domain/drive/drive.types';
+import type { Side } from '../../domain/outbox/reportForm';
 import type { Check } from '../../domain/records/check';
 import type { Suggestion } from '../../domain/records/suggestion';
 
@@ -15,8 +16,13 @@ export type StackRoutes = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CheckDetail: { checkId: string };
-  /** `heldAt` is where the car was at the tap. */
-  ReportCheck: { heldAt: Motion | null; tappedAt: number };
+  ReportCheck: {
+    /** Where the car was at the tap. */
+    heldAt: Motion | null;
+    tappedAt: number;
+    /** A one-tap report that the form replaces. */
+    takenOver?: { side: Side };
+  };
   AmendReport: { check: Check };
   /** With `thenReturn`, signing in leads back to the screen beneath. */
   Account: { thenReturn: boolean } | undefined;

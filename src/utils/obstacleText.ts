@@ -1,11 +1,7 @@
-import { REFUSALS, type Refusal } from '../../domain/contracts/refusal';
-import type { Obstacle } from '../../domain/outbox/obstacles';
+import { isRefusal, type Obstacle } from '../../domain/outbox/obstacles';
 import { report } from '../content/en/report';
 import { i18n } from '../content/i18n';
 import { refusalText } from './failureText';
-
-const isRefusal = (obstacle: Obstacle): obstacle is Refusal =>
-  obstacle.reason in REFUSALS;
 
 const hasAdvice = (reason: string): reason is keyof typeof report.advice =>
   reason in report.advice;
@@ -26,3 +22,9 @@ export const obstacleText = (obstacle: Obstacle) => ({
     : i18n.t(`report.obstacle.${obstacle.reason}`),
   text: adviceOn(obstacle),
 });
+
+/** The same after "Report here", which keeps the place of a driver who is signed out. */
+export const reportHereText = (obstacle: Obstacle) =>
+  obstacle.reason === 'signInRequired'
+    ? i18n.t('report.kept.answer', { returnObjects: true })
+    : obstacleText(obstacle);

@@ -71,10 +71,13 @@ function fakeSpeech(session: Session) {
     ...emitterOf('tts-start', 'tts-finish', 'tts-progress', 'tts-cancel'),
     getInitStatus: async () => (isReady ??= true) || rejection('no_engine'),
     engines: async () => [{ name: ENGINE, default: true }],
-    setDefaultEngine: async name =>
-      name === ENGINE
-        ? (isReady = isBound = !speech.isEngineUpdating)
-        : rejection('not_found'),
+    async setDefaultEngine(name) {
+      if (name !== ENGINE) {
+        return rejection('not_found');
+      }
+      isReady = isBound = !speech.isEngineUpdating;
+      return isReady;
+    },
     requestInstallData: async () => speech.installersOpened++,
     setDucking: async ducks => (session.mixes = ducks),
     async setDefaultLanguage(voice) {

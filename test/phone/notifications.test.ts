@@ -62,7 +62,9 @@ test.each(['active', 'background'] as const)(
     const { device, lifecycle, tray } = newPhone();
     tray.isAllowed = true;
     const onPressed = jest.fn();
-    device.notifier.onButtonPressed(onPressed);
+    for (const id of ['confirm', 'gone'] as const) {
+      device.notifier.onButtonPressed(id, () => onPressed(id));
+    }
     lifecycle.become(state);
     await device.notifier.show({
       ...notice('warnings'),

@@ -13,8 +13,8 @@ test('a screen that crashes shows a way back, and warnings go on', async () => {
   const { gps, audio } = await offlinePhone([aCamera()]);
   await startApp();
   await tap('Accept');
-  await tap('Allow location');
-  await tap('Allow always');
+  await tap(/Allow location|Continue/);
+  await tap(/Allow always|Continue/);
   await tap('Settings', 'tab');
 
   const logged = jest.spyOn(console, 'error').mockImplementation();

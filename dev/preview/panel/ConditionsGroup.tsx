@@ -53,6 +53,14 @@ export function ConditionsGroup({ phone }: { phone: PhoneControls }) {
           value={'always' in now.refusals}
           onChange={refuses => set({ refusals: refuses ? REFUSE_ALL : {} })}
         />
+        {flip('In a call', 'inCall', set)}
+        <Flip
+          label="Voice installed"
+          value={now.speech !== 'noVoice'}
+          onChange={has =>
+            changeInSettings({ speech: has ? 'works' : 'noVoice' })
+          }
+        />
       </div>
       <Menu
         label="Location permission"

@@ -12,19 +12,21 @@ export function LockScreen({ phone }: { phone: PhoneControls }) {
     <section className="lock-screen" aria-label="Lock screen">
       <Glyph name="lock" />
       <ul>
-        {notices.map(({ id, title, body }) => (
+        {notices.concat(service ?? []).map(({ id, title, body, buttons }) => (
           <li key={id}>
             <b>{title}</b>
             {body}
+            {buttons && (
+              <div>
+                {buttons.map(({ label }) => (
+                  <button key={label} onClick={() => phone.pressButton(label)}>
+                    {label}
+                  </button>
+                ))}
+              </div>
+            )}
           </li>
         ))}
-        {service && (
-          <li>
-            <b>{service.title}</b>
-            {service.body}
-            <button onClick={phone.pressStop}>{service.stopLabel}</button>
-          </li>
-        )}
       </ul>
       <Push icon="lock_open" onClick={() => phone.set({ foreground: true })}>
         Unlock

@@ -103,5 +103,10 @@
     padding: 12px 16px;
     border-radius: 20px;
     background: var(--heroWash);
+
+    div {
+      display: flex;
+      gap: 8px;
+    }
   }
 }

@@ -8,7 +8,15 @@ export const drive = {
     searching: 'Waiting for GPS…',
     loading: 'Fetching checks…',
     parked: 'Parked · resumes when you drive',
+    paused: 'Paused',
+    muted: 'Muted for this drive',
     off: 'Warnings are not working',
+  },
+  switches: {
+    pause: 'Pause',
+    resume: 'Resume',
+    mute: 'Mute',
+    unmute: 'Unmute',
   },
   next: {
     clear: 'No checks ahead',
@@ -31,6 +39,7 @@ export const drive = {
   },
   stillThere: {
     title: 'Still there?',
+    text: 'You just passed a mobile check.',
     yes: 'Yes',
     gone: 'Gone',
   },
@@ -89,6 +98,17 @@ export const drive = {
       title: 'Notifications are blocked',
       text: 'You still hear warnings, but see them only in this app.',
     },
+    noVoice: {
+      title: 'This phone has no English voice',
+      text: 'You hear tones in place of speech until you install it.',
+    },
+    paused: {
+      title: 'Warnings are paused',
+      text: 'The pause ends when you next open Kiekuit.',
+    },
+    closed: {
+      text: 'Kiekuit was closed, or your phone restarted. Open it before you drive.',
+    },
     killed: {
       text: 'Kiekuit was closed during your drive. Open it to be warned again.',
     },
@@ -101,14 +121,23 @@ export const drive = {
     notifications: 'Allow notifications',
     chooseTypes: 'Choose warnings',
     restart: 'Restart',
+    installVoice: 'Install voice',
   },
   stopped: 'Warnings have stopped',
-  channels: { warnings: 'Warnings', status: 'Problems with warnings' },
+  channels: {
+    warnings: 'Warnings',
+    questions: 'Reports and “Still there?”',
+    status: 'Problems with warnings',
+    background: 'Background warnings',
+  },
   service: {
-    channelName: 'Background warnings',
     title: 'Kiekuit is looking out',
     body: 'You are warned of checks, also with the screen off.',
-    stopLabel: 'Stop',
+    next: '{{type}} in {{distance}}',
+    average: 'Section average {{kmh}} km/h',
+    left: '{{distance}} left.',
+    muted: 'Muted.',
+    stop: 'Stop',
   },
   speech: {
     inMetres: '{{type}} in {{metres}} metres',
@@ -118,6 +147,7 @@ export const drive = {
     sectionEnd: 'End of section control. Average {{kmh}}.',
     sectionOver:
       'End of section control. Average {{kmh}}, over the limit of {{limit}}.',
+    kept: 'Place kept. Sign in once you have stopped.',
     reported: 'Check reported. Thank you.',
   },
 };

@@ -5,6 +5,18 @@ export const report = {
   sendsIn: 'Sending in {{seconds}} s',
   undo: 'Undo',
   undone: 'Report undone',
+  tooLateToUndo: 'Too late to undo',
+  details: 'Details',
+  kept: {
+    answer: {
+      title: 'Place kept',
+      text: 'Sign in to send it, once you have stopped.',
+    },
+    ask: {
+      title: 'Sign in to send your report',
+      text: 'The place stays on this phone for 3 hours.',
+    },
+  },
   title: 'Report a check',
   blocked: 'You cannot report now',
   submit: 'Submit',

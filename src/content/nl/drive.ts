@@ -10,7 +10,15 @@ export const drive: typeof english = {
     searching: 'Wacht op gps…',
     loading: 'Controles ophalen…',
     parked: 'Geparkeerd · hervat als je rijdt',
+    paused: 'Gepauzeerd',
+    muted: 'Geluid uit voor deze rit',
     off: 'Je wordt niet gewaarschuwd',
+  },
+  switches: {
+    pause: 'Pauzeren',
+    resume: 'Hervatten',
+    mute: 'Geluid uit',
+    unmute: 'Geluid aan',
   },
   next: {
     clear: 'Geen controles in zicht',
@@ -33,6 +41,7 @@ export const drive: typeof english = {
   },
   stillThere: {
     title: 'Staat hij er nog?',
+    text: 'Je bent net een mobiele controle gepasseerd.',
     yes: 'Ja',
     gone: 'Weg',
   },
@@ -91,6 +100,17 @@ export const drive: typeof english = {
       title: 'Notificaties zijn geblokkeerd',
       text: 'Je hoort de waarschuwingen wel, maar ziet ze alleen in deze app.',
     },
+    noVoice: {
+      title: 'Deze telefoon heeft geen Nederlandse stem',
+      text: 'Tot je die installeert, hoor je tonen in plaats van spraak.',
+    },
+    paused: {
+      title: 'Waarschuwingen staan op pauze',
+      text: 'De pauze stopt zodra je Kiekuit opnieuw opent.',
+    },
+    closed: {
+      text: 'Kiekuit is afgesloten, of je telefoon is herstart. Open de app voor je gaat rijden.',
+    },
     killed: {
       text: 'Kiekuit is tijdens je rit afgesloten. Open de app om weer gewaarschuwd te worden.',
     },
@@ -103,17 +123,23 @@ export const drive: typeof english = {
     notifications: 'Notificaties toestaan',
     chooseTypes: 'Kies waarschuwingen',
     restart: 'Opnieuw starten',
+    installVoice: 'Stem installeren',
   },
   stopped: 'Je wordt niet meer gewaarschuwd',
   channels: {
     warnings: 'Waarschuwingen',
+    questions: 'Meldingen en ‘Staat hij er nog?’',
     status: 'Problemen met waarschuwingen',
+    background: 'Waarschuwen op de achtergrond',
   },
   service: {
-    channelName: 'Waarschuwen op de achtergrond',
     title: 'Kiekuit kijkt met je mee',
     body: 'Je wordt gewaarschuwd voor controles, ook met het scherm uit.',
-    stopLabel: 'Stop',
+    next: '{{type}} over {{distance}}',
+    average: 'Trajectgemiddelde {{kmh}} km/u',
+    left: 'Nog {{distance}}.',
+    muted: 'Geluid uit.',
+    stop: 'Stop',
   },
   speech: {
     inMetres: '{{type}} over {{metres}} meter',
@@ -123,6 +149,7 @@ export const drive: typeof english = {
     sectionEnd: 'Einde trajectcontrole. Gemiddeld {{kmh}}.',
     sectionOver:
       'Einde trajectcontrole. Gemiddeld {{kmh}}, waar je {{limit}} mag.',
+    kept: 'Plek bewaard. Log in zodra je stilstaat.',
     reported: 'Controle gemeld. Bedankt.',
   },
 };

@@ -7,6 +7,18 @@ export const report: typeof english = {
   sendsIn: 'Versturen over {{seconds}} s',
   undo: 'Toch niet',
   undone: 'Melding ongedaan gemaakt',
+  tooLateToUndo: 'Te laat om ongedaan te maken',
+  details: 'Details',
+  kept: {
+    answer: {
+      title: 'Plek bewaard',
+      text: 'Log in om te versturen, zodra je stilstaat.',
+    },
+    ask: {
+      title: 'Log in om je melding te versturen',
+      text: 'De plek blijft 3 uur op deze telefoon bewaard.',
+    },
+  },
   title: 'Controle melden',
   blocked: 'Je kunt nu niet melden',
   submit: 'Versturen',

@@ -12,6 +12,7 @@ import { every, together } from '../../utils/disposables';
 import type { Loop } from '../runtime.types';
 import { afterEachAction, follow } from '../subscriptions';
 import { createSender } from './sender';
+import { sendKeptReports } from './sendKeptReports';
 
 const RESAVE_MS = 10 * SECOND_MS;
 
@@ -57,6 +58,7 @@ export const outboxLoop: Loop = (store, { backend, device }) => {
       hasUnsaved =>
         hasUnsaved ? every(RESAVE_MS, () => dispatch(saveQueue())) : undefined,
     ),
+    sendKeptReports(store),
     // Timers can stall with the screen off, but each fix changes the store.
     afterEachAction(store, keepMoving),
   );

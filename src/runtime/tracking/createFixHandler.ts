@@ -3,6 +3,7 @@ import { indexChecks } from '../../../domain/drive/checkIndex';
 import { initialDriveState, stepDrive } from '../../../domain/drive/stepDrive';
 import type { Fix } from '../../../domain/geo/fix';
 import { withoutHiddenText } from '../../store/selectors/checkSelectors';
+import { selectIsResting } from '../../store/selectors/driveSelectors';
 import { selectServerTime } from '../../store/selectors/timeSelectors';
 import { fixReceived } from '../../store/slices/driveSlice';
 import type { AppStore } from '../../store/store.types';
@@ -24,7 +25,9 @@ export function createFixHandler(store: AppStore, device: Device) {
     const { state, view, events } = stepDrive(drive, fix, {
       indexes: [indexCameras(checks.cameras), indexMobile(mobile)],
       roads: roads.network,
-      settings: preferences,
+      settings: selectIsResting(store.getState())
+        ? { ...preferences, warnTypes: [], roadSpeedAlert: false }
+        : preferences,
       now: selectServerTime(store.getState(), at.clockMs),
     });
     const isTrusted = view !== drive.view;

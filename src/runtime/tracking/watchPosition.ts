@@ -55,7 +55,8 @@ export function watchPosition(store: AppStore, device: Device): Unsubscribe {
   function applyMode(mode: PositionMode | null) {
     restart();
     if (mode === null) {
-      send({ type: 'watchEnded' });
+      const { foreground } = store.getState().phone;
+      send({ type: foreground ? 'positionForgotten' : 'watchEnded' });
     } else if (mode === 'driving') {
       send({ type: 'fullPowerStarted', at: clockReadingOf(device) });
       return every(SECOND_MS, () =>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { Button } from '../../components/common/Button';
-import { PermissionButtons } from '../../components/common/PermissionButtons';
+import { PermissionButtons } from '../../components/onboarding/PermissionButtons';
 import { PointList } from '../../components/common/PointList';
 import { BackgroundPoints } from '../../components/onboarding/BackgroundPoints';
 import { DisclaimerPoints } from '../../components/onboarding/DisclaimerPoints';

@@ -47,14 +47,15 @@ function createAndroidService(): BackgroundService {
       ({ id }) => id === run?.id,
     );
 
+  const hasJustStarted = () =>
+    run && performance.now() - run.startedAt < APPEARING_MS;
+
   async function isRunning() {
     if (!run) {
       return false;
     }
     const mayBeHidden =
-      run.isSwipedAway ||
-      performance.now() - run.startedAt < APPEARING_MS ||
-      !(await mayNotify('background'));
+      run.isSwipedAway || hasJustStarted() || !(await mayNotify('background'));
     return mayBeHidden || isShown();
   }
 
@@ -100,7 +101,7 @@ function createAndroidService(): BackgroundService {
     start: notice => inTurn(() => start(notice)),
     update: notice =>
       inTurn(async () => {
-        if (await isShown()) {
+        if (hasJustStarted() || (await isShown())) {
           await show(notice);
         }
       }),

@@ -1,5 +1,5 @@
 import notifee, { EventType, TriggerType } from '@notifee/react-native';
-import type { ButtonId, Notifier } from '../../types/device.types';
+import type { Notifier } from '../../types/device.types';
 import { onNotificationEvent } from './events';
 import { inTurn } from './inTurn';
 import { prepareNotification } from './prepareNotification';
@@ -23,10 +23,10 @@ export const notifier: Notifier = {
 
   dismiss: id => inTurn(() => notifee.cancelNotification(id)),
 
-  onButtonPressed: listener =>
+  onButtonPressed: (id, listener) =>
     onNotificationEvent(({ type, detail }) => {
-      if (type === EventType.ACTION_PRESS) {
-        listener(detail.pressAction?.id as ButtonId);
+      if (type === EventType.ACTION_PRESS && detail.pressAction?.id === id) {
+        listener();
       }
     }),
 };

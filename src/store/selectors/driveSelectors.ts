@@ -1,5 +1,6 @@
 import { kmhOver } from '../../../domain/drive/speeding';
 import { expectsService } from '../../../domain/tracking/driveMachine';
+import { isDrivingSpeed } from '../../../domain/tracking/parking';
 import { selectMayLocate } from '../slices/phoneSlice';
 import type { StoreState } from '../store.types';
 
@@ -19,6 +20,9 @@ export function selectSpeedKmh(state: StoreState): number | null {
   const speedKmh = selectMotion(state)?.speedKmh ?? null;
   return speedKmh === null ? null : Math.round(speedKmh);
 }
+
+export const selectIsAtSpeed = (state: StoreState) =>
+  isDrivingSpeed(selectMotion(state)?.speedKmh ?? null);
 
 export const selectNextCheck = ({ drive }: StoreState) => drive.view.next;
 
@@ -67,9 +71,21 @@ export const selectQuietWarning = (state: StoreState) =>
 export const selectQuestion = (state: StoreState) =>
   selectFullWarning(state) ? null : state.drive.passedCheck;
 
+export const selectIsPaused = ({ drive }: StoreState) => drive.status.isPaused;
+
+export const selectIsMuted = ({ drive }: StoreState) => drive.status.isMuted;
+
+/** With nothing to warn of, the GPS and the service rest. */
+export const selectIsResting = (state: StoreState) =>
+  selectIsPaused(state) || state.preferences.warnTypes.length === 0;
+
 /** Even with a failed service, the fixes that still arrive are worth having. */
-export const selectShouldTrack = (state: StoreState) =>
-  state.phone.foreground || expectsService(state.drive.status);
+export function selectShouldTrack(state: StoreState) {
+  const { foreground, showsPosition } = state.phone;
+  return selectIsResting(state)
+    ? foreground && showsPosition
+    : foreground || expectsService(state.drive.status);
+}
 
 /** Without a course or without checks, finding nothing ahead means nothing. */
 export const selectKnowsRoadAhead = (state: StoreState) =>

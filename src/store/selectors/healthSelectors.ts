@@ -19,6 +19,7 @@ const selectHealth = ({
     permission: phone.permissions.location,
     isPrecise: phone.permissions.preciseLocation,
     mayNotify: phone.permissions.notifications,
+    lacksVoice: preferences.voice && !phone.hasVoice,
     wantsWarnings: preferences.warnTypes.length > 0,
     wantsBackground: preferences.background,
     canSync: phone.online && !checks.hasFailed,
@@ -43,19 +44,22 @@ const selectDriveMode = diagnosis(driveModeOf, 'idle');
 
 /** Whether warnings work, in a word. */
 export function selectWarningStatus(state: StoreState) {
-  const { service, signal } = state.drive.status;
+  const { service, signal, isMuted } = state.drive.status;
   const mode = selectDriveMode(state);
   if (mode === 'hindered') {
     return 'off';
   }
-  if (mode === 'parked') {
-    return 'parked';
+  if (mode === 'parked' || mode === 'paused') {
+    return mode;
   }
   if (signal !== 'live') {
     return 'searching';
   }
   if (state.checks.syncedAt === null) {
     return 'loading';
+  }
+  if (isMuted) {
+    return 'muted';
   }
   return service === 'running' ? 'on' : 'whileOpen';
 }

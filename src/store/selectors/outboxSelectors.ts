@@ -53,7 +53,9 @@ export const selectUnsentCount = (state: StoreState) =>
 
 /** The one-tap report that can still be undone. */
 export const selectHeldAction = (state: StoreState) =>
-  selectOwnActions(state).find(action => action.state === 'held');
+  selectOwnActions(state)
+    .filter(action => action.kind === 'report')
+    .find(action => action.state === 'held');
 
 /** What the screens call an action: never "pending" unless it is on disk. */
 export function selectShownState(

@@ -118,3 +118,10 @@ export const {
 
 /** The user wants to hear what a warning sounds like. */
 export const sampleRequested = createAction('drive/sampleRequested');
+
+export const serviceRestartRequested = createAction(
+  'drive/serviceRestartRequested',
+);
+
+/** A call kept these words from being spoken. */
+export const remarkUnspoken = createAction<string>('drive/remarkUnspoken');

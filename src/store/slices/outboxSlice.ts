@@ -21,6 +21,7 @@ import {
   receiptSchema,
   type Contribution,
   type PendingAction,
+  type ReportDraft,
 } from '../../../domain/outbox/pendingAction';
 import type { KeyValueStorage } from '../../types/device.types';
 import { persisted } from '../persistence/persisted';
@@ -116,6 +117,12 @@ export const outboxSlice = createSlice({
     actionsSaved(state, { payload: ids }: PayloadAction<string[]>) {
       state.unsavedIds = state.unsavedIds.filter(id => !ids.includes(id));
     },
+    heldReportChanged: onAction<{ changes: ReportDraft; dueAt: number }>(
+      (_state, action, { changes, dueAt }) => {
+        Object.assign(action.payload, changes);
+        action.dueAt = dueAt;
+      },
+    ),
     holdEnded: onAction((_state, action) => {
       action.state = 'queued';
     }),
@@ -185,6 +192,7 @@ export const {
   rootChecked,
   actionQueued,
   actionsSaved,
+  heldReportChanged,
   holdEnded,
   attemptFailed,
   backoffLifted,

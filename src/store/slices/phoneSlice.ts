@@ -5,6 +5,10 @@ import type { GrantedPermissions } from '../../types/device.types';
 interface PhoneState {
   online: boolean;
   foreground: boolean;
+  /** The screen in view has a use of its own for the position. */
+  showsPosition: boolean;
+  /** For the app's language. */
+  hasVoice: boolean;
   /** Null until the phone has answered. */
   permissions: GrantedPermissions | null;
   /** Ticks coarsely, for ages and expiry on screen. */
@@ -16,6 +20,8 @@ export const phoneSlice = createSlice({
   initialState: (): PhoneState => ({
     online: true,
     foreground: true,
+    showsPosition: false,
+    hasVoice: true,
     permissions: null,
     now: Date.now(),
   }),
@@ -34,6 +40,15 @@ export const phoneSlice = createSlice({
     permissionsChanged(state, { payload }: PayloadAction<GrantedPermissions>) {
       state.permissions = payload;
     },
+    screenChanged(
+      state,
+      { payload }: PayloadAction<{ showsPosition: boolean }>,
+    ) {
+      state.showsPosition = payload.showsPosition;
+    },
+    voiceChecked(state, { payload }: PayloadAction<boolean>) {
+      state.hasVoice = payload;
+    },
     clockTicked(state, { payload }: PayloadAction<number>) {
       state.now = payload;
     },
@@ -51,6 +66,8 @@ export const {
   appShown,
   appHidden,
   permissionsChanged,
+  screenChanged,
+  voiceChecked,
   clockTicked,
 } = phoneSlice.actions;
 export const { selectIsOnline, selectMayLocate } = phoneSlice.selectors;

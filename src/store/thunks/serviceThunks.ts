@@ -1,4 +1,3 @@
-import { i18n } from '../../content/i18n';
 import { driveTransitioned } from '../slices/driveSlice';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import type { Thunk } from '../store.types';
@@ -20,16 +19,3 @@ export const checkService =
     device.background.isRunning().then(isRunning => {
       dispatch(driveTransitioned({ type: 'serviceChecked', isRunning }));
     }, console.warn);
-
-export const startService =
-  (): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { device }) => {
-    // Set first, so that locking the phone at once does not end the watch.
-    dispatch(driveTransitioned({ type: 'serviceStarted' }));
-    await device.background
-      .start(i18n.t('drive.service', { returnObjects: true }))
-      .catch(error =>
-        console.warn('The background service did not start', error),
-      );
-    await dispatch(checkService());
-  };

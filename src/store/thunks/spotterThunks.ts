@@ -1,13 +1,11 @@
 import type { CallInput } from '../../../domain/contracts/callables';
 import type { Motion } from '../../../domain/drive/drive.types';
-import { UNDO_MS } from '../../../domain/outbox/attempts';
 import type { Obstacle } from '../../../domain/outbox/obstacles';
 import type { ReportDraft } from '../../../domain/outbox/pendingAction';
 import { provinceAt } from '../../../domain/places/provinceAt';
 import type { VoteKind } from '../../../domain/records/vote';
 import { selectMotion } from '../selectors/driveSelectors';
 import {
-  selectHeldAction,
   selectReportObstacle,
   selectUserId,
   selectVoteObstacle,
@@ -15,18 +13,18 @@ import {
   type VoteRequest,
 } from '../selectors/outboxSelectors';
 import { stillThereClosed } from '../slices/driveSlice';
-import { quickReportQueued, rootChecked } from '../slices/outboxSlice';
+import { rootChecked } from '../slices/outboxSlice';
 import { clockTicked } from '../slices/phoneSlice';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import type { StoreState, Thunk } from '../store.types';
 import { readClock } from './queueClock';
-import { discardAction, enqueue, type QueueTiming } from './queueThunks';
+import { enqueue, type QueueTiming } from './queueThunks';
 import { refreshChecks } from './syncThunks';
 
 const RECENT_ROADS_KEPT = 5;
 
 /** Answers with what stood in the way, or with null once the action is queued. */
-type Tap = Thunk<Promise<Obstacle | null>>;
+export type Tap = Thunk<Promise<Obstacle | null>>;
 
 const stateAtTap =
   (): Thunk<StoreState> =>
@@ -72,35 +70,6 @@ export const queueReport =
     dispatch(rememberRoad(draft.roadNumber));
     await dispatch(enqueue({ kind: 'report', payload }, timing));
     return null;
-  };
-
-/** A second tap while the first can still be undone is the same report. */
-export const reportHere = (): Tap => async (dispatch, getState) => {
-  const motion = selectMotion(getState());
-  if (!motion) {
-    return { reason: 'noPosition' };
-  }
-  if (selectHeldAction(getState())) {
-    return null;
-  }
-  const { lat, lng, courseDeg: course } = motion;
-  const obstacle = await dispatch(
-    queueReport({ lat, lng, course }, { holdMs: UNDO_MS }),
-  );
-  if (!obstacle) {
-    dispatch(quickReportQueued());
-  }
-  return obstacle;
-};
-
-/** Answers whether it came in time. */
-export const undoReportHere =
-  (): Thunk<Promise<boolean>> => async (dispatch, getState) => {
-    const held = selectHeldAction(getState());
-    if (held) {
-      await dispatch(discardAction(held.id));
-    }
-    return held !== undefined;
   };
 
 export const castVote =

@@ -180,7 +180,7 @@ export class Rig {
   /** Runs a thunk, and lets the disk answer it. */
   async tap(thunk) {
     const answer = this.store.dispatch(thunk);
-    await pass(5 * DISK_MS, 5);
+    await pass(7 * DISK_MS, 7);
     return answer;
   }
 

@@ -5,7 +5,7 @@ import {
   discardAction,
   retryAction,
 } from '../../../src/store/thunks/queueThunks';
-import { undoReportHere } from '../../../src/store/thunks/spotterThunks';
+import { undoReportHere } from '../../../src/store/thunks/quickReportThunks';
 import { pass, Rig, withFakeTime } from './rig';
 
 withFakeTime();

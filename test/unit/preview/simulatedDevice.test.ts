@@ -3,7 +3,12 @@ import { silentPushChannel } from '../../../dev/hardware/silentPushChannel';
 import { createSimulatedDevice } from '../../../dev/hardware/simulatedDevice';
 import { ON_THE_A2 } from '../../support/checks';
 
-const WORDING = { channelName: 'a', title: 'b', body: 'c', stopLabel: 'd' };
+const WORDING = {
+  id: 'a',
+  channel: { id: 'background', name: 'b' },
+  title: 'c',
+  body: 'd',
+} as const;
 
 function watched(conditions = {}) {
   const phone = createSimulatedDevice(conditions);

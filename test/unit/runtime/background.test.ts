@@ -60,13 +60,13 @@ test('the switch asks for what it needs, and starts and stops the service', asyn
     'always',
   ]);
   expect(car.activity.get().service).toMatchObject({
-    title: 'Kiekuit is looking out',
-    stopLabel: 'Stop',
+    title: 'Waiting for GPS…',
+    buttons: [{ label: 'Stop' }],
   });
 
   car.dispatch(preferencesChanged({ language: 'nl' }));
   expect(car.activity.get().service).toMatchObject({
-    title: 'Kiekuit kijkt met je mee',
+    title: 'Wacht op gps…',
   });
 
   await car.dispatch(switchBackground(false));
@@ -78,10 +78,14 @@ test('Stop in the notification ends this drive quietly, and the next one is watc
   const car = await startCar({ ...IN_BACKGROUND_TOO, checks: [] });
   await car.go(5, 100);
   await car.change({ foreground: false });
-  car.pressStop();
+  car.pressButton('Stop');
   await wait(3600);
   expect(car.activity.get()).toMatchObject({ watch: null, service: null });
   expect(car.logged('notified')).toEqual([]);
+  await wait(3600);
+  expect(car.notices()).toMatchObject([
+    { body: expect.stringMatching(/pause ends/) },
+  ]);
   expect(jest.getTimerCount()).toBe(0);
 
   await car.change({ foreground: true });

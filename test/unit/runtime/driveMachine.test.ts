@@ -37,7 +37,16 @@ test.each([
     [...PARKED, timed('appShown', 700)],
   ],
   ['driving', 'when a parked car leaves', [...PARKED, fix(700, 450, 50)]],
-  ['idle', 'when the watch ends', [...DRIVING, { type: 'watchEnded' }]],
+  [
+    'driving',
+    'after a glance at another app',
+    [...DRIVING, { type: 'watchEnded' }, timed('appShown', 60)],
+  ],
+  [
+    'idle',
+    'after ten minutes without a watch',
+    [...DRIVING, { type: 'watchEnded' }, timed('appShown', 620)],
+  ],
 ])('it is %s %s', (phase, _when, events) => {
   expect(after(events).phase).toBe(phase);
 });
@@ -49,10 +58,10 @@ test('a drive that loses its watch is still known to be on the move', () => {
 test('a late answer about the service does not undo Stop', () => {
   const events = [
     { type: 'serviceStarted' },
-    { type: 'serviceDismissed' },
+    { type: 'serviceSwitchedOff' },
     { type: 'serviceChecked', isRunning: false },
   ];
-  expect(after(events).service).toBe('dismissed');
+  expect(after(events).service).toBe('off');
 });
 
 test('nothing but a fix starts a drive', () => {

@@ -9,7 +9,7 @@ import {
   selectWarningStatus,
 } from '../../../src/store/selectors/healthSelectors';
 import { allowNotifications } from '../../../src/store/thunks/permissionThunks';
-import { startService } from '../../../src/store/thunks/serviceThunks';
+import { serviceRestartRequested } from '../../../src/store/slices/driveSlice';
 import { aSection } from '../../support/road';
 import { IN_BACKGROUND_TOO, startCar, wait } from './car';
 
@@ -73,7 +73,7 @@ describe('Scenario 22: the cause is told until it is mended', () => {
     await car.go(6, 100);
     expect(car.see(selectLimitations)).toEqual(['serviceStopped']);
     expect(car.see(selectWarningStatus)).toBe('whileOpen');
-    await car.dispatch(startService());
+    car.dispatch(serviceRestartRequested());
     await car.go(6, 100);
     expect(car.see(selectLimitations)).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import { sampleRequested } from '../../../src/store/slices/driveSlice';
-import { reportHere } from '../../../src/store/thunks/spotterThunks';
+import { reportHere } from '../../../src/store/thunks/quickReportThunks';
 import { aCamera, aMobileCheck } from '../../support/checks';
 import { aSection, north } from '../../support/road';
 import { startCar, wait } from './car';

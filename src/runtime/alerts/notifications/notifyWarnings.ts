@@ -2,10 +2,11 @@ import type { Warning } from '../../../../domain/drive/drive.types';
 import { selectWarnings } from '../../../store/selectors/driveSelectors';
 import type { AppStore } from '../../../store/store.types';
 import type { Notifier, Unsubscribe } from '../../../types/device.types';
+import { channelOf } from '../../../utils/channelOf';
 import { capitalised, directionText } from '../../../utils/checkWording';
 import { approachSentence, limitSentence } from '../../../utils/warningWording';
 import { follow } from '../../subscriptions';
-import { channelOf, showNotice } from './showNotice';
+import { showNotice } from './showNotice';
 
 function noticeOf({ check, distanceM, limitsKmh }: Warning) {
   const place = [check.roadNumber, directionText(check)]

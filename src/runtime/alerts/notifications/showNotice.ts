@@ -1,19 +1,22 @@
-import { i18n } from '../../../content/i18n';
 import type {
   Notice,
   Notifier,
   Unsubscribe,
 } from '../../../types/device.types';
 
-export const channelOf = (id: Notice['channel']['id']) => ({
-  id,
-  name: i18n.t(`drive.channels.${id}`),
-});
-
 /** Shows a notification until the returned function is called. */
 export function showNotice(notifier: Notifier, notice: Notice): Unsubscribe {
-  const shown = notifier.show(notice).catch(console.warn);
+  notifier.show(notice).catch(console.warn);
   return () => {
-    shown.then(() => notifier.dismiss(notice.id)).catch(console.warn);
+    notifier.dismiss(notice.id).catch(console.warn);
+  };
+}
+
+/** Shows one notification at a time, each for as long as it is news. */
+export function createBriefNotices(notifier: Notifier) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return (notice: Notice, staysMs: number) => {
+    clearTimeout(timer);
+    timer = setTimeout(showNotice(notifier, notice), staysMs);
   };
 }

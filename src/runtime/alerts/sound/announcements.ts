@@ -72,3 +72,6 @@ export const announceSample = () =>
 
 export const announceReported = () =>
   remark({ words: i18n.t('drive.speech.reported'), tone: 'done' });
+
+export const announceKept = () =>
+  remark({ words: i18n.t('drive.speech.kept'), tone: 'done' });

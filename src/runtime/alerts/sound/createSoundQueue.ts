@@ -1,6 +1,7 @@
+import { remarkUnspoken } from '../../../store/slices/driveSlice';
 import type { AppStore } from '../../../store/store.types';
 import type { Loudspeaker } from '../../../types/device.types';
-import type { Announcement } from './announcements';
+import type { Announcement, Sound } from './announcements';
 import { createPlayer } from './createPlayer';
 
 /** Every sound goes through this queue: one at a time, nearest first. */
@@ -20,15 +21,23 @@ export function createSoundQueue(store: AppStore, loudspeaker: Loudspeaker) {
     return next;
   }
 
+  async function speak(sound: Sound, announcement: Announcement) {
+    const outcome = await player.speak(
+      sound,
+      () => !announcement(store.getState()),
+    );
+    // A warning has a notification of its own.
+    if (outcome === 'inCall' && sound.distanceM === Infinity) {
+      store.dispatch(remarkUnspoken(sound.words));
+    }
+  }
+
   async function playAll() {
     isPlaying = true;
     while (waiting.length > 0) {
       const next = takeNext();
       if (next && store.getState().preferences.voice) {
-        await player.speak(
-          next.sound,
-          () => !next.announcement(store.getState()),
-        );
+        await speak(next.sound, next.announcement);
       } else if (next) {
         await player.beep(next.sound);
       }

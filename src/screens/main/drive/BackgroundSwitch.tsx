@@ -5,6 +5,7 @@ import { Button } from '../../../components/common/Button';
 import { Column } from '../../../components/common/Layout';
 import { Sheet } from '../../../components/modals/Sheet';
 import { BackgroundPoints } from '../../../components/onboarding/BackgroundPoints';
+import { PermissionButtons } from '../../../components/onboarding/PermissionButtons';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
 import { openSystemSettings } from '../../../store/thunks/permissionThunks';
 import { switchBackground } from '../../../store/thunks/serviceThunks';
@@ -17,10 +18,11 @@ function DisclosureSheet({ onClose }: { onClose: () => void }) {
     void dispatch(switchBackground(true));
   }
   const footer = (
-    <>
-      <Button label={t('welcome.background.allow')} onPress={agree} />
-      <Button label={t('welcome.notNow')} look="plain" onPress={onClose} />
-    </>
+    <PermissionButtons
+      allowLabel={t('welcome.background.allow')}
+      onAsk={agree}
+      onDecline={onClose}
+    />
   );
   return (
     <Sheet

@@ -3,17 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Obstacle } from '../../../../domain/outbox/obstacles';
-import { isDrivingSpeed } from '../../../../domain/tracking/parking';
 import { Button } from '../../../components/common/Button';
 import { layout, Row } from '../../../components/common/Layout';
+import { toast } from '../../../components/common/Toasts';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
-import { selectMotion } from '../../../store/selectors/driveSelectors';
+import { selectIsAtSpeed } from '../../../store/selectors/driveSelectors';
 import { selectHeldAction } from '../../../store/selectors/outboxSelectors';
 import { selectIsSessionKnown } from '../../../store/slices/sessionSlice';
-import { beginReport, reportHere } from '../../../store/thunks/spotterThunks';
+import { reportHere } from '../../../store/thunks/quickReportThunks';
+import { beginReport } from '../../../store/thunks/spotterThunks';
+import { reportHereText } from '../../../utils/obstacleText';
 import { BlockedSheet } from './BlockedSheet';
 import { QueueHint } from './QueueHint';
-import { toastObstacle } from './toastObstacle';
 import { UndoOffer } from './UndoOffer';
 
 /** One row of the same height in every state, so that the Dashboard never shifts. */
@@ -22,10 +23,8 @@ export function ReportButtons() {
   const navigation = useNavigation();
   const dispatch = useStoreDispatch();
   const isSessionKnown = useStoreValue(selectIsSessionKnown);
-  const isMoving = useStoreValue(state =>
-    isDrivingSpeed(selectMotion(state)?.speedKmh ?? null),
-  );
-  const canUndo = useStoreValue(state => Boolean(selectHeldAction(state)));
+  const isAtSpeed = useStoreValue(selectIsAtSpeed);
+  const held = useStoreValue(selectHeldAction);
   const [blocker, setBlocker] = useState<Obstacle | null>(null);
 
   function openForm() {
@@ -42,50 +41,33 @@ export function ReportButtons() {
 
   async function reportAtOnce() {
     const obstacle = await dispatch(reportHere());
-    if (obstacle?.reason === 'signInRequired') {
-      openForm();
-    } else if (obstacle) {
+    if (obstacle) {
       // A driver should not have to close anything.
-      toastObstacle(obstacle);
+      const { title, text } = reportHereText(obstacle);
+      toast(
+        obstacle.reason === 'signInRequired' ? 'info' : 'danger',
+        title,
+        text,
+      );
     }
   }
-
-  const formButton = {
-    label: t('report.open'),
-    accent: 'mobile',
-    disabled: !isSessionKnown,
-    onPress: openForm,
-  } as const;
-  const buttons = isMoving ? (
-    <>
-      <Button
-        {...formButton}
-        icon="edit"
-        look="outlined"
-        stacked
-        style={layout.grow}
-      />
-      <Button
-        {...formButton}
-        label={t('report.here')}
-        icon="add-location-alt"
-        onPress={reportAtOnce}
-        style={styles.half}
-      />
-    </>
-  ) : (
-    <Button {...formButton} icon="add-location-alt" style={layout.fill} />
-  );
 
   return (
     <>
       <Row style={styles.row}>
-        {canUndo ? (
-          <UndoOffer />
+        {held ? (
+          <UndoOffer report={held} />
         ) : (
           <>
             <QueueHint />
-            {buttons}
+            <Button
+              label={t(isAtSpeed ? 'report.here' : 'report.open')}
+              icon="add-location-alt"
+              accent="mobile"
+              disabled={!isSessionKnown}
+              onPress={isAtSpeed ? reportAtOnce : openForm}
+              style={layout.fill}
+            />
           </>
         )}
       </Row>
@@ -98,5 +80,4 @@ export function ReportButtons() {
 
 const styles = StyleSheet.create({
   row: { minHeight: 68, alignItems: 'stretch' },
-  half: { flexBasis: '50%', flexShrink: 1 },
 });

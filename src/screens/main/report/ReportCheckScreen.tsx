@@ -30,8 +30,8 @@ export function ReportCheckScreen({
 }: ScreenProps<'ReportCheck'>) {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const { heldAt, tappedAt } = route.params;
-  const { form, pin, side, placePin } = useReportForm(heldAt);
+  const { heldAt, tappedAt, takenOver } = route.params;
+  const { form, pin, side, placePin } = useReportForm(heldAt, takenOver?.side);
   const course = courseAtPin(pin, heldAt);
   const isTaken = useRef(false);
   const [isQueued, setQueued] = useState(false);
@@ -101,7 +101,11 @@ export function ReportCheckScreen({
           countUpTo={TEXT_LIMITS.note.max}
           multiline
         />
-        <LeaveGuard hasUnsavedInput={form.formState.isDirty && !isQueued} />
+        <LeaveGuard
+          hasUnsavedInput={
+            (form.formState.isDirty || Boolean(takenOver)) && !isQueued
+          }
+        />
       </MapPage>
     </FormProvider>
   );

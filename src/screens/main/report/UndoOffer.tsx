@@ -1,32 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { PendingAction } from '../../../../domain/outbox/pendingAction';
+import { headingOfSide, type Side } from '../../../../domain/outbox/reportForm';
 import { SECOND_MS } from '../../../../domain/time/durations';
-import { AppText } from '../../../components/common/AppText';
-import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
-import { Column, layout, Row } from '../../../components/common/Layout';
+import { Column, Row } from '../../../components/common/Layout';
+import {
+  Tappable,
+  type TappableProps,
+} from '../../../components/common/Tappable';
 import { toast } from '../../../components/common/Toasts';
+import { GaugeLabel } from '../../../components/instruments/GaugeLabel';
 import { usePalette } from '../../../contexts/PaletteContext';
-import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
-import { selectHeldAction } from '../../../store/selectors/outboxSelectors';
-import { undoReportHere } from '../../../store/thunks/spotterThunks';
-import { radius } from '../../../theme/metrics';
+import { useStoreDispatch } from '../../../hooks/useStore';
+import {
+  chooseSide,
+  undoReportHere,
+} from '../../../store/thunks/quickReportThunks';
+import { radius, size } from '../../../theme/metrics';
 import { every } from '../../../utils/disposables';
 
-function useSecondsLeft(): number {
-  const dueAt = useStoreValue(state => selectHeldAction(state)?.dueAt ?? 0);
+const ONE_SIDE: Side[] = ['mine', 'other'];
+
+function Receipt({ dueAt }: { dueAt: number }) {
+  const { t } = useTranslation();
+  const { ink } = usePalette().accents.good;
   const [now, setNow] = useState(Date.now);
   useEffect(() => every(SECOND_MS, () => setNow(Date.now())), []);
-  return Math.max(1, Math.round((dueAt - now) / SECOND_MS));
+  const seconds = Math.max(1, Math.round((dueAt - now) / SECOND_MS));
+  return (
+    <Row style={styles.receipt}>
+      <Row gap="xs" role="status" aria-live="polite">
+        <Icon name="check-circle" size={18} color={ink} />
+        <GaugeLabel variant="label" color={ink}>
+          {t('report.reported')}
+        </GaugeLabel>
+      </Row>
+      <GaugeLabel variant="secondary" color={ink}>
+        {t('report.sendsIn', { seconds })}
+      </GaugeLabel>
+    </Row>
+  );
 }
 
-/** Undo keeps clear of where "Report here" was, so a double tap undoes nothing. */
-export function UndoOffer() {
+function Option({ label, ...control }: TappableProps & { label: string }) {
+  const { primary, onPrimary, card, caption, text } = usePalette();
+  const isChosen = control['aria-checked'];
+  const paint = {
+    backgroundColor: isChosen ? primary : card,
+    borderColor: isChosen ? primary : caption,
+  };
+  return (
+    <Tappable {...control} style={[styles.option, paint]}>
+      <GaugeLabel variant="label" color={isChosen ? onPrimary : text} centred>
+        {label}
+      </GaugeLabel>
+    </Tappable>
+  );
+}
+
+/** What can still be done with a one-tap report before it is sent. */
+export function UndoOffer({
+  report,
+}: {
+  report: Extract<PendingAction, { kind: 'report' }>;
+}) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useStoreDispatch();
-  const { ink, tint } = usePalette().accents.good;
-  const seconds = useSecondsLeft();
+  const { lat, lng, course, heading } = report.payload;
+  const sides = course === null ? [] : ONE_SIDE;
+  const side =
+    sides.find(each => headingOfSide(each, course) === heading) ?? 'both';
 
   async function undo() {
     if (await dispatch(undoReportHere())) {
@@ -34,38 +81,45 @@ export function UndoOffer() {
     }
   }
 
+  async function openForm() {
+    if (await dispatch(undoReportHere())) {
+      const at = report.createdAt;
+      navigation.navigate('ReportCheck', {
+        heldAt: { lat, lng, at, courseDeg: course, speedKmh: null },
+        tappedAt: at,
+        takenOver: { side },
+      });
+    }
+  }
+
   return (
-    <>
-      <Button
-        label={t('report.undo')}
-        icon="undo"
-        accent="neutral"
-        onPress={undo}
-        style={styles.undo}
-      />
-      <Column
-        fill
-        style={[styles.receipt, { backgroundColor: tint, borderColor: ink }]}
-      >
-        <Row gap="xs" role="status" aria-live="polite">
-          <Icon name="check-circle" size={20} color={ink} />
-          <AppText variant="card" color={ink} style={layout.shrink}>
-            {t('report.reported')}
-          </AppText>
-        </Row>
-        <AppText variant="caption" color={ink} centred>
-          {t('report.sendsIn', { seconds })}
-        </AppText>
-      </Column>
-    </>
+    <Column fill>
+      <Receipt key={report.dueAt} dueAt={report.dueAt} />
+      <Row gap="xs" style={styles.options}>
+        <Option label={t('report.undo')} onPress={undo} />
+        {sides.map(each => (
+          <Option
+            key={each}
+            label={t(`report.side.${each}`)}
+            role="checkbox"
+            aria-checked={each === side}
+            onPress={() => dispatch(chooseSide(each === side ? 'both' : each))}
+          />
+        ))}
+        <Option label={t('report.details')} onPress={openForm} />
+      </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  undo: { flexBasis: '50%' },
-  receipt: {
-    alignItems: 'center',
+  receipt: { justifyContent: 'space-between' },
+  options: { alignItems: 'stretch' },
+  option: {
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
+    minHeight: size.target,
     borderRadius: radius.control,
     borderWidth: 1,
   },

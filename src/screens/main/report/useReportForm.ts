@@ -3,20 +3,23 @@ import { useCallback, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { Motion } from '../../../../domain/drive/drive.types';
 import type { Point } from '../../../../domain/geo/sphere';
-import { reportFormSchema } from '../../../../domain/outbox/reportForm';
+import {
+  reportFormSchema,
+  type Side,
+} from '../../../../domain/outbox/reportForm';
 import { provinceAt } from '../../../../domain/places/provinceAt';
 import { useStoreValue } from '../../../hooks/useStore';
 import { selectMotion } from '../../../store/selectors/driveSelectors';
 
 /** The Report form's state, with a province that follows the pin. */
-export function useReportForm(heldAt: Motion | null) {
+export function useReportForm(heldAt: Motion | null, firstSide: Side = 'both') {
   const form = useForm({
     resolver: zodResolver(reportFormSchema),
     defaultValues: {
       pin: heldAt && { lat: heldAt.lat, lng: heldAt.lng },
       province: heldAt && provinceAt(heldAt),
       roadNumber: '',
-      side: 'both',
+      side: firstSide,
       direction: '',
       hectometre: '',
       note: '',

@@ -4,6 +4,7 @@ import { useStoreValue } from '../../../../hooks/useStore';
 import { selectQuietWarning } from '../../../../store/selectors/driveSelectors';
 import { selectOutage } from '../../../../store/selectors/healthSelectors';
 import { space } from '../../../../theme/metrics';
+import { KeptReportsBanner } from '../../report/KeptReportsBanner';
 import { BackgroundSwitch } from '../BackgroundSwitch';
 import { LimitationBanners } from '../health/LimitationBanners';
 import { ProblemBanner } from '../health/ProblemBanner';
@@ -25,7 +26,13 @@ export function CruiseCards() {
   return (
     <>
       <StillThere />
-      {outage && <ProblemBanner problem={outage} accent="danger" />}
+      {outage && (
+        <ProblemBanner
+          problem={outage}
+          accent={outage === 'paused' ? 'caution' : 'danger'}
+        />
+      )}
+      <KeptReportsBanner />
       <SectionResultCard />
       <SectionCard />
       {!outage && <NextCheckCard />}

@@ -9,6 +9,7 @@ import {
   selectSpeedKmh,
 } from '../../../../store/selectors/driveSelectors';
 import { numeralSize } from '../../../../theme/instruments';
+import { MuteButton, PauseButton } from '../DriveSwitches';
 import { StatusLine } from '../health/StatusLine';
 import { useInstrumentSizes } from '../useInstrumentSizes';
 
@@ -24,17 +25,22 @@ export function SpeedHero() {
   return (
     <Column gap="sm" style={styles.centred}>
       <StatusLine />
-      <Row style={[styles.centred, { width: dial }]}>
-        {isInSection && dial < ROOMY_DIAL ? (
-          <SpeedTile {...reading} size={numeralSize.average} />
-        ) : (
-          <SpeedDial {...reading} diameter={dial} />
-        )}
-      </Row>
+      <Column style={[styles.centred, styles.wide]}>
+        <Row style={[styles.centred, { width: dial }]}>
+          {isInSection && dial < ROOMY_DIAL ? (
+            <SpeedTile {...reading} size={numeralSize.average} />
+          ) : (
+            <SpeedDial {...reading} diameter={dial} />
+          )}
+        </Row>
+        <MuteButton />
+        <PauseButton />
+      </Column>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  wide: { alignSelf: 'stretch' },
 });

@@ -22,6 +22,8 @@ const ICONS: Record<Problem, IconName> = {
   needsAlways: 'screen-lock-portrait',
   oldData: 'cloud-off',
   notificationsBlocked: 'notifications-off',
+  noVoice: 'voice-over-off',
+  paused: 'pause-circle-outline',
 };
 
 /** What is not working, and how to mend it. */

@@ -14,6 +14,8 @@ const ICONS: Record<ReturnType<typeof selectWarningStatus>, IconName> = {
   searching: 'gps-not-fixed',
   loading: 'sync',
   parked: 'local-parking',
+  paused: 'pause',
+  muted: 'volume-off',
   off: 'warning',
 };
 
@@ -21,12 +23,13 @@ const ICONS: Record<ReturnType<typeof selectWarningStatus>, IconName> = {
 export function StatusLine() {
   const { t } = useTranslation();
   const status = useStoreValue(selectWarningStatus);
-  const ink = status === 'off' ? instrumentPaint.onAlarm : instrumentPaint.ink;
+  const isSilent = ['off', 'paused', 'muted'].includes(status);
+  const ink = isSilent ? instrumentPaint.onAlarm : instrumentPaint.ink;
   return (
     <Row
       accessible
       role="status"
-      style={[styles.pill, status === 'off' && styles.alarmed]}
+      style={[styles.pill, isSilent && styles.alarmed]}
     >
       <Icon name={ICONS[status]} size={18} color={ink} />
       <GaugeLabel variant="label" color={ink} style={layout.shrink}>

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Problem } from '../../../../../domain/tracking/health';
 import { useStoreDispatch } from '../../../../hooks/useStore';
+import { serviceRestartRequested } from '../../../../store/slices/driveSlice';
+import { installVoice } from '../../../../store/thunks/driveThunks';
 import {
   allowNotifications,
   openSystemSettings,
 } from '../../../../store/thunks/permissionThunks';
-import { startService } from '../../../../store/thunks/serviceThunks';
 import { refreshChecks } from '../../../../store/thunks/syncThunks';
 
 interface Remedy {
@@ -36,7 +37,7 @@ export function useRemedy(problem: Problem): Remedy | null {
     case 'serviceStopped':
       return {
         label: t('drive.mend.restart'),
-        onPress: () => dispatch(startService()),
+        onPress: () => dispatch(serviceRestartRequested()),
       };
     case 'notificationsBlocked':
       return {
@@ -48,6 +49,12 @@ export function useRemedy(problem: Problem): Remedy | null {
         label: t('drive.mend.chooseTypes'),
         onPress: () => navigation.navigate('Tabs', { screen: 'Preferences' }),
       };
+    case 'noVoice':
+      return {
+        label: t('drive.mend.installVoice'),
+        onPress: () => dispatch(installVoice()),
+      };
+    case 'paused':
     case 'locationOff':
     case 'noGps':
       return null;

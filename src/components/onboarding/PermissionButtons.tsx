@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Button } from './Button';
+import { Button } from '../common/Button';
 
 interface Props {
   allowLabel: string;
