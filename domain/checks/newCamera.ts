@@ -9,6 +9,7 @@ export function newCamera(
   return {
     street: null,
     inferredDirection: null,
+    path: null,
     ...camera,
     id,
     number,

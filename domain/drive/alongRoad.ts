@@ -1,7 +1,7 @@
 import { KMH_PER_MPS } from '../geo/fix';
 import type { Check } from '../records/check';
 import { checkPositions } from '../roads/checkPositions';
-import { memoise } from '../roads/memoise';
+import { memoise } from '../utils/memoise';
 import { pathAhead } from '../roads/pathAhead';
 import { metresAlongPath } from '../roads/paths';
 import type { Road } from '../roads/roads.types';

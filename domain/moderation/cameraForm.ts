@@ -13,6 +13,7 @@ export const cameraFormOf = (camera?: Check) => ({
   type: (camera?.type ?? 'fixed') as CameraType,
   start: (camera ? { lat: camera.lat, lng: camera.lng } : null) as Point | null,
   end: camera ? sectionEnd(camera) : null,
+  path: camera?.path ?? null,
   /** Cleared when the pin moves, so that it follows from the new place. */
   province: (camera?.province ?? null) as Province | null,
   roadNumber: typed(camera?.roadNumber),

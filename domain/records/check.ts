@@ -29,6 +29,9 @@ export const checkStatusField = z.enum([
   'removed',
 ]);
 
+/** Some 200 points, several times what a real section needs. */
+export const MAX_PATH_LENGTH = 1000;
+
 export const checkSchema = z.object({
   id: idField,
   type: z.enum(CHECK_TYPES),
@@ -39,6 +42,8 @@ export const checkSchema = z.object({
   lng: lngField,
   endLat: orNull(latField),
   endLng: orNull(lngField),
+  /** The road that a section follows, as `sectionLine.ts` encodes it. */
+  path: orNull(z.string().max(MAX_PATH_LENGTH)),
   roadNumber: orNull(roadNumberField),
   street: orNull(streetField),
   hectometre: orNull(hectometreField),

@@ -39,6 +39,7 @@ export const newMobileCheck = (
   lng: report.lng,
   endLat: null,
   endLng: null,
+  path: null,
   roadNumber: report.roadNumber,
   street: null,
   hectometre: report.hectometre,

@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 import { joinWays, roadSharer, type Stretch } from './joinWays';
-import { memoise } from './memoise';
+import { memoise } from '../utils/memoise';
 import { openRoadPack } from './openRoadPack';
 import { fitsOneCell, toGrid, type GridPoint, type Line } from './packFormat';
 import type {

@@ -1,6 +1,6 @@
 import type { Check } from '../records/check';
 import { isSameRoad } from './links';
-import { memoise } from './memoise';
+import { memoise } from '../utils/memoise';
 import { positionOnPath } from './paths';
 import { ROADSIDE_M, runsAlong } from './placeOnRoad';
 import { positionsNear } from './positionsNear';

@@ -1,7 +1,7 @@
 import QuickLRU from 'quick-lru';
 import { M_PER_DEG_LAT, metresPerDegLng, type Point } from '../geo/sphere';
 import { endOf, isOpposite, linksAlong, startOf } from './links';
-import { memoise } from './memoise';
+import { memoise } from '../utils/memoise';
 import {
   CELL_MARGIN_UNITS,
   CELL_UNITS,

@@ -1,4 +1,4 @@
-import { memoise } from './memoise';
+import { memoise } from '../utils/memoise';
 import { isSameRoad } from './links';
 import type { Link, RoadNetwork, RoadPath, RoadPosition } from './roads.types';
 import { detourDeg } from './turns';

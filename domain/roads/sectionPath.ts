@@ -1,7 +1,7 @@
 import { sectionEnd } from '../checks/placement';
 import { flatMetres } from '../geo/flatMetres';
 import type { Check } from '../records/check';
-import { memoise } from './memoise';
+import { memoise } from '../utils/memoise';
 import { ROADSIDE_M, runsAlong } from './placeOnRoad';
 import { positionsNear } from './positionsNear';
 import type { RoadNetwork, RoadPath } from './roads.types';

@@ -1,6 +1,6 @@
 import { angleBetweenDeg, bearingDeg } from '../geo/sphere';
 import { endOf, isSameRoad, pointOn, startOf } from './links';
-import { memoise } from './memoise';
+import { memoise } from '../utils/memoise';
 import { ROAD_KINDS, type Link } from './roads.types';
 
 /** Over less than this, a link's direction says more of the map than the road. */

@@ -1,4 +1,4 @@
-import { metresToCheck } from '../../checks/placement';
+import { lineThrough, nearestOnLine } from '../../geo/line';
 import { angleBetweenDeg, bearingDeg } from '../../geo/sphere';
 import type { Check } from '../../records/check';
 import type { Motion, Warning } from '../drive.types';
@@ -27,12 +27,7 @@ export interface Encounter {
 
 /** Measured to the whole leg, since the closest point lies between two fixes. */
 const closestOnLegM = (check: Check, { from, to }: Leg) =>
-  metresToCheck(check, {
-    lat: from.motion.lat,
-    lng: from.motion.lng,
-    endLat: to.motion.lat,
-    endLng: to.motion.lng,
-  });
+  nearestOnLine(lineThrough([from.motion, to.motion]), check).distanceM;
 
 export function remeasure(encounter: Encounter, leg: Leg): Encounter {
   const { check, level, wasAnnounced, neighbours, isShown, closestM } =
