@@ -1,17 +1,15 @@
 import { isActive } from '../../domain/checks/liveness';
-import { metresToCheck, sectionEnd } from '../../domain/checks/placement';
+import { metresToCheck } from '../../domain/checks/placement';
 import type { Warning } from '../../domain/drive/drive.types';
-import { bearingDeg, pointAt, type Point } from '../../domain/geo/sphere';
 import { nearestTown } from '../../domain/places/towns';
 import type { Check, CheckType } from '../../domain/records/check';
+import type { RoadNetwork } from '../../domain/roads/roads.types';
 import { driveThrough } from '../drives/driveThrough';
 import { fixesAlong } from '../drives/fixesAlong';
 import { routeThrough } from '../drives/route';
 import type { DemoRoute } from '../preview/demo.types';
+import { commutePoints, pointsPast } from './routePoints';
 
-/** Over a kilometre, so that a check warns again when its route is repeated. */
-const RUN_UP_M = 1020;
-const RUN_OUT_M = 600;
 const NEIGHBOURS_WITHIN_M = 3000;
 const TRIAL_KMH = 80;
 const MOST_TRIALS = 200;
@@ -57,28 +55,25 @@ const STORIES: Story[] = [
   },
 ];
 
-/** A straight line past a check, or through a section. */
-export function pointsPast(check: Check, isOncoming = false): [Point, Point] {
-  const end = sectionEnd(check);
-  const checkedDeg = end ? bearingDeg(check, end) : (check.heading ?? 0);
-  const courseDeg = checkedDeg + (isOncoming ? 180 : 0);
-  return [
-    pointAt(check, courseDeg, -RUN_UP_M),
-    pointAt(end ?? check, courseDeg, RUN_OUT_M),
-  ];
+/** What the demo's backend holds. */
+export interface World {
+  checks: Check[];
+  roads: RoadNetwork | null;
+  now: number;
 }
 
 /** Drives past the check, to see that no neighbour muddles the story. */
 function tellsStory(
   check: Check,
   { level }: Story,
-  checks: Check[],
-  now: number,
+  { checks, roads, now }: World,
 ) {
-  const route = routeThrough(pointsPast(check, level === 'quiet'));
+  const route = routeThrough(pointsPast(check, roads, level === 'quiet'));
   const { events } = driveThrough(
     fixesAlong(route, { kmh: TRIAL_KMH, startAt: now }),
     checks.filter(other => metresToCheck(other, check) < NEIGHBOURS_WITHIN_M),
+    {},
+    roads,
   );
   const [first, second] = events.filter(event => event.kind === 'warning');
   return level
@@ -94,7 +89,8 @@ const richness = ({ speedLimit, heading, roadNumber }: Check) =>
     roadNumber,
   ].filter(Boolean).length;
 
-function routeFor(story: Story, checks: Check[], now: number): DemoRoute[] {
+function routeFor(story: Story, world: World): DemoRoute[] {
+  const { checks, roads, now } = world;
   const isOncoming = story.level === 'quiet';
   const candidates = checks
     .filter(check => check.type === story.type && isActive(check, now))
@@ -102,7 +98,7 @@ function routeFor(story: Story, checks: Check[], now: number): DemoRoute[] {
     .sort((a, b) => richness(b) - richness(a) || a.number - b.number)
     .slice(0, MOST_TRIALS);
   const check =
-    candidates.find(candidate => tellsStory(candidate, story, checks, now)) ??
+    candidates.find(candidate => tellsStory(candidate, story, world)) ??
     candidates[0];
   if (!check) {
     return [];
@@ -110,10 +106,21 @@ function routeFor(story: Story, checks: Check[], now: number): DemoRoute[] {
   const road = check.roadNumber ? `, ${check.roadNumber}` : '';
   const label = `${story.name}${road} near ${nearestTown(check).name}`;
   return [
-    { label, outcome: story.outcome, points: pointsPast(check, isOncoming) },
+    {
+      label,
+      outcome: story.outcome,
+      points: pointsPast(check, roads, isOncoming),
+    },
   ];
 }
 
 /** A route for each kind of encounter that these checks can show. */
-export const planRoutes = (checks: Check[], now: number) =>
-  STORIES.flatMap(story => routeFor(story, checks, now));
+export const planRoutes = (world: World) =>
+  STORIES.flatMap(story => routeFor(story, world));
+
+export function planCommute({ roads }: World): DemoRoute[] {
+  const points = roads && commutePoints(roads);
+  const label = 'Utrecht to Amsterdam, A2';
+  const outcome = 'The road and its limit show, and only its own checks sound.';
+  return points ? [{ label, outcome, points }] : [];
+}

@@ -1,6 +1,6 @@
 /// <reference types="vite/client" />
 // Stands in for react-native-maps in the browser. It draws bundled outlines
-// and towns, and asks no tile server.
+// and towns, and the preview's roads, and asks no tile server.
 import 'leaflet/dist/leaflet.css';
 import './map.css';
 

@@ -26,6 +26,9 @@
 .map-town-fade stop {
   stop-color: var(--built-up);
 }
+.map-street {
+  stroke: var(--border);
+}
 .map-road {
   stroke: var(--motorway);
 }

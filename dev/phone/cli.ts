@@ -7,6 +7,7 @@ import {
   type Emulators,
 } from '../../test/emulator/startEmulators';
 import type { EmulatorAddresses } from '../preview/emulatedFirebase';
+import { madeUpRoads } from '../seed/madeUpRoads';
 
 const METRO_CONFIG = 'dev/phone/metro.config.js';
 
@@ -48,7 +49,7 @@ async function serve(emulators: Emulators, platform?: string) {
     FIREBASE_API_KEY: 'emulator',
   });
   const { seedDemo } = await import('../seed/seedDemo');
-  const { checks, logins } = await seedDemo();
+  const { checks, logins } = await seedDemo(madeUpRoads());
   if (platform) {
     await install(platform, addresses);
   }

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { launchOptions } from '../automation/chromium';
 import { openPhone } from '../automation/openPhone';
 import { startPreview } from '../preview/server/startPreview';
+import { madeUpRoads } from '../seed/madeUpRoads';
 import { scenesOf, type Scene } from './scenes';
 
 const FOLDER = 'docs/screenshots';
@@ -43,7 +44,7 @@ async function shoot(
 async function shootAll() {
   const { url, stop } = await startPreview();
   const { seedDemo } = await import('../seed/seedDemo');
-  const { checks, logins } = await seedDemo();
+  const { checks, logins } = await seedDemo(madeUpRoads());
   const browser = await chromium.launch(launchOptions());
   await mkdir(FOLDER, { recursive: true });
   for (const scene of scenesOf(checks, logins)) {

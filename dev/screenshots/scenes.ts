@@ -2,9 +2,11 @@ import type { Point } from '../../domain/geo/sphere';
 import type { Check } from '../../domain/records/check';
 import type { PhoneOptions } from '../automation/openPhone';
 import type { Phone } from '../automation/Phone';
-import { planRoutes, pointsPast } from '../demo/planRoutes';
+import { planRoutes } from '../demo/planRoutes';
+import { pointsPast } from '../demo/routePoints';
 import { placeOn, routeThrough } from '../drives/route';
 import type { DemoRoute } from '../preview/demo.types';
+import { madeUpRoads } from '../seed/madeUpRoads';
 import type { TestLogin } from '../seed/testLogins';
 
 const ON_THE_A2 = { lat: 52.03, lng: 5.078 };
@@ -82,7 +84,7 @@ const spotterScenes = (check: Check, user?: TestLogin): Scene[] => [
     name: 'detail',
     options: {
       user,
-      position: pointsPast(check)[0],
+      position: pointsPast(check, madeUpRoads())[0],
       preferences: { listSort: 'nearest' },
     },
     async arrange(phone) {
@@ -113,7 +115,9 @@ export function scenesOf(checks: Check[], logins: TestLogin[]): Scene[] {
   )!;
   const passerBy = logins.find(({ uid }) => uid !== wellConfirmed.reporterId);
   return [
-    ...drivingScenes(planRoutes(checks, Date.now())),
+    ...drivingScenes(
+      planRoutes({ checks, roads: madeUpRoads(), now: Date.now() }),
+    ),
     ...OVERVIEW_SCENES,
     ...spotterScenes(wellConfirmed, passerBy),
   ];

@@ -5,7 +5,19 @@ export interface Corridor {
   from: string;
   to: string;
   route: Route;
+  /** Between its carriageways; 0 for a two-way road. */
+  apartM: number;
+  limits: { speedLimit: number; nightSpeedLimit: number | null };
 }
+
+const MOTORWAY = {
+  apartM: 30,
+  limits: { speedLimit: 100, nightSpeedLimit: 130 },
+};
+const PROVINCIAL = {
+  apartM: 0,
+  limits: { speedLimit: 80, nightSpeedLimit: null },
+};
 
 function corridor(
   road: string,
@@ -17,7 +29,13 @@ function corridor(
     const [lat = 0, lng = 0] = pair.split(',').map(Number);
     return { lat, lng };
   });
-  return { road, from, to, route: routeThrough(points) };
+  return {
+    road,
+    from,
+    to,
+    route: routeThrough(points),
+    ...(road.startsWith('A') ? MOTORWAY : PROVINCIAL),
+  };
 }
 
 /** Rough courses of real roads: near enough for made-up checks and a sketch. */

@@ -13,21 +13,24 @@ type Spot = Omit<Site, 'province'>;
 const SECTION_LENGTH_M = [2000, 5000] as const;
 const TOWNS_WITH_CAMERAS = 150;
 const TOWN_RADIUS_M = 2500;
+const VERGE_M = 8;
 const NO_END = { endLat: null, endLng: null };
 
-function limitsOn(road: string, random: Random) {
-  return road.startsWith('A')
-    ? { speedLimit: 100, nightSpeedLimit: random.oneOf([null, 120, 130]) }
-    : { speedLimit: 80, nightSpeedLimit: null };
-}
-
 function besideRoad(random: Random, isSection: boolean): Spot {
-  const { road, from, to, route } = random.oneOf(CORRIDORS);
+  const { road, from, to, route, apartM, limits } = random.oneOf(CORRIDORS);
   const lengthM = isSection ? random.between(...SECTION_LENGTH_M) : 0;
   const alongM = random.between(lengthM, route.lengthM - lengthM);
   const isOutbound = random.chance(0.5);
-  const { lat, lng, headingDeg } = placeOn(route, alongM);
-  const end = placeOn(route, alongM + (isOutbound ? lengthM : -lengthM));
+  const side = isOutbound ? 1 : -1;
+
+  function vergeAt(metres: number) {
+    const place = placeOn(route, metres);
+    const asideM = side * (apartM / 2 + VERGE_M);
+    return { ...place, ...pointAt(place, place.headingDeg + 90, asideM) };
+  }
+
+  const { lat, lng, headingDeg } = vergeAt(alongM);
+  const end = vergeAt(alongM + side * lengthM);
   return {
     lat,
     lng,
@@ -36,7 +39,7 @@ function besideRoad(random: Random, isSection: boolean): Spot {
     hectometre: Math.round(alongM / 100) / 10,
     direction: isOutbound ? to : from,
     heading: wrapDeg(Math.round(headingDeg) + (isOutbound ? 0 : 180)),
-    ...limitsOn(road, random),
+    ...limits,
   };
 }
 

@@ -8,6 +8,8 @@ import { build } from 'vite';
 import { LOOPBACK } from '../../../test/emulator/ports';
 import { requireJava } from '../../../test/emulator/prerequisites';
 import { startEmulators } from '../../../test/emulator/startEmulators';
+import { madeUpRoads } from '../../seed/madeUpRoads';
+import { mapRoads } from './mapRoads';
 import { viteConfig } from './viteConfig';
 
 const ANY_FREE_PORT = 0;
@@ -21,7 +23,10 @@ async function listen(server: Server, port: number): Promise<string> {
  * Serves a production build of the app beside empty emulators, and points this
  * process at them. Import the server's code only afterwards.
  */
-export async function startPreview(preferredPort = ANY_FREE_PORT) {
+export async function startPreview(
+  preferredPort = ANY_FREE_PORT,
+  roads = madeUpRoads(),
+) {
   requireJava();
   const outDir = path.resolve('out/site', String(process.pid));
   process.once('exit', () => rmSync(outDir, { recursive: true, force: true }));
@@ -31,7 +36,7 @@ export async function startPreview(preferredPort = ANY_FREE_PORT) {
   ]);
   Object.assign(process.env, emulators.env);
 
-  const site = express().use(express.static(outDir));
+  const site = express().use(express.static(outDir), mapRoads(roads));
   const server = createServer(site);
   return {
     site,

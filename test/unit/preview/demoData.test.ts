@@ -1,21 +1,22 @@
-import { planRoutes } from '../../../dev/demo/planRoutes';
+import { planCommute, planRoutes } from '../../../dev/demo/planRoutes';
 import { driveThrough } from '../../../dev/drives/driveThrough';
 import { fixesAlong } from '../../../dev/drives/fixesAlong';
 import { routeThrough } from '../../../dev/drives/route';
 import { madeUpChecks } from '../../../dev/seed/madeUpChecks';
+import { madeUpRoads } from '../../../dev/seed/madeUpRoads';
 import { isActive } from '../../../domain/checks/liveness';
 import { pointAt } from '../../../domain/geo/sphere';
 import { provinceAt } from '../../../domain/places/provinceAt';
 import { checkSchema } from '../../../domain/records/check';
 import { aCamera, MORNING, ON_THE_A2 } from '../../support/checks';
 
-const warningsOnEachRoute = checks =>
-  planRoutes(checks, MORNING).map(({ points }) => {
+const warningsOnEachRoute = (checks, roads = null) =>
+  planRoutes({ checks, roads, now: MORNING }).map(({ points }) => {
     const fixes = fixesAlong(routeThrough(points), {
       kmh: 80,
       startAt: MORNING,
     });
-    return driveThrough(fixes, checks).events.filter(
+    return driveThrough(fixes, checks, {}, roads).events.filter(
       event => event.kind === 'warning',
     );
   });
@@ -45,6 +46,7 @@ describe("the demo's routes", () => {
   it.each([1, 2, 3])('each give the warning they promise (seed %i)', seed => {
     const warnings = warningsOnEachRoute(
       madeUpChecks(1000, { seed, now: MORNING }),
+      madeUpRoads(),
     );
     expect(warnings).toMatchObject([
       [{ check: { type: 'fixed' }, level: 'full' }],
@@ -53,6 +55,21 @@ describe("the demo's routes", () => {
       [{ check: { type: 'fixed' }, level: 'quiet' }],
       [],
     ]);
+  });
+
+  it('include the A2 from Utrecht to Amsterdam, with its road and limit', () => {
+    const roads = madeUpRoads();
+    const [{ points }] = planCommute({ roads });
+    const fixes = fixesAlong(routeThrough(points), {
+      kmh: 100,
+      startAt: MORNING,
+    });
+    const shown = driveThrough(fixes, [], {}, roads)
+      .views.slice(10)
+      .map(({ road }) => `${road?.number} ${road?.limitsKmh}`);
+
+    expect(shown.length).toBeGreaterThan(800);
+    expect([...new Set(shown)]).toEqual(['A2 100']);
   });
 
   it('pass over cameras that stand close together', () => {
