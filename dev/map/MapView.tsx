@@ -74,6 +74,7 @@ function openMap(element: HTMLElement, props: Props): Map {
 export function MapView({ ref, ...props }: Props) {
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
+  const isCommanded = useRef(false);
   const latest = useEffectEvent(() => props);
 
   useLayoutEffect(() => {
@@ -84,6 +85,11 @@ export function MapView({ ref, ...props }: Props) {
     const reportRegion = () =>
       latest().onRegionChangeComplete?.(regionOf(opened), {});
     opened.on('moveend', reportRegion);
+    opened.on('movestart', () =>
+      latest().onRegionChangeStart?.(regionOf(opened), {
+        isGesture: !isCommanded.current,
+      }),
+    );
     opened.on('click', ({ latlng }) => emit(latest().onPress, latlng));
     // A screen that is out of view has no size; the map keeps its last one.
     const resizes = new ResizeObserver(
@@ -100,11 +106,14 @@ export function MapView({ ref, ...props }: Props) {
   }, []);
 
   useImperativeHandle(ref, () => ({
-    animateToRegion: region =>
+    animateToRegion(region) {
+      isCommanded.current = true;
       map?.flyToBounds(cornersOf(region), {
         ...clearOf(props),
         duration: FLIGHT_S,
-      }),
+      });
+      isCommanded.current = false;
+    },
   }));
 
   const townFade = useId();

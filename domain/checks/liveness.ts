@@ -18,3 +18,7 @@ export const isLive = (check: Lifetime, now: number) =>
 /** Warns and counts. */
 export const isActive = (check: Lifetime, now: number) =>
   statusAt(check, now) === 'active';
+
+/** An imported camera's `reportedAt` is only the time of the import. */
+export const hasKnownAge = ({ sourceId }: Pick<Check, 'sourceId'>) =>
+  sourceId === null;

@@ -21,7 +21,10 @@ export const inProvinces = (
     ? checks
     : checks.filter(check => provinces.includes(check.province));
 
-const onRoads = (checks: readonly Check[], roads: Check['roadNumber'][]) =>
+export const onRoads = (
+  checks: readonly Check[],
+  roads: Check['roadNumber'][],
+) =>
   roads.length === 0
     ? checks
     : checks.filter(check => roads.includes(check.roadNumber));

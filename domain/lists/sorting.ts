@@ -58,8 +58,8 @@ export function orderOf(
   if (type === 'mobile') {
     return chosen === 'nearest' && !hasPosition ? 'date' : chosen;
   }
-  if (type === 'local') {
-    return hasPosition ? 'nearest' : 'province';
+  if (hasPosition) {
+    return 'nearest';
   }
-  return 'road';
+  return type === 'local' ? 'province' : 'road';
 }

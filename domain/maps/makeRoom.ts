@@ -4,6 +4,7 @@ import {
   pointAt,
   type Point,
 } from '../geo/sphere';
+import type { Check } from '../records/check';
 import type { MapSpot } from './clusterer';
 import { metresPerPt, type Viewport } from './viewport';
 
@@ -19,7 +20,24 @@ const STEPS = [0, 18, 36].flatMap(pt =>
 /** In markers; anything further off is out of reach of the longest step. */
 const REACH = 2.2;
 
-/** Pins stay put. A cluster has no exact place, so it steps out from under others. */
+/** Covered by more than this share, a pin is hard to hit. */
+const HIDDEN_FROM = 0.3;
+
+const clusterOfOne = (key: string, check: Check): MapSpot => ({
+  key: `covered:${key}`,
+  cluster: {
+    family: 'cameras',
+    lat: check.lat,
+    lng: check.lng,
+    count: 1,
+    members: () => [check],
+  },
+});
+
+/**
+ * Pins stay put. A cluster has no exact place, so it steps out from under
+ * others, and a camera beneath a mobile check becomes one in order to do so.
+ */
 export function makeRoom(spots: MapSpot[], viewport: Viewport): MapSpot[] {
   const scale = metresPerPt(viewport);
   const heightDeg = (MARKER_PT.height * scale) / M_PER_DEG_LAT;
@@ -30,9 +48,25 @@ export function makeRoom(spots: MapSpot[], viewport: Viewport): MapSpot[] {
     Math.max(0, apart - Math.abs(a.lat - b.lat) / heightDeg) *
     Math.max(0, apart - Math.abs(a.lng - b.lng) / widthDeg);
 
-  const taken = spots.flatMap(spot =>
-    'check' in spot ? [pointAt(spot.check, 0, PIN_RISE_PT * scale)] : [],
+  const headOf = (check: Check) => pointAt(check, 0, PIN_RISE_PT * scale);
+  const pinsAmong = (some: MapSpot[]) =>
+    some.flatMap(spot => ('check' in spot ? [spot.check] : []));
+  const mobileHeads = pinsAmong(spots)
+    .filter(check => check.type === 'mobile')
+    .map(headOf);
+  function isCovered(check: Check) {
+    const head = headOf(check);
+    return (
+      check.type !== 'mobile' &&
+      mobileHeads.some(other => overlap(head, other) > HIDDEN_FROM)
+    );
+  }
+  const reachable = spots.map(spot =>
+    'check' in spot && isCovered(spot.check)
+      ? clusterOfOne(spot.key, spot.check)
+      : spot,
   );
+  const taken = pinsAmong(reachable).map(headOf);
 
   function freestPlaceNear(wanted: Point): Point {
     const neighbours = taken.filter(other => overlap(wanted, other, REACH) > 0);
@@ -51,7 +85,7 @@ export function makeRoom(spots: MapSpot[], viewport: Viewport): MapSpot[] {
     return best.place;
   }
 
-  return spots.map(spot => {
+  return reachable.map(spot => {
     if ('check' in spot) {
       return spot;
     }

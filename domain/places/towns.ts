@@ -6,7 +6,7 @@ import {
 } from '../geo/sphere';
 import gazetteer from './data/towns.json';
 import { lazy } from './lazy';
-import { nearestFinder } from './nearestFinder';
+import { townFinder } from './townFinder';
 
 export interface Town extends Point {
   name: string;
@@ -37,10 +37,15 @@ const unpacked = (rows: unknown[]): Town[] =>
 
 /** Largest first. */
 export const allTowns = lazy(() => unpacked(gazetteer.towns));
-const signpostedTowns = lazy(() => unpacked(gazetteer.signposted));
-const townFinder = lazy(() => nearestFinder(allTowns()));
+export const signpostedTowns = lazy(() => unpacked(gazetteer.signposted));
+const finder = lazy(() => townFinder(allTowns()));
 
-export const nearestTown = (point: Point): Town => townFinder()(point);
+/** Nearest for its size: Amsterdam's outskirts are not named after a village. */
+export const nearestTown = (point: Point): Town => finder()(point);
+
+/** A town of 40,000 is built up to 1.8 km from its centre. */
+export const builtUpRadiusM = ({ population }: Town) =>
+  9 * Math.sqrt(population);
 
 /** How likely a signpost here is to name the town; zero or less is never. */
 function pull(town: Town, from: Point, courseDeg: number | null): number {

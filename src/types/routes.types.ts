@@ -2,13 +2,14 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Motion } from '../../domain/drive/drive.types';
 import type { Side } from '../../domain/outbox/reportForm';
+import type { Bounds } from '../../domain/maps/bounds';
 import type { Check } from '../../domain/records/check';
 import type { Suggestion } from '../../domain/records/suggestion';
 
 export type TabRoutes = {
   Drive: undefined;
   CheckList: undefined;
-  CheckMap: undefined;
+  CheckMap: { bounds: Bounds } | undefined;
   Preferences: undefined;
 };
 

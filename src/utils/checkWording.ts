@@ -1,5 +1,9 @@
 import { compassPointOf, type Headed } from '../../domain/checks/compassPoint';
-import { directionName } from '../../domain/checks/directionName';
+import {
+  directionName,
+  EITHER_WAY,
+  isDirectionInferred,
+} from '../../domain/checks/directionName';
 import { limitAt } from '../../domain/checks/limitAt';
 import type { Point } from '../../domain/geo/sphere';
 import { nearestTown } from '../../domain/places/towns';
@@ -8,8 +12,14 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
 import { i18n } from '../content/i18n';
 import { decimalText, momentText } from './formatting';
 
-type Directed = Headed & Pick<Check, 'direction'>;
+type Directed = Headed &
+  Pick<Check, 'type' | 'direction'> &
+  Partial<Pick<Check, 'inferredDirection'>>;
 type Located = Point & Pick<Check, 'hectometre'>;
+type Addressed = Directed &
+  Located &
+  Pick<Check, 'roadNumber' | 'province'> &
+  Partial<Pick<Check, 'street'>>;
 
 /** "Beide richtingen" and "naar Utrecht" need no "direction" in front. */
 const READS_AS_DIRECTION =
@@ -17,48 +27,77 @@ const READS_AS_DIRECTION =
 const DAYS_PER_MONTH = 30;
 const DAYS_PER_YEAR = 365;
 
-const joined = (parts: (string | null)[], separator = ' · ') =>
+const joined = (parts: (string | null | undefined)[], separator = ' · ') =>
   parts.filter(Boolean).join(separator);
 
 export const capitalised = (text: string) =>
   text.charAt(0).toUpperCase() + text.slice(1);
 
-/** "direction Utrecht" or, when nobody named one, "northbound". */
-export function directionText(check: Directed): string | null {
-  const name = directionName(check.direction);
+/** The town that we filled in for one side, of a check that warns both. */
+function sideOf(check: Directed): string | null {
+  const name = isDirectionInferred(check) && check.direction;
+  return name && !name.includes(EITHER_WAY) && !compassPointOf(check)
+    ? name
+    : null;
+}
+
+/** "Utrecht" or "Utrecht or opposite". Nobody may think that they are not meant. */
+export function destinationText(check: Directed): string | null {
+  const name = sideOf(check);
   if (name) {
-    return READS_AS_DIRECTION.test(name)
+    return check.type === 'mobile'
+      ? null
+      : i18n.t('checks.orOpposite', { name });
+  }
+  return directionName(check.direction) || null;
+}
+
+/** "direction Utrecht", or else "northbound" or "both directions". */
+export function directionText(check: Directed): string | null {
+  const name = destinationText(check);
+  const point = compassPointOf(check);
+  if (name) {
+    return READS_AS_DIRECTION.test(directionName(check.direction))
       ? name
       : i18n.t('checks.direction', { name });
   }
-  const point = compassPointOf(check);
-  return point ? i18n.t(`checks.compass.${point}`) : null;
+  if (point) {
+    return i18n.t(`checks.compass.${point}`);
+  }
+  return check.type === 'mobile' ? i18n.t('checks.bothDirections') : null;
 }
 
-const hectometreText = (km: number) =>
-  i18n.t('checks.hectometre', { post: decimalText(km) });
+function seenText(check: Directed) {
+  const name = check.type === 'mobile' && sideOf(check);
+  return name ? i18n.t('checks.seenTowards', { name }) : null;
+}
 
 const postText = ({ hectometre }: Located) =>
-  hectometre === null ? null : hectometreText(hectometre);
+  hectometre === null
+    ? null
+    : i18n.t('checks.hectometre', { post: decimalText(hectometre) });
 
-const townText = (point: Point) =>
+export const townText = (point: Point) =>
   i18n.t('checks.near', { town: nearestTown(point).name });
 
 /** "hm 45.3 · near Bunnik" */
 export const locationText = (check: Located) =>
   joined([postText(check), townText(check)]);
 
-/** Off a numbered road, the town says more than the direction, so it leads. */
-export function headlineOf(
-  check: Directed & Located & Pick<Check, 'roadNumber' | 'province'>,
-) {
+/** On a numbered road the direction leads; elsewhere the street or the town. */
+export function headlineOf(check: Addressed) {
+  const { roadNumber, street, province } = check;
   const direction = directionText(check);
-  return direction && check.roadNumber
-    ? { title: capitalised(direction), subtitle: locationText(check) }
-    : {
-        title: capitalised(townText(check)),
-        subtitle: joined([direction, postText(check), check.province]),
-      };
+  const town = townText(check);
+  const title = (roadNumber && direction) || street || town;
+  const facts = [direction, seenText(check), street, postText(check), town];
+  return {
+    title: capitalised(title),
+    subtitle: joined([
+      ...facts.filter(fact => fact !== title),
+      title === town ? province : null,
+    ]),
+  };
 }
 
 function ageInDaysText(days: number): string {
@@ -96,7 +135,7 @@ export const nameText = (check: Check) =>
   joined(
     [
       i18n.t(`common.type.${check.type}`),
-      check.roadNumber,
+      check.roadNumber ?? check.street,
       directionText(check),
     ],
     ' ',
@@ -113,9 +152,25 @@ export function keyFactText(check: Check, now: number): string | null {
   return kmh === null ? null : i18n.t('checks.limit', { kmh });
 }
 
-/** "Mobile check A12 direction Utrecht, hm 45.3, reported 14:10" */
+const mapLink = ({ lat, lng }: Point) =>
+  `https://www.google.com/maps/search/?api=1&query=${lat.toFixed(5)},${lng.toFixed(5)}`;
+
+/** "Mobile check A12 direction Utrecht, hm 45.3, reported 14:10", and a link. */
 export function shareText(check: Check, now: number): string {
   // A hectometre post means nothing without its road.
-  const place = (check.roadNumber && postText(check)) ?? townText(check);
-  return joined([nameText(check), place, keyFactText(check, now)], ', ');
+  const post = check.roadNumber && postText(check);
+  const sentence = joined(
+    [
+      nameText(check),
+      seenText(check),
+      post,
+      post && check.type === 'mobile' ? null : townText(check),
+      keyFactText(check, now),
+      check.status === 'pending'
+        ? i18n.t('checks.unconfirmed').toLowerCase()
+        : null,
+    ],
+    ', ',
+  );
+  return `${sentence}\n${mapLink(check)}`;
 }

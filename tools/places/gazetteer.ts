@@ -1,6 +1,10 @@
 import { parse } from 'csv-parse/sync';
 import { metresBetween } from '../../domain/geo/sphere';
-import type { Town, TownRow } from '../../domain/places/towns';
+import {
+  builtUpRadiusM,
+  type Town,
+  type TownRow,
+} from '../../domain/places/towns';
 import { roundedDeg } from './boundaries';
 import { packedFile } from './packedFile';
 
@@ -49,8 +53,6 @@ const DUTCH_NAMES: Record<string, string> = {
 };
 
 const MIN_SIGNPOST_POPULATION = 30_000;
-/** A town of 40,000 is built up to 1.8 km from its centre. */
-const builtUpRadiusM = ({ population }: Town) => 9 * Math.sqrt(population);
 
 function readPlaces(): Place[] {
   const rows = parse(

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { hasKnownAge } from '../../../domain/checks/liveness';
 import type { Check } from '../../../domain/records/check';
 import { usePalette } from '../../contexts/PaletteContext';
 import { size, space } from '../../theme/metrics';
@@ -60,7 +61,9 @@ export const CheckCard = memo(
         <CheckHeadline check={check} now={now} />
         <Row wrap style={styles.facts}>
           <Badge accent={type} icon={CHECK_ICONS[type]} label={`#${number}`} />
-          <Fact icon="schedule" text={ageText(check.reportedAt, now)} />
+          {hasKnownAge(check) && (
+            <Fact icon="schedule" text={ageText(check.reportedAt, now)} />
+          )}
           <Fact
             icon="thumb-up"
             text={String(confirmCount)}

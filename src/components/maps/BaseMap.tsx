@@ -25,6 +25,9 @@ interface Props {
   covered: { top: number; bottom: number };
   isStill?: boolean;
   onMoved?: (bounds: Bounds) => void;
+  /** The user starts to pan or zoom. */
+  onGesture?: () => void;
+  onMarkerPress?: () => void;
   onTap?: (point: Point) => void;
   ref: Ref<MapHandle>;
   children: ReactNode;
@@ -40,6 +43,8 @@ export function BaseMap({
   covered,
   isStill = false,
   onMoved,
+  onGesture,
+  onMarkerPress,
   onTap,
   ref,
   children,
@@ -82,6 +87,10 @@ export function BaseMap({
       toolbarEnabled={false}
       showsIndoors={false}
       onMapReady={repeatEarlyMove}
+      onMarkerPress={onMarkerPress}
+      onRegionChangeStart={(_region, { isGesture }) =>
+        isGesture && onGesture?.()
+      }
       onRegionChangeComplete={region => onMoved?.(toBounds(region))}
       onPress={({ nativeEvent }) => {
         // Presses on markers, callouts and lines bubble up, some without a place.

@@ -2,13 +2,18 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 import type { Point } from '../../../domain/geo/sphere';
-import { frameAround, WHOLE_COUNTRY } from '../../../domain/maps/bounds';
+import {
+  frameAround,
+  WHOLE_COUNTRY,
+  type Bounds,
+} from '../../../domain/maps/bounds';
 import { pinForTap, type PinName } from '../../../domain/maps/pinForTap';
 import type { CheckType } from '../../../domain/records/check';
 import { space } from '../../theme/metrics';
 import { BaseMap, type MapHandle } from './BaseMap';
 import { toPoint } from './coordinates';
 import { DrawnMarker } from './DrawnMarker';
+import { OpenMapOverlay } from './OpenMapOverlay';
 import { Pin } from './Pin';
 import { SectionLine } from './SectionLine';
 
@@ -17,6 +22,10 @@ interface Props {
   start: Point | null;
   /** Only a section has one. */
   end?: Point | null;
+  /** The road between the two; without it, they are joined straight. */
+  path?: readonly Point[];
+  /** Makes the map a button that asks for a larger view of what it shows. */
+  onOpen?: (bounds: Bounds) => void;
   /** Lets the pins be dragged, or placed by a tap. */
   onPlace?: (pin: PinName, point: Point) => void;
   /** Where to look while there is no pin. */
@@ -34,6 +43,8 @@ const placeKey = (point: Point | null) => point && `${point.lat},${point.lng}`;
 export function PlaceMap({
   type,
   start,
+  path,
+  onOpen,
   onPlace,
   near,
   height = 200,
@@ -44,12 +55,13 @@ export function PlaceMap({
   const isSection = type === 'section';
   const end = (isSection && section.end) || null;
   const pins = [start, end].filter(pin => pin !== null);
+  const line = path ?? pins;
   const surroundings = near
     ? frameAround([near], MARGIN_M.searching)
     : WHOLE_COUNTRY;
   const frame =
     pins.length > 0
-      ? frameAround(pins, MARGIN_M[onPlace ? 'placing' : 'viewing'])
+      ? frameAround(line, MARGIN_M[onPlace ? 'placing' : 'viewing'])
       : surroundings;
 
   // The map follows a pin that is set from outside, never one set by a finger.
@@ -100,10 +112,11 @@ export function PlaceMap({
             place(isSection ? pinForTap(point, start, end) : 'start', point))
         }
       >
-        {start && end && <SectionLine start={start} end={end} />}
+        {start && end && <SectionLine points={line} />}
         {start && marker('start', start)}
         {end && marker('end', end)}
       </BaseMap>
+      {onOpen && <OpenMapOverlay onPress={() => onOpen(frame)} />}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sectionEnd } from '../../../domain/checks/placement';
 import type { Cluster } from '../../../domain/maps/clusterer';
 import type { mapScene } from '../../../domain/maps/mapScene';
+import type { Check } from '../../../domain/records/check';
 import { nameText } from '../../utils/checkWording';
 import { CheckMarker } from './CheckMarker';
 import { ClusterMarker } from './ClusterMarker';
@@ -13,21 +13,22 @@ interface Props {
   now: number;
   onOpen: (checkId: string) => void;
   onClusterPress: (cluster: Cluster) => void;
+  /** Gets every section that is drawn along the pressed line. */
+  onLinePress: (sections: Check[]) => void;
 }
 
 export const SceneMarkers = memo(
-  ({ scene, now, onOpen, onClusterPress }: Props) => {
+  ({ scene, now, onOpen, onClusterPress, onLinePress }: Props) => {
     const { t } = useTranslation();
     const nameOf = ({ family, count }: Cluster) =>
       t(`map.cluster.${family}`, { count });
     return (
       <>
-        {scene.sections.map(section => (
+        {scene.lines.map(({ section, points, sectionsAlong }) => (
           <SectionLine
             key={section.id}
-            start={section}
-            end={sectionEnd(section) ?? section}
-            onPress={() => onOpen(section.id)}
+            points={points}
+            onPress={() => onLinePress(sectionsAlong())}
           />
         ))}
         {scene.spots.map(spot =>

@@ -4,14 +4,13 @@ import { usePalette } from '../../contexts/PaletteContext';
 import { toLatLng } from './coordinates';
 
 interface Props {
-  start: Point;
-  end: Point;
+  points: readonly Point[];
   onPress?: () => void;
 }
 
-export const SectionLine = ({ start, end, onPress }: Props) => (
+export const SectionLine = ({ points, onPress }: Props) => (
   <Polyline
-    coordinates={[toLatLng(start), toLatLng(end)]}
+    coordinates={points.map(toLatLng)}
     strokeColor={usePalette().accents.section.ink}
     strokeWidth={5}
     tappable={Boolean(onPress)}

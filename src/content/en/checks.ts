@@ -1,5 +1,8 @@
 export const checks = {
   direction: 'direction {{name}}',
+  bothDirections: 'both directions',
+  orOpposite: '{{name}} or opposite',
+  seenTowards: 'seen towards {{name}}',
   compass: {
     north: 'northbound',
     east: 'eastbound',

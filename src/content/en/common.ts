@@ -3,6 +3,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   clear: 'Clear',
+  clearSearch: 'Clear the search',
   discard: 'Discard',
   done: 'Done',
   loading: 'Loading…',

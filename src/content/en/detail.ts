@@ -8,14 +8,15 @@ export const detail = {
   confirms: 'Confirms',
   goneVotes: 'Gone votes',
   distance: 'Distance',
-  unknown: 'Not given',
   place: {
     title: 'Location',
     road: 'Road',
+    street: 'Street',
     hectometre: 'Hectometre post',
     direction: 'Direction',
+    town: 'Town',
     province: 'Province',
-    length: 'Start to end',
+    length: 'Length',
   },
   limit: {
     title: 'Speed limit',

@@ -43,6 +43,33 @@ export const list = {
     remove: 'Remove {{name}}',
     stillWarns: 'Filters never silence a warning.',
   },
+  search: {
+    label: 'Search checks',
+    placeholder: 'Town, street, road or number',
+    none: 'Nothing found for “{{query}}”',
+    noneText:
+      'Try a town, a street, a road such as A2, or a number such as #217.',
+    elsewhere: 'Nothing under {{segment}} for “{{query}}”',
+    found: {
+      mobile_one: 'Show {{count}} mobile check',
+      mobile_other: 'Show {{count}} mobile checks',
+      fixed_one: 'Show {{count}} fixed camera',
+      fixed_other: 'Show {{count}} fixed cameras',
+      section_one: 'Show {{count}} section control',
+      section_other: 'Show {{count}} section controls',
+      local_one: 'Show {{count}} local camera',
+      local_other: 'Show {{count}} local cameras',
+    },
+  },
+  savedRoads: {
+    title: 'On your roads',
+    none: 'No mobile checks reported on {{roads}} as of {{time}}.',
+    unknown: 'The checks have not been loaded yet.',
+    more: 'Show {{count}} more',
+    change: 'Change your roads',
+    invite: 'Save your roads',
+    inviteText: 'See their mobile checks here before you leave.',
+  },
   noMatch: {
     title: 'No checks match your filters',
     text_one: 'Your filters hide {{count}} check.',

@@ -1,6 +1,7 @@
 export const map = {
   label: 'Map of all checks',
   place: 'Map of this check',
+  open: 'Show on the map',
   pin: {
     only: 'Place of the check',
     start: 'Start of the section',
@@ -8,13 +9,16 @@ export const map = {
   },
   cluster: {
     mobile: '{{count}} mobile checks',
-    cameras: '{{count}} cameras',
+    cameras_one: '{{count}} camera',
+    cameras_other: '{{count}} cameras',
   },
   details: 'Details',
   sameSpot: 'Checks at this spot',
+  noneLeft: 'These checks are no longer active.',
   legend: 'Legend',
   position: 'Your position',
   locate: 'Show my position',
+  stopFollowing: 'Stop following my position',
   wholeCountry: 'Show the whole country',
   locating: 'Looking for your position…',
   locationOff: 'Allow location to see where you are on the map.',

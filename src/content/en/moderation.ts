@@ -30,7 +30,6 @@ export const moderation = {
   },
   cameras: {
     search: 'Search cameras',
-    searchHint: 'Road, number, town or province',
     add: 'Add camera',
     edit: 'Edit',
     editTitle: 'Camera #{{number}}',

@@ -2,6 +2,9 @@ import type { checks as english } from '../en/checks';
 
 export const checks: typeof english = {
   direction: 'richting {{name}}',
+  bothDirections: 'beide richtingen',
+  orOpposite: '{{name}} of tegenrichting',
+  seenTowards: 'gezien richting {{name}}',
   compass: {
     north: 'richting noord',
     east: 'richting oost',

@@ -5,6 +5,7 @@ export const common: typeof english = {
   cancel: 'Annuleren',
   close: 'Sluiten',
   clear: 'Wissen',
+  clearSearch: 'Wis de zoekopdracht',
   discard: 'Weggooien',
   done: 'Klaar',
   loading: 'Laden…',

@@ -10,14 +10,15 @@ export const detail: typeof english = {
   confirms: 'Bevestigd',
   goneVotes: 'Afgemeld',
   distance: 'Afstand',
-  unknown: 'Niet opgegeven',
   place: {
     title: 'Locatie',
     road: 'Weg',
+    street: 'Straat',
     hectometre: 'Hectometerpaal',
     direction: 'Richting',
+    town: 'Plaats',
     province: 'Provincie',
-    length: 'Van begin tot eind',
+    length: 'Lengte',
   },
   limit: {
     title: 'Maximumsnelheid',

@@ -45,6 +45,33 @@ export const list: typeof english = {
     remove: 'Verwijder {{name}}',
     stillWarns: 'Ook met filters krijg je alle waarschuwingen.',
   },
+  search: {
+    label: 'Controles zoeken',
+    placeholder: 'Plaats, straat, weg of nummer',
+    none: 'Niets gevonden voor ‘{{query}}’',
+    noneText:
+      'Probeer een plaats, een straat, een weg zoals A2 of een nummer zoals #217.',
+    elsewhere: 'Niets onder {{segment}} voor ‘{{query}}’',
+    found: {
+      mobile_one: 'Toon {{count}} mobiele controle',
+      mobile_other: 'Toon {{count}} mobiele controles',
+      fixed_one: 'Toon {{count}} flitspaal',
+      fixed_other: 'Toon {{count}} flitspalen',
+      section_one: 'Toon {{count}} trajectcontrole',
+      section_other: 'Toon {{count}} trajectcontroles',
+      local_one: 'Toon {{count}} lokale camera',
+      local_other: 'Toon {{count}} lokale camera’s',
+    },
+  },
+  savedRoads: {
+    title: 'Op jouw wegen',
+    none: 'Geen mobiele controles gemeld op {{roads}} (stand van {{time}}).',
+    unknown: 'De controles zijn nog niet geladen.',
+    more: 'Toon er nog {{count}}',
+    change: 'Wijzig je wegen',
+    invite: 'Bewaar je wegen',
+    inviteText: 'Dan zie je hier voor vertrek waar wordt gecontroleerd.',
+  },
   noMatch: {
     title: 'Geen controles met deze filters',
     text_one: 'Je filters verbergen {{count}} controle.',

@@ -3,6 +3,7 @@ import type { map as english } from '../en/map';
 export const map: typeof english = {
   label: 'Kaart met alle controles',
   place: 'Kaart van deze controle',
+  open: 'Toon op de kaart',
   pin: {
     only: 'Plaats van de controle',
     start: 'Begin van het traject',
@@ -10,13 +11,16 @@ export const map: typeof english = {
   },
   cluster: {
     mobile: '{{count}} mobiele controles',
-    cameras: '{{count}} camera’s',
+    cameras_one: '{{count}} camera',
+    cameras_other: '{{count}} camera’s',
   },
   details: 'Details',
   sameSpot: 'Controles op deze plek',
+  noneLeft: 'Deze controles zijn niet meer actief.',
   legend: 'Legenda',
   position: 'Jouw positie',
   locate: 'Toon mijn positie',
+  stopFollowing: 'Volg mijn positie niet meer',
   wholeCountry: 'Toon heel Nederland',
   locating: 'Je positie wordt gezocht…',
   locationOff: 'Sta locatie toe om op de kaart te zien waar je bent.',

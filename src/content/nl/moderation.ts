@@ -32,7 +32,6 @@ export const moderation: typeof english = {
   },
   cameras: {
     search: 'Camera’s zoeken',
-    searchHint: 'Weg, nummer, plaats of provincie',
     add: 'Camera toevoegen',
     edit: 'Bewerken',
     editTitle: 'Camera #{{number}}',

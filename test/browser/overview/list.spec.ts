@@ -76,6 +76,41 @@ test('the four sorts order the list, and the choice is kept', async ({
   expect(await phone.accessProblems()).toEqual([]);
 });
 
+test('a search reaches into every segment, and cameras come nearest first', async ({
+  openPhone,
+}) => {
+  const inLeiden = { lat: 52.16, lng: 4.48, province: 'Zuid-Holland' };
+  await storeNumbered(
+    { type: 'local', ...inLeiden, street: 'Plesmanlaan', sourceId: 'node/1' },
+    { type: 'fixed', ...inLeiden, roadNumber: 'A4' },
+    { type: 'fixed', lat: 52.01, roadNumber: 'N210' },
+    {},
+  );
+  const phone = await openPhone({ position: ON_THE_A2 });
+  const search = phone.page.getByRole('textbox', { name: 'Search checks' });
+  await phone.openTab('List');
+  await search.fill('LEIDEN');
+  await expect(segment(phone, 'Fixed 1')).toBeVisible();
+  expect(await phone.accessProblems()).toEqual([]);
+  await phone.tap('Show 1 local camera');
+  await expect(shownChecks(phone)).toHaveAccessibleName(
+    'Local camera Plesmanlaan near Leiden Limit 100 km/h #1 0 confirmations 45 km',
+  );
+  await shownChecks(phone).click();
+  await expect(
+    phone.text(/^.?LocationStreetPlesmanlaanTownLeidenProvinceZuid-Holland$/u),
+  ).toBeVisible();
+  await expect(phone.text('Added')).toBeHidden();
+  await phone.tap('Back');
+
+  await search.fill('leiden a2');
+  await expect(phone.text('Nothing found for “leiden a2”')).toBeVisible();
+  await phone.tap('Clear the search');
+  await segment(phone, 'Fixed 2').click();
+  await expect(rowNumbers(phone)).toHaveText(['#3', '#2']);
+  await expect(shownChecks(phone).first()).toContainText('1.1 km');
+});
+
 test('roads are typed at once, and a mistake is named and kept', async ({
   openPhone,
 }) => {
@@ -143,7 +178,7 @@ test("a hidden reporter's words are left out", async ({ openPhone }) => {
   for (const tab of ['List', 'Map']) {
     await phone.openTab(tab);
     await expect(shownChecks(phone)).toHaveAccessibleName(
-      /^Mobile check A2 southbound/i,
+      /^Mobile check A2 both directions/i,
     );
   }
 });

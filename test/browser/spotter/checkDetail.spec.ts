@@ -42,7 +42,7 @@ test('a report shows in full, is shared, complained about and hidden', async ({
   await phone.tap('Share');
   const [shared] = await phone.logged('shared');
   expect(shared.text).toMatch(
-    /^Mobile check A2 direction Eindhoven, hm 45\.3, reported .*\d\d:\d\d$/,
+    /^Mobile check A2 direction Eindhoven, hm 45\.3, reported .*\d\d:\d\d\nhttps:\S+$/,
   );
 
   await phone.tap('Complain about this name or note');

@@ -24,7 +24,7 @@ test('one tap reports; it can be undone, filled in later and withdrawn', async (
   await expect(phone.text('Report added')).toBeVisible();
 
   await openAccount(phone);
-  await expect(phone.text('northbound')).toBeVisible();
+  await expect(phone.text('both directions')).toBeVisible();
   await phone.tap('Add details');
   await field(phone, 'Road number').fill('a2');
   await field(phone, 'Direction').fill('Amsterdam');

@@ -5,7 +5,6 @@ import {
   cameraFormOf,
   cameraFormSchema,
 } from '../../../domain/moderation/cameraForm';
-import { searchCameras } from '../../../domain/moderation/searchCameras';
 import { cameraSchema } from '../../../domain/records/camera';
 import { amsterdamDay, amsterdamTime } from '../../../domain/time/amsterdam';
 import { DAY_MS } from '../../../domain/time/durations';
@@ -69,29 +68,4 @@ describe('the camera form', () => {
         .success,
     ).toBe(false);
   });
-});
-
-test.each([
-  ['', [2, 1]],
-  ['a 2', [1]],
-  ['#2', [2]],
-  ['VIANEN', [1]],
-  ['limburg', [2]],
-  ['viaduct', [2]],
-  ['.*', []],
-])('searching cameras for %p finds %j', (query, numbers) => {
-  const cameras = [
-    aCamera({ number: 1, roadNumber: 'A2' }),
-    aCamera({
-      number: 2,
-      roadNumber: 'A27',
-      lat: 50.9,
-      lng: 5.8,
-      province: 'Limburg',
-      note: 'On the viaduct',
-    }),
-  ];
-  expect(searchCameras(cameras, query).map(camera => camera.number)).toEqual(
-    numbers,
-  );
 });

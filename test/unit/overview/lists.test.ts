@@ -73,8 +73,10 @@ describe('sorting', () => {
   test.each([
     ['mobile', true, 'nearest'],
     ['mobile', false, 'date'],
-    ['fixed', true, 'road'],
-    ['section', true, 'road'],
+    ['fixed', true, 'nearest'],
+    ['fixed', false, 'road'],
+    ['section', true, 'nearest'],
+    ['section', false, 'road'],
     ['local', true, 'nearest'],
     ['local', false, 'province'],
   ])(

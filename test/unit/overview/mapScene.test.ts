@@ -5,6 +5,7 @@ import { frameAround, holds, WHOLE_COUNTRY } from '../../../domain/maps/bounds';
 import { clustererOf } from '../../../domain/maps/clusterer';
 import { cameraLayerOf, mapScene } from '../../../domain/maps/mapScene';
 import { pinForTap } from '../../../domain/maps/pinForTap';
+import { stepMapView } from '../../../domain/maps/stepMapView';
 import { viewportOf } from '../../../domain/maps/viewport';
 import { zoomToSeparate } from '../../../domain/maps/zoomToSeparate';
 import {
@@ -94,14 +95,68 @@ test('a cluster steps out from under a pin', () => {
   expect(shiftM([...cameras, aMobileCheck()])).toBeGreaterThan(500);
 });
 
+test('a camera beneath a mobile check can still be chosen', () => {
+  const view = frameAround([ON_THE_A2], 200);
+  const [{ cluster }] = mapOf([aCamera(), aMobileCheck()])(view).spots;
+  expect(cluster.members()).toEqual([aCamera()]);
+  expect(
+    mapOf([aCamera(), aMobileCheck(east(100))])(view).spots[0].check,
+  ).toEqual(aCamera());
+});
+
+const aSection = (id, start, { lat: endLat, lng: endLng }) =>
+  aCamera({ id, type: 'section', ...start, endLat, endLng });
+
+test('a line offers the sections that it covers, and not those that adjoin or cross it', () => {
+  const beside = (metres, northM = 20) => pointAt(east(metres), 0, northM);
+  const { lines } = mapOf([
+    aSection('there', east(0), east(4000)),
+    aSection('back', beside(3000), beside(-500)),
+    aSection('next', east(4000), east(7000)),
+    aSection('across', beside(2000, -1000), beside(2000, 1000)),
+  ])(frameAround([east(3000)], 4000));
+  expect(lines.map(line => line.sectionsAlong().map(({ id }) => id))).toEqual([
+    ['there', 'back'],
+    ['there', 'back'],
+    ['next'],
+    ['across'],
+  ]);
+});
+
+describe('following the car', () => {
+  const moved = (centre, marginM) => ({
+    type: 'moved',
+    bounds: frameAround([centre], marginM),
+  });
+  const touched = { type: 'touched' };
+
+  test.each([
+    ['its own moves', [moved(east(500), 3000)], 3000],
+    ['a pan', [touched, moved(east(500), 3000)], undefined],
+    ['a zoom', [touched, touched, moved(east(0), 1500)], 1500],
+    [
+      'a pan and then a zoom',
+      [touched, moved(east(500), 3000), touched, moved(east(500), 1500)],
+      undefined,
+    ],
+    ['a finger that is still down', [touched], undefined],
+  ])('after %s', (_name, events, marginM) => {
+    const view = [{ type: 'located' }, moved(east(0), 3000), ...events].reduce(
+      stepMapView,
+      { bounds: WHOLE_COUNTRY },
+    );
+    expect(view.followMarginM).toEqual(marginM && expect.closeTo(marginM, -1));
+  });
+});
+
 test('only what is in view is drawn, a section that crosses it included', () => {
   const { lat: endLat, lng: endLng } = east(5000);
   const section = aCamera({ type: 'section', ...east(-5000), endLat, endLng });
   const show = mapOf([section]);
   const view = frameAround([ON_THE_A2], 500);
   expect(holds(view, section)).toBe(false);
-  expect(show(view)).toEqual({ spots: [], sections: [section] });
-  expect(show(frameAround([east(9000)], 500)).sections).toEqual([]);
+  expect(show(view)).toMatchObject({ spots: [], lines: [{ section }] });
+  expect(show(frameAround([east(9000)], 500)).lines).toEqual([]);
 });
 
 test('a tap places the missing pin, or else moves the nearer one', () => {

@@ -54,7 +54,13 @@ export function CheckDetailScreen({
   return (
     <MapPage
       {...frame}
-      map={{ type: check.type, start: check, end: sectionEnd(check) }}
+      map={{
+        type: check.type,
+        start: check,
+        end: sectionEnd(check),
+        onOpen: bounds =>
+          navigation.popTo('Tabs', { screen: 'CheckMap', params: { bounds } }),
+      }}
       footer={<CheckButtons check={shown} now={now} />}
     >
       <Column gap="lg">

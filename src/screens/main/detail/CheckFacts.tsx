@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { isOsmId } from '../../../../domain/cameras/sourceIds';
-import { directionName } from '../../../../domain/checks/directionName';
-import { isLive } from '../../../../domain/checks/liveness';
+import { hasKnownAge, isLive } from '../../../../domain/checks/liveness';
 import { sectionEnd } from '../../../../domain/checks/placement';
-import { metresBetween } from '../../../../domain/geo/sphere';
+import { lineThrough } from '../../../../domain/geo/line';
+import { nearestTown } from '../../../../domain/places/towns';
 import type { Check } from '../../../../domain/records/check';
 import { LimitSign } from '../../../components/checks/LimitSign';
 import { AppText } from '../../../components/common/AppText';
-import { capitalised, directionText } from '../../../utils/checkWording';
+import {
+  capitalised,
+  destinationText,
+  directionText,
+} from '../../../utils/checkWording';
 import {
   dateText,
   decimalText,
@@ -24,21 +28,24 @@ interface Props {
 function PlaceFacts({ check }: Pick<Props, 'check'>) {
   const { t } = useTranslation();
   const end = sectionEnd(check);
+  const line = end && lineThrough([check, end]);
   const direction =
-    directionName(check.direction) || capitalised(directionText(check) ?? '');
+    destinationText(check) ?? capitalised(directionText(check) ?? '');
   return (
     <FactCard icon="place" title={t('detail.place.title')}>
       <Fact label={t('detail.place.road')} value={check.roadNumber} />
+      <Fact label={t('detail.place.street')} value={check.street} />
       <Fact
         label={t('detail.place.hectometre')}
         value={check.hectometre === null ? null : decimalText(check.hectometre)}
       />
       <Fact label={t('detail.place.direction')} value={direction} />
+      <Fact label={t('detail.place.town')} value={nearestTown(check).name} />
       <Fact label={t('detail.place.province')} value={check.province} />
-      {end && (
+      {line && (
         <Fact
           label={t('detail.place.length')}
-          value={distanceText(metresBetween(check, end))}
+          value={distanceText(line.lengthM)}
         />
       )}
     </FactCard>
@@ -70,17 +77,20 @@ function LimitFacts({
   );
 }
 
-function OriginFacts({ check, now }: Props) {
+function LastConfirmed({ check: { lastConfirmedAt }, now }: Props) {
   const { t } = useTranslation();
-  const { reporterName, reportedAt, lastConfirmedAt, expiresAt, sourceId } =
-    check;
-  const lastConfirmed = lastConfirmedAt !== null && (
+  return (
     <Fact
       label={t('detail.origin.confirmedAt')}
-      value={momentText(lastConfirmedAt, now)}
+      value={lastConfirmedAt !== null && momentText(lastConfirmedAt, now)}
     />
   );
-  return check.type === 'mobile' ? (
+}
+
+function ReportFacts({ check, now }: Props) {
+  const { t } = useTranslation();
+  const { reporterName, reportedAt, expiresAt } = check;
+  return (
     <FactCard icon="person" title={t('detail.origin.report')}>
       <Fact
         label={t('detail.origin.reporter')}
@@ -90,7 +100,7 @@ function OriginFacts({ check, now }: Props) {
         label={t('detail.origin.reportedAt')}
         value={momentText(reportedAt, now)}
       />
-      {lastConfirmed}
+      <LastConfirmed check={check} now={now} />
       {expiresAt !== null && isLive(check, now) && (
         <Fact
           label={t('detail.origin.expiresAt')}
@@ -98,22 +108,26 @@ function OriginFacts({ check, now }: Props) {
         />
       )}
     </FactCard>
-  ) : (
-    <FactCard icon="info" title={t('detail.origin.camera')}>
-      <Fact label={t('detail.origin.addedAt')} value={dateText(reportedAt)} />
-      {lastConfirmed}
-      {sourceId !== null && isOsmId(sourceId) && (
-        <Fact
-          label={t('detail.origin.data')}
-          value={t('detail.origin.openStreetMap')}
-        />
-      )}
-    </FactCard>
   );
+}
+
+function SourceFacts({ check, now }: Props) {
+  const { t } = useTranslation();
+  const addedOn = hasKnownAge(check) && dateText(check.reportedAt);
+  const credit =
+    isOsmId(check.sourceId ?? '') && t('detail.origin.openStreetMap');
+  return addedOn || credit || check.lastConfirmedAt !== null ? (
+    <FactCard icon="info" title={t('detail.origin.camera')}>
+      <Fact label={t('detail.origin.addedAt')} value={addedOn} />
+      <LastConfirmed check={check} now={now} />
+      <Fact label={t('detail.origin.data')} value={credit} />
+    </FactCard>
+  ) : null;
 }
 
 export function CheckFacts({ check, now }: Props) {
   const { t } = useTranslation();
+  const OriginFacts = check.type === 'mobile' ? ReportFacts : SourceFacts;
   return (
     <>
       {check.note ? (

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
@@ -25,20 +24,20 @@ export const FactCard = ({ icon, title, children }: Props) => (
   </Card>
 );
 
-/** A value is text, a drawing such as a sign, or null when it is not known. */
+/** A value is text or a drawing such as a sign. An unknown fact is left out. */
 export function Fact({ label, value }: { label: string; value: ReactNode }) {
-  const { t } = useTranslation();
+  if (!value) {
+    return null;
+  }
   return (
     <Row wrap accessible style={styles.fact}>
       <AppText muted style={layout.shrink}>
         {label}
       </AppText>
-      {value && typeof value === 'object' ? (
+      {typeof value === 'object' ? (
         value
       ) : (
-        <AppText muted={!value} style={layout.shrink}>
-          {value || t('detail.unknown')}
-        </AppText>
+        <AppText style={layout.shrink}>{value}</AppText>
       )}
     </Row>
   );

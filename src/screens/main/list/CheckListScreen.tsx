@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -8,13 +8,15 @@ import { Banner } from '../../../components/common/Banner';
 import { IconButton } from '../../../components/common/IconButton';
 import { Column, layout, Row } from '../../../components/common/Layout';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { SearchField } from '../../../components/common/SearchField';
 import { usePalette } from '../../../contexts/PaletteContext';
-import { space } from '../../../theme/metrics';
+import { size, space } from '../../../theme/metrics';
 import { SyncBanner } from '../SyncBanner';
 import { CheckRows } from './CheckRows';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 import { NoRows } from './NoRows';
+import { NothingFound } from './NothingFound';
 import { Segments } from './Segments';
 import { SortSheet } from './SortSheet';
 import { useFilters } from './useFilters';
@@ -29,8 +31,10 @@ export function CheckListScreen() {
   const { width, fontScale } = useWindowDimensions();
   const [type, setType] = useState<CheckType>('mobile');
   const [sheet, setSheet] = useState<'sort' | 'filter' | null>(null);
-  const { rows, counts, order, from, hiddenCount, isFallbackOrder } =
-    useSegmentRows(type);
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const { rows, counts, found, order, from, hiddenCount, isFallbackOrder } =
+    useSegmentRows(type, query);
   const parts = FILTER_PARTS[type];
   const filters = useFilters(parts);
   const count = filterCount(filters);
@@ -91,10 +95,18 @@ export function CheckListScreen() {
         actions={actions}
       />
       <SafeAreaView edges={['left', 'right']} style={layout.fill}>
+        <View style={styles.search}>
+          <SearchField
+            label={t('list.search.label')}
+            placeholder={t('list.search.placeholder')}
+            value={typed}
+            onChangeText={setTyped}
+          />
+        </View>
         <Segments counts={counts} value={type} onChange={setType} />
         <CheckRows
-          // Another segment, order or filter shows at once, from the top.
-          key={`${type}:${order}:${count}`}
+          // Another segment, order, filter or search shows at once, from the top.
+          key={`${type}:${order}:${count}:${query}`}
           rows={rows}
           from={from}
           header={notices}
@@ -103,6 +115,16 @@ export function CheckListScreen() {
               type={type}
               hiddenCount={hiddenCount}
               onClearFilters={filters.clear}
+              unfound={
+                query ? (
+                  <NothingFound
+                    type={type}
+                    query={query}
+                    found={found}
+                    onShow={setType}
+                  />
+                ) : undefined
+              }
             />
           }
         />
@@ -114,6 +136,13 @@ export function CheckListScreen() {
 }
 
 const styles = StyleSheet.create({
+  search: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+  },
   notice: { paddingBottom: space.md },
   chips: { marginTop: -space.xs, paddingBottom: space.sm },
 });

@@ -65,8 +65,10 @@ export function CheckRows({ rows, from, header, blank }: Props) {
       renderItem={renderRow}
       ListHeaderComponent={header}
       ListEmptyComponent={blank}
-      initialNumToRender={6}
+      initialNumToRender={5}
       windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={from ? null : KEEP_PLACE}
       contentContainerStyle={styles.content}
       refreshControl={

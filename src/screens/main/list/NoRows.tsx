@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CheckType } from '../../../../domain/records/check';
 import { CHECK_ICONS } from '../../../components/checks/checkIcons';
@@ -11,10 +12,12 @@ interface Props {
   type: CheckType;
   hiddenCount: number;
   onClearFilters: () => void;
+  /** Takes the place of "none yet" during a search. */
+  unfound?: ReactElement;
 }
 
 /** Says why a segment has no rows, and what to do about it. */
-export function NoRows({ type, hiddenCount, onClearFilters }: Props) {
+export function NoRows({ type, hiddenCount, onClearFilters, unfound }: Props) {
   const { t } = useTranslation();
   const firstSync = useStoreValue(selectFirstSyncStatus);
   if (firstSync === 'loading') {
@@ -41,13 +44,17 @@ export function NoRows({ type, hiddenCount, onClearFilters }: Props) {
       <Button label={t('common.clear')} icon="close" onPress={onClearFilters} />
     </BlankState>
   ) : (
-    <BlankState
-      icon={CHECK_ICONS[type]}
-      accent={type}
-      title={t(`list.empty.${type}`)}
-      text={t(
-        type === 'mobile' ? 'list.empty.mobileText' : 'list.empty.camerasText',
-      )}
-    />
+    (unfound ?? (
+      <BlankState
+        icon={CHECK_ICONS[type]}
+        accent={type}
+        title={t(`list.empty.${type}`)}
+        text={t(
+          type === 'mobile'
+            ? 'list.empty.mobileText'
+            : 'list.empty.camerasText',
+        )}
+      />
+    ))
   );
 }

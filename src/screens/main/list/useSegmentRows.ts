@@ -5,6 +5,7 @@ import { camerasByType } from '../../../../domain/lists/camerasByType';
 import { filterChecks } from '../../../../domain/lists/filters';
 import { orderOf, sortChecks } from '../../../../domain/lists/sorting';
 import type { Check, CheckType } from '../../../../domain/records/check';
+import { useCheckSearch } from '../../../hooks/useCheckSearch';
 import { useValueInView } from '../../../hooks/useValueInView';
 import {
   selectCameras,
@@ -35,18 +36,21 @@ function useFiltered(checks: readonly Check[], type: CheckType) {
   );
 }
 
-/** The rows of one segment, and the counts of all four. */
-export function useSegmentRows(type: CheckType) {
+/** The rows of one segment that match `query`, and the counts of all four. */
+export function useSegmentRows(type: CheckType, query: string) {
   const cameras = useValueInView(selectCameras);
-  const all = {
-    mobile: useValueInView(selectShownMobile),
-    ...useMemo(() => camerasByType(cameras), [cameras]),
+  const byType = useMemo(() => camerasByType(cameras), [cameras]);
+  const found = {
+    mobile: useCheckSearch(useValueInView(selectShownMobile), query),
+    fixed: useCheckSearch(byType.fixed, query),
+    section: useCheckSearch(byType.section, query),
+    local: useCheckSearch(byType.local, query),
   };
   const counts = {
-    mobile: useFiltered(all.mobile, 'mobile').length,
-    fixed: useFiltered(all.fixed, 'fixed').length,
-    section: all.section.length,
-    local: all.local.length,
+    mobile: useFiltered(found.mobile, 'mobile').length,
+    fixed: useFiltered(found.fixed, 'fixed').length,
+    section: found.section.length,
+    local: found.local.length,
   };
 
   const chosen = useValueInView(state => state.preferences.listSort);
@@ -55,7 +59,7 @@ export function useSegmentRows(type: CheckType) {
     state => (order === 'nearest' ? selectMotion(state) : null),
     isSamePlace,
   );
-  const checks = all[type];
+  const checks = found[type];
   const sorted = useMemo(
     () => (from ? sortChecks(checks, order, from) : sortedOnce(checks, order)),
     [checks, order, from],
@@ -64,6 +68,7 @@ export function useSegmentRows(type: CheckType) {
   return {
     rows,
     counts,
+    found,
     order,
     from,
     hiddenCount: checks.length - rows.length,

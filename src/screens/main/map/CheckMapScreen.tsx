@@ -1,4 +1,5 @@
-import { useCallback, useRef, useState } from 'react';
+import type { RouteProp } from '@react-navigation/native';
+import { useCallback, useEffect, useReducer, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -6,16 +7,23 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import type { Point } from '../../../../domain/geo/sphere';
-import { frameAround, WHOLE_COUNTRY } from '../../../../domain/maps/bounds';
+import {
+  frameAround,
+  WHOLE_COUNTRY,
+  type Bounds,
+} from '../../../../domain/maps/bounds';
 import type { Cluster } from '../../../../domain/maps/clusterer';
+import { stepMapView } from '../../../../domain/maps/stepMapView';
 import { zoomToSeparate } from '../../../../domain/maps/zoomToSeparate';
 import type { Check } from '../../../../domain/records/check';
 import { Column, Row } from '../../../components/common/Layout';
 import { BaseMap, type MapHandle } from '../../../components/maps/BaseMap';
 import { themedStyles } from '../../../contexts/PaletteContext';
+import { useOpenCheck } from '../../../hooks/useOpenCheck';
 import { useStoreValue } from '../../../hooks/useStore';
 import { selectMotion } from '../../../store/selectors/driveSelectors';
 import { space } from '../../../theme/metrics';
+import type { TabRoutes } from '../../../types/routes.types';
 import { ChecksLayer } from './ChecksLayer';
 import { Legend, LEGEND_HEIGHT } from './Legend';
 import { LocatingNotice } from './LocatingNotice';
@@ -24,37 +32,62 @@ import { MapNotice } from './MapNotice';
 import { OwnPosition } from './OwnPosition';
 import { SameSpotSheet } from './SameSpotSheet';
 
-const MARGIN_M = { opening: 8000, located: 3000 };
+const OPENING_MARGIN_M = 8000;
 
 const keepFirst = () => true;
 
-export function CheckMapScreen() {
+export function CheckMapScreen({
+  route,
+}: {
+  route: RouteProp<TabRoutes, 'CheckMap'>;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const open = useOpenCheck();
   const map = useRef<MapHandle>(null);
+  const asked = route.params?.bounds;
   const openedAt = useStoreValue(selectMotion, keepFirst);
-  const opening = openedAt
-    ? frameAround([openedAt], MARGIN_M.opening)
-    : WHOLE_COUNTRY;
-  const [bounds, setBounds] = useState(opening);
-  const [isLocating, setLocating] = useState(false);
-  const [atSameSpot, setAtSameSpot] = useState<Check[] | null>(null);
+  const opening =
+    asked ??
+    (openedAt ? frameAround([openedAt], OPENING_MARGIN_M) : WHOLE_COUNTRY);
+  const [view, tell] = useReducer(stepMapView, { bounds: opening });
+  const { bounds, followMarginM } = view;
+  const isFollowing = followMarginM !== undefined;
+  const [idsAtSpot, setIdsAtSpot] = useState<string[] | null>(null);
+  const letGo = () => tell({ type: 'released' });
 
-  function showPosition(position: Point) {
-    setLocating(false);
-    map.current?.show(frameAround([position], MARGIN_M.located));
-  }
-
-  const openCluster = useCallback((cluster: Cluster) => {
-    const members = cluster.members();
-    const frame = zoomToSeparate(members);
-    if (frame) {
-      map.current?.show(frame);
-    } else {
-      setAtSameSpot(members);
-    }
+  const show = useCallback((frame: Bounds) => {
+    tell({ type: 'released' });
+    map.current?.show(frame);
   }, []);
+  useEffect(() => asked && show(asked), [asked, show]);
+
+  const follow = useCallback(
+    (position: Point) => {
+      if (followMarginM !== undefined) {
+        map.current?.show(frameAround([position], followMarginM));
+      }
+    },
+    [followMarginM],
+  );
+
+  const choose = useCallback(
+    (checks: Check[]) => {
+      const ids = checks.map(check => check.id);
+      return ids.length === 1 ? open(ids[0] as string) : setIdsAtSpot(ids);
+    },
+    [open],
+  );
+
+  const openCluster = useCallback(
+    (cluster: Cluster) => {
+      const members = cluster.members();
+      const frame = zoomToSeparate(members);
+      return frame ? show(frame) : choose(members);
+    },
+    [show, choose],
+  );
 
   return (
     <Column fill>
@@ -63,22 +96,28 @@ export function CheckMapScreen() {
         label={t('map.label')}
         opensOn={opening}
         covered={{ top, bottom: LEGEND_HEIGHT + space.lg }}
-        onMoved={setBounds}
-        onTap={() => setLocating(false)}
+        onMoved={moved => tell({ type: 'moved', bounds: moved })}
+        onGesture={() => tell({ type: 'touched' })}
+        onMarkerPress={letGo}
       >
-        <OwnPosition onFound={isLocating ? showPosition : undefined} />
-        <ChecksLayer bounds={bounds} onClusterPress={openCluster} />
+        <OwnPosition onFound={follow} />
+        <ChecksLayer
+          bounds={bounds}
+          onClusterPress={openCluster}
+          onLinePress={choose}
+        />
       </BaseMap>
       <View style={[styles.behindStatusBar, { height: top }]} />
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.overlay}>
         <Row gap="md" style={styles.top}>
           <Column fill gap="sm" style={styles.seeThrough}>
-            {isLocating ? <LocatingNotice /> : <MapNotice />}
+            {isFollowing ? <LocatingNotice /> : <MapNotice />}
           </Column>
           <MapButton
             icon="my-location"
-            label={t('map.locate')}
-            onPress={() => setLocating(!isLocating)}
+            label={t(isFollowing ? 'map.stopFollowing' : 'map.locate')}
+            isOn={isFollowing}
+            onPress={isFollowing ? letGo : () => tell({ type: 'located' })}
           />
         </Row>
         <Column gap="md" style={styles.seeThrough}>
@@ -91,10 +130,10 @@ export function CheckMapScreen() {
           <Legend />
         </Column>
       </SafeAreaView>
-      {atSameSpot && (
+      {idsAtSpot && (
         <SameSpotSheet
-          checks={atSameSpot}
-          onClose={() => setAtSameSpot(null)}
+          checkIds={idsAtSpot}
+          onClose={() => setIdsAtSpot(null)}
         />
       )}
     </Column>

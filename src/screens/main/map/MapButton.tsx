@@ -3,13 +3,21 @@ import { IconButton } from '../../../components/common/IconButton';
 import { themedStyles, usePalette } from '../../../contexts/PaletteContext';
 import { shadow } from '../../../theme/metrics';
 
-export const MapButton = (props: ComponentProps<typeof IconButton>) => (
-  <IconButton
-    {...props}
-    color={usePalette().primary}
-    style={[useStyles().button, props.style]}
-  />
-);
+interface Props extends ComponentProps<typeof IconButton> {
+  isOn?: boolean;
+}
+
+export function MapButton({ isOn, style, ...button }: Props) {
+  const { primary, onPrimary } = usePalette();
+  const styles = useStyles();
+  return (
+    <IconButton
+      {...button}
+      color={isOn ? onPrimary : primary}
+      style={[styles.button, isOn && styles.on, style]}
+    />
+  );
+}
 
 const useStyles = themedStyles(palette => ({
   button: {
@@ -20,4 +28,5 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
     ...shadow.raised,
   },
+  on: { borderColor: palette.primary, backgroundColor: palette.primary },
 }));

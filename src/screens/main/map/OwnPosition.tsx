@@ -8,12 +8,12 @@ import { selectMotion } from '../../../store/selectors/driveSelectors';
 export function OwnPosition({
   onFound,
 }: {
-  onFound?: (position: Point) => void;
+  onFound: (position: Point) => void;
 }) {
   const position = useValueInView(selectMotion);
   useEffect(() => {
     if (position) {
-      onFound?.(position);
+      onFound(position);
     }
   }, [position, onFound]);
   return position && <PositionMarker at={position} />;

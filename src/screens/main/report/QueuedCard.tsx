@@ -28,7 +28,10 @@ function Subject({ action }: Props) {
   const { t } = useTranslation();
   const { roadNumber, title, subtitle } =
     action.kind === 'report'
-      ? { ...action.payload, ...headlineOf(action.payload) }
+      ? {
+          ...action.payload,
+          ...headlineOf({ ...action.payload, type: 'mobile' }),
+        }
       : {
           ...action.subject,
           title: t('detail.numbered', {

@@ -1,11 +1,12 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { searchCameras } from '../../../../domain/moderation/searchCameras';
+import { sortByRanks } from '../../../../domain/lists/sortByRanks';
 import type { Check } from '../../../../domain/records/check';
 import { BlankState } from '../../../components/common/BlankState';
 import { Button } from '../../../components/common/Button';
 import { Column } from '../../../components/common/Layout';
-import { TextField } from '../../../components/common/TextField';
+import { SearchField } from '../../../components/common/SearchField';
+import { useCheckSearch } from '../../../hooks/useCheckSearch';
 import { useStoreValue } from '../../../hooks/useStore';
 import { selectCameras } from '../../../store/selectors/checkSelectors';
 import { SyncBanner } from '../../main/SyncBanner';
@@ -19,8 +20,11 @@ export function CamerasSection() {
   const cameras = useStoreValue(selectCameras);
   const [typed, setTyped] = useState('');
   const [form, setForm] = useState<{ editing?: Check } | null>(null);
-  const query = useDeferredValue(typed);
-  const found = useMemo(() => searchCameras(cameras, query), [cameras, query]);
+  const newestFirst = useMemo(
+    () => sortByRanks(cameras, [camera => -camera.number]),
+    [cameras],
+  );
+  const found = useCheckSearch(newestFirst, useDeferredValue(typed));
   const controls = (
     <Column gap="md">
       <SyncBanner />
@@ -29,13 +33,11 @@ export function CamerasSection() {
         label={t('moderation.cameras.add')}
         onPress={() => setForm({})}
       />
-      <TextField
+      <SearchField
         label={t('moderation.cameras.search')}
-        placeholder={t('moderation.cameras.searchHint')}
+        placeholder={t('list.search.placeholder')}
         value={typed}
         onChangeText={setTyped}
-        autoCorrect={false}
-        enterKeyHint="search"
       />
     </Column>
   );

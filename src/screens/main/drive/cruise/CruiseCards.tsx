@@ -1,7 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../../components/common/Card';
 import { useStoreValue } from '../../../../hooks/useStore';
-import { selectQuietWarning } from '../../../../store/selectors/driveSelectors';
+import {
+  selectPhase,
+  selectQuietWarning,
+} from '../../../../store/selectors/driveSelectors';
 import { selectOutage } from '../../../../store/selectors/healthSelectors';
 import { space } from '../../../../theme/metrics';
 import { KeptReportsBanner } from '../../report/KeptReportsBanner';
@@ -12,6 +15,7 @@ import { StillThere } from '../StillThere';
 import { WarningStrip } from '../warning/WarningStrip';
 import { DriveStats } from './DriveStats';
 import { NextCheckCard } from './NextCheckCard';
+import { SavedRoads } from './SavedRoads';
 import { SectionCard } from './SectionCard';
 import { SectionResultCard } from './SectionResultCard';
 
@@ -23,6 +27,7 @@ function QuietWarning() {
 /** The Dashboard between warnings, with what matters most on top. */
 export function CruiseCards() {
   const outage = useStoreValue(selectOutage);
+  const isDriving = useStoreValue(selectPhase) === 'driving';
   return (
     <>
       <StillThere />
@@ -38,6 +43,7 @@ export function CruiseCards() {
       {!outage && <NextCheckCard />}
       <QuietWarning />
       <LimitationBanners />
+      {!isDriving && <SavedRoads />}
       <DriveStats />
       <Card style={styles.switchCard}>
         <BackgroundSwitch hasBanner />
