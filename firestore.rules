@@ -27,7 +27,8 @@ service cloud.firestore {
         && name.matches('.{3,20}');
     }
 
-    // Closed checks too: that is how phones learn that they closed.
+    // Closed checks too: that is how phones learn that they closed. A closed
+    // report's text and reporter are only in closedChecks.
     match /checks/{checkId} {
       allow read: if true;
     }
@@ -39,6 +40,10 @@ service cloud.firestore {
 
     match /packs/{name}/parts/{partId} {
       allow get: if true;
+    }
+
+    match /closedChecks/{checkId} {
+      allow read: if isUser(resource.data.reporterId) || isModerator();
     }
 
     match /users/{userId} {

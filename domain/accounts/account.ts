@@ -1,44 +1,48 @@
 import { z } from 'zod';
-import { instantField } from '../records/fields';
-import { isBanned, profileSchema, type Profile } from '../records/profile';
+import type { Check } from '../records/check';
+import { idField, instantField } from '../records/fields';
+import { profileSchema, type Profile } from '../records/profile';
 import { DAY_MS } from '../time/durations';
-import { NO_BAN, type Ban } from './bans';
-import { STARTING_TRUST } from './trust';
+import { NO_BAN } from './bans';
+import { tapSchema } from './jumps';
+import { LIMIT_NAMES } from './limits';
+import { STARTING_TRUST, TRUSTED_FROM } from './trust';
 
 /** A profile as the server keeps it. */
 export const accountSchema = profileSchema.extend({
-  /** When the actions that count toward the hourly limits arrived. */
   recent: z
-    .partialRecord(
-      z.enum(['report', 'vote', 'suggestion']),
-      z.array(instantField),
-    )
+    .partialRecord(z.enum(LIMIT_NAMES), z.array(instantField))
     .optional(),
+  lastTap: tapSchema.optional(),
+  /** Actions that the user has discarded, and that may still be on their way. */
+  discardedIds: z.array(idField).optional(),
 });
 
 export type Account = z.output<typeof accountSchema>;
 
-interface Newcomer {
-  id: string;
-  displayName: string | null;
-  /** Left by a deleted account with the same e-mail address. */
-  keptBan?: Ban;
-}
+export const defaultName = (userId: string) =>
+  `Spotter ${userId.slice(-4).toUpperCase()}`;
 
 export const newAccount = (
-  { id, displayName, keptBan = NO_BAN }: Newcomer,
+  { id, displayName }: { id: string; displayName: string | null },
   now: number,
 ): Account => ({
   id,
-  displayName: displayName ?? `Spotter ${id.slice(-4).toUpperCase()}`,
+  displayName: displayName ?? defaultName(id),
   role: 'user',
   createdAt: now,
   reportCount: 0,
   trustScore: STARTING_TRUST,
-  ...(isBanned(keptBan, now) ? keptBan : NO_BAN),
+  ...NO_BAN,
 });
 
-export const isNewAccount = (
-  { createdAt }: Pick<Profile, 'createdAt'>,
-  now: number,
-) => now - createdAt < DAY_MS;
+/** Why moderators should see what this user writes; null if they need not. */
+export function flagFor(author: Profile, now: number): Check['flagReason'] {
+  if (author.trustScore < TRUSTED_FROM) {
+    return 'lowTrust';
+  }
+  if (now - author.createdAt < DAY_MS) {
+    return 'newAccount';
+  }
+  return author.flaggedAt ? 'flaggedAccount' : null;
+}

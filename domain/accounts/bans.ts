@@ -5,7 +5,7 @@ export type Ban = Pick<Profile, 'bannedUntil' | 'banReason'>;
 
 export const NO_BAN: Ban = { bannedUntil: null, banReason: null };
 
-/** A ban blocks every write but deleting the account. */
+/** A ban blocks every write but an appeal and deleting the account. */
 export const banRefusal = (
   { bannedUntil, banReason }: Ban,
   now: number,

@@ -14,6 +14,8 @@ export const moderatorPayloads = {
     /** The flag on the moderator's screen, which may be out of date. */
     seenFlag: checkSchema.shape.flagReason,
   }),
+  /** Takes one author's words off a report, which stays. */
+  removeText: z.object({ checkId: idField, authorId: idField }),
   /** Edits the camera named by `checkId`, or creates one, once for each `actionId`. */
   saveCamera: z.object({
     checkId: orNull(idField),
@@ -31,8 +33,12 @@ export const moderatorPayloads = {
     reason: banReasonField,
     /** Null bans for good. */
     until: z.int().positive().max(BANNED_FOR_GOOD).nullable(),
+    /** Also undoes the user's recent reports and votes. */
+    takeBack: z.boolean().default(false),
   }),
   liftBan: z.object({ userId: idField }),
+  resetName: z.object({ userId: idField }),
+  dismissFlag: z.object({ userId: idField }),
   markSuggestion: suggestionSchema
     .pick({ status: true })
     .extend({ suggestionId: idField }),
@@ -41,12 +47,16 @@ export const moderatorPayloads = {
 export type FoundUser = Profile & { email: string | null };
 
 export interface ModeratorAnswers {
+  /** After Keep, `withdrawn` means that a newer report stands in its place. */
   reviewReport: Pick<Check, 'status'>;
+  removeText: null;
   saveCamera: { checkId: string; number: number };
   retireCamera: null;
   importCameras: { added: number; changed: number; unchanged: number };
   lookUpUsers: { users: FoundUser[] };
   banUser: null;
   liftBan: null;
+  resetName: null;
+  dismissFlag: null;
   markSuggestion: null;
 }

@@ -9,10 +9,13 @@ import {
   provinceField,
 } from '../records/fields';
 import type { Profile } from '../records/profile';
-import { suggestionSchema } from '../records/suggestion';
+import {
+  complaintSubjectSchema,
+  suggestionSchema,
+} from '../records/suggestion';
 import { voteSchema } from '../records/vote';
 
-const queuedAction = {
+export const queuedAction = {
   /** Sent twice, an action has one effect and the same answer. */
   actionId: idField,
   /** How long ago the user tapped. */
@@ -21,36 +24,61 @@ const queuedAction = {
   madeBy: orNull(idField),
 };
 
-const reportDetails = checkSchema.pick({
-  roadNumber: true,
-  direction: true,
-  hectometre: true,
-});
+const unlessLeftOut = <Field extends z.ZodType>(field: Field) =>
+  z.undefined().or(field).optional();
 
 export const spotterPayloads = {
   submitReport: checkSchema
-    .pick({ lat: true, lng: true, note: true, course: true, heading: true })
+    .pick({
+      lat: true,
+      lng: true,
+      roadNumber: true,
+      carriageway: true,
+      street: true,
+      direction: true,
+      inferredDirection: true,
+      hectometre: true,
+      note: true,
+      course: true,
+      heading: true,
+    })
     .extend({
-      ...reportDetails.shape,
       ...queuedAction,
       province: orNull(provinceField),
+      /** How much of its age went on filling in the form. */
+      draftingMs: z.number().min(0).optional(),
+      /** Used if this call gets there before `openProfile`. */
+      displayName: orNull(displayNameField),
     }),
   vote: voteSchema
     .pick({ checkId: true, kind: true })
     .extend({ ...queuedAction, lat: latField, lng: lngField }),
-  /** A reporter adds what a one-tap report left out. */
-  amendReport: reportDetails.extend({ checkId: idField }),
-  /** The name is used only when this call creates the profile. */
+  /** Undoes a report or a vote if it has arrived, and bars it if not. */
+  discardAction: z.object(queuedAction).omit({ ageMs: true }),
+  /** A reporter adds details. A field that is left out stays as it is. */
+  amendReport: z.object({
+    checkId: idField,
+    roadNumber: unlessLeftOut(checkSchema.shape.roadNumber),
+    direction: unlessLeftOut(checkSchema.shape.direction),
+    hectometre: unlessLeftOut(checkSchema.shape.hectometre),
+  }),
+  /** The name is used only while the user has chosen none. */
   openProfile: z.object({ displayName: orNull(displayNameField) }),
   sendSuggestion: suggestionSchema
     .pick({ category: true, text: true, appVersion: true })
-    .extend({ actionId: idField }),
+    .extend({
+      ...queuedAction,
+      subject: complaintSubjectSchema.omit({ label: true }).nullish(),
+      /** Written while signed out, whoever has signed in since. */
+      isAnonymous: z.boolean().default(false),
+    }),
   deleteAccount: z.object({}),
 };
 
 export interface SpotterAnswers {
   submitReport: { checkId: string; status: Check['status']; merged: boolean };
   vote: Pick<Check, 'status' | 'confirmCount' | 'goneCount'>;
+  discardAction: null;
   amendReport: null;
   openProfile: Profile;
   sendSuggestion: null;

@@ -5,14 +5,18 @@ import { BANNED_FOR_GOOD, type Profile } from '../records/profile';
 
 export function decideBan(
   user: Pick<Profile, 'role'>,
-  { reason, until }: Omit<CallPayload<'banUser'>, 'userId'>,
+  { reason, until }: Pick<CallPayload<'banUser'>, 'reason' | 'until'>,
   now: number,
-): Ban {
+): Ban & Pick<Profile, 'flaggedAt'> {
   if (user.role === 'moderator') {
     throw new RefusalError({ reason: 'cannotBanModerator' });
   }
   if (until !== null && until <= now) {
     throw new RefusalError({ reason: 'invalidInput', field: 'until' });
   }
-  return { bannedUntil: until ?? BANNED_FOR_GOOD, banReason: reason };
+  return {
+    bannedUntil: until ?? BANNED_FOR_GOOD,
+    banReason: reason,
+    flaggedAt: null,
+  };
 }

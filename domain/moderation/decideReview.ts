@@ -1,7 +1,9 @@
+import { TRUST_FOR_WITHDRAWN } from '../accounts/trust';
 import { isLive, statusAt } from '../checks/liveness';
 import type { CallPayload } from '../contracts/callables';
 import { RefusalError } from '../contracts/refusal';
 import type { JudgedCheck, Verdict } from './judgedCheck';
+import { restoration } from './restoration';
 
 const REVIEWED = { flagReason: null, isReviewed: true };
 
@@ -38,14 +40,24 @@ export function decideReview(
   now: number,
 ): Verdict {
   requireReviewable(check, review, now);
+  const isVotedGone = check.status === 'withdrawn';
   if (review.decision === 'remove') {
-    return { changes: { ...REVIEWED, status: 'removed' }, trustChange: 0 };
+    return {
+      changes: { ...REVIEWED, status: 'removed' },
+      // One that was voted gone has been paid for.
+      ...(!isVotedGone && {
+        trustChange: TRUST_FOR_WITHDRAWN,
+        notedAs: 'trustTaken',
+      }),
+    };
   }
-  const status = statusAt({ ...check, status: 'active' }, now);
-  return check.status === 'withdrawn'
-    ? {
-        changes: { ...REVIEWED, status, goneCount: 0, trustTaken: 0 },
-        trustChange: check.trustTaken ?? 0,
-      }
-    : { changes: { ...REVIEWED, status }, trustChange: 0 };
+  const kept = {
+    ...REVIEWED,
+    needsConfirms: false,
+    status: statusAt({ ...check, status: 'active' }, now),
+  };
+  const goneRound = (check.goneRound ?? 0) + 1;
+  return isVotedGone
+    ? restoration(check, { ...kept, goneCount: 0, goneRound })
+    : { changes: kept };
 }

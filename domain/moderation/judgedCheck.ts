@@ -1,12 +1,19 @@
 import { z } from 'zod';
 import { checkSchema } from '../records/check';
-import { countField } from '../records/fields';
+import { countField, idField, instantField } from '../records/fields';
 
 /** A check with what the server remembers of the verdicts on it. */
 export const judgedCheckSchema = checkSchema.extend({
-  /** What its withdrawal cost the reporter, for Keep to give back. */
+  /** What it earned and what it cost its reporter, so that each can be undone. */
+  trustGiven: countField.optional(),
   trustTaken: countField.optional(),
   isReviewed: z.boolean().optional(),
+  /** It began unconfirmed, and no moderator has approved it. */
+  needsConfirms: z.boolean().optional(),
+  votedGoneAt: instantField.nullish(),
+  isGoneByModerator: z.boolean().optional(),
+  /** The authors of its additions, in a form that can be queried. */
+  contributorIds: z.array(idField).optional(),
 });
 
 export type JudgedCheck = z.output<typeof judgedCheckSchema>;
@@ -15,5 +22,7 @@ export type JudgedCheck = z.output<typeof judgedCheckSchema>;
 export interface Verdict {
   changes: Partial<JudgedCheck>;
   /** For the check's reporter, before trust's bounds apply. */
-  trustChange: number;
+  trustChange?: number;
+  /** Where the check notes how far the trust really moved. */
+  notedAs?: 'trustGiven' | 'trustTaken';
 }

@@ -1,15 +1,15 @@
 import { movedTrust } from '../accounts/trust';
 import type { JudgedCheck, Verdict } from './judgedCheck';
 
-/** The reporter's new trust, and the check's changes with what it really cost. */
+/** The reporter's new trust, and the check's changes with how far it moved. */
 export function settleVerdict(
-  { changes, trustChange }: Verdict,
+  { changes, trustChange = 0, notedAs }: Verdict,
   trustBefore: number,
 ): { changes: Partial<JudgedCheck>; trustScore: number } {
   const trustScore = movedTrust(trustBefore, trustChange);
-  const trustTaken = trustBefore - trustScore;
+  const moved = Math.abs(trustScore - trustBefore);
   return {
-    changes: trustChange < 0 ? { ...changes, trustTaken } : changes,
+    changes: notedAs ? { ...changes, [notedAs]: moved } : changes,
     trustScore,
   };
 }

@@ -1,13 +1,15 @@
+import { admissionRefusal } from '../accounts/admit';
 import { NO_BAN, type Ban } from '../accounts/bans';
+import type { Limit } from '../accounts/limits';
 import { REFUSALS, type Refusal } from '../contracts/refusal';
 import type { Point } from '../geo/sphere';
 import type { Check } from '../records/check';
 import type { VoteKind } from '../records/vote';
-import { reportRefusal } from '../reports/reportRefusal';
-import { voteRefusal } from '../votes/voteRefusal';
+import { limitsOnVote, voteRefusal } from '../votes/voteRefusal';
+import { voteStands } from '../votes/voteStands';
 import {
-  contributionOf,
   isUnsent,
+  receiptOf,
   type Contribution,
   type PendingAction,
   type Receipt,
@@ -47,75 +49,103 @@ export interface VoteDraft {
 /** What the user has done, whether it has arrived or is on its way. */
 const doneSoFar = ({ actions, receipts }: SpotterState) => [
   ...receipts,
-  ...actions.filter(isUnsent).map(action => ({
-    kind: contributionOf(action),
-    checkId: action.kind === 'report' ? null : action.payload.checkId,
-    at: action.createdAt,
-  })),
+  ...actions.filter(isUnsent).map(action => receiptOf(action)),
 ];
 
-const timesOfDeeds = (spotter: SpotterState, ...kinds: Contribution[]) =>
-  doneSoFar(spotter)
-    .filter(({ kind }) => kinds.includes(kind))
-    .map(({ at }) => at);
+function limitsOn({
+  kind,
+  checkType = 'mobile',
+}: Pick<Receipt, 'kind' | 'checkType'>): Limit[] {
+  if (kind === 'confirm' || kind === 'gone') {
+    return limitsOnVote(kind, checkType);
+  }
+  return kind === 'withdrawal' ? [] : [kind];
+}
 
-const deedsOn = (spotter: SpotterState, { id }: Check) =>
-  doneSoFar(spotter)
-    .filter(({ checkId }) => checkId === id)
-    .map(({ kind }) => kind);
+/** A vote counts as done for as long as it stands. */
+export const hasDone = (
+  spotter: SpotterState,
+  contribution: Contribution,
+  check: Check,
+) =>
+  doneSoFar(spotter).some(
+    ({ kind, checkId, at, goneRound }) =>
+      kind === contribution &&
+      checkId === check.id &&
+      ((kind !== 'confirm' && kind !== 'gone') ||
+        voteStands({ kind, createdAt: at, goneRound }, check, spotter.now)),
+  );
+
+function queueObstacle(
+  spotter: SpotterState,
+  next: Pick<Receipt, 'kind' | 'checkType'>,
+): Obstacle | null {
+  const { actions, ban, now } = spotter;
+  if (actions.filter(isUnsent).length >= MAX_UNSENT) {
+    return { reason: 'queueFull' };
+  }
+  const limits = limitsOn(next);
+  const timesFor = (limit: Limit) =>
+    doneSoFar(spotter)
+      .filter(done => limitsOn(done).includes(limit))
+      .map(({ at }) => at);
+  const recent = Object.fromEntries(
+    limits.map(limit => [limit, timesFor(limit)]),
+  );
+  return admissionRefusal(
+    { ...(ban ?? NO_BAN), recent },
+    { limits, tappedAt: now, now },
+  );
+}
 
 function phoneObstacle(spotter: SpotterState): Obstacle | null {
-  const { isSessionKnown, isRooted, isMocked, userId, actions } = spotter;
+  const { isSessionKnown, isRooted, isMocked, userId } = spotter;
   if (!isSessionKnown) {
     return { reason: 'signInSlow' };
   }
   if (isRooted || isMocked) {
     return { reason: isRooted ? 'rooted' : 'mocked' };
   }
-  if (userId === null) {
-    return { reason: 'signInRequired' };
-  }
-  return actions.filter(isUnsent).length >= MAX_UNSENT
-    ? { reason: 'queueFull' }
-    : null;
+  return userId === null ? { reason: 'signInRequired' } : null;
 }
 
 export const reportObstacle = (spotter: SpotterState): Obstacle | null =>
-  phoneObstacle(spotter) ??
-  reportRefusal(
-    spotter.ban ?? NO_BAN,
-    timesOfDeeds(spotter, 'report'),
-    spotter.now,
-  );
+  phoneObstacle(spotter) ?? queueObstacle(spotter, { kind: 'report' });
+
+/** Any phone may write to the moderators, signed in or not. */
+export const messageObstacle = (spotter: SpotterState, isAppeal: boolean) =>
+  queueObstacle(spotter, { kind: isAppeal ? 'appeal' : 'suggestion' });
 
 export function voteObstacle(
   spotter: SpotterState,
-  wish: VoteDraft,
+  { check, kind, position }: VoteDraft,
 ): Obstacle | null {
-  const { userId, ban, now } = spotter;
-  const { check, kind, position } = wish;
+  const { userId, now } = spotter;
   const obstacle = phoneObstacle(spotter);
   if (obstacle || userId === null) {
     return obstacle;
   }
-  const deeds = deedsOn(spotter, check);
-  if (deeds.includes('withdrawal')) {
+  if (hasDone(spotter, 'withdrawal', check)) {
     return { reason: 'checkClosed' };
   }
-  const lacksPosition = position === null && check.reporterId !== userId;
+  const isOwn = check.reporterId === userId;
   return (
+    queueObstacle(spotter, {
+      kind: isOwn ? 'withdrawal' : kind,
+      checkType: check.type,
+    }) ??
     voteRefusal({
       check,
       kind,
-      voter: { ...(ban ?? NO_BAN), id: userId },
+      userId,
       position: position ?? check,
       // A report that was merged into the check has confirmed it.
       hasVoted:
-        deeds.includes(kind) ||
-        (kind === 'confirm' && deeds.includes('report')),
-      voteTimes: timesOfDeeds(spotter, 'confirm', 'gone'),
+        hasDone(spotter, kind, check) ||
+        (kind === 'confirm' && hasDone(spotter, 'report', check)),
       tappedAt: now,
       now,
-    }) ?? (lacksPosition ? { reason: 'noPosition' } : null)
+    }) ??
+    (position || isOwn ? null : { reason: 'noPosition' })
   );
 }

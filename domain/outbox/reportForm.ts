@@ -13,8 +13,10 @@ const COURSE_HOLDS_M = 1000;
 
 const { lat, lng, note } = spotterPayloads.submitReport.shape;
 
-export const roadDetailsSchema = spotterPayloads.amendReport.omit({
-  checkId: true,
+export const roadDetailsSchema = spotterPayloads.submitReport.pick({
+  roadNumber: true,
+  direction: true,
+  hectometre: true,
 });
 
 export const reportFormSchema = roadDetailsSchema.extend({

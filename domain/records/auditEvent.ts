@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { idField, instantField, orNull } from './fields';
 
+const valueField = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+
 export const auditEventSchema = z.object({
   id: idField,
   /** A moderator's id, or `operator` for a command run against the backend. */
@@ -9,13 +11,18 @@ export const auditEventSchema = z.object({
   action: z.enum([
     'keepReport',
     'removeReport',
+    'removeText',
+    'voteGone',
     'createCamera',
     'editCamera',
     'retireCamera',
     'importCameras',
     'lookUpUsers',
     'banUser',
+    'banAndTakeBack',
     'liftBan',
+    'resetName',
+    'dismissFlag',
     'markSuggestion',
     'grantModerator',
     'revokeModerator',
@@ -23,9 +30,13 @@ export const auditEventSchema = z.object({
   targetId: z.string(),
   /** A few language-neutral words on the target, such as "#12 A2". */
   detail: orNull(z.string()),
+  changes: z
+    .array(z.object({ field: z.string(), from: valueField, to: valueField }))
+    .optional(),
   at: instantField,
 });
 
 export type AuditEvent = z.output<typeof auditEventSchema>;
+export type FieldChange = NonNullable<AuditEvent['changes']>[number];
 
 export const OPERATOR_ID = 'operator';

@@ -20,7 +20,13 @@ export const CAMERA_TYPES = ['fixed', 'section', 'local'] as const;
 export const CHECK_TYPES = ['mobile', ...CAMERA_TYPES] as const;
 export const WARNING_TYPES = ['mobile', 'fixed', 'section'] as const;
 
-export const FLAG_REASONS = ['goneVotes', 'newAccount', 'lowTrust'] as const;
+export const FLAG_REASONS = [
+  'goneVotes',
+  'newAccount',
+  'lowTrust',
+  'flaggedAccount',
+  'addedText',
+] as const;
 export const OPEN_STATUSES = ['pending', 'active'] as const;
 export const checkStatusField = z.enum([
   ...OPEN_STATUSES,
@@ -31,6 +37,15 @@ export const checkStatusField = z.enum([
 
 /** Some 200 points, several times what a real section needs. */
 export const MAX_PATH_LENGTH = 1000;
+
+/** The words that a merged report added to a check. */
+const additionSchema = z.object({
+  authorId: idField,
+  authorName: z.string(),
+  /** Empty unless it became the check's direction. */
+  direction: directionField,
+  note: orNull(noteField),
+});
 
 export const checkSchema = z.object({
   id: idField,
@@ -53,21 +68,28 @@ export const checkSchema = z.object({
   province: provinceField,
   /** Where the checked traffic is going; null is unknown or both ways. */
   heading: orNull(headingField),
-  /** Where the reporter was going. */
+  /** Where the reporter was going, or else the side that was first reported. */
   course: orNull(headingField),
+  /** Of the checked traffic, as the hectometre posts name it. */
+  carriageway: z.enum(['Li', 'Re']).nullish(),
   speedLimit: orNull(speedLimitField),
   nightSpeedLimit: orNull(speedLimitField),
   note: orNull(noteField),
+  additions: z.array(additionSchema).optional(),
   status: checkStatusField,
   /** Set while the check waits in the moderators' queue. */
   flagReason: orNull(z.enum(FLAG_REASONS)),
   reporterId: orNull(idField),
   reporterName: orNull(z.string()),
   reportedAt: instantField,
+  /** When Submit was tapped, if a form was filled in first. */
+  submittedAt: instantField.optional(),
   lastConfirmedAt: orNull(instantField),
   expiresAt: orNull(instantField),
   confirmCount: countField,
   goneCount: countField,
+  /** How often a moderator has started the Gone count afresh. */
+  goneRound: countField.optional(),
   /** An imported camera's id in its file, such as `node/1`. */
   sourceId: orNull(z.string().max(200)),
   updatedAt: instantField,

@@ -13,6 +13,8 @@ export const profileSchema = z.object({
   trustScore: z.int().min(0).max(100),
   bannedUntil: orNull(instantField),
   banReason: orNull(z.string()),
+  /** Set by a jump that no car can make, until a moderator has looked. */
+  flaggedAt: instantField.nullish(),
 });
 
 export type Profile = z.output<typeof profileSchema>;

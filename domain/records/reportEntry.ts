@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { checkSchema } from './check';
 import { idField, instantField } from './fields';
 
 /** A line of a spotter's private history: `users/{uid}/reports/{actionId}`. */
@@ -7,6 +8,8 @@ export const reportEntrySchema = z.object({
   checkId: idField,
   merged: z.boolean(),
   reportedAt: instantField,
+  /** For a merged report: the check as it was then, in this spotter's words. */
+  sighting: checkSchema.optional(),
 });
 
 export type ReportEntry = z.output<typeof reportEntrySchema>;

@@ -8,6 +8,8 @@ export const voteSchema = z.object({
   kind: z.enum(['confirm', 'gone']),
   createdAt: instantField,
   distanceM: countField,
+  /** The check's, when this was cast. */
+  goneRound: countField.optional(),
 });
 
 export type Vote = z.output<typeof voteSchema>;

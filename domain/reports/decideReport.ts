@@ -1,22 +1,23 @@
 import type { Account } from '../accounts/account';
-import { counted, timesOf } from '../accounts/hourlyLimits';
-import { ageRefusal, type Timing } from '../checks/lifetime';
+import { admit } from '../accounts/admit';
+import type { Timing } from '../checks/lifetime';
 import { RefusalError } from '../contracts/refusal';
-import { refuseIf } from '../contracts/refuseIf';
-import type { Verdict } from '../moderation/judgedCheck';
+import type { JudgedCheck, Verdict } from '../moderation/judgedCheck';
 import { provinceAt } from '../places/provinceAt';
 import type { Check } from '../records/check';
 import type { Vote } from '../records/vote';
 import { newVote } from '../votes/newVote';
-import { confirmVerdict, seenAgain } from '../votes/verdicts';
+import { confirmVerdict, prolonged, seenAgain } from '../votes/verdicts';
 import { nextNumber, type DayCounter } from './dayCounter';
-import { mergedDetails } from './merging';
+import { mergedPlace, mergedWords } from './merging';
 import { newMobileCheck, type Report } from './newMobileCheck';
-import { reportRefusal } from './reportRefusal';
+import { isVotedGoneSince } from './sameCheck';
 
 interface Situation extends Timing {
   reporter: Account;
   counter: DayCounter | undefined;
+  /** Mobile checks around the report, closed ones too. */
+  nearby: readonly JudgedCheck[];
   /** As `mergeTarget` found it. */
   target: Check | undefined;
   hasConfirmedTarget: boolean;
@@ -36,19 +37,20 @@ interface Merged {
   vote: Vote | null;
 }
 
-function merge(report: Report, check: Check, situation: Situation): Merged {
-  const { reporter, hasConfirmedTarget, tappedAt } = situation;
-  const details = mergedDetails(check, report);
-  if (hasConfirmedTarget || check.reporterId === reporter.id) {
-    const changes = { ...details, ...seenAgain(check, tappedAt) };
-    const verdict = { changes, trustChange: 0 };
-    return { merged: true, check, verdict, vote: null };
+/** Nobody confirms their own report, or another's twice. */
+function asConfirm(
+  report: Report,
+  check: Check,
+  { reporter, hasConfirmedTarget, tappedAt }: Situation,
+): Pick<Merged, 'verdict' | 'vote'> {
+  if (check.reporterId === reporter.id) {
+    return { verdict: { changes: prolonged(check, tappedAt) }, vote: null };
   }
-  const { changes, trustChange } = confirmVerdict(check, tappedAt);
+  if (hasConfirmedTarget) {
+    return { verdict: { changes: seenAgain(check, tappedAt) }, vote: null };
+  }
   return {
-    merged: true,
-    check,
-    verdict: { changes: { ...details, ...changes }, trustChange },
+    verdict: confirmVerdict(check, tappedAt),
     vote: newVote(check, {
       userId: reporter.id,
       kind: 'confirm',
@@ -58,25 +60,44 @@ function merge(report: Report, check: Check, situation: Situation): Merged {
   };
 }
 
+function merge(report: Report, check: Check, situation: Situation): Merged {
+  const { verdict, vote } = asConfirm(report, check, situation);
+  const changes = {
+    ...mergedPlace(check, report),
+    ...mergedWords(check, report, situation),
+    ...verdict.changes,
+  };
+  return { merged: true, check, verdict: { ...verdict, changes }, vote };
+}
+
 /** What a report does. Throws a `RefusalError` if it may not be made. */
 export function decideReport(
   report: Report,
   situation: Situation,
 ): (Added | Merged) & { reporterChanges: Partial<Account> } {
-  const { reporter, target, newCheckId: id, now } = situation;
-  refuseIf(reportRefusal(reporter, timesOf(reporter, 'report'), now));
-  refuseIf(ageRefusal(situation));
+  const { reporter, nearby, target, newCheckId: id, tappedAt, now } = situation;
+  const { actionId } = report;
+  const reporterChanges = {
+    ...admit(reporter, {
+      actionId,
+      limits: ['report'],
+      place: report,
+      tappedAt,
+      now,
+    }),
+    reportCount: reporter.reportCount + 1,
+  };
   const provinceThere = provinceAt(report);
   if (!provinceThere) {
     throw new RefusalError({ reason: 'outsideCountry' });
   }
-
-  const reporterChanges = {
-    ...counted(reporter, 'report', now),
-    reportCount: reporter.reportCount + 1,
-  };
   if (target) {
     return { ...merge(report, target, situation), reporterChanges };
+  }
+  if (
+    isVotedGoneSince({ ...report, reporterId: reporter.id }, nearby, tappedAt)
+  ) {
+    throw new RefusalError({ reason: 'votedGone' });
   }
   const counter = nextNumber(situation.counter, now);
   const province = report.province ?? provinceThere;

@@ -1,61 +1,55 @@
-import { directionName } from '../checks/directionName';
-import { isActive } from '../checks/liveness';
-import { angleBetweenDeg, metresBetween, type Point } from '../geo/sphere';
+import { flagFor } from '../accounts/account';
+import { isDirectionInferred } from '../checks/directionName';
+import { wordsOn } from '../checks/words';
 import type { Check } from '../records/check';
+import type { Profile } from '../records/profile';
+import type { Report } from './newMobileCheck';
+import { areAligned } from './sameCheck';
 
-export const MERGE_WITHIN_M = 300;
-const SAME_WAY_DEG = 45;
-const OPPOSITE_BEYOND_DEG = 90;
+/** Every phone carries them. Later ones stay in their author's history. */
+const MOST_ADDITIONS = 10;
 
-type Directed = Pick<Check, 'direction' | 'heading' | 'course'>;
-type Details = Pick<
+type Place = Pick<
   Check,
-  'roadNumber' | 'direction' | 'hectometre' | 'heading'
+  'roadNumber' | 'carriageway' | 'hectometre' | 'heading' | 'course'
 >;
 
-/** "Richting Den  Haag" and "ri. den haag" are both "denhaag". */
-const destinationIn = (direction: string) =>
-  directionName(direction)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/\s/g, '');
-
-const angleOrNull = (a: number | null, b: number | null) =>
-  a === null || b === null ? null : angleBetweenDeg(a, b);
-
-const areAligned = (a: number | null, b: number | null) =>
-  (angleOrNull(a, b) ?? Infinity) <= SAME_WAY_DEG;
-
-export function isSameDirection(a: Directed, b: Directed): boolean {
-  if ((angleOrNull(a.heading, b.heading) ?? 0) > OPPOSITE_BEYOND_DEG) {
-    return false;
-  }
-  const [textA, textB] = [a.direction, b.direction].map(destinationIn);
-  return textA && textB ? textA === textB : areAligned(a.course, b.course);
-}
-
-/** The nearest active mobile check that the report is another sighting of. */
-export function mergeTarget<Found extends Check>(
-  report: Point & Directed,
-  nearby: readonly Found[],
-  now: number,
-): Found | undefined {
-  return nearby
-    .filter(
-      check =>
-        check.type === 'mobile' &&
-        isActive(check, now) &&
-        metresBetween(report, check) <= MERGE_WITHIN_M &&
-        isSameDirection(report, check),
-    )
-    .sort((a, b) => metresBetween(report, a) - metresBetween(report, b))[0];
-}
-
 /** A merge fills gaps, and keeps a heading only if that silences nobody. */
-export const mergedDetails = (check: Details, report: Details): Details => ({
+export const mergedPlace = (check: Place, report: Place): Place => ({
   roadNumber: check.roadNumber ?? report.roadNumber,
-  direction: check.direction || report.direction,
+  carriageway: check.carriageway ?? report.carriageway ?? null,
   hectometre: check.hectometre ?? report.hectometre,
-  heading: areAligned(check.heading, report.heading) ? check.heading : null,
+  ...(areAligned(check.heading, report.heading)
+    ? { heading: check.heading, course: check.course }
+    : // The next report from the checked side must still find it.
+      { heading: null, course: check.heading ?? check.course }),
 });
+
+const saysMore = (report: Report, check: Check) =>
+  report.direction !== '' &&
+  (check.direction === '' ||
+    (isDirectionInferred(check) && !isDirectionInferred(report)));
+
+/** New text goes under its author's name, and past the moderators as theirs. */
+export function mergedWords(
+  check: Check,
+  report: Report,
+  { reporter, now }: { reporter: Profile; now: number },
+): Partial<Check> {
+  const { additions = [] } = check;
+  const isRepeated = wordsOn(check).some(({ note }) => note === report.note);
+  const note = isRepeated ? null : report.note;
+  const direction = saysMore(report, check) ? report.direction : '';
+  if (!(note || direction) || additions.length >= MOST_ADDITIONS) {
+    return {};
+  }
+  const author = { authorId: reporter.id, authorName: reporter.displayName };
+  return {
+    ...(direction && {
+      direction,
+      inferredDirection: report.inferredDirection,
+    }),
+    additions: [...additions, { ...author, direction, note }],
+    flagReason: check.flagReason ?? (flagFor(reporter, now) && 'addedText'),
+  };
+}

@@ -1,5 +1,4 @@
-import { isNewAccount } from '../accounts/account';
-import { TRUSTED_FROM } from '../accounts/trust';
+import { flagFor } from '../accounts/account';
 import { MOBILE_LIFETIME_MS, type Timing } from '../checks/lifetime';
 import type { CallPayload } from '../contracts/callables';
 import type { Province } from '../places/provinces';
@@ -20,11 +19,11 @@ function startingState(
   reporter: Profile,
   now: number,
 ): Pick<Check, 'status' | 'flagReason'> {
-  if (reporter.trustScore < TRUSTED_FROM) {
-    return { status: 'pending', flagReason: 'lowTrust' };
-  }
-  const flagReason = isNewAccount(reporter, now) ? 'newAccount' : null;
-  return { status: 'active', flagReason };
+  const flagReason = flagFor(reporter, now);
+  return {
+    status: flagReason === 'lowTrust' ? 'pending' : 'active',
+    flagReason,
+  };
 }
 
 export const newMobileCheck = (
@@ -41,24 +40,28 @@ export const newMobileCheck = (
   endLng: null,
   path: null,
   roadNumber: report.roadNumber,
-  street: null,
   hectometre: report.hectometre,
+  carriageway: report.carriageway ?? null,
+  street: report.street,
   direction: report.direction,
-  inferredDirection: null,
+  inferredDirection: report.inferredDirection,
   province,
   heading: report.heading,
   course: report.course,
   speedLimit: null,
   nightSpeedLimit: null,
   note: report.note,
+  additions: [],
   ...startingState(reporter, now),
   reporterId: reporter.id,
   reporterName: reporter.displayName,
   reportedAt: tappedAt,
+  submittedAt: Math.min(now, tappedAt + Math.floor(report.draftingMs ?? 0)),
   lastConfirmedAt: null,
   expiresAt: tappedAt + MOBILE_LIFETIME_MS,
   confirmCount: 0,
   goneCount: 0,
+  goneRound: 0,
   sourceId: null,
   updatedAt: now,
 });

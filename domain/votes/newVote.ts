@@ -21,4 +21,5 @@ export const newVote = (
   kind,
   createdAt: tappedAt,
   distanceM: Math.round(metresToCheck(position, check)),
+  goneRound: check.goneRound ?? 0,
 });

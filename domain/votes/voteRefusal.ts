@@ -1,11 +1,10 @@
-import { banRefusal, type Ban } from '../accounts/bans';
-import { limitRefusal } from '../accounts/hourlyLimits';
-import { ageRefusal, type Timing } from '../checks/lifetime';
+import type { Limit } from '../accounts/limits';
+import type { Timing } from '../checks/lifetime';
 import { isLive } from '../checks/liveness';
 import { metresToCheck } from '../checks/placement';
 import type { Refusal } from '../contracts/refusal';
 import type { Point } from '../geo/sphere';
-import type { Check } from '../records/check';
+import type { Check, CheckType } from '../records/check';
 import type { VoteKind } from '../records/vote';
 import { MINUTE_MS } from '../time/durations';
 
@@ -15,45 +14,40 @@ const WITHDRAW_WITHIN_MS = 10 * MINUTE_MS;
 export interface VoteAttempt extends Timing {
   check: Check;
   kind: VoteKind;
-  voter: Ban & { id: string };
+  userId: string;
   position: Point;
-  /** Whether this voter already cast this kind of vote on this check. */
+  /** Whether such a vote by this user already stands. */
   hasVoted: boolean;
-  /** When this voter's earlier votes arrived. */
-  voteTimes: readonly number[];
 }
 
 /** Whether Gone, tapped by this user at that time, takes back their report. */
 export const mayWithdraw = (
-  check: Pick<Check, 'reporterId' | 'reportedAt'>,
+  check: Pick<Check, 'reporterId' | 'reportedAt' | 'submittedAt'>,
   userId: string,
   tappedAt: number,
 ) =>
   check.reporterId === userId &&
-  tappedAt - check.reportedAt <= WITHDRAW_WITHIN_MS;
+  tappedAt - (check.submittedAt ?? check.reportedAt) <= WITHDRAW_WITHIN_MS;
 
-function refusalAtCheck(attempt: VoteAttempt): Refusal | null {
-  const { check, kind, voter, tappedAt, now } = attempt;
+export const limitsOnVote = (kind: VoteKind, type: CheckType): Limit[] =>
+  kind === 'gone' && type !== 'mobile' ? ['vote', 'cameraGone'] : ['vote'];
+
+/** Why this check takes no such vote or withdrawal; null if it does. */
+export function voteRefusal(attempt: VoteAttempt): Refusal | null {
+  const { check, kind, userId, tappedAt, now } = attempt;
   if (!isLive(check, now)) {
     return { reason: 'checkClosed' };
   }
-  if (check.reporterId === voter.id) {
-    // A withdrawal is no vote: its sender has driven on, and no limit applies.
+  if (check.reporterId === userId) {
+    // At any distance: the reporter has driven on.
     const isWithdrawal =
-      kind === 'gone' && mayWithdraw(check, voter.id, tappedAt);
+      kind === 'gone' && mayWithdraw(check, userId, tappedAt);
     return isWithdrawal ? null : { reason: 'ownReport' };
   }
   if (attempt.hasVoted) {
     return { reason: 'alreadyVoted' };
   }
-  if (metresToCheck(attempt.position, check) > VOTE_WITHIN_M) {
-    return { reason: 'tooFar' };
-  }
-  return limitRefusal('vote', attempt.voteTimes, now);
+  return metresToCheck(attempt.position, check) > VOTE_WITHIN_M
+    ? { reason: 'tooFar' }
+    : null;
 }
-
-/** Why a vote or a reporter's withdrawal is refused; null if it is not. */
-export const voteRefusal = (attempt: VoteAttempt): Refusal | null =>
-  banRefusal(attempt.voter, attempt.now) ??
-  ageRefusal(attempt) ??
-  refusalAtCheck(attempt);

@@ -1,30 +1,85 @@
-import { isBanned } from '../../domain/records/profile';
-import { NO_REPORTER } from '../../domain/reports/anonymity';
+import { leftBehind } from '../../domain/accounts/formerAccount';
+import { NO_REPORTER } from '../../domain/checks/words';
+import type { Check } from '../../domain/records/check';
+import { textRemoval, withoutReport } from '../../domain/reports/withoutReport';
+import { hangsOnVotes } from '../../domain/votes/withoutVote';
+import { changeChecksNaming } from '../checks/changeChecks';
+import { naming } from '../checks/checkQueries';
+import { takeBackVotes } from '../checks/takeBackVotes';
 import {
   auditEvents,
-  checks,
+  closedChecks,
   suggestions,
   users,
   votes,
 } from '../store/collections';
 import { commit } from '../store/commit';
-import { drain } from '../store/drain';
 import { db } from '../store/firebase';
-import { readKeptBan } from './keptBan';
+import { revise } from '../store/revise';
+import { readFormerAccount } from './readFormerAccount';
 
 const deleteProfile = (userId: string, email: string | undefined) =>
   commit(async (writes, now) => {
     const read = await users.doc(userId).get();
-    const profile = read.data();
-    if (!profile) {
+    const account = read.data();
+    if (!account) {
       return;
     }
-    if (email && isBanned(profile, now)) {
-      const { bannedUntil, banReason } = profile;
-      writes.put(await readKeptBan(email), { bannedUntil, banReason });
-    }
     writes.delete(read);
+    const former = email ? await readFormerAccount(email) : null;
+    const left = leftBehind(account, now);
+    if (former && left) {
+      writes.put(former, left);
+    } else if (former?.exists) {
+      writes.delete(former);
+    }
   });
+
+/** Nobody answers for a deleted account, so nothing may rest on its word alone. */
+async function leaveChecks(userId: string) {
+  const anonymous = (check: Check) => ({
+    ...textRemoval(check, userId),
+    ...(check.reporterId === userId && NO_REPORTER),
+  });
+  await takeBackVotes(userId, hangsOnVotes);
+  await changeChecksNaming(userId, (check, now) => ({
+    ...withoutReport(check, { userId, closeAs: 'withdrawn' }, now),
+    ...anonymous(check),
+  }));
+  await revise(naming(userId, closedChecks), (writes, copy) =>
+    writes.update(copy, {
+      ...anonymous(copy.data()),
+      contributorIds: (copy.data().contributorIds ?? []).filter(
+        id => id !== userId,
+      ),
+    }),
+  );
+}
+
+const leaveInbox = async (userId: string) => {
+  await revise(suggestions.where('userId', '==', userId), (writes, sent) =>
+    writes.update(sent, { userId: null }),
+  );
+  await revise(
+    suggestions.where('subject.authorId', '==', userId),
+    (writes, complaint) => {
+      const { subject } = complaint.data();
+      writes.update(complaint, {
+        subject: subject && { ...subject, authorId: null, authorName: null },
+      });
+    },
+  );
+};
+
+const leaveAuditTrail = async (userId: string) => {
+  await revise(auditEvents.where('targetId', '==', userId), (writes, event) =>
+    writes.update(event, { targetId: '', detail: null, changes: [] }),
+  );
+  await revise(
+    auditEvents.where('actorId', '==', userId).where('actorName', '>', ''),
+    (writes, event) => writes.update(event, { actorName: null }),
+  );
+};
 
 /** Removes what is left of a user whose sign-in is gone. Safe to repeat. */
 export async function eraseAccount(
@@ -34,23 +89,13 @@ export async function eraseAccount(
   // Every action that leaves a trace also changes the profile. So once that is
   // gone, none can land behind the sweep below.
   await deleteProfile(userId, email);
+  await leaveChecks(userId);
   await Promise.all([
     db.recursiveDelete(users.doc(userId)),
-    drain(votes.where('userId', '==', userId), (writes, vote) =>
+    revise(votes.where('userId', '==', userId), (writes, vote) =>
       writes.delete(vote),
     ),
-    drain(checks.where('reporterId', '==', userId), (writes, check) =>
-      writes.update(check, NO_REPORTER),
-    ),
-    drain(suggestions.where('userId', '==', userId), (writes, suggestion) =>
-      writes.update(suggestion, { userId: null }),
-    ),
-    drain(auditEvents.where('targetId', '==', userId), (writes, event) =>
-      writes.update(event, { targetId: '', detail: null }),
-    ),
-    drain(
-      auditEvents.where('actorId', '==', userId).where('actorName', '>', ''),
-      (writes, event) => writes.update(event, { actorName: null }),
-    ),
+    leaveInbox(userId),
+    leaveAuditTrail(userId),
   ]);
 }

@@ -1,9 +1,10 @@
 import { newAccount } from '../../domain/accounts/account';
+import { inherited } from '../../domain/accounts/formerAccount';
 import { RefusalError } from '../../domain/contracts/refusal';
 import { users } from '../store/collections';
 import { commit } from '../store/commit';
 import { findSignIn } from './findSignIn';
-import { readKeptBan } from './keptBan';
+import { readFormerAccount } from './readFormerAccount';
 
 async function createAccount(id: string, displayName: string | null) {
   // The token of a deleted account stays valid for up to an hour.
@@ -11,13 +12,14 @@ async function createAccount(id: string, displayName: string | null) {
   if (!signIn) {
     throw new RefusalError({ reason: 'accountDeleted' });
   }
-  const keptBan = signIn.email
-    ? (await readKeptBan(signIn.email)).data()
-    : undefined;
+  const former = signIn.email && (await readFormerAccount(signIn.email)).data();
   await commit(async (writes, now) => {
     const { exists, ref } = await users.doc(id).get();
     if (!exists) {
-      writes.create(ref, newAccount({ id, displayName, keptBan }, now));
+      writes.create(ref, {
+        ...newAccount({ id, displayName }, now),
+        ...(former && inherited(former, now)),
+      });
     }
   });
 }

@@ -23,7 +23,10 @@ export function spotterOf({ auth }: CallableRequest) {
 export type Spotter = ReturnType<typeof spotterOf>;
 
 /** The phone's sign-in can change while a queued action is on its way out. */
-export function requireMaker({ userId }: Spotter, madeBy: string | null): void {
+export function requireMaker(
+  { userId }: { userId: string | null },
+  madeBy: string | null,
+): void {
   if (madeBy !== null && madeBy !== userId) {
     throw new RefusalError({ reason: 'signInRequired' });
   }

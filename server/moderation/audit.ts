@@ -15,7 +15,7 @@ export const OPERATOR: Actor = { id: OPERATOR_ID, displayName: null };
 export function audit(
   writes: Writes,
   actor: Actor,
-  event: Pick<AuditEvent, 'action' | 'targetId' | 'detail'>,
+  event: Pick<AuditEvent, 'action' | 'targetId' | 'detail' | 'changes'>,
 ): void {
   const id = randomUUID();
   writes.create(auditEvents.doc(id), {

@@ -1,14 +1,29 @@
 import { NO_BAN } from '../../domain/accounts/bans';
 import { decideBan } from '../../domain/moderation/decideBan';
+import { withoutReport } from '../../domain/reports/withoutReport';
 import { moderatorCallable } from '../calls/callable';
+import { changeChecksNaming } from '../checks/changeChecks';
+import { takeBackVotes } from '../checks/takeBackVotes';
 import { changeUser } from './changeUser';
 
+/** The ban lands first, so that nothing new can slip in behind the undoing. */
 export const banUser = moderatorCallable(
   'banUser',
-  ({ userId, ...order }, actor) =>
-    changeUser({ userId, actor, action: 'banUser' }, (user, now) =>
+  async ({ userId, takeBack, ...order }, actor) => {
+    const action = takeBack ? 'banAndTakeBack' : 'banUser';
+    await changeUser({ userId, actor, action }, (user, now) =>
       decideBan(user, order, now),
-    ),
+    );
+    if (takeBack) {
+      await changeChecksNaming(userId, (check, now) =>
+        withoutReport(check, { userId, closeAs: 'removed' }, now),
+      );
+      // On closed checks too, for the trust that they cost others.
+      await takeBackVotes(userId, () => true);
+    }
+    return null;
+  },
+  { timeoutSeconds: 540 },
 );
 
 export const liftBan = moderatorCallable('liftBan', ({ userId }, actor) =>

@@ -1,3 +1,4 @@
+import { changesBetween } from '../../domain/moderation/changesBetween';
 import type { AuditEvent } from '../../domain/records/auditEvent';
 import type { Profile } from '../../domain/records/profile';
 import { users } from '../store/collections';
@@ -19,11 +20,14 @@ export const changeUser = (
   commit(async (writes, now) => {
     const read = await users.doc(userId).get();
     const user = existing(read);
-    writes.update(read, changesFor(user, now));
+    const changes = changesFor(user, now);
+    const { displayName, bannedUntil, banReason } = { ...user, ...changes };
+    writes.update(read, changes);
     audit(writes, actor, {
       action,
       targetId: userId,
       detail: user.displayName,
+      changes: changesBetween(user, { displayName, banReason, bannedUntil }),
     });
     return null;
   });

@@ -3,7 +3,8 @@ import { idField } from '../../domain/records/fields';
 import { profileSchema, type Profile } from '../../domain/records/profile';
 import { findSignIn } from '../accounts/findSignIn';
 import { moderatorCallable } from '../calls/callable';
-import { checks, users } from '../store/collections';
+import { findCheck } from '../checks/storedCheck';
+import { users } from '../store/collections';
 import { commit } from '../store/commit';
 import { auth } from '../store/firebase';
 import { audit } from './audit';
@@ -16,7 +17,7 @@ async function idMeantBy(query: string): Promise<string | undefined> {
     return (await findSignIn({ email: query.toLowerCase() }))?.uid;
   }
   const id = idField.safeParse(query).data;
-  return id && ((await checks.doc(id).get()).data()?.reporterId ?? id);
+  return id && ((await findCheck(id))?.check.reporterId ?? id);
 }
 
 async function profilesFor(query: string): Promise<Profile[]> {

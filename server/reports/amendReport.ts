@@ -1,8 +1,7 @@
-import { refuseIf } from '../../domain/contracts/refuseIf';
-import { amendRefusal } from '../../domain/reports/amendRefusal';
+import { decideAmendment } from '../../domain/reports/decideAmendment';
 import { readAccount } from '../accounts/readAccount';
 import { spotterCallable } from '../calls/callable';
-import { checks } from '../store/collections';
+import { readCheck, saveCheck } from '../checks/storedCheck';
 import { commit } from '../store/commit';
 import { existing } from '../store/documents';
 
@@ -10,12 +9,12 @@ export const amendReport = spotterCallable(
   'amendReport',
   ({ checkId, ...details }, { userId }) =>
     commit(async (writes, now) => {
-      const [reporter, check] = await Promise.all([
-        readAccount(userId),
-        checks.doc(checkId).get(),
+      const [reporter, stored] = await Promise.all([
+        readAccount(userId).then(existing),
+        readCheck(checkId),
       ]);
-      refuseIf(amendRefusal(existing(check), existing(reporter), now));
-      writes.update(check, details);
+      const changes = decideAmendment(stored.check, details, { reporter, now });
+      saveCheck(writes, stored, changes);
       return null;
     }),
 );

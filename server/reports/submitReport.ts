@@ -1,33 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { timingOf } from '../../domain/checks/lifetime';
-import { M_PER_DEG_LAT, metresPerDegLng } from '../../domain/geo/sphere';
+import { sightingOf } from '../../domain/checks/words';
 import { voteId } from '../../domain/records/vote';
 import { decideReport } from '../../domain/reports/decideReport';
-import { MERGE_WITHIN_M, mergeTarget } from '../../domain/reports/merging';
 import type { Report } from '../../domain/reports/newMobileCheck';
+import { mergeTarget } from '../../domain/reports/sameCheck';
 import { readAccount } from '../accounts/readAccount';
 import { spotterCallable } from '../calls/callable';
 import { requireMaker } from '../calls/callers';
+import { applyVerdict } from '../checks/applyVerdict';
+import { readReportsAround } from '../checks/checkQueries';
 import { checks, mobileCounter, reportsOf, votes } from '../store/collections';
 import type { Writes } from '../store/commit';
 import { commitOnce } from '../store/commitOnce';
 import { existing } from '../store/documents';
-import { applyVerdict } from './applyVerdict';
-
-async function readMergeTarget(report: Report, now: number) {
-  const latReach = MERGE_WITHIN_M / M_PER_DEG_LAT;
-  const lngReach = MERGE_WITHIN_M / metresPerDegLng(report.lat);
-  const { docs } = await checks
-    .where('type', '==', 'mobile')
-    .where('status', '==', 'active')
-    .where('lat', '>=', report.lat - latReach)
-    .where('lat', '<=', report.lat + latReach)
-    .where('lng', '>=', report.lng - lngReach)
-    .where('lng', '<=', report.lng + lngReach)
-    .get();
-  const target = mergeTarget(report, docs.map(existing), now);
-  return docs.find(({ id }) => id === target?.id);
-}
 
 /**
  * The counter is read first. Every new check changes it, so one that the search
@@ -35,10 +21,17 @@ async function readMergeTarget(report: Report, now: number) {
  */
 async function readSurroundings(report: Report, userId: string, now: number) {
   const counter = await mobileCounter.get();
-  const target = await readMergeTarget(report, now);
+  const around = await readReportsAround(report);
+  const nearby = around.map(({ check }) => check);
+  const same = mergeTarget({ ...report, reporterId: userId }, nearby, now);
   const earlierConfirm =
-    target && (await votes.doc(voteId(target.id, userId, 'confirm')).get());
-  return { counter, target, hasConfirmedTarget: !!earlierConfirm?.exists };
+    same && (await votes.doc(voteId(same.id, userId, 'confirm')).get());
+  return {
+    counter,
+    nearby,
+    target: around.find(({ check }) => check === same),
+    hasConfirmedTarget: !!earlierConfirm?.exists,
+  };
 }
 
 async function planReport(
@@ -48,27 +41,29 @@ async function planReport(
   now: number,
 ) {
   const timing = timingOf(report.ageMs, now);
-  const [reporter, { counter, target, hasConfirmedTarget }] = await Promise.all(
-    [readAccount(userId), readSurroundings(report, userId, now)],
-  );
+  const [reporter, { counter, target, ...surroundings }] = await Promise.all([
+    readAccount(userId, report.displayName),
+    readSurroundings(report, userId, now),
+  ]);
   const decision = decideReport(report, {
     ...timing,
+    ...surroundings,
     reporter: existing(reporter),
     counter: counter.data(),
-    target: target?.data(),
-    hasConfirmedTarget,
+    target: target?.check,
     newCheckId: randomUUID(),
   });
   const { check, merged } = decision;
+  const vote = decision.merged && decision.vote;
 
   if (!decision.merged) {
     writes.put(counter, decision.counter);
     writes.create(checks.doc(check.id), check);
   } else if (target) {
-    await applyVerdict(writes, target, decision.verdict);
+    await applyVerdict(writes, target, decision.verdict, now);
   }
-  if (decision.merged && decision.vote) {
-    writes.create(votes.doc(decision.vote.id), decision.vote);
+  if (vote) {
+    writes.create(votes.doc(vote.id), vote);
   }
   writes.update(reporter, decision.reporterChanges);
   return {
@@ -77,6 +72,8 @@ async function planReport(
     status: check.status,
     merged,
     reportedAt: timing.tappedAt,
+    ...(merged && { sighting: sightingOf(check, report) }),
+    ...(vote && { voteId: vote.id }),
   };
 }
 

@@ -1,16 +1,20 @@
 import { timingOf } from '../../domain/checks/lifetime';
 import type { CallPayload } from '../../domain/contracts/callables';
+import { checkLabel } from '../../domain/moderation/checkLabel';
 import { voteId } from '../../domain/records/vote';
 import { DAY_MS } from '../../domain/time/durations';
 import { decideVote } from '../../domain/votes/decideVote';
 import { readAccount } from '../accounts/readAccount';
 import { spotterCallable } from '../calls/callable';
 import { isModerator, requireMaker, type Spotter } from '../calls/callers';
-import { checks, receiptsOf, votes } from '../store/collections';
+import { applyVerdict } from '../checks/applyVerdict';
+import { readGoneCount } from '../checks/checkQueries';
+import { readCheck } from '../checks/storedCheck';
+import { audit } from '../moderation/audit';
+import { receiptsOf, votes } from '../store/collections';
 import type { Writes } from '../store/commit';
 import { commitOnce } from '../store/commitOnce';
 import { existing } from '../store/documents';
-import { applyVerdict } from './applyVerdict';
 
 /** A phone that missed the answer may stay off for days before it asks again. */
 const RECEIPT_KEPT_MS = 7 * DAY_MS;
@@ -21,34 +25,46 @@ async function planVote(
   caller: Spotter,
   now: number,
 ) {
-  const { checkId, kind, ageMs } = payload;
-  const [voter, check, earlierVote] = await Promise.all([
+  const { actionId, checkId, kind, ageMs } = payload;
+  const [account, stored, earlierVote] = await Promise.all([
     readAccount(caller.userId),
-    checks.doc(checkId).get(),
+    readCheck(checkId),
     votes.doc(voteId(checkId, caller.userId, kind)).get(),
   ]);
+  const voter = existing(account);
+  const isByModerator = isModerator(caller, voter);
   const decision = decideVote({
     ...timingOf(ageMs, now),
-    check: existing(check),
+    actionId,
+    check: {
+      ...stored.check,
+      goneCount: await readGoneCount(stored.check, now),
+    },
     kind,
-    voter: existing(voter),
-    isByModerator: isModerator(caller, existing(voter)),
+    voter,
+    isByModerator,
     position: payload,
-    hasVoted: earlierVote.exists,
+    earlierVote: earlierVote.data(),
   });
 
   if (decision.vote) {
-    writes.create(earlierVote.ref, decision.vote);
+    writes.put(earlierVote, decision.vote);
+  }
+  if (decision.vote?.kind === 'gone' && isByModerator) {
+    const detail = checkLabel(stored.check);
+    audit(writes, voter, { action: 'voteGone', targetId: checkId, detail });
   }
   // Also for a withdrawal: no receipt may land once the account is deleted.
-  writes.update(voter, { id: voter.id, ...decision.voterChanges });
+  writes.update(account, decision.voterChanges);
   const { status, confirmCount, goneCount } = await applyVerdict(
     writes,
-    check,
+    stored,
     decision.verdict,
+    now,
   );
   return {
     answer: { status, confirmCount, goneCount },
+    ...(decision.vote && { voteId: decision.vote.id }),
     deleteAt: now + RECEIPT_KEPT_MS,
   };
 }

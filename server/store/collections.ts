@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { accountSchema } from '../../domain/accounts/account';
+import { formerAccountSchema } from '../../domain/accounts/formerAccount';
 import { judgedCheckSchema } from '../../domain/moderation/judgedCheck';
 import { auditEventSchema } from '../../domain/records/auditEvent';
 import { checkSchema, checkStatusField } from '../../domain/records/check';
 import { countField, instantField } from '../../domain/records/fields';
-import { profileSchema } from '../../domain/records/profile';
 import { reportEntrySchema } from '../../domain/records/reportEntry';
 import { suggestionSchema } from '../../domain/records/suggestion';
 import { voteSchema } from '../../domain/records/vote';
@@ -12,12 +12,18 @@ import { dayCounterSchema } from '../../domain/reports/dayCounter';
 import { collectionOf } from './documents';
 
 export const checks = collectionOf('checks', judgedCheckSchema);
+/** Closed reports, whole, for their reporter and the moderators. */
+export const closedChecks = collectionOf('closedChecks', judgedCheckSchema);
 export const votes = collectionOf('votes', voteSchema);
 export const users = collectionOf('users', accountSchema);
 export const suggestions = collectionOf('suggestions', suggestionSchema);
 export const auditEvents = collectionOf('auditEvents', auditEventSchema);
 
+/** The vote that an action cast, should the action be discarded. */
+const castVote = { voteId: z.string().optional() };
+
 const storedEntrySchema = reportEntrySchema.extend({
+  ...castVote,
   status: checkStatusField.default('active'),
 });
 
@@ -34,10 +40,16 @@ export const cameraCounter = collectionOf(
   z.object({ last: countField }),
 ).doc('cameras');
 
+export const addressKey = collectionOf(
+  'secrets',
+  z.object({ key: z.string() }),
+).doc('addressKey');
+
 // Firestore deletes the documents of those below by the time-to-live policies
 // in firestore.indexes.json.
 
 const voteAnswerSchema = z.object({
+  ...castVote,
   answer: checkSchema.pick({
     status: true,
     confirmCount: true,
@@ -56,8 +68,8 @@ export const addressLimits = collectionOf(
   z.object({ times: z.array(instantField), deleteAt: instantField }),
 );
 
-/** The bans of deleted accounts, by a hash of their e-mail address. */
-export const keptBans = collectionOf(
-  'keptBans',
-  profileSchema.pick({ bannedUntil: true, banReason: true }),
+/** What deleted accounts left behind, by a hash of their e-mail address. */
+export const formerAccounts = collectionOf(
+  'formerAccounts',
+  formerAccountSchema,
 );

@@ -1,15 +1,21 @@
 import { OPEN_STATUSES } from '../../domain/records/check';
+import { saveCheck, withPrivateCopy } from '../checks/storedCheck';
 import { checks } from '../store/collections';
-import { drain } from '../store/drain';
+import { revise } from '../store/revise';
 import { scheduled } from './scheduled';
 
-/** A confirm that lands in between makes the page conflict and be read again. */
-export const expireChecks = scheduled('every 5 minutes', now =>
-  drain(
+/**
+ * Runs often, as an overdue report names its reporter until it has. A confirm
+ * that lands in between makes the page conflict and be read again.
+ */
+export const expireChecks = scheduled('every 1 minutes', async now => {
+  await revise(
     checks
       .where('status', 'in', OPEN_STATUSES)
       .where('expiresAt', '<=', new Date(now)),
-    (writes, check) =>
-      writes.update(check, { status: 'expired', flagReason: null }),
-  ),
-);
+    async (writes, overdue) => {
+      const stored = await withPrivateCopy(overdue);
+      saveCheck(writes, stored, { status: 'expired', flagReason: null });
+    },
+  );
+});

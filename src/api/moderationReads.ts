@@ -2,6 +2,7 @@ import {
   collection,
   doc,
   documentId,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -10,14 +11,21 @@ import {
   startAfter,
   Timestamp,
   where,
+  type DocumentReference,
   type Firestore,
   type Query,
 } from 'firebase/firestore';
 import type { z } from 'zod';
+import { isClosedReport, withWordsFrom } from '../../domain/checks/words';
 import { auditEventSchema } from '../../domain/records/auditEvent';
-import { checkSchema, FLAG_REASONS } from '../../domain/records/check';
+import {
+  checkSchema,
+  FLAG_REASONS,
+  type Check,
+} from '../../domain/records/check';
 import { profileSchema } from '../../domain/records/profile';
 import { suggestionSchema } from '../../domain/records/suggestion';
+import { voteSchema } from '../../domain/records/vote';
 import type {
   Bookmark,
   ListPage,
@@ -52,23 +60,55 @@ async function readPage<Entry>(
   };
 }
 
+async function readOne<Entry>(
+  schema: z.ZodType<Entry>,
+  ref: DocumentReference,
+) {
+  const snapshot = await getDocFromServer(ref);
+  return decodeAll(schema, snapshot.exists() ? [snapshot] : [])[0] ?? null;
+}
+
+const count = async (list: Query) =>
+  (await getCountFromServer(list)).data().count;
+
 export function createModerationReads(db: Firestore): ModerationReads {
   const users = collection(db, 'users');
+  const flaggedUsers = query(users, where('flaggedAt', '>', exactTimestamp(0)));
+  const flaggedChecks = query(
+    collection(db, 'checks'),
+    where('flagReason', 'in', FLAG_REASONS),
+  );
+  const privateCopy = (id: string) =>
+    readOne(checkSchema, doc(db, 'closedChecks', id));
+
+  async function withWords(check: Check): Promise<Check> {
+    const copy = isClosedReport(check) && (await privateCopy(check.id));
+    return copy ? withWordsFrom(check, copy) : check;
+  }
+
   return {
-    flaggedChecks(after) {
-      const flagged = query(
-        collection(db, 'checks'),
-        where('flagReason', 'in', FLAG_REASONS),
+    async flaggedChecks(after) {
+      const page = await readPage(
+        checkSchema,
+        flaggedChecks,
+        'reportedAt',
+        after,
       );
-      return readPage(checkSchema, flagged, 'reportedAt', after);
+      return {
+        ...page,
+        entries: await Promise.all(page.entries.map(withWords)),
+      };
     },
 
     users(group, after) {
-      if (group === 'newest') {
-        return readPage(profileSchema, users, 'createdAt', after);
-      }
       const banned = query(users, where('bannedUntil', '>', Timestamp.now()));
-      return readPage(profileSchema, banned, 'bannedUntil', after);
+      const lists = {
+        newest: [users, 'createdAt'],
+        flagged: [flaggedUsers, 'flaggedAt'],
+        banned: [banned, 'bannedUntil'],
+      } as const;
+      const [list, timeField] = lists[group];
+      return readPage(profileSchema, list, timeField, after);
     },
 
     suggestions({ category, status }, after) {
@@ -83,11 +123,30 @@ export function createModerationReads(db: Firestore): ModerationReads {
     auditEvents: after =>
       readPage(auditEventSchema, collection(db, 'auditEvents'), 'at', after),
 
-    async profile(userId) {
-      const snapshot = await getDocFromServer(doc(users, userId));
-      return (
-        decodeAll(profileSchema, snapshot.exists() ? [snapshot] : [])[0] ?? null
+    votes(filter, after) {
+      const matching = query(
+        collection(db, 'votes'),
+        ...Object.entries(filter).map(([field, id]) => where(field, '==', id)),
       );
+      return readPage(voteSchema, matching, 'createdAt', after);
     },
+
+    async waiting() {
+      const [queue, accounts, inbox] = await Promise.all([
+        count(flaggedChecks),
+        count(flaggedUsers),
+        count(
+          query(collection(db, 'suggestions'), where('status', '==', 'new')),
+        ),
+      ]);
+      return { queue, users: accounts, inbox };
+    },
+
+    async check(checkId) {
+      const published = await readOne(checkSchema, doc(db, 'checks', checkId));
+      return published ? withWords(published) : privateCopy(checkId);
+    },
+
+    profile: userId => readOne(profileSchema, doc(users, userId)),
   };
 }

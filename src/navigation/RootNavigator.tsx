@@ -13,6 +13,7 @@ import { CheckDetailScreen } from '../screens/main/detail/CheckDetailScreen';
 import { AmendReportScreen } from '../screens/main/report/AmendReportScreen';
 import { ReportCheckScreen } from '../screens/main/report/ReportCheckScreen';
 import { ModerationScreen } from '../screens/moderation/ModerationScreen';
+import { ModeratedCheckScreen } from '../screens/moderation/queue/ModeratedCheckScreen';
 import { ModeratedUserScreen } from '../screens/moderation/users/ModeratedUserScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { SuggestionScreen } from '../screens/settings/SuggestionScreen';
@@ -95,6 +96,10 @@ export function RootNavigator() {
             {isModerator && (
               <>
                 <Stack.Screen name="Moderation" component={ModerationScreen} />
+                <Stack.Screen
+                  name="ModeratedCheck"
+                  component={ModeratedCheckScreen}
+                />
                 <Stack.Screen
                   name="ModeratedUser"
                   component={ModeratedUserScreen}

@@ -30,17 +30,21 @@ function untilDone(attempt: () => Promise<boolean>): Unsubscribe {
 /** Follows who is signed in, their profile and their role. */
 export const sessionLoop: Loop = (store, { backend, device }) => {
   const { accounts } = backend;
+  const chosenName = () => store.getState().session.chosenName;
 
   function leaveDeletedAccount(userId: string) {
     store.dispatch(accountErased(userId));
     return accounts.signOut();
   }
 
-  async function createProfile(userId: string) {
+  /** Creates the profile if need be, and puts its name on the user's reports. */
+  async function openProfile(userId: string) {
+    const displayName = chosenName();
     try {
-      await backend.call('openProfile', {
-        displayName: store.getState().session.chosenName,
-      });
+      await backend.call('openProfile', { displayName });
+      if (chosenName() === displayName) {
+        store.dispatch(sessionChanged({ chosenName: null }));
+      }
     } catch (error) {
       if (!(
         error instanceof RefusalError &&
@@ -56,13 +60,16 @@ export const sessionLoop: Loop = (store, { backend, device }) => {
   function followProfile(userId: string) {
     let stopCreating: Unsubscribe | undefined;
     return together(
+      follow(store, chosenName, name =>
+        name ? untilDone(() => openProfile(userId)) : undefined,
+      ),
       accounts.observeProfile(userId, profile => {
         if (profile) {
-          store.dispatch(sessionChanged({ profile, chosenName: null }));
+          store.dispatch(sessionChanged({ profile }));
         } else if (selectProfile(store.getState())) {
           void leaveDeletedAccount(userId);
-        } else {
-          stopCreating ??= untilDone(() => createProfile(userId));
+        } else if (!chosenName()) {
+          stopCreating ??= untilDone(() => openProfile(userId));
         }
       }),
       () => stopCreating?.(),

@@ -4,7 +4,7 @@ import type { Motion } from '../../domain/drive/drive.types';
 import type { Side } from '../../domain/outbox/reportForm';
 import type { Bounds } from '../../domain/maps/bounds';
 import type { Check } from '../../domain/records/check';
-import type { Suggestion } from '../../domain/records/suggestion';
+import type { ComplaintSubject } from '../../domain/records/suggestion';
 
 export type TabRoutes = {
   Drive: undefined;
@@ -27,9 +27,10 @@ export type StackRoutes = {
   AmendReport: { check: Check };
   /** With `thenReturn`, signing in leads back to the screen beneath. */
   Account: { thenReturn: boolean } | undefined;
-  Suggestion: Pick<Suggestion, 'category' | 'text'> | undefined;
+  Suggestion: { subject: ComplaintSubject } | undefined;
   About: undefined;
   Moderation: undefined;
+  ModeratedCheck: { checkId: string };
   ModeratedUser: { userId: string };
 };
 

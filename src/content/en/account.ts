@@ -57,7 +57,7 @@ export const account = {
     action: 'Delete account',
     summary: 'Removes your sign-in, profile and history',
     title: 'Delete your account?',
-    text: 'Your sign-in, profile, report history and votes are deleted, and your name is taken off your reports. This cannot be undone.',
+    text: 'Your sign-in, profile, history and texts are deleted. Your votes on live checks, and reports that nobody has confirmed, are taken back. A ban, recent limits and low trust stay linked to your e-mail address for a while. This cannot be undone.',
     confirm: 'Delete for good',
     done: 'Your account has been deleted',
   },

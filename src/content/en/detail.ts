@@ -62,9 +62,7 @@ export const detail = {
   },
   userText: {
     complain: 'Complain about this name or note',
-    complaint: 'About {{label}} (check id {{id}}).',
-    complaintNote: 'Note: “{{note}}”',
-    complaintReason: 'What is wrong with it: ',
+    addedBy: 'Added by {{name}}',
     hide: 'Hide this reporter’s text',
     hideHint: 'On this phone only. Their checks still warn you.',
   },

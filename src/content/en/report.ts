@@ -42,6 +42,7 @@ export const report = {
   direction: {
     label: 'Direction',
     example: 'The town on the signposts',
+    named: 'Direction: {{direction}}',
     towns: 'Towns ahead',
   },
   hectometre: {
@@ -89,6 +90,9 @@ export const report = {
     queueFull: 'Go online, or discard some of it in Account.',
     reportLimit: 'You can send 5 reports an hour. Try again later.',
     voteLimit: 'You can cast 30 votes an hour. Try again later.',
+    cameraGoneLimit: 'You can say Gone of 5 cameras a day.',
+    suggestionLimit: 'You can send 5 messages an hour. Try again later.',
+    votedGone: 'Others found it gone while your report was waiting.',
     tooFar: 'Confirm and Gone work within 5 km.',
     tooOld: 'It reached the server too late to be of use.',
     ownReport:
@@ -100,12 +104,16 @@ export const report = {
     confirm: 'Confirm vote',
     gone: 'Gone vote',
     withdrawal: 'Withdrawal',
+    suggestion: 'Message',
+    appeal: 'Appeal',
   },
   accepted: {
     report: 'Report added',
     confirm: 'Check confirmed',
     gone: 'Gone vote counted',
     withdrawal: 'Report withdrawn',
+    suggestion: 'Message sent',
+    appeal: 'Appeal sent',
     thanks: 'Thank you for keeping watch.',
   },
   news: {

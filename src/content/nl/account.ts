@@ -59,7 +59,7 @@ export const account: typeof english = {
     action: 'Account verwijderen',
     summary: 'Wist je inlog, profiel en geschiedenis',
     title: 'Je account verwijderen?',
-    text: 'Je inlog, profiel, meldgeschiedenis en stemmen worden gewist en je naam verdwijnt van je meldingen. Dit kun je niet ongedaan maken.',
+    text: 'Je inlog, profiel, geschiedenis en teksten worden gewist. Je stemmen op actieve controles en je onbevestigde meldingen worden teruggedraaid. Een blokkade, recente limieten en een lage reputatie blijven een tijd aan je e-mailadres gekoppeld. Dit kun je niet ongedaan maken.',
     confirm: 'Voorgoed verwijderen',
     done: 'Je account is verwijderd',
   },

@@ -64,9 +64,7 @@ export const detail: typeof english = {
   },
   userText: {
     complain: 'Klacht over deze naam of toelichting',
-    complaint: 'Over {{label}} (controle-id {{id}}).',
-    complaintNote: 'Toelichting: ‘{{note}}’',
-    complaintReason: 'Wat er mis mee is: ',
+    addedBy: 'Aangevuld door {{name}}',
     hide: 'Tekst van deze melder verbergen',
     hideHint: 'Alleen op deze telefoon. De waarschuwingen blijven.',
   },

@@ -44,6 +44,7 @@ export const report: typeof english = {
   direction: {
     label: 'Richting',
     example: 'De plaats op de borden',
+    named: 'Richting: {{direction}}',
     towns: 'Plaatsen verderop',
   },
   hectometre: {
@@ -92,6 +93,10 @@ export const report: typeof english = {
     queueFull: 'Ga online, of gooi bij Account een deel weg.',
     reportLimit: 'Je kunt 5 meldingen per uur doen. Probeer het later opnieuw.',
     voteLimit: 'Je kunt 30 keer per uur stemmen. Probeer het later opnieuw.',
+    cameraGoneLimit: 'Je kunt 5 camera’s per dag als weg melden.',
+    suggestionLimit:
+      'Je kunt 5 berichten per uur sturen. Probeer het later opnieuw.',
+    votedGone: 'Terwijl je melding wachtte, zagen anderen dat hij weg was.',
     tooFar: 'Stemmen kan binnen 5 km van een controle.',
     tooOld: 'Het kwam te laat bij de server aan om nog van nut te zijn.',
     ownReport:
@@ -103,12 +108,16 @@ export const report: typeof english = {
     confirm: 'Bevestiging',
     gone: 'Afmelding',
     withdrawal: 'Intrekking',
+    suggestion: 'Bericht',
+    appeal: 'Bezwaar',
   },
   accepted: {
     report: 'Melding toegevoegd',
     confirm: 'Controle bevestigd',
     gone: 'Afmelding meegeteld',
     withdrawal: 'Melding ingetrokken',
+    suggestion: 'Bericht verstuurd',
+    appeal: 'Bezwaar verstuurd',
     thanks: 'Bedankt voor het uitkijken.',
   },
   news: {

@@ -6,11 +6,18 @@ export const suggestion: typeof english = {
   categories: { idea: 'Idee', problem: 'Probleem', complaint: 'Klacht' },
   text: 'Je bericht',
   placeholder: 'Wat kan er beter?',
+  complaintPlaceholder: 'Wat is er mis?',
+  about: 'Over {{label}}, van {{name}}',
   rule: 'Gebruik {{min}} tot {{max}} tekens.',
   attachVersion: 'Stuur de appversie mee',
   send: 'Versturen',
+  appeal: {
+    open: 'Bezwaar maken',
+    rule: 'Zolang je geblokkeerd bent, kun je de moderators één bezwaar per dag sturen.',
+  },
   thanks: {
     title: 'Dank je wel',
     text: 'Je bericht staat in de inbox van de moderators.',
+    queued: 'Kiekuit verstuurt je bericht zodra het kan.',
   },
 };

@@ -16,7 +16,7 @@ import { sendKeptReports } from './sendKeptReports';
 
 const RESAVE_MS = 10 * SECOND_MS;
 
-/** Keeps the queue's times right, and has a sender while a user is online. */
+/** Keeps the queue's times right, and has a sender while the phone is online. */
 export const outboxLoop: Loop = (store, { backend, device }) => {
   const { dispatch, getState } = store;
   let sender: ReturnType<typeof createSender> | undefined;
@@ -45,7 +45,7 @@ export const outboxLoop: Loop = (store, { backend, device }) => {
     follow(
       store,
       state => state.phone.online && selectUserId(state),
-      userId => (userId ? startSender() : undefined),
+      userId => (userId === false ? undefined : startSender()),
     ),
     follow(
       store,

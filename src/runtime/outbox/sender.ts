@@ -9,12 +9,14 @@ import { SECOND_MS } from '../../../domain/time/durations';
 import {
   selectAction,
   selectOwnActions,
+  selectUserId,
 } from '../../store/selectors/outboxSelectors';
 import {
   accountErased,
   actionAccepted,
   actionRefused,
   attemptFailed,
+  discardAnswered,
   outcomeReached,
   type Outcome,
 } from '../../store/slices/outboxSlice';
@@ -27,6 +29,7 @@ import { refreshAfterWrite } from './refreshAfterWrite';
 
 /** A call fails a moment before the phone says that it is offline. */
 const OFFLINE_NOTICE_MS = SECOND_MS;
+const DISCARD_RETRY_MS = 30 * SECOND_MS;
 
 /** When a token cannot be renewed, the call goes out as nobody's: that is a fault. */
 const finalRefusalIn = (error: unknown) =>
@@ -35,13 +38,14 @@ const finalRefusalIn = (error: unknown) =>
     : null;
 
 /**
- * Sends one action at a time, for as long as one user stays online. Once it is
- * stopped, a late answer still counts but a fault costs no attempt.
+ * Sends one action at a time, while online and until the user changes. Once it
+ * is stopped, a late answer still counts but a fault costs no attempt.
  */
 export function createSender(store: AppStore, backend: Backend) {
   const { dispatch } = store;
   let isBusy = false;
   let isStopped = false;
+  let discardRetry: ReturnType<typeof setTimeout> | undefined;
   let cancelSync: Unsubscribe | undefined;
 
   /** Nobody is told of an action that was discarded meanwhile. */
@@ -77,34 +81,57 @@ export function createSender(store: AppStore, backend: Backend) {
   async function attempt(action: PendingAction) {
     const beforeWrite = store.getState();
     try {
-      const { checkId, event } = await deliver(
-        backend,
-        action,
-        dispatch(readClock()),
-      );
-      const now = dispatch(readClock());
-      settle(actionAccepted({ id: action.id, checkId, now }), { event });
+      const { checkId, event } = await deliver(backend, action, {
+        now: dispatch(readClock()),
+        chosenName: beforeWrite.session.chosenName,
+      });
+      settle(actionAccepted({ id: action.id, checkId }), { event });
       cancelSync?.();
-      cancelSync = isStopped
-        ? undefined
-        : refreshAfterWrite(store, checkId, beforeWrite);
+      cancelSync =
+        isStopped || !checkId
+          ? undefined
+          : refreshAfterWrite(store, checkId, beforeWrite);
     } catch (error) {
       await handleFailure(action, error);
     }
   }
 
+  /** Is never given up, as the user no longer sees it, and holds up nothing. */
+  async function sendDiscard(id: string, madeBy: string | null) {
+    const isAnswered = await backend
+      .call('discardAction', { actionId: id, madeBy })
+      .then(() => true, finalRefusalIn);
+    if (isAnswered) {
+      dispatch(discardAnswered({ id }));
+    } else if (!isStopped) {
+      discardRetry = setTimeout(() => {
+        discardRetry = undefined;
+        sendWhatIsDue();
+      }, DISCARD_RETRY_MS);
+    }
+  }
+
+  function nextCall() {
+    const state = store.getState();
+    const discarded = state.outbox.discarded.find(
+      ({ userId }) => userId === selectUserId(state),
+    );
+    if (discarded && !discardRetry) {
+      return () => sendDiscard(discarded.id, discarded.userId);
+    }
+    const oldest = selectOwnActions(state).find(isWaiting);
+    return oldest?.state === 'queued' && oldest.dueAt <= Date.now()
+      ? () => attempt(oldest)
+      : null;
+  }
+
   function sendWhatIsDue() {
-    const oldest = selectOwnActions(store.getState()).find(isWaiting);
-    if (
-      isBusy ||
-      isStopped ||
-      oldest?.state !== 'queued' ||
-      oldest.dueAt > Date.now()
-    ) {
+    const call = !isBusy && !isStopped && nextCall();
+    if (!call) {
       return;
     }
     isBusy = true;
-    void attempt(oldest).finally(() => {
+    void call().finally(() => {
       isBusy = false;
       sendWhatIsDue();
     });
@@ -112,6 +139,7 @@ export function createSender(store: AppStore, backend: Backend) {
 
   function stop() {
     isStopped = true;
+    clearTimeout(discardRetry);
     cancelSync?.();
   }
 

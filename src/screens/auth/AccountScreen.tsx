@@ -12,6 +12,7 @@ import {
 } from '../../store/slices/sessionSlice';
 import type { ScreenProps } from '../../types/routes.types';
 import { OwnReports } from '../main/report/OwnReports';
+import { QueuedCards } from '../main/report/QueuedCard';
 import { AccountActions } from './account/AccountActions';
 import { LinkSignIn } from './account/LinkSignIn';
 import { ProfileHero, ProfileStanding } from './account/ProfileSummary';
@@ -58,6 +59,7 @@ export function AccountScreen({ navigation, route }: ScreenProps<'Account'>) {
           />
         }
       >
+        <QueuedCards />
         {link ? <LinkSignIn key={link} link={link} /> : <SignInForm />}
       </Page>
     );

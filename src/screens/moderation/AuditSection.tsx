@@ -10,6 +10,7 @@ import { Card } from '../../components/common/Card';
 import { Column } from '../../components/common/Layout';
 import { useAuditInfiniteQuery } from '../../store/slices/moderationData';
 import { dateTimeText } from '../../utils/formatting';
+import { changeText } from './changeText';
 import { PagedList } from './PagedList';
 
 function AuditCard({ event }: { event: AuditEvent }) {
@@ -32,6 +33,11 @@ function AuditCard({ event }: { event: AuditEvent }) {
           {t(`moderation.audit.actions.${action}`)}
         </AppText>
         {detail ? <AppText>{detail}</AppText> : null}
+        {event.changes?.map(change => (
+          <AppText key={change.field} variant="secondary">
+            {changeText(change)}
+          </AppText>
+        ))}
         <AppText variant="secondary" muted>
           {actor} · {dateTimeText(at)}
         </AppText>

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Chip } from '../../components/common/Chip';
 import { Column, layout, Row } from '../../components/common/Layout';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { useWaitingQuery } from '../../store/slices/moderationData';
 import { size, space } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/routes.types';
 import { AuditSection } from './AuditSection';
@@ -27,6 +28,30 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
   const { t } = useTranslation();
   const [shown, show] = useState<SectionName>('queue');
   const Section = SECTIONS[shown];
+  const { data, refetch } = useWaitingQuery();
+  const waiting: Partial<Record<SectionName, number>> = data ?? {};
+
+  function tabFor(name: SectionName) {
+    const title = t(`moderation.sections.${name}`);
+    const count = waiting[name];
+    return (
+      <Chip
+        key={name}
+        role="tab"
+        label={count ? `${title} ${count}` : title}
+        aria-label={title}
+        accessibilityHint={
+          count ? t('moderation.waiting', { count }) : undefined
+        }
+        selected={name === shown}
+        onPress={() => {
+          show(name);
+          void refetch();
+        }}
+      />
+    );
+  }
+
   return (
     <Column fill>
       <ScreenHeader title={t('moderation.title')} onBack={navigation.goBack} />
@@ -38,15 +63,7 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
             style={styles.scroller}
           >
             <Row role="tablist" style={styles.tabs}>
-              {(Object.keys(SECTIONS) as SectionName[]).map(name => (
-                <Chip
-                  key={name}
-                  role="tab"
-                  label={t(`moderation.sections.${name}`)}
-                  selected={name === shown}
-                  onPress={() => show(name)}
-                />
-              ))}
+              {(Object.keys(SECTIONS) as SectionName[]).map(tabFor)}
             </Row>
           </ScrollView>
           <Section />

@@ -1,28 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
+import { useStoreDispatch } from '../../hooks/useStore';
+import { reloadModeration } from '../../store/slices/moderationData';
 import type { ListPage } from '../../types/moderation.types';
 import { CardList, type CardListProps } from './CardList';
 import { LoadState, type Load } from './LoadState';
+
+interface Pages<Entry> extends Load {
+  currentData?: { pages: ListPage<Entry>[] };
+  hasNextPage: boolean;
+  fetchNextPage(): unknown;
+}
 
 interface Props<Entry> extends Pick<
   CardListProps<Entry>,
   'renderEntry' | 'blank' | 'header'
 > {
-  pages: Load & {
-    currentData?: { pages: ListPage<Entry>[] };
-    hasNextPage: boolean;
-    fetchNextPage(): unknown;
-  };
+  pages: Pages<Entry>;
 }
 
-export function PagedList<Entry extends { id: string }>({
-  pages,
-  blank,
-  ...list
-}: Props<Entry>) {
+export const entriesOf = <Entry,>({ currentData }: Pages<Entry>) =>
+  currentData?.pages.flatMap(page => page.entries) ?? [];
+
+export function NextPage({ pages }: { pages: Pages<unknown> }) {
   const { t } = useTranslation();
-  const entries = pages.currentData?.pages.flatMap(page => page.entries) ?? [];
-  const more = (
+  return (
     <LoadState of={pages}>
       {pages.hasNextPage && (
         <Button
@@ -33,13 +35,22 @@ export function PagedList<Entry extends { id: string }>({
       )}
     </LoadState>
   );
+}
+
+export function PagedList<Entry extends { id: string }>({
+  pages,
+  blank,
+  ...list
+}: Props<Entry>) {
+  const dispatch = useStoreDispatch();
+  const entries = entriesOf(pages);
   return (
     <CardList
       {...list}
       entries={entries}
       blank={<LoadState of={pages}>{blank}</LoadState>}
-      footer={entries.length > 0 ? more : null}
-      onRefresh={() => pages.refetch()}
+      footer={entries.length > 0 ? <NextPage pages={pages} /> : null}
+      onRefresh={() => dispatch(reloadModeration())}
     />
   );
 }

@@ -1,14 +1,38 @@
 import { useTranslation } from 'react-i18next';
+import { isLive } from '../../../domain/checks/liveness';
 import type { Check } from '../../../domain/records/check';
 import { Button } from '../../components/common/Button';
 import { layout, Row } from '../../components/common/Layout';
+import { toast } from '../../components/common/Toasts';
+import { useStoreValue } from '../../hooks/useStore';
+import { selectNow } from '../../store/selectors/timeSelectors';
 import { moderate } from '../../store/thunks/moderationThunks';
 import { DestructiveButton } from './DestructiveButton';
 import { useModeration } from './useModeration';
 
+/** For a flagged check or a live report; nothing for any other. */
 export function ReviewButtons({ check }: { check: Check }) {
   const { t } = useTranslation();
   const { act, busy } = useModeration();
+  const isLiveReport = useStoreValue(
+    state => check.type === 'mobile' && isLive(check, selectNow(state)),
+  );
+  if (!check.flagReason && !isLiveReport) {
+    return null;
+  }
+
+  // Keep does not always bring a check back, so the answer chooses the words.
+  function tell({ status }: Pick<Check, 'status'>) {
+    if (status === 'expired' || status === 'withdrawn') {
+      const reason = t(`moderation.queue.notRestored.${status}`);
+      toast('caution', t('moderation.queue.notRestored.title'), reason);
+    } else {
+      toast(
+        'good',
+        t(`moderation.queue.done.${status === 'removed' ? 'remove' : 'keep'}`),
+      );
+    }
+  }
   const review = (decision: 'keep' | 'remove') =>
     act(
       moderate('reviewReport', {
@@ -16,7 +40,7 @@ export function ReviewButtons({ check }: { check: Check }) {
         decision,
         seenFlag: check.flagReason,
       }),
-      t(`moderation.queue.done.${decision}`),
+      tell,
     );
   return (
     <Row wrap>

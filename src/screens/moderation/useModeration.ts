@@ -7,10 +7,14 @@ import { failureText } from '../../utils/failureText';
 /** Runs an action from a card. A toast tells the outcome, as the card may be gone by then. */
 export function useModeration() {
   const { send, busy } = useRequest();
-  const act = (action: Thunk<Promise<void>>, doneText?: string) =>
+  const act = <Answer>(
+    action: Thunk<Promise<Answer>>,
+    done?: string | ((answer: Answer) => void),
+  ) =>
     send(dispatch =>
       dispatch(action).then(
-        () => doneText && toast('good', doneText),
+        answer =>
+          typeof done === 'string' ? toast('good', done) : done?.(answer),
         error =>
           toast(
             error instanceof RefusalError ? 'caution' : 'danger',

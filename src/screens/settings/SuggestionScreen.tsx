@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spotterPayloads } from '../../../domain/contracts/spotterCalls';
+import { isWaiting, messageSchema } from '../../../domain/outbox/pendingAction';
 import { TEXT_LIMITS } from '../../../domain/records/fields';
+import { isBanned } from '../../../domain/records/profile';
 import { SUGGESTION_CATEGORIES } from '../../../domain/records/suggestion';
+import { ComplaintQuote } from '../../components/checks/ComplaintQuote';
 import { SwitchRow } from '../../components/common/ActionRow';
+import { Banner } from '../../components/common/Banner';
 import { BlankState } from '../../components/common/BlankState';
 import { Button } from '../../components/common/Button';
 import { Choice } from '../../components/common/Choice';
@@ -14,49 +16,59 @@ import { FormField } from '../../components/common/FormField';
 import { Page } from '../../components/common/Page';
 import { SubmitButton } from '../../components/common/SubmitButton';
 import { APP_VERSION } from '../../config/appVersion';
-import { useRequest } from '../../hooks/useRequest';
-import { suggestionSender } from '../../store/thunks/suggestionThunks';
+import { useStoreValue } from '../../hooks/useStore';
+import { selectNow } from '../../store/selectors/timeSelectors';
+import { selectProfile } from '../../store/slices/sessionSlice';
 import type { ScreenProps } from '../../types/routes.types';
 import { LeaveGuard } from '../LeaveGuard';
-
-const messageSchema = spotterPayloads.sendSuggestion.omit({ actionId: true });
+import { QueuedCard } from '../main/report/QueuedCard';
+import { useSuggestion } from './useSuggestion';
 
 export function SuggestionScreen({
   navigation,
   route,
 }: ScreenProps<'Suggestion'>) {
   const { t } = useTranslation();
-  const [sendSuggestion] = useState(suggestionSender);
-  const [isSent, setSent] = useState(false);
-  const { send, ...request } = useRequest();
+  const subject = route.params?.subject;
+  const isAppeal = useStoreValue(state => {
+    const profile = selectProfile(state);
+    return !!profile && isBanned(profile, selectNow(state));
+  });
+  const isComplaint = isAppeal || subject !== undefined;
+  const { send, action, hasArrived, ...request } = useSuggestion();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(messageSchema),
-    defaultValues: {
-      category: 'idea',
-      text: '',
-      appVersion: APP_VERSION,
-      ...route.params,
-    },
+    defaultValues: { category: 'idea', text: '', appVersion: APP_VERSION },
   });
   const { field: category } = useController({ control, name: 'category' });
   const { field: version } = useController({ control, name: 'appVersion' });
-  const submit = handleSubmit(async message =>
-    setSent(await send(sendSuggestion(message))),
+  const submit = handleSubmit(message =>
+    send(
+      isComplaint ? { ...message, category: 'complaint', subject } : message,
+    ),
   );
-  const frame = { title: t('suggestion.title'), onBack: navigation.goBack };
+  const kind = subject ? 'categories.complaint' : 'title';
+  const frame = {
+    title: t(isAppeal ? 'report.contribution.appeal' : `suggestion.${kind}`),
+    onBack: navigation.goBack,
+  };
 
-  if (isSent) {
+  // Discarding one that is held up leads back to the form, with its text.
+  if (hasArrived || (action && !request.busy)) {
     return (
       <Page
         {...frame}
         footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
       >
-        <BlankState
-          icon="favorite"
-          accent="good"
-          title={t('suggestion.thanks.title')}
-          text={t('suggestion.thanks.text')}
-        />
+        {(!action || isWaiting(action)) && (
+          <BlankState
+            icon="favorite"
+            accent="good"
+            title={t('suggestion.thanks.title')}
+            text={t(`suggestion.thanks.${action ? 'queued' : 'text'}`)}
+          />
+        )}
+        {action && <QueuedCard action={action} />}
       </Page>
     );
   }
@@ -71,18 +83,24 @@ export function SuggestionScreen({
         />
       }
     >
-      <Choice
-        label={t('suggestion.category')}
-        options={SUGGESTION_CATEGORIES}
-        value={category.value}
-        labelOf={option => t(`suggestion.categories.${option}`)}
-        onChange={category.onChange}
-      />
+      {isAppeal && <Banner accent="info" text={t('suggestion.appeal.rule')} />}
+      {subject && <ComplaintQuote {...subject} />}
+      {!isComplaint && (
+        <Choice
+          label={t('suggestion.category')}
+          options={SUGGESTION_CATEGORIES}
+          value={category.value}
+          labelOf={option => t(`suggestion.categories.${option}`)}
+          onChange={category.onChange}
+        />
+      )}
       <FormField
         control={control}
         name="text"
         label={t('suggestion.text')}
-        placeholder={t('suggestion.placeholder')}
+        placeholder={t(
+          `suggestion.${isComplaint ? 'complaintPlaceholder' : 'placeholder'}`,
+        )}
         invalidText={t('suggestion.rule', TEXT_LIMITS.suggestion)}
         countUpTo={TEXT_LIMITS.suggestion.max}
         multiline
@@ -94,7 +112,9 @@ export function SuggestionScreen({
         value={Boolean(version.value)}
         onChange={isOn => version.onChange(isOn ? APP_VERSION : '')}
       />
-      <LeaveGuard hasUnsavedInput={Boolean(formState.dirtyFields.text)} />
+      <LeaveGuard
+        hasUnsavedInput={!action && Boolean(formState.dirtyFields.text)}
+      />
     </Page>
   );
 }

@@ -20,6 +20,14 @@ function fromJson(text: unknown): unknown {
   }
 }
 
+/** Whether `parsed` holds all of `stored`. It may add a later format's defaults. */
+const isKept = (stored: unknown, parsed: unknown): boolean =>
+  typeof stored === 'object' && stored !== null
+    ? Object.entries(stored).every(([name, value]) =>
+        isKept(value, (parsed as Record<string, unknown> | null)?.[name]),
+      )
+    : stored === parsed;
+
 /** Gives what is whole. Damaged text is first copied to a key that no save touches. */
 async function readFields(
   storage: KeyValueStorage,
@@ -37,7 +45,7 @@ async function readFields(
   );
   if (
     !texts ||
-    names.some(name => JSON.stringify(fields[name]) !== texts[name])
+    names.some(name => !isKept(fromJson(texts[name]), fields[name]))
   ) {
     await storage.setItem(`${key}:damaged`, text);
   }

@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { isLive } from '../../../domain/checks/liveness';
+import { hidingTextBy } from '../../../domain/checks/words';
 import { inProvinces } from '../../../domain/lists/filters';
 import type { Check } from '../../../domain/records/check';
 import type { StoreState } from '../store.types';
@@ -38,12 +39,7 @@ export const selectCheck = createSelector(
 export const withoutHiddenText = (
   mobile: readonly Check[],
   hiddenIds: string[],
-) =>
-  mobile.map(check =>
-    check.reporterId && hiddenIds.includes(check.reporterId)
-      ? { ...check, direction: '' }
-      : check,
-  );
+) => mobile.map(check => hidingTextBy(check, hiddenIds));
 
 /** Live mobile checks, without the words of reporters that the user has hidden. */
 export const selectShownMobile = createSelector(

@@ -1,16 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { metresToCheck } from '../../../domain/checks/placement';
 import type { Point } from '../../../domain/geo/sphere';
 import { movedBy } from '../../../domain/outbox/clockChange';
 import {
+  hasDone,
+  messageObstacle,
   reportObstacle,
   voteObstacle,
   type SpotterState,
   type VoteDraft,
 } from '../../../domain/outbox/obstacles';
 import {
-  contributionOf,
   isUnsent,
+  isVote,
   isWaiting,
   type Contribution,
   type PendingAction,
@@ -23,12 +24,13 @@ import {
   selectProfile,
 } from '../slices/sessionSlice';
 import type { StoreState } from '../store.types';
+import { selectCheck } from './checkSelectors';
 import { selectIsMocked, selectMotion } from './driveSelectors';
 import { selectClockOffsetMs, selectNow } from './timeSelectors';
 
 export interface VoteRequest extends Pick<VoteDraft, 'check' | 'kind'> {
-  /** Where the user first tapped, if they had to sign in since. */
-  heldAt?: Point | null;
+  /** Where and when the user tapped, if they have had to sign in since. */
+  tap?: { position: Point; at: number };
 }
 
 export const selectUserId = (state: StoreState) =>
@@ -37,10 +39,10 @@ export const selectUserId = (state: StoreState) =>
 export const selectAction = ({ outbox }: StoreState, id: string) =>
   outbox.actions.find(action => action.id === id);
 
-/** The signed-in user's, oldest first. */
+/** The signed-in user's and those that are nobody's, oldest first. */
 export const selectOwnActions = createSelector(
   [(state: StoreState) => state.outbox.actions, selectUserId],
-  (actions, id) => actions.filter(({ userId }) => userId === id),
+  (actions, id) => actions.filter(({ userId }) => userId === id || !userId),
 );
 
 export const selectOwnReceipts = createSelector(
@@ -68,42 +70,40 @@ export function selectShownState(
   return outbox.unsavedIds.includes(id) ? 'unsaved' : 'pending';
 }
 
+/** Nothing has held it up so far. */
+export const selectIsOnItsWay = (state: StoreState, action: PendingAction) =>
+  state.phone.online && isWaiting(action) && action.attempts === 0;
+
 /** The shown states, but for actions that are simply on their way. */
 export const selectDelayedStates = (state: StoreState) =>
   selectOwnActions(state)
-    .filter(
-      action =>
-        !(state.phone.online && isWaiting(action) && action.attempts === 0),
-    )
+    .filter(action => !selectIsOnItsWay(state, action))
     .map(action => selectShownState(state, action));
 
 export const selectActionsOnCheck = createSelector(
   [selectOwnActions, (_state, checkId: string) => checkId],
   (actions, checkId) =>
     actions.filter(
-      action => action.kind !== 'report' && action.payload.checkId === checkId,
+      action => isVote(action) && action.payload.checkId === checkId,
     ),
 );
 
 /** Whether it has arrived or is still on its way. */
-export const selectHasDone = (
+export function selectHasDone(
   state: StoreState,
   contribution: Contribution,
-  id: string,
-) =>
-  selectOwnReceipts(state).some(
-    ({ kind, checkId }) => kind === contribution && checkId === id,
-  ) ||
-  selectActionsOnCheck(state, id).some(
-    action => isUnsent(action) && contributionOf(action) === contribution,
-  );
+  checkId: string,
+): boolean {
+  const check = selectCheck(state, checkId);
+  return !!check && hasDone(selectSpotterState(state), contribution, check);
+}
 
 export function selectMayWithdraw(state: StoreState, check: Check): boolean {
   const userId = selectUserId(state);
   return (
     userId !== null &&
     mayWithdraw(check, userId, selectNow(state)) &&
-    !selectHasDone(state, 'withdrawal', check.id)
+    !hasDone(selectSpotterState(state), 'withdrawal', check)
   );
 }
 
@@ -120,22 +120,16 @@ const selectSpotterState = (state: StoreState): SpotterState => ({
   now: selectNow(state),
 });
 
-export function selectVotePosition(
-  state: StoreState,
-  { check, heldAt = null }: VoteRequest,
-): Point | null {
-  const current = selectMotion(state) ?? heldAt;
-  const wasNearer =
-    heldAt &&
-    current &&
-    metresToCheck(heldAt, check) < metresToCheck(current, check);
-  return wasNearer ? heldAt : current;
-}
+export const selectVotePosition = (state: StoreState, { tap }: VoteRequest) =>
+  tap?.position ?? selectMotion(state);
 
-// Each obstacle is a new object: in React, select these two with `shallowEqual`.
+// Each obstacle is a new object: in React, select these with `shallowEqual`.
 
 export const selectReportObstacle = (state: StoreState) =>
   reportObstacle(selectSpotterState(state));
+
+export const selectMessageObstacle = (state: StoreState, isAppeal: boolean) =>
+  messageObstacle(selectSpotterState(state), isAppeal);
 
 export const selectVoteObstacle = (state: StoreState, request: VoteRequest) =>
   voteObstacle(selectSpotterState(state), {

@@ -3,6 +3,7 @@ import type { AuditEvent } from '../../../domain/records/auditEvent';
 import type { Check } from '../../../domain/records/check';
 import type { Profile } from '../../../domain/records/profile';
 import type { Suggestion } from '../../../domain/records/suggestion';
+import type { Vote } from '../../../domain/records/vote';
 import type { PastReport } from '../../types/backend.types';
 import type {
   Bookmark,
@@ -10,6 +11,8 @@ import type {
   ListPage,
   ModerationReads,
   UserGroup,
+  VoteFilter,
+  WaitingCounts,
 } from '../../types/moderation.types';
 import { serverData } from './serverData';
 
@@ -50,6 +53,17 @@ const moderationData = serverData
           reads.suggestions(filter, after),
         ),
         audit: paged<AuditEvent>((reads, after) => reads.auditEvents(after)),
+        votes: paged<Vote, VoteFilter>((reads, after, filter) =>
+          reads.votes(filter, after),
+        ),
+        waiting: build.query<WaitingCounts, void>({
+          providesTags,
+          query: () => backend => backend.moderation.waiting(),
+        }),
+        wholeCheck: build.query<Check | null, string>({
+          providesTags,
+          query: checkId => backend => backend.moderation.check(checkId),
+        }),
         userProfile: build.query<Profile | null, string>({
           providesTags,
           query: userId => backend => backend.moderation.profile(userId),
@@ -59,8 +73,8 @@ const moderationData = serverData
           query: userId => backend =>
             backend.reportHistory(userId, HISTORY_LENGTH),
         }),
-        userSearch: build.query<{ users: FoundUser[] }, string>({
-          providesTags,
+        // Each look-up is audited, so it is neither cached nor repeated unasked.
+        userSearch: build.mutation<{ users: FoundUser[] }, string>({
           query: query => backend => backend.call('lookUpUsers', { query }),
         }),
       };
@@ -72,9 +86,12 @@ export const {
   useUsersInfiniteQuery,
   useInboxInfiniteQuery,
   useAuditInfiniteQuery,
+  useVotesInfiniteQuery,
+  useWaitingQuery,
+  useWholeCheckQuery,
   useUserProfileQuery,
   useUserReportsQuery,
-  useUserSearchQuery,
+  useUserSearchMutation,
 } = moderationData;
 
 export const reloadModeration = () =>

@@ -15,9 +15,10 @@ import {
   type QueueClock,
 } from '../../../domain/outbox/clockChange';
 import {
-  contributionOf,
   isUnsent,
+  mayBePublic,
   pendingActionSchema,
+  receiptOf,
   receiptSchema,
   type Contribution,
   type PendingAction,
@@ -45,6 +46,8 @@ const storedSchema = z.object({
   /** Oldest first, of every account that has used this phone. */
   actions: wholeEntries(pendingActionSchema),
   receipts: wholeEntries(receiptSchema),
+  /** Discarded actions that the server may have, and has yet to take back. */
+  discarded: wholeEntries(receiptSchema.pick({ id: true, userId: true })),
   /** The clock when the above were last looked at. */
   seenAt: z.number().catch(0),
 });
@@ -138,21 +141,14 @@ export const outboxSlice = createSlice({
         }
       }
     },
-    actionAccepted: onAction<{
-      checkId: string;
-      now: number;
-    }>((state, action, { checkId, now }) => {
-      const { id, userId } = action;
-      const receipt = {
-        id,
-        userId,
-        kind: contributionOf(action),
-        checkId,
-        at: now,
-      };
-      forget(state, id);
-      state.receipts = [...state.receipts, receipt].slice(-RECEIPTS_KEPT);
-    }),
+    actionAccepted: onAction<{ checkId: string | null }>(
+      (state, action, { checkId }) => {
+        forget(state, action.id);
+        state.receipts = [...state.receipts, receiptOf(action, checkId)].slice(
+          -RECEIPTS_KEPT,
+        );
+      },
+    ),
     actionRefused: onAction<{ refusal: Refusal }>(
       (state, action, { refusal }) => {
         action.state = 'refused';
@@ -168,11 +164,21 @@ export const outboxSlice = createSlice({
         Object.assign(action, unattempted(now));
       }
     }),
-    actionDiscarded: onAction((state, { id }) => forget(state, id)),
+    actionDiscarded: onAction((state, action) => {
+      forget(state, action.id);
+      if (mayBePublic(action)) {
+        state.discarded.push({ id: action.id, userId: action.userId });
+      }
+    }),
+    discardAnswered(state, { payload }: PayloadAction<{ id: string }>) {
+      state.discarded = state.discarded.filter(({ id }) => id !== payload.id);
+    },
     accountErased(state, { payload: erasedId }: PayloadAction<string | null>) {
-      const isOthers = ({ userId }: { userId: string }) => userId !== erasedId;
+      const isOthers = ({ userId }: { userId: string | null }) =>
+        userId !== erasedId;
       state.actions = state.actions.filter(isOthers);
       state.receipts = state.receipts.filter(isOthers);
+      state.discarded = state.discarded.filter(isOthers);
     },
   },
   extraReducers: builder =>
@@ -184,6 +190,7 @@ export const outboxSlice = createSlice({
       const { actions, receipts } = movedBy(changeMs, payload);
       state.actions = [...actions, ...state.actions];
       state.receipts = [...receipts, ...state.receipts];
+      state.discarded = [...payload.discarded, ...state.discarded];
     }),
 });
 
@@ -200,10 +207,11 @@ export const {
   actionRefused,
   actionRetried,
   actionDiscarded,
+  discardAnswered,
   accountErased,
 } = outboxSlice.actions;
 
-/** What became of a report or vote, which the user should be told. */
+/** What became of an action, which the user should be told. */
 export const outcomeReached = createAction<OutboxEvent>(
   'outbox/outcomeReached',
 );

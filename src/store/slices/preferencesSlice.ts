@@ -6,6 +6,7 @@ import {
 } from '../../../domain/preferences/preferences';
 import type { KeyValueStorage } from '../../types/device.types';
 import { persisted } from '../persistence/persisted';
+import { accountChanged } from './sessionSlice';
 
 const preferencesSlice = createSlice({
   name: 'preferences',
@@ -18,6 +19,13 @@ const preferencesSlice = createSlice({
       Object.assign(state, payload);
     },
   },
+  extraReducers: builder =>
+    // Where one user has driven is not for the next to see.
+    builder.addCase(accountChanged, (state, { payload: user }) => {
+      if (!user && state.recentRoads.length > 0) {
+        state.recentRoads = [];
+      }
+    }),
 });
 
 export const { preferencesChanged } = preferencesSlice.actions;

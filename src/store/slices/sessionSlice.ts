@@ -9,7 +9,7 @@ const storedSchema = z.object({
   profile: profileSchema.nullable().catch(null),
   /** Where this phone last had a sign-in link sent. */
   linkEmail: z.string().nullable().catch(null),
-  /** Typed at sign-up, and kept until the profile exists. */
+  /** Typed at sign-up or in a rename, and kept until `openProfile` has had it. */
   chosenName: z.string().nullable().catch(null),
 });
 
@@ -42,6 +42,9 @@ const sessionSlice = createSlice({
       if (hasJustSignedIn) {
         state.openedLink = null;
         state.linkEmail = null;
+      }
+      if (state.account && !account) {
+        state.chosenName = null;
       }
       state.isKnown = true;
       state.account = account;

@@ -27,8 +27,11 @@ export const signUp =
 
 export const signIn =
   (credentials: Credentials): Request =>
-  (_dispatch, _getState, { backend }) =>
-    backend.accounts.signIn(credentials);
+  (dispatch, _getState, { backend }) => {
+    // One may be left from asking for a link.
+    dispatch(sessionChanged({ chosenName: null }));
+    return backend.accounts.signIn(credentials);
+  };
 
 export const mailPasswordReset =
   (email: string): Request =>
@@ -36,26 +39,31 @@ export const mailPasswordReset =
     backend.accounts.mailPasswordReset(email, currentLanguage());
 
 export const mailSignInLink =
-  (email: string): Request =>
+  (email: string, chosenName: string | null): Request =>
   (dispatch, _getState, { backend }) => {
-    dispatch(sessionChanged({ linkEmail: email }));
+    dispatch(sessionChanged({ linkEmail: email, chosenName }));
     return backend.accounts.mailSignInLink(email, currentLanguage());
   };
 
 export const signInByLink =
   (email: string, link: string): Request =>
-  (_dispatch, _getState, { backend }) =>
-    backend.accounts.signInByLink(email, link);
+  (dispatch, getState, { backend }) => {
+    if (email !== getState().session.linkEmail) {
+      dispatch(sessionChanged({ chosenName: null }));
+    }
+    return backend.accounts.signInByLink(email, link);
+  };
 
 export const rename =
   (profile: Profile, displayName: string): Request =>
-  async (_dispatch, _getState, { backend }) => {
+  async (dispatch, _getState, { backend }) => {
     // The security rules refuse this too, but cannot say why.
     const ban = banRefusal(profile, Date.now());
     if (ban) {
       throw new RefusalError(ban);
     }
     await backend.accounts.rename(profile.id, displayName);
+    dispatch(sessionChanged({ chosenName: displayName }));
   };
 
 export const signOut =

@@ -47,18 +47,18 @@ const answerTap =
   };
 
 export interface QueueTiming {
-  /** When the user saw it, if they have filled in a form since. */
+  /** When the user saw it, if they have filled in a form or signed in since. */
   tappedAt?: number;
   /** How long it can be undone. */
   holdMs?: number;
 }
 
-/** Waits for the disk, never for the network. */
+/** Answers with the action's id. Waits for the disk, never for the network. */
 export const enqueue =
   (
     content: ActionContent,
     { tappedAt = Infinity, holdMs }: QueueTiming = {},
-  ): Thunk<Promise<void>> =>
+  ): Thunk<Promise<string>> =>
   async (dispatch, getState, { device }) => {
     const now = dispatch(readClock());
     const action = pendingActionSchema.parse({
@@ -67,11 +67,13 @@ export const enqueue =
       id: device.newId(),
       userId: selectUserId(getState()),
       createdAt: Math.min(tappedAt, now),
+      draftingMs: Math.max(0, now - tappedAt),
       refusal: null,
     });
     dispatch(actionQueued(action));
     await dispatch(saveQueue());
     dispatch(answerTap(action.id));
+    return action.id;
   };
 
 export const retryAction =

@@ -87,7 +87,12 @@ export const castVote =
         lat: position.lat,
         lng: position.lng,
       };
-      await dispatch(enqueue({ kind, payload, isWithdrawal, subject: check }));
+      await dispatch(
+        enqueue(
+          { kind, payload, isWithdrawal, subject: check },
+          { tappedAt: request.tap?.at },
+        ),
+      );
     }
     return obstacle;
   };

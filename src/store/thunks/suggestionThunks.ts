@@ -1,16 +1,22 @@
-import type { CallInput } from '../../../domain/contracts/callables';
+import { isAppeal } from '../../../domain/moderation/complaints';
+import type { Obstacle } from '../../../domain/outbox/obstacles';
+import type { Message } from '../../../domain/outbox/pendingAction';
+import { selectMessageObstacle } from '../selectors/outboxSelectors';
+import { selectNow } from '../selectors/timeSelectors';
+import { selectProfile } from '../slices/sessionSlice';
 import type { Thunk } from '../store.types';
+import { enqueue } from './queueThunks';
 
-type Message = Omit<CallInput<'sendSuggestion'>, 'actionId'>;
-
-/** Sending the same message again reuses its id, so a lost answer doubles nothing. */
-export function suggestionSender() {
-  const actionIds = new Map<string, string>();
-  return (message: Message): Thunk<Promise<null>> =>
-    (_dispatch, _getState, { backend, device }) => {
-      const content = JSON.stringify(message);
-      const actionId = actionIds.get(content) ?? device.newId();
-      actionIds.set(content, actionId);
-      return backend.call('sendSuggestion', { ...message, actionId });
-    };
-}
+/** Answers with the queued action's id, or with what stood in the way. */
+export const queueSuggestion =
+  (payload: Message): Thunk<Promise<string | Obstacle>> =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const profile = selectProfile(state);
+    const appeals =
+      !!profile && isAppeal(payload.category, profile, selectNow(state));
+    return (
+      selectMessageObstacle(state, appeals) ??
+      dispatch(enqueue({ kind: 'suggestion', payload, isAppeal: appeals }))
+    );
+  };

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { startHeadlessApp } from '../../../dev/automation/headlessApp';
 import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
+import { isClosedReport } from '../../../domain/checks/words';
 import { storedCameras } from '../../../server/cameras/catalogue';
+import { readCheck } from '../../../server/checks/storedCheck';
+import { migrate } from '../../../server/migrations/migrate';
 import * as collections from '../../../server/store/collections';
 import { auth, db } from '../../../server/store/firebase';
+import { withKey } from '../../../server/store/hashedId';
 import { sessionLoop } from '../../../src/runtime/sessionLoop';
 import { selectUnsentCount } from '../../../src/store/selectors/outboxSelectors';
 import { resetEmulators } from '../../emulator/clearEmulators';
@@ -13,16 +17,7 @@ import { createSignIn } from '../../emulator/testUsers';
 import firestore from '../../formats/1/firestore.json';
 import phone from '../../formats/1/phone.json';
 import { aCamera } from '../../support/checks';
-
-const mapValues = (object, change) =>
-  Object.fromEntries(
-    Object.entries(object).map(([key, value]) => [key, change(value)]),
-  );
-
-const withTimes = (fields, read) =>
-  mapValues(fields, value =>
-    value?.timestamp ? read(value.timestamp) : value,
-  );
+import { mapValues, storeDocuments, withTimes } from './format1';
 
 const byId = records => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
 
@@ -64,13 +59,6 @@ async function startFromStorage(options) {
   });
   return disk;
 }
-
-const storeDocuments = () =>
-  Promise.all(
-    Object.entries(firestore).map(([path, fields]) =>
-      db.doc(path).set(withTimes(fields, time => new Date(time))),
-    ),
-  );
 
 beforeEach(() => resetEmulators(storeDocuments));
 afterEach(async () => {
@@ -114,8 +102,10 @@ describe("the phone's storage at format version 1", () => {
   });
 });
 
-describe('Firestore at format version 1', () => {
-  function asTheServerReads(path) {
+describe('Firestore at format version 1, once migrated,', () => {
+  beforeEach(() => migrate());
+
+  async function asTheServerReads(path) {
     const [name, id, part, partId] = path.split('/');
     if (part) {
       return collections[`${part}Of`](id).doc(partId);
@@ -125,14 +115,19 @@ describe('Firestore at format version 1', () => {
         ? collections.mobileCounter
         : collections.cameraCounter;
     }
+    if (name === 'keptBans') {
+      return collections.formerAccounts.doc(await withKey(id));
+    }
     const isCamera = name === 'checks' && firestore[path].type !== 'mobile';
     return (isCamera ? storedCameras : collections[name]).doc(id);
   }
 
   test('opens on the server with every field of every document', async () => {
     for (const [path, fields] of Object.entries(firestore)) {
-      const read = await asTheServerReads(path).get();
-      expect(read.data()).toMatchObject(withTimes(fields, Date.parse));
+      const read = isClosedReport(fields)
+        ? (await readCheck(fields.id)).check
+        : (await (await asTheServerReads(path)).get()).data();
+      expect(read).toMatchObject(withTimes(fields, Date.parse));
     }
   });
 
@@ -144,7 +139,11 @@ describe('Firestore at format version 1', () => {
     const { checks, moderation, reportHistory } = app.backend;
     const lists = {
       checks: [
-        ...(await checks.changedAfter(0, 'mobile')),
+        ...(await Promise.all(
+          (await checks.changedAfter(0, 'mobile')).map(({ id }) =>
+            moderation.check(id),
+          ),
+        )),
         ...(await checks.changedAfter(0, 'cameras')),
       ],
       users: (await moderation.users('newest', null)).entries,
@@ -153,7 +152,13 @@ describe('Firestore at format version 1', () => {
     };
 
     for (const [collection, entries] of Object.entries(lists)) {
-      expect(recordsIn(collection)).toMatchObject(byId(entries));
+      const shown = byId(entries);
+      // Each also has fields of its own: the server's, and later formats' defaults.
+      const stored = recordsIn(collection).map((record, index) => ({
+        ...shown[index],
+        ...record,
+      }));
+      expect(stored).toMatchObject(shown);
     }
     expect(await reportHistory(OWNER_ID, 20)).toMatchObject([
       { check: { direction: 'Den Bosch' } },

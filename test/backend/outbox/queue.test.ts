@@ -1,7 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { startHeadlessApp } from '../../../dev/automation/headlessApp';
 import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
-import { checks, users, votes } from '../../../server/store/collections';
+import {
+  checks,
+  suggestions,
+  users,
+  votes,
+} from '../../../server/store/collections';
 import { db } from '../../../server/store/firebase';
 import { outboxLoop } from '../../../src/runtime/outbox/outboxLoop';
 import { phoneLoop } from '../../../src/runtime/phoneLoop';
@@ -10,15 +16,26 @@ import {
   selectUnsentCount,
 } from '../../../src/store/selectors/outboxSelectors';
 import { accountChanged } from '../../../src/store/slices/sessionSlice';
-import { deleteAccount } from '../../../src/store/thunks/accountThunks';
+import {
+  deleteAccount,
+  rename,
+  signOut,
+  signUp,
+} from '../../../src/store/thunks/accountThunks';
+import { discardAction } from '../../../src/store/thunks/queueThunks';
 import { castVote, queueReport } from '../../../src/store/thunks/spotterThunks';
+import { queueSuggestion } from '../../../src/store/thunks/suggestionThunks';
 import { resetEmulators } from '../../emulator/clearEmulators';
 import { closeClients } from '../../emulator/clients';
 import { createTestUser } from '../../emulator/testUsers';
 import { aCamera, ON_THE_A2 } from '../../support/checks';
 
 const REPORT = queueReport({ ...ON_THE_A2, direction: 'Eindhoven' });
-const VOTE = castVote({ check: aCamera(), kind: 'gone', heldAt: ON_THE_A2 });
+const VOTE = castVote({
+  check: aCamera(),
+  kind: 'gone',
+  tap: { position: ON_THE_A2 },
+});
 
 let user;
 let apps;
@@ -167,4 +184,82 @@ test('deleting the account drops what it had not sent', async () => {
   await app.store.dispatch(deleteAccount());
 
   expect(app.store.getState().outbox.actions).toEqual([]);
+});
+
+test('a report whose answer was lost is withdrawn when it is discarded, also offline', async () => {
+  const app = await start();
+  const written = new Promise(resolve =>
+    replaceNextAnswer(app, () => new Promise(() => resolve())),
+  );
+  await app.store.dispatch(REPORT);
+  await written;
+  app.hardware.set({ online: false });
+  await app.store.dispatch(discardAction(leftIn(app)[0].id));
+  expect(await reports()).toMatchObject([{ status: 'active' }]);
+
+  const restarted = await start({ disk: new Map(app.disk) });
+  await restarted.until(state => state.outbox.discarded.length === 0);
+  expect(await reports()).toMatchObject([{ status: 'withdrawn' }]);
+});
+
+test('a message written offline and signed out survives a restart, and stays anonymous', async () => {
+  const app = await start({ online: false, user: undefined });
+  await app.store.dispatch(
+    queueSuggestion({ category: 'idea', text: 'Written in a tunnel' }),
+  );
+  await drained(await start({ disk: new Map(app.disk) }));
+
+  expect(
+    (await suggestions.get()).docs.map(found => found.data()),
+  ).toMatchObject([{ text: 'Written in a tunnel', userId: null }]);
+});
+
+describe('a report carries the name', () => {
+  test('that was typed at sign-up, even if it overtakes the profile', async () => {
+    const app = await start({ user: undefined });
+    const { call } = app.backend;
+    jest
+      .spyOn(app.backend, 'call')
+      .mockImplementation((name, input) =>
+        name === 'openProfile' ? new Promise(() => {}) : call(name, input),
+      );
+    await app.store.dispatch(
+      signUp({
+        email: 'eva@example.com',
+        password: randomUUID(),
+        displayName: 'Eva',
+      }),
+    );
+    await app.until(state => state.session.account);
+    await app.store.dispatch(REPORT);
+    await drained(app);
+
+    expect(await reports()).toMatchObject([{ reporterName: 'Eva' }]);
+  });
+
+  test('that its reporter has changed to', async () => {
+    const app = await start();
+    await app.store.dispatch(REPORT);
+    await drained(app);
+    await app.until(state => state.session.profile);
+    await app.store.dispatch(
+      rename(app.store.getState().session.profile, 'Eva'),
+    );
+    await app.until(state => !state.session.chosenName);
+
+    expect(await reports()).toMatchObject([{ reporterName: 'Eva' }]);
+  });
+});
+
+test.each([
+  ['signs out', signOut],
+  ['deletes the account', deleteAccount],
+])('the recent roads are forgotten when their user %s', async (_, leave) => {
+  const app = await start({ online: false });
+  const recentRoads = () => app.store.getState().preferences.recentRoads;
+  await app.store.dispatch(queueReport({ ...ON_THE_A2, roadNumber: 'A2' }));
+  expect(recentRoads()).toEqual(['A2']);
+  await app.store.dispatch(leave());
+  await app.until(state => !state.session.account);
+  expect(recentRoads()).toEqual([]);
 });

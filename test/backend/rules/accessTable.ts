@@ -3,6 +3,7 @@ import {
   deleteDoc,
   deleteField,
   doc,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   query,
@@ -39,6 +40,7 @@ const READERS = {
   'checks/one': EVERYONE,
   'packs/roads': EVERYONE,
   'packs/roads/parts/one': EVERYONE,
+  'closedChecks/one': PRIVATE,
   'users/owner': PRIVATE,
   'users/owner/reports/one': PRIVATE,
   'votes/one': PRIVATE,
@@ -47,7 +49,8 @@ const READERS = {
   'users/owner/receipts/one': [],
   'counters/mobile': [],
   'addressLimits/one': [],
-  'keptBans/one': [],
+  'formerAccounts/one': [],
+  'secrets/addressKey': [],
   'unknown/one': [],
 };
 
@@ -87,7 +90,9 @@ const OPERATIONS = {
 };
 
 function allowedTo(operation, path) {
-  const holdsOtherPeoples = ['users', 'votes'].includes(parentOf(path));
+  const holdsOtherPeoples = ['closedChecks', 'users', 'votes'].includes(
+    parentOf(path),
+  );
   const listers = path.startsWith('packs/') ? [] : READERS[path];
   return (
     {
@@ -124,10 +129,12 @@ const changesOwn = (actor, what, isAllowed, changes) =>
   );
 const renames = (what, isAllowed, displayName) =>
   changesOwn('owner', what, isAllowed, { displayName });
-const listsOwnersVotes = db =>
-  getDocsFromServer(
-    query(collection(db, 'votes'), where('userId', '==', 'owner')),
-  );
+const listing = (name, field, value) => db =>
+  getDocsFromServer(query(collection(db, name), where(field, '==', value)));
+const listsOwnersVotes = listing('votes', 'userId', 'owner');
+const listsOwnersTrail = listing('closedChecks', 'reporterId', 'owner');
+const listsVoters = listing('votes', 'checkId', 'one');
+const countsInbox = db => getCountFromServer(collection(db, 'suggestions'));
 
 export const ACCESS_TABLE = [
   ...grid,
@@ -138,6 +145,7 @@ export const ACCESS_TABLE = [
   }),
   changesOwn('owner', 'raise trust', false, { trustScore: 100 }),
   changesOwn('owner', 'set a paid flag', false, { isPremium: true }),
+  changesOwn('owner', 'dismiss a flag', false, { flaggedAt: null }),
   changesOwn('owner', 'reset the limits', false, { recent: {} }),
   changesOwn('owner', 'drop the ban field', false, {
     bannedUntil: deleteField(),
@@ -168,4 +176,14 @@ export const ACCESS_TABLE = [
   ),
   row('owner', "list the owner's votes", true, listsOwnersVotes),
   row('other', "list the owner's votes", false, listsOwnersVotes),
+  ...EVERYONE.flatMap(actor => [
+    row(
+      actor,
+      "list the owner's closed reports",
+      PRIVATE.includes(actor),
+      listsOwnersTrail,
+    ),
+    row(actor, "list a check's voters", actor === 'moderator', listsVoters),
+    row(actor, 'count the inbox', actor === 'moderator', countsInbox),
+  ]),
 ];

@@ -67,6 +67,7 @@ describe('the table notices a loosened rule', () => {
   const PUBLIC = { 'match /checks/{checkId}': 'checks/one', ...PACKS };
   const MATCHES = {
     ...PUBLIC,
+    'match /closedChecks/{checkId}': 'closedChecks/one',
     'match /users/{userId}': 'users/owner',
     'match /users/{reporterId}/reports/{reportId}': 'users/owner/reports/one',
     'match /votes/{voteId}': 'votes/one',
@@ -117,7 +118,7 @@ describe('the table notices a loosened rule', () => {
     [
       'match /checks/{checkId}',
       'match /{any}/{id}',
-      'signedOut: get keptBans/one',
+      'signedOut: get secrets/addressKey',
     ],
     ...Object.entries(MATCHES).map(([match, path]) =>
       opening(match, 'write', `owner: delete ${path}`),

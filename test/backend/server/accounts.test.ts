@@ -32,9 +32,7 @@ describe('a profile', () => {
   test('is made at the first call, with a name that is not from the address', async () => {
     const user = await createSignIn('private@example.com');
     await report(user);
-    expect(
-      await call(user, 'openProfile', { displayName: 'Too late' }),
-    ).toEqual({
+    expect(await call(user, 'openProfile', {})).toEqual({
       id: user.uid,
       displayName: expect.stringMatching(/^Spotter \w{4}$/),
       role: 'user',
@@ -44,6 +42,15 @@ describe('a profile', () => {
       bannedUntil: null,
       banReason: null,
     });
+  });
+
+  test('takes a name that arrives after the first report, but no second one', async () => {
+    const user = await createSignIn();
+    const { checkId } = await report(user);
+    await call(user, 'openProfile', { displayName: 'Eva' });
+    await call(user, 'openProfile', { displayName: 'Another' });
+    expect((await profileOf(user)).displayName).toBe('Eva');
+    expect((await checkOf(checkId)).reporterName).toBe('Eva');
   });
 
   test('takes a chosen name, and nothing else that the caller sends', async () => {
@@ -94,19 +101,18 @@ describe('deleting an account', () => {
     expect(await outcome(call(user, 'openProfile', {}))).toBe('accountDeleted');
     expect(await outcome(report(user))).toBe('accountDeleted');
     expect(await outcome(suggest(user))).toBe('accountDeleted');
-    expect(await everything()).toEqual({});
+    expect(Object.keys(await everything())).toEqual(['secrets/addressKey']);
   });
 
   test('stops a report that was already under way', async () => {
     const user = await aSpotter();
     beforeNextWrite(() => call(user, 'deleteAccount', {}));
     expect(await outcome(report(user))).toBe('accountDeleted');
-    expect(await everything()).toEqual({});
+    expect(Object.keys(await everything())).toEqual(['secrets/addressKey']);
   });
 
   test('does not shake off a ban, which is kept without the address', async () => {
-    // The deletion trigger runs on the real clock, so the ban must outlast that too.
-    const banMs = 100 * 365 * DAY_MS;
+    const banMs = 365 * DAY_MS;
     const ban = { bannedUntil: MORNING + banMs, banReason: 'False reports' };
     const user = await aSpotter(ban);
     await call(user, 'deleteAccount', {});

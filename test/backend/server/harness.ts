@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { pointAt } from '../../../domain/geo/sphere';
-import { auditEvents, checks, users } from '../../../server/store/collections';
+import {
+  auditEvents,
+  checks,
+  closedChecks,
+  users,
+} from '../../../server/store/collections';
 import { Writes } from '../../../server/store/commit';
 import { db } from '../../../server/store/firebase';
 import { clearEmulators } from '../../emulator/clearEmulators';
 import { runHandler } from '../../emulator/runHandler';
-import { createTestUser } from '../../emulator/testUsers';
+import { createSignIn, createTestUser } from '../../emulator/testUsers';
 import { MORNING, ON_THE_A2 } from '../../support/checks';
 
 export const call = runHandler;
@@ -82,6 +87,16 @@ export const suggest = (user, fields = {}) =>
     ...fields,
   });
 
+export const leave = user => call(user, 'deleteAccount', {});
+
+/** Deletes the account, and signs up again with its address. */
+export async function startAfresh(user) {
+  await leave(user);
+  const again = await createSignIn(user.email);
+  await call(again, 'openProfile', {});
+  return again;
+}
+
 /** A check reported just now, with its reporter. */
 export async function aReport(profile = {}, fields = {}) {
   const reporter = await aSpotter(profile);
@@ -95,6 +110,8 @@ export async function store(...records) {
 }
 
 export const checkOf = async id => (await checks.doc(id).get()).data();
+export const privateCopyOf = async id =>
+  (await closedChecks.doc(id).get()).data();
 export const profileOf = async ({ uid }) => (await users.doc(uid).get()).data();
 export const trustOf = async user => (await profileOf(user)).trustScore;
 export const allIn = async collection =>

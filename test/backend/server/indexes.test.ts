@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import declared from '../../../firestore.indexes.json';
-import { expireChecks, forgetReporters } from '../../../server';
+import { expireChecks, tidyChecks } from '../../../server';
+import { goneVotesOn } from '../../../server/checks/checkQueries';
+import { migrate } from '../../../server/migrations/migrate';
 import { db } from '../../../server/store/firebase';
 import { createCheckFeed } from '../../../src/api/checkFeed';
 import { createModerationReads } from '../../../src/api/moderationReads';
@@ -36,11 +38,20 @@ const QUERIES = {
         },
       ],
     }),
+  'server/checks/checkQueries.ts': () =>
+    Promise.all([aReport(), goneVotesOn('one').get()]),
+  'server/checks/takeBackVotes.ts': () =>
+    call({ uid: 'leaver' }, 'deleteAccount', {}),
+  'server/migrations/histories.ts': () => migrate(),
+  'server/migrations/overruledVotes.ts': () => migrate(),
   'server/moderation/usersNamed.ts': (_, moderator) =>
     call(moderator, 'lookUpUsers', { query: 'test' }),
-  'server/reports/submitReport.ts': () => aReport(),
+  'server/reports/discardAction.ts': async () => {
+    const { reporter } = await aReport({}, { actionId: 'one' });
+    await call(reporter, 'discardAction', { actionId: 'one' });
+  },
   'server/upkeep/expireChecks.ts': () => expireChecks.run({}),
-  'server/upkeep/forgetReporters.ts': () => forgetReporters.run({}),
+  'server/upkeep/tidyChecks.ts': () => tidyChecks.run({}),
   'src/api/checkFeed.ts': firestore =>
     callAll(createCheckFeed(firestore), {
       newestUpdate: [[]],
@@ -52,11 +63,14 @@ const QUERIES = {
   'src/api/moderationReads.ts': firestore =>
     callAll(createModerationReads(firestore), {
       flaggedChecks: [[]],
-      users: [['newest'], ['banned']],
+      users: [['newest'], ['flagged'], ['banned']],
       suggestions: [null, 'idea'].flatMap(category =>
         [null, 'new'].map(status => [{ category, status }]),
       ),
       auditEvents: [[]],
+      votes: [[{ checkId: 'one' }], [{ userId: 'one' }]],
+      waiting: [[]],
+      check: [['one']],
       profile: [['one']],
     }),
   'src/api/reportHistory.ts': (firestore, { uid }) =>

@@ -57,11 +57,11 @@ describe('Keep', () => {
       await review(checkId, 'keep');
 
       expect(await trustOf(reporter)).toBe(trustScore);
-      expect(await outcome(gone(voter, checkId))).toBe('alreadyVoted');
-      expect(await gone(await aSpotter(), checkId)).toMatchObject({
+      expect(await gone(voter, checkId)).toMatchObject({
         status: 'active',
         goneCount: 1,
       });
+      expect(await outcome(gone(voter, checkId))).toBe('alreadyVoted');
     },
   );
 
@@ -70,6 +70,15 @@ describe('Keep', () => {
     await outvote(checkId);
     wait(3 * HOUR_MS);
     expect(await review(checkId, 'keep')).toEqual({ status: 'expired' });
+    expect(await trustOf(reporter)).toBe(50);
+  });
+
+  test('gives the trust back, but doubles no newer report', async () => {
+    const { reporter, checkId } = await aReport();
+    await outvote(checkId);
+    await aReport();
+    expect(await review(checkId, 'keep')).toEqual({ status: 'withdrawn' });
+    expect((await checkOf(checkId)).flagReason).toBeNull();
     expect(await trustOf(reporter)).toBe(50);
   });
 
@@ -109,6 +118,48 @@ test('Remove closes a report, flagged or not, and keeps its document', async () 
   expect(await auditTrail()).toMatchObject([{ action: 'removeReport' }]);
 });
 
+test.each([
+  ['live', () => {}],
+  ['voted gone', outvote],
+  ['voted gone and kept', id => outvote(id).then(() => review(id, 'keep'))],
+])(
+  'removing a report that was %s leaves it having cost 5 trust',
+  async (_, before) => {
+    const { reporter, checkId } = await aReport();
+    await before(checkId);
+    await review(checkId, 'remove');
+    expect(await outcome(review(checkId, 'remove'))).toBe('checkClosed');
+    expect(await trustOf(reporter)).toBe(45);
+  },
+);
+
+test("a moderator's Gone is in the trail, and nobody else's", async () => {
+  const { checkId } = await aReport();
+  await gone(await aSpotter(), checkId);
+  await gone(moderator, checkId);
+  expect(await auditTrail()).toMatchObject([
+    { action: 'voteGone', actorId: moderator.uid, targetId: checkId },
+  ]);
+});
+
+test('resetting a name changes it on live reports too, in the trail', async () => {
+  const { reporter, checkId } = await aReport({
+    displayName: 'Something rude',
+  });
+  await call(moderator, 'resetName', { userId: reporter.uid });
+
+  const { displayName } = await profileOf(reporter);
+  expect(displayName).toMatch(/^Spotter \w{4}$/);
+  expect((await checkOf(checkId)).reporterName).toBe(displayName);
+  expect(await auditTrail()).toMatchObject([
+    {
+      changes: [
+        { field: 'displayName', from: 'Something rude', to: displayName },
+      ],
+    },
+  ]);
+});
+
 test('two moderators at once get one outcome and one audit event', async () => {
   const { checkId } = await aReport({ createdAt: MORNING });
   const colleague = await aModerator();
@@ -138,6 +189,10 @@ describe('a ban', () => {
     await expect(report(user)).rejects.toMatchObject({
       details: { reason: 'banned', banReason: 'False reports', bannedUntil },
     });
+    expect((await auditTrail())[0].changes).toEqual([
+      { field: 'banReason', from: null, to: 'False reports' },
+      { field: 'bannedUntil', from: null, to: bannedUntil },
+    ]);
 
     await call(moderator, 'liftBan', { userId: user.uid });
     expect(await outcome(report(user))).toBe('accepted');

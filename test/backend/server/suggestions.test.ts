@@ -1,13 +1,15 @@
-import { HOUR_MS } from '../../../domain/time/durations';
+import { DAY_MS, HOUR_MS } from '../../../domain/time/durations';
 import { suggestions } from '../../../server/store/collections';
 import { MORNING } from '../../support/checks';
 import {
   allIn,
   aModerator,
+  aReport,
   aSpotter,
   auditTrail,
   call,
   everything,
+  leave,
   outcome,
   suggest,
   times,
@@ -59,4 +61,62 @@ test('signed out, the limit goes by the address that Google saw, stored hashed',
     'accepted',
   );
   expect(JSON.stringify(await everything())).not.toContain('203.0.113');
+});
+
+test('a banned user sends one appeal a day', async () => {
+  const user = await aSpotter({ bannedUntil: MORNING + 7 * DAY_MS });
+  const appeal = () => outcome(suggest(user, { category: 'complaint' }));
+  expect([await appeal(), await appeal()]).toEqual(['accepted', 'appealLimit']);
+  expect(await allIn(suggestions)).toMatchObject([
+    { userId: user.uid, isAppeal: true },
+  ]);
+  wait(DAY_MS);
+  expect(await appeal()).toBe('accepted');
+});
+
+test('a queued message arrives at any age, and only as whoever wrote it', async () => {
+  const user = await aSpotter();
+  expect(await outcome(suggest({}, { madeBy: user.uid }))).toBe(
+    'signInRequired',
+  );
+  await suggest(user, { isAnonymous: true, ageMs: 7 * DAY_MS });
+  expect(await allIn(suggestions)).toMatchObject([{ userId: null }]);
+});
+
+describe('a complaint', () => {
+  async function complain(seen) {
+    const { reporter, checkId } = await aReport(
+      {},
+      { roadNumber: 'A2', direction: 'Something rude' },
+    );
+    await call(reporter, 'amendReport', { checkId, direction: 'Utrecht' });
+    const subject = {
+      checkId,
+      authorId: reporter.uid,
+      authorName: 'Test author',
+      text: 'Something rude',
+      ...seen,
+    };
+    await suggest({}, { category: 'complaint', subject });
+    return { reporter, subject };
+  }
+  const storedSubject = async () => (await allIn(suggestions))[0].subject;
+
+  test('holds its check, the text seen, and its author until that account is deleted', async () => {
+    const { reporter, subject } = await complain();
+    expect(await storedSubject()).toEqual({ ...subject, label: '#1 A2' });
+    await leave(reporter);
+    expect(await storedSubject()).toMatchObject({
+      authorId: null,
+      authorName: null,
+    });
+  });
+
+  test('cannot point at someone who wrote nothing there', async () => {
+    await complain({ authorId: (await aSpotter()).uid });
+    expect(await storedSubject()).toMatchObject({
+      authorId: null,
+      authorName: null,
+    });
+  });
 });

@@ -1,13 +1,19 @@
 import { expect, test } from '../fixtures';
-import { aSpotter, storedChecks, submitReport } from '../support/spotter';
+import {
+  aSpotter,
+  kmNorth,
+  storedChecks,
+  submitReport,
+} from '../support/spotter';
 
 test('Acceptance 12: the sixth report in an hour is rejected', async ({
   openPhone,
 }) => {
   const spotter = await aSpotter();
   const phone = await openPhone(spotter);
-  for (const town of ['Eindhoven', 'Utrecht', 'Breda', 'Arnhem', 'Tiel']) {
-    await submitReport(phone, town);
+  for (const km of [0, 1, 2, 3, 4]) {
+    await phone.moveTo(kmNorth(km));
+    await submitReport(phone, 'Eindhoven');
   }
   await expect.poll(storedChecks).toHaveLength(5);
   await phone.tap('Report');

@@ -10,8 +10,12 @@ async function startSignIn(phone: Phone, email: string) {
   await field(phone, 'E-mail address').fill(email);
 }
 
-async function askForLink(phone: Phone) {
+async function askForLink(phone: Phone, name?: string) {
   await startSignIn(phone, EMAIL);
+  if (name) {
+    await phone.openTab('I am new');
+    await field(phone, 'Display name').fill(name);
+  }
   await phone.tap('E-mail me a sign-in link');
   await expect(phone.text('Check your e-mail')).toBeVisible();
   const { oobLink } = (await heldMail()).at(-1);
@@ -123,4 +127,12 @@ test('a link opened on another phone asks for the address', async ({
   await field(other, 'E-mail address').fill(EMAIL);
   await other.tap('Sign in');
   await expect(button(other, /^Display name/)).toBeVisible();
+});
+
+test('a name typed before asking for a link is kept, also through a restart', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await phone.restart(await askForLink(phone, 'Test newcomer'));
+  await expect(button(phone, /Test newcomer/)).toBeVisible();
 });

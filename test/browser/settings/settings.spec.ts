@@ -49,7 +49,7 @@ test('About has the disclaimer, what leaves the phone and the credits', async ({
   expect(await phone.accessProblems()).toEqual([]);
 });
 
-test('a suggestion survives a failed send and a stray Back', async ({
+test('a suggestion survives a stray Back, being offline and a restart', async ({
   openPhone,
 }) => {
   const phone = await openPhone({ online: false });
@@ -60,14 +60,17 @@ test('a suggestion survives a failed send and a stray Back', async ({
   await phone.page
     .getByRole('switch', { name: 'Attach the app version' })
     .click();
-  await phone.tap('Send');
-  await expect(phone.text('could not be reached')).toBeVisible();
   await phone.tap('Back');
   await phone.tap('Keep editing');
-
-  await phone.set({ online: true });
   await phone.tap('Send');
-  await expect(phone.text('Thank you')).toBeVisible();
+  await expect(phone.text('as soon as it can')).toBeVisible();
+  expect(await phone.accessProblems()).toEqual([]);
+
+  await phone.restart();
+  await phone.tap('1 Pending. Open Account');
+  await expect(phone.text('The voice is too quiet')).toBeVisible();
+  await phone.set({ online: true });
+  await expect(phone.text('Message sent')).toBeVisible();
   expect(
     (await suggestions.get()).docs.map(found => found.data()),
   ).toMatchObject([

@@ -46,10 +46,8 @@ test('a report shows in full, is shared, complained about and hidden', async ({
   );
 
   await phone.tap('Complain about this name or note');
-  await expect(
-    phone.page.getByRole('radio', { name: 'Complaint' }),
-  ).toBeChecked();
-  expect(await phone.page.getByRole('textbox').inputValue()).toContain(note);
+  await expect(phone.text('About #7 A2, by Test reporter')).toBeVisible();
+  await expect(phone.text(note)).toBeVisible();
   await phone.tap('Back');
 
   await phone.page.getByRole('switch', { name: /^Hide/ }).click();
@@ -74,7 +72,7 @@ test('a camera shows its day and night limits and its source', async ({
   expect(await phone.accessProblems()).toEqual([]);
 });
 
-test('a vote begun before signing in counts from where it was begun', async ({
+test('the tap that led to signing in is cast from where it was made, and no later one', async ({
   openPhone,
 }) => {
   await storeChecks([aRecentCheck()]);
@@ -87,11 +85,13 @@ test('a vote begun before signing in counts from where it was begun', async ({
   await field(phone, 'E-mail').fill(email);
   await field(phone, 'Password').fill(password);
   await phone.tap('Sign in');
-  await phone.tap('Confirm');
 
   await expect
     .poll(storedVotes)
     .toMatchObject([{ kind: 'confirm', distanceM: 4500 }]);
+  await phone.tap('Gone');
+  await expect(phone.text('Too far from this check')).toBeVisible();
+  expect(await storedVotes()).toHaveLength(1);
 });
 
 test('a mock location or root blocks reports and votes, but not viewing', async ({

@@ -1,5 +1,6 @@
-import { expect, test } from '../fixtures';
+import { expect, storeChecks, test } from '../fixtures';
 import {
+  aRecentCheck,
   aSpotter,
   button,
   exhaustAttempts,
@@ -25,4 +26,20 @@ test('a report that failed can be retried or discarded', async ({
   await expect(phone.text(/^Active$/)).toBeVisible();
   await expect(phone.text(/^Failed$/)).toHaveCount(0);
   expect(await storedChecks()).toMatchObject([{ direction: 'Eindhoven' }]);
+});
+
+test('Add details saves only what was typed', async ({ openPhone }) => {
+  const spotter = await aSpotter();
+  const oneTap = { reporterId: spotter.user.uid, direction: '' };
+  await storeChecks([aRecentCheck(oneTap)]);
+  const phone = await openPhone(spotter);
+  await openDetail(phone);
+  await phone.tap('Add details');
+  await storeChecks([aRecentCheck({ ...oneTap, direction: 'Utrecht' })]);
+  await field(phone, 'Hectometre post').fill('70.1');
+  await phone.tap('Save');
+
+  await expect
+    .poll(storedChecks)
+    .toMatchObject([{ direction: 'Utrecht', hectometre: 70.1 }]);
 });

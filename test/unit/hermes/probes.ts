@@ -1,4 +1,5 @@
 import { driveThrough } from '../../../dev/drives/driveThrough';
+import { admissionRefusal } from '../../../domain/accounts/admit';
 import { NO_BAN } from '../../../domain/accounts/bans';
 import { directionName } from '../../../domain/checks/directionName';
 import { spotterPayloads } from '../../../domain/contracts/spotterCalls';
@@ -22,8 +23,7 @@ import {
   preferencesSchema,
 } from '../../../domain/preferences/preferences';
 import { checkSchema } from '../../../domain/records/check';
-import { isSameDirection } from '../../../domain/reports/merging';
-import { reportRefusal } from '../../../domain/reports/reportRefusal';
+import { isSameDirection } from '../../../domain/reports/sameCheck';
 import {
   amsterdamDay,
   amsterdamMidnight,
@@ -102,7 +102,10 @@ export const PROBES = {
     DIRECTIONS.map(a =>
       DIRECTIONS.map(b => isSameDirection(directed(a), directed(b))),
     ),
-    reportRefusal(NO_BAN, Array(5).fill(now - 1000), now),
+    admissionRefusal(
+      { ...NO_BAN, recent: { report: Array(5).fill(now - 1000) } },
+      { limits: ['report'], tappedAt: now, now },
+    ),
     draftFromForm(
       reportFormSchema.parse({
         pin: { lat, lng },
@@ -118,9 +121,8 @@ export const PROBES = {
       voteRefusal({
         check,
         kind: 'gone',
-        voter: { ...NO_BAN, id: 'voter' },
+        userId: 'voter',
         position: checks[0],
-        voteTimes: [],
         hasVoted: false,
         tappedAt: now,
         now,

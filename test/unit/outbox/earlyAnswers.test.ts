@@ -4,16 +4,22 @@ import {
   draftFromForm,
   reportFormSchema,
 } from '../../../domain/outbox/reportForm';
-import { HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
 import { castVote, queueReport } from '../../../src/store/thunks/spotterThunks';
-import { aMobileCheck, ON_THE_A2 } from '../../support/checks';
+import { aCamera, aMobileCheck, ON_THE_A2 } from '../../support/checks';
 import { changeClock, pass, Rig, withFakeTime } from './rig';
 
 withFakeTime();
 
 const north = metres => pointAt(ON_THE_A2, 0, metres);
-const vote = (kind, heldAt, fields = {}) =>
-  castVote({ check: aMobileCheck(fields), kind, heldAt });
+const vote = (kind, position, fields = {}) =>
+  castVote({ check: aMobileCheck(fields), kind, tap: { position } });
+const goneOn = fields =>
+  castVote({
+    check: aCamera(fields),
+    kind: 'gone',
+    tap: { position: ON_THE_A2 },
+  });
 
 test.each([
   ['tooFar', vote('confirm', north(5100))],
@@ -39,6 +45,27 @@ test('a double tap is one vote, which is remembered after it has arrived', async
     reason: 'alreadyVoted',
   });
   expect(await rig.tap(vote('gone', north(4900)))).toBeNull();
+});
+
+test('Gone on a camera can be said again after Keep, and after 30 days', async () => {
+  const rig = await Rig.started();
+  await rig.tap(goneOn({}));
+  expect(await rig.tap(goneOn({ goneRound: 1 }))).toBeNull();
+  await pass(1000);
+  rig.sleep(29 * DAY_MS);
+  expect(await rig.tap(goneOn({ goneRound: 1 }))).toEqual({
+    reason: 'alreadyVoted',
+  });
+  rig.sleep(DAY_MS);
+  expect(await rig.tap(goneOn({ goneRound: 1 }))).toBeNull();
+});
+
+test('the sixth Gone on a camera in a day is answered on the phone', async () => {
+  const rig = await Rig.started();
+  for (const id of 'abcde') {
+    await rig.tap(goneOn({ id }));
+  }
+  expect(await rig.tap(goneOn({}))).toEqual({ reason: 'cameraGoneLimit' });
 });
 
 test('a withdrawal is taken once, within 10 minutes, and tells no position', async () => {

@@ -29,7 +29,11 @@ const STEPS = {
     fc.constantFrom('confirm', 'gone'),
     (run, kind) =>
       tap(run, id =>
-        castVote({ check: aCamera({ id }), kind, heldAt: ON_THE_A2 }),
+        castVote({
+          check: aCamera({ id }),
+          kind,
+          tap: { position: ON_THE_A2 },
+        }),
       ),
   ],
   online: [fc.boolean(), ({ rig }, online) => rig.setOnline(online)],

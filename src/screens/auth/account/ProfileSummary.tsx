@@ -13,6 +13,7 @@ import { selectNow } from '../../../store/selectors/timeSelectors';
 import { selectIsOnline } from '../../../store/slices/phoneSlice';
 import { selectProfile } from '../../../store/slices/sessionSlice';
 import { refusalText } from '../../../utils/failureText';
+import { AppealButton } from '../../AppealButton';
 
 const initialsOf = (name: string) =>
   name
@@ -59,7 +60,11 @@ export function ProfileStanding() {
   const ban = banRefusal(profile, now);
   return (
     <Column gap="md">
-      {ban && <Banner accent="danger" icon="block" text={refusalText(ban)} />}
+      {ban && (
+        <Banner accent="danger" icon="block" text={refusalText(ban)}>
+          <AppealButton />
+        </Banner>
+      )}
       <ProfileStats profile={profile} />
       <AppText variant="secondary" muted>
         {t('account.trustHint')}

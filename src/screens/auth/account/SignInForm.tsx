@@ -24,9 +24,8 @@ import {
 import { displayNameInput, emailInput } from './accountInputs';
 
 const MODES = ['signIn', 'signUp'] as const;
-const MAILS = { link: mailSignInLink, reset: mailPasswordReset };
 
-type Mail = keyof typeof MAILS;
+type Mail = 'link' | 'reset';
 
 export function SignInForm() {
   const { t } = useTranslation();
@@ -51,9 +50,16 @@ export function SignInForm() {
   async function sendMail(mail: Mail) {
     setMailed(null);
     clearErrors();
-    if (await trigger('email', { shouldFocus: true })) {
+    // A link needs no name, but one that was typed must be fit to keep.
+    const name = (isNew && getValues('displayName').trim()) || null;
+    const fields = name ? (['displayName', 'email'] as const) : 'email';
+    if (await trigger(fields, { shouldFocus: true })) {
       const { email } = emailSchema.parse(getValues());
-      setMailed((await send(MAILS[mail](email))) ? { mail, email } : null);
+      const request =
+        mail === 'link'
+          ? mailSignInLink(email, name)
+          : mailPasswordReset(email);
+      setMailed((await send(request)) ? { mail, email } : null);
     }
   }
 

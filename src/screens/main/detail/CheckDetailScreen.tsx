@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { sectionEnd } from '../../../../domain/checks/placement';
+import { hidingTextBy } from '../../../../domain/checks/words';
 import { BlankState } from '../../../components/common/BlankState';
 import { Column } from '../../../components/common/Layout';
 import { Page } from '../../../components/common/Page';
@@ -16,6 +17,7 @@ import { CheckButtons } from './CheckButtons';
 import { CheckFacts } from './CheckFacts';
 import { CheckSummary } from './CheckSummary';
 import { ReporterControls } from './ReporterControls';
+import { VotersLink } from './VotersLink';
 
 export function CheckDetailScreen({
   navigation,
@@ -25,9 +27,7 @@ export function CheckDetailScreen({
   const { checkId } = route.params;
   const check = useStoreValue(state => selectCheck(state, checkId));
   const actions = useStoreValue(state => selectActionsOnCheck(state, checkId));
-  const isTextHidden = useStoreValue(({ preferences }) =>
-    preferences.hiddenReporterIds.some(id => id === check?.reporterId),
-  );
+  const hiddenIds = useStoreValue(state => state.preferences.hiddenReporterIds);
   const now = useStoreValue(selectNow);
   const frame = { title: t('detail.title'), onBack: navigation.goBack };
 
@@ -43,14 +43,10 @@ export function CheckDetailScreen({
       </Page>
     );
   }
-  const shown = isTextHidden
-    ? {
-        ...check,
-        direction: '',
-        note: null,
-        reporterName: t('detail.origin.hidden'),
-      }
-    : check;
+  const visible = hidingTextBy(check, hiddenIds);
+  const shown = hiddenIds.some(id => id === check.reporterId)
+    ? { ...visible, reporterName: t('detail.origin.hidden') }
+    : visible;
   return (
     <MapPage
       {...frame}
@@ -72,6 +68,7 @@ export function CheckDetailScreen({
         <OwnReportButtons check={check} />
         <CheckFacts check={shown} now={now} />
         <ReporterControls check={check} />
+        <VotersLink checkId={checkId} />
       </Column>
     </MapPage>
   );

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { roadDetailsSchema } from '../../../../domain/outbox/reportForm';
+import { editedDetails } from '../../../../domain/reports/decideAmendment';
 import { SubmitButton } from '../../../components/common/SubmitButton';
 import { toast } from '../../../components/common/Toasts';
 import { MapPage } from '../../../components/maps/MapPage';
@@ -40,7 +41,8 @@ export function AmendReportScreen({
   }, [isSaved, navigation]);
 
   const save = form.handleSubmit(async details => {
-    if (await send(amendReport({ ...details, checkId: check.id }))) {
+    const edited = editedDetails(check, details);
+    if (await send(amendReport({ ...edited, checkId: check.id }))) {
       dispatch(rememberRoad(details.roadNumber));
       toast('good', t('report.amend.saved'));
       setSaved(true);

@@ -31,10 +31,11 @@ function toastOf(
     ];
   }
   if (outcome.event === 'accepted') {
+    const isMessage = ['suggestion', 'appeal'].includes(outcome.contribution);
     return [
       'good',
       i18n.t(`report.accepted.${outcome.contribution}`),
-      i18n.t('report.accepted.thanks'),
+      isMessage ? undefined : i18n.t('report.accepted.thanks'),
     ];
   }
   const event =
@@ -46,7 +47,7 @@ function toastOf(
   ];
 }
 
-/** Tells what became of a report or vote, on whichever screen is open by then. */
+/** Tells what became of a queued action, on whichever screen is open by then. */
 export function OutboxToasts() {
   const dispatch = useStoreDispatch();
   const isOnline = useStoreValue(selectIsOnline);

@@ -16,7 +16,7 @@ import {
 import { useOwnReportsQuery } from '../../../store/slices/ownReportsData';
 import { selectIsOnline } from '../../../store/slices/phoneSlice';
 import { PastReportCard } from './PastReportCard';
-import { QueuedCard } from './QueuedCard';
+import { QueuedCards } from './QueuedCard';
 
 /** Few, since signing out lies beneath them. */
 const FIRST_COUNT = 5;
@@ -101,9 +101,7 @@ export function OwnReports() {
   return (
     <Column gap="md">
       <GroupHeading icon="history" title={t('report.own.title')} />
-      {[...actions].reverse().map(action => (
-        <QueuedCard key={action.id} action={action} />
-      ))}
+      <QueuedCards />
       <History hasQueued={actions.length > 0} />
     </Column>
   );

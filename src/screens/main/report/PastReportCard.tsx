@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { statusAt } from '../../../../domain/checks/liveness';
+import { hasOpenStatus, statusAt } from '../../../../domain/checks/liveness';
+import { withWordsFrom } from '../../../../domain/checks/words';
 import { CheckHeadline } from '../../../components/checks/CheckHeadline';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
@@ -23,10 +24,13 @@ export function PastReportCard({ report }: { report: PastReport }) {
   const { checkId, merged, reportedAt } = report;
   const now = useStoreValue(selectNow);
   const synced = useStoreValue(state => selectCheck(state, checkId));
-  const check =
+  const latest =
     synced && synced.updatedAt >= report.check.updatedAt
       ? synced
       : report.check;
+  const check = hasOpenStatus(latest)
+    ? latest
+    : withWordsFrom(latest, report.check);
   const status = statusAt(check, now);
   const facts = [
     `#${check.number}`,

@@ -11,7 +11,10 @@ import { Button } from '../../../components/common/Button';
 import { Card, Divider } from '../../../components/common/Card';
 import { Column, layout, Row } from '../../../components/common/Layout';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
-import { selectShownState } from '../../../store/selectors/outboxSelectors';
+import {
+  selectOwnActions,
+  selectShownState,
+} from '../../../store/selectors/outboxSelectors';
 import { selectNow } from '../../../store/selectors/timeSelectors';
 import { selectIsOnline } from '../../../store/slices/phoneSlice';
 import { discardAction, retryAction } from '../../../store/thunks/queueThunks';
@@ -26,6 +29,9 @@ interface Props {
 
 function Subject({ action }: Props) {
   const { t } = useTranslation();
+  if (action.kind === 'suggestion') {
+    return <AppText selectable>{action.payload.text}</AppText>;
+  }
   const { roadNumber, title, subtitle } =
     action.kind === 'report'
       ? {
@@ -117,7 +123,7 @@ function Remedies({ action: { id, state } }: Props) {
   ) : null;
 }
 
-/** A report or vote that has not arrived: why not, and what can be done. */
+/** An action that has not arrived: why not, and what can be done. */
 export function QueuedCard({ action }: Props) {
   const { t } = useTranslation();
   const shown = useStoreValue(state => selectShownState(state, action));
@@ -138,3 +144,9 @@ export function QueuedCard({ action }: Props) {
     </Card>
   );
 }
+
+/** Newest first. */
+export const QueuedCards = () =>
+  useStoreValue(selectOwnActions)
+    .map(action => <QueuedCard key={action.id} action={action} />)
+    .reverse();

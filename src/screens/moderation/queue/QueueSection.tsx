@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { BlankState } from '../../../components/common/BlankState';
 import { useFlaggedInfiniteQuery } from '../../../store/slices/moderationData';
 import { PagedList } from '../PagedList';
-import { FlaggedCard } from './FlaggedCard';
+import { VotesRow } from '../VotesRow';
+import { ReviewCard } from './ReviewCard';
 
 export function QueueSection() {
   const { t } = useTranslation();
@@ -10,7 +11,11 @@ export function QueueSection() {
   return (
     <PagedList
       pages={pages}
-      renderEntry={check => <FlaggedCard check={check} />}
+      renderEntry={check => (
+        <ReviewCard check={check}>
+          <VotesRow check={check} />
+        </ReviewCard>
+      )}
       blank={
         <BlankState
           icon="task-alt"

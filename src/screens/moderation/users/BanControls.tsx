@@ -10,6 +10,7 @@ import { Button } from '../../../components/common/Button';
 import { useStoreValue } from '../../../hooks/useStore';
 import { moderate } from '../../../store/thunks/moderationThunks';
 import { dateTimeText } from '../../../utils/formatting';
+import { DestructiveButton } from '../DestructiveButton';
 import { useModeration } from '../useModeration';
 import { BanSheet } from './BanSheet';
 
@@ -37,27 +38,44 @@ export function BanControls({ user }: { user: Profile }) {
       </>
     );
   }
+  const sameBan = { userId: user.id, reason: user.banReason ?? '', until };
   return (
-    <Banner
-      accent="danger"
-      icon="block"
-      title={
-        until >= BANNED_FOR_GOOD
-          ? t('moderation.user.bannedForGood')
-          : t('moderation.user.bannedUntil', { until: dateTimeText(until) })
-      }
-      text={user.banReason ?? undefined}
-    >
-      <Button
-        label={t('moderation.ban.lift')}
-        busy={busy}
-        onPress={() =>
+    <>
+      <Banner
+        accent="danger"
+        icon="block"
+        title={
+          until >= BANNED_FOR_GOOD
+            ? t('moderation.user.bannedForGood')
+            : t('moderation.user.bannedUntil', { until: dateTimeText(until) })
+        }
+        text={user.banReason ?? undefined}
+      >
+        <Button
+          label={t('moderation.ban.lift')}
+          busy={busy}
+          onPress={() =>
+            act(
+              moderate('liftBan', { userId: user.id }),
+              t('moderation.ban.lifted'),
+            )
+          }
+        />
+      </Banner>
+      <DestructiveButton
+        label={t('moderation.ban.takeBack.action')}
+        question={{
+          title: t('moderation.ban.takeBack.title'),
+          text: t('moderation.ban.takeBack.text'),
+        }}
+        disabled={busy}
+        onConfirm={() =>
           act(
-            moderate('liftBan', { userId: user.id }),
-            t('moderation.ban.lifted'),
+            moderate('banUser', { ...sameBan, takeBack: true }),
+            t('moderation.ban.takeBack.done'),
           )
         }
       />
-    </Banner>
+    </>
   );
 }

@@ -27,6 +27,7 @@ const banFormSchema = z
   .object({
     reason: banReasonField,
     isForGood: z.boolean(),
+    takeBack: z.boolean(),
     lastDay: z.string().transform(day => banEnd(day, Date.now())),
   })
   .refine(ban => ban.isForGood || ban.lastDay !== null, { path: ['lastDay'] });
@@ -45,15 +46,21 @@ export function BanSheet({
   const { send, ...request } = useRequest();
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(banFormSchema),
-    defaultValues: { reason: '', isForGood: false, lastDay: dayAfter(7) },
+    defaultValues: {
+      reason: '',
+      isForGood: false,
+      takeBack: true,
+      lastDay: dayAfter(7),
+    },
   });
   const { field: forGood } = useController({ control, name: 'isForGood' });
+  const { field: takeBack } = useController({ control, name: 'takeBack' });
   const typedDay = useWatch({ control, name: 'lastDay' });
   const end = banEnd(typedDay, Date.now());
 
-  const ban = handleSubmit(async ({ reason, isForGood, lastDay }) => {
+  const ban = handleSubmit(async ({ isForGood, lastDay, ...order }) => {
     const until = isForGood ? null : lastDay;
-    if (await send(moderate('banUser', { userId: user.id, reason, until }))) {
+    if (await send(moderate('banUser', { ...order, userId: user.id, until }))) {
       onClose();
       toast('good', t('moderation.ban.done'));
     }
@@ -80,6 +87,12 @@ export function BanSheet({
         hint={t('moderation.ban.reasonHint')}
         invalidText={t('moderation.ban.reasonRule', TEXT_LIMITS.banReason)}
         countUpTo={TEXT_LIMITS.banReason.max}
+      />
+      <SwitchRow
+        title={t('moderation.ban.takeBack.title')}
+        subtitle={t('moderation.ban.takeBack.text')}
+        value={takeBack.value}
+        onChange={takeBack.onChange}
       />
       <SwitchRow
         title={t('moderation.ban.forGood')}

@@ -13,8 +13,10 @@ import {
 } from '../../../store/slices/moderationData';
 import type { ScreenProps } from '../../../types/routes.types';
 import { LoadState } from '../LoadState';
-import { BanControls } from './BanControls';
+import { VoteList } from '../VoteList';
+import { CastVoteRow } from './CastVoteRow';
 import { HistoryCard } from './HistoryCard';
+import { ProfileControls } from './ProfileControls';
 
 export function ModeratedUserScreen({
   navigation,
@@ -48,7 +50,7 @@ export function ModeratedUserScreen({
       }
     >
       <ProfileStats profile={user} />
-      {user.role === 'user' && <BanControls user={user} />}
+      <ProfileControls user={user} />
       <Column gap="md">
         <GroupHeading icon="history" title={t('moderation.user.reports')} />
         {history.data?.length ? (
@@ -61,6 +63,11 @@ export function ModeratedUserScreen({
           </LoadState>
         )}
       </Column>
+      <VoteList
+        title={t('moderation.user.votes')}
+        filter={{ userId: user.id }}
+        renderVote={vote => <CastVoteRow key={vote.id} vote={vote} />}
+      />
     </Page>
   );
 }

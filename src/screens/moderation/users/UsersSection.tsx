@@ -3,7 +3,10 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { moderatorPayloads } from '../../../../domain/contracts/moderatorCalls';
+import {
+  moderatorPayloads,
+  type FoundUser,
+} from '../../../../domain/contracts/moderatorCalls';
 import type { Profile } from '../../../../domain/records/profile';
 import { BlankState } from '../../../components/common/BlankState';
 import { Card } from '../../../components/common/Card';
@@ -11,19 +14,26 @@ import { Choice } from '../../../components/common/Choice';
 import { FormField } from '../../../components/common/FormField';
 import { IconButton } from '../../../components/common/IconButton';
 import {
-  useUserSearchQuery,
+  useUserSearchMutation,
   useUsersInfiniteQuery,
+  useWaitingQuery,
 } from '../../../store/slices/moderationData';
 import { space } from '../../../theme/metrics';
 import type { UserGroup } from '../../../types/moderation.types';
 import { CardList } from '../CardList';
 import { LoadState } from '../LoadState';
 import { PagedList } from '../PagedList';
-import { UserRow } from './UserRow';
+import { UserLink, UserRow } from './UserRow';
 
 const userCard = (user: Profile) => (
   <Card>
     <UserRow user={user} />
+  </Card>
+);
+
+const foundCard = ({ id, email, displayName }: FoundUser) => (
+  <Card>
+    <UserLink userId={id} remark={email} shownAs={displayName} />
   </Card>
 );
 
@@ -37,24 +47,12 @@ function NoUsers() {
   );
 }
 
-function FoundUsers({ query }: { query: string }) {
-  const search = useUserSearchQuery(query);
-  return (
-    <CardList
-      entries={search.currentData?.users ?? []}
-      renderEntry={userCard}
-      blank={
-        <LoadState of={search}>
-          <NoUsers />
-        </LoadState>
-      }
-    />
-  );
-}
-
 function ListedUsers() {
   const { t } = useTranslation();
-  const [group, setGroup] = useState<UserGroup>('newest');
+  const { data: waiting } = useWaitingQuery();
+  const [group, setGroup] = useState<UserGroup>(
+    waiting?.users ? 'flagged' : 'newest',
+  );
   return (
     <PagedList
       pages={useUsersInfiniteQuery(group)}
@@ -63,7 +61,7 @@ function ListedUsers() {
       header={
         <Choice<UserGroup>
           label={t('moderation.users.show')}
-          options={['newest', 'banned']}
+          options={['newest', 'flagged', 'banned']}
           value={group}
           labelOf={option => t(`moderation.users.groups.${option}`)}
           onChange={setGroup}
@@ -75,13 +73,18 @@ function ListedUsers() {
 
 export function UsersSection() {
   const { t } = useTranslation();
-  const [asked, setAsked] = useState('');
+  const [lookUp, found] = useUserSearchMutation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(moderatorPayloads.lookUpUsers),
     defaultValues: { query: '' },
   });
   // On request only: each look-up is written to the audit trail.
-  const search = handleSubmit(({ query }) => setAsked(query));
+  const search = handleSubmit(({ query }) => lookUp(query));
+  const load = {
+    isFetching: found.isLoading,
+    error: found.error,
+    refetch: search,
+  };
   return (
     <>
       <View style={styles.search}>
@@ -94,7 +97,7 @@ export function UsersSection() {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
-          onChange={({ nativeEvent }) => nativeEvent.text || setAsked('')}
+          onChange={({ nativeEvent }) => nativeEvent.text || found.reset()}
           onSubmitEditing={() => search()}
           trailing={
             <IconButton
@@ -105,7 +108,19 @@ export function UsersSection() {
           }
         />
       </View>
-      {asked ? <FoundUsers query={asked} /> : <ListedUsers />}
+      {found.isUninitialized ? (
+        <ListedUsers />
+      ) : (
+        <CardList
+          entries={found.data?.users ?? []}
+          renderEntry={foundCard}
+          blank={
+            <LoadState of={load}>
+              <NoUsers />
+            </LoadState>
+          }
+        />
+      )}
     </>
   );
 }

@@ -6,8 +6,9 @@ import { decideReview } from '../../../../domain/moderation/decideReview';
 import { settleVerdict } from '../../../../domain/moderation/settleVerdict';
 import { voteId } from '../../../../domain/records/vote';
 import { decideReport } from '../../../../domain/reports/decideReport';
-import { mergeTarget } from '../../../../domain/reports/merging';
+import { mergeTarget } from '../../../../domain/reports/sameCheck';
 import { decideVote } from '../../../../domain/votes/decideVote';
+import { withoutVote } from '../../../../domain/votes/withoutVote';
 
 /** The domain's rules, with their decisions kept in memory. User 0 moderates. */
 export class Community {
@@ -31,14 +32,19 @@ export class Community {
       ...place,
       direction,
     });
-    const target = mergeTarget(report, this.checks, this.now);
+    const target = mergeTarget(
+      { ...report, reporterId: reporter.id },
+      this.checks,
+      this.now,
+    );
     const decision = decideReport(report, {
       ...timingOf(ageMs, this.now),
       reporter,
       counter: this.counter,
+      nearby: this.checks,
       target,
       hasConfirmedTarget:
-        !!target && this.hasVoted(target, reporter, 'confirm'),
+        !!target && !!this.voteOf(target, reporter, 'confirm'),
       newCheckId: `check${this.checks.length}`,
     });
     Object.assign(reporter, decision.reporterChanges);
@@ -59,7 +65,7 @@ export class Community {
       voter,
       position: place,
       isByModerator: voter.role === 'moderator',
-      hasVoted: this.hasVoted(check, voter, kind),
+      earlierVote: this.voteOf(check, voter, kind),
     });
     Object.assign(voter, decision.voterChanges);
     this.apply(check, decision);
@@ -77,12 +83,20 @@ export class Community {
     );
   }
 
+  takeBack({ check, user, kind }) {
+    const vote = this.voteOf(check, this.users[user], kind);
+    if (vote) {
+      this.votes = this.votes.filter(other => other !== vote);
+      this.apply(check, { verdict: withoutVote(check, vote, this.now) });
+    }
+  }
+
   wait({ ms }) {
     this.now += ms;
   }
 
-  hasVoted(check, user, kind) {
-    return this.votes.some(({ id }) => id === voteId(check.id, user.id, kind));
+  voteOf(check, user, kind) {
+    return this.votes.find(({ id }) => id === voteId(check.id, user.id, kind));
   }
 
   apply(check, { verdict, vote = null }) {
@@ -91,7 +105,7 @@ export class Community {
     Object.assign(check, changes);
     Object.assign(reporter, { trustScore });
     if (vote) {
-      this.votes.push(vote);
+      this.votes = [...this.votes.filter(({ id }) => id !== vote.id), vote];
     }
   }
 }

@@ -4,6 +4,7 @@ import { RefusalError } from '../../../../domain/contracts/refusal';
 import { pointAt } from '../../../../domain/geo/sphere';
 import { amsterdamDay } from '../../../../domain/time/amsterdam';
 import { HOUR_MS, MINUTE_MS } from '../../../../domain/time/durations';
+import { countStanding } from '../../../../domain/votes/voteStands';
 import { ON_THE_A2 } from '../../../support/checks';
 import { Community } from './community';
 
@@ -15,7 +16,7 @@ const minutes = (...some) =>
   fc.constantFrom(...some).map(count => count * MINUTE_MS);
 const anyMove = fc.record({
   does: fc.constantFrom(
-    ...'report report report vote vote vote vote vote review ban wait'.split(
+    ...'report report report vote vote vote vote vote vote vote takeBack review ban wait'.split(
       ' ',
     ),
   ),
@@ -49,7 +50,10 @@ function expectSoundStep(before, after, move) {
   for (const [index, was] of before.checks.entries()) {
     const is = after.checks[index];
     expect(is.expiresAt).toBeGreaterThanOrEqual(was.expiresAt);
-    if (!isLive(was, before.now) && move.does !== 'review') {
+    if (
+      !isLive(was, before.now) &&
+      !['review', 'takeBack'].includes(move.does)
+    ) {
       expect(is).toEqual(was);
     }
   }
@@ -74,13 +78,18 @@ function trustFor(was, is) {
   if (was.confirmCount === 0 && is.confirmCount === 1) {
     return 2;
   }
-  if (is.status === 'withdrawn' && is.goneCount > was.goneCount) {
-    return -5;
+  if (was.confirmCount === 1 && is.confirmCount === 0) {
+    return -was.trustGiven;
   }
-  return is.goneCount < was.goneCount ? was.trustTaken : 0;
+  const isCondemned = check =>
+    !!check.votedGoneAt || check.status === 'removed';
+  if (isCondemned(was) === isCondemned(is)) {
+    return 0;
+  }
+  return isCondemned(is) ? -5 : was.trustTaken;
 }
 
-function expectSoundCheck(check, { checks, votes }) {
+function expectSoundCheck(check, { checks, votes, now }) {
   const own = votes.filter(({ checkId }) => checkId === check.id);
   const sameDay = checks.filter(
     ({ numberDay }) => numberDay === check.numberDay,
@@ -88,12 +97,21 @@ function expectSoundCheck(check, { checks, votes }) {
 
   expect(check.numberDay).toBe(amsterdamDay(check.updatedAt));
   expect(check.number).toBe(sameDay.indexOf(check) + 1);
-  expect(check.expiresAt).toBe(
+  expect(check.expiresAt).toBeGreaterThanOrEqual(
     Math.max(check.reportedAt, check.lastConfirmedAt) + 3 * HOUR_MS,
   );
   expect(own.filter(({ kind }) => kind === 'confirm')).toHaveLength(
     check.confirmCount,
   );
+  expect(check.expiresAt).toBeLessThanOrEqual(now + 3 * HOUR_MS);
+  expect(check.lastConfirmedAt === null).toBe(check.confirmCount === 0);
+  expect(
+    countStanding(
+      own.filter(({ kind }) => kind === 'gone'),
+      check,
+      now,
+    ),
+  ).toBe(check.goneCount);
   expect(new Set(own.map(({ id }) => id)).size).toBe(own.length);
   expect(
     own.filter(
@@ -119,9 +137,12 @@ function play(moves, seen) {
     }
     expectSoundStep(JSON.parse(before), community, move);
     if (move.does === 'report') {
-      const fifthLast = reportTimes[move.user].at(-5) ?? 0;
-      expect(community.now - fifthLast).toBeGreaterThanOrEqual(HOUR_MS);
-      reportTimes[move.user].push(community.now);
+      const taps = reportTimes[move.user];
+      taps.push(community.now - move.ageMs);
+      taps.sort((a, b) => a - b);
+      expect(
+        taps.filter((at, index) => at - taps[index - 5] < HOUR_MS),
+      ).toEqual([]);
     }
   }
   community.checks.forEach(check => expectSoundCheck(check, community));

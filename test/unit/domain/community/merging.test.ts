@@ -1,10 +1,10 @@
 import { pointAt } from '../../../../domain/geo/sphere';
 import { nextNumber } from '../../../../domain/reports/dayCounter';
+import { mergedPlace } from '../../../../domain/reports/merging';
 import {
   isSameDirection,
-  mergedDetails,
   mergeTarget,
-} from '../../../../domain/reports/merging';
+} from '../../../../domain/reports/sameCheck';
 import { aMobileCheck, MORNING, ON_THE_A2 } from '../../../support/checks';
 
 const going = (direction, course = null, heading = null) => ({
@@ -18,7 +18,8 @@ test.each([
   [going('Richting Den  Haag'), going('ri.den haag'), true],
   [going('direction Liège'), going('liege'), true],
   [going('Rijswijk'), going('jswijk'), false],
-  [going('Utrecht', 0), going('Amsterdam', 0), false],
+  [going('Utrecht', 0), going('Amsterdam', 0), true],
+  [going('Utrecht'), going('Amsterdam', 0), false],
   [going('', 350), going('Utrecht', 35), true],
   [going('', 350), going('', 36), false],
   [going('richting', 10), going('Utrecht', 10), true],
@@ -26,7 +27,8 @@ test.each([
   [going('Utrecht', 0, 0), going('Utrecht', 0, 180), false],
   [going('Utrecht', 0, 180), going('Utrecht', 180, 180), true],
 ])('%j and %j are the same direction: %s', (a, b, isSame) => {
-  expect([isSameDirection(a, b), isSameDirection(b, a)]).toEqual([
+  const other = { ...b, reporterId: 'other' };
+  expect([isSameDirection(a, other), isSameDirection(other, a)]).toEqual([
     isSame,
     isSame,
   ]);
@@ -54,7 +56,7 @@ test.each([
   'heading %s merged with %s gives %s, so nobody is silenced',
   (own, other, heading) => {
     expect(
-      mergedDetails(
+      mergedPlace(
         aMobileCheck({ heading: own }),
         aMobileCheck({ heading: other }),
       ).heading,

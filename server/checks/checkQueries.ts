@@ -1,0 +1,66 @@
+import { Filter, type Query } from 'firebase-admin/firestore';
+import {
+  M_PER_DEG_LAT,
+  metresPerDegLng,
+  type Point,
+} from '../../domain/geo/sphere';
+import type { JudgedCheck } from '../../domain/moderation/judgedCheck';
+import {
+  checkStatusField,
+  OPEN_STATUSES,
+  type Check,
+} from '../../domain/records/check';
+import { MERGE_WITHIN_M } from '../../domain/reports/sameCheck';
+import { countStanding } from '../../domain/votes/voteStands';
+import { checks, votes } from '../store/collections';
+import { existing } from '../store/documents';
+import { withPrivateCopy, type StoredCheck } from './storedCheck';
+
+/** The reports within merging distance, but for those that simply ran out. */
+export async function readReportsAround({
+  lat,
+  lng,
+}: Point): Promise<StoredCheck[]> {
+  const latReach = MERGE_WITHIN_M / M_PER_DEG_LAT;
+  const lngReach = MERGE_WITHIN_M / metresPerDegLng(lat);
+  const { docs } = await checks
+    .where('type', '==', 'mobile')
+    .where('status', 'in', checkStatusField.exclude(['expired']).options)
+    .where('lat', '>=', lat - latReach)
+    .where('lat', '<=', lat + latReach)
+    .where('lng', '>=', lng - lngReach)
+    .where('lng', '<=', lng + lngReach)
+    .get();
+  return Promise.all(docs.map(withPrivateCopy));
+}
+
+export const closedInPublic = checks
+  .where('type', '==', 'mobile')
+  .where('status', 'in', checkStatusField.exclude(OPEN_STATUSES).options);
+
+/** The checks that a user reported or added words to. */
+export const naming = (userId: string, among: Query<JudgedCheck> = checks) =>
+  among.where(
+    Filter.or(
+      Filter.where('reporterId', '==', userId),
+      Filter.where('contributorIds', 'array-contains', userId),
+    ),
+  );
+
+/**
+ * The Gone count without the votes that have lapsed. Read the check first: a
+ * vote that this misses has then changed it, and the commit runs again.
+ */
+export async function readGoneCount(check: Check, now: number) {
+  if (check.type === 'mobile' || check.goneCount === 0) {
+    return check.goneCount;
+  }
+  const { docs } = await goneVotesOn(check.id).get();
+  return Math.min(
+    check.goneCount,
+    countStanding(docs.map(existing), check, now),
+  );
+}
+
+export const goneVotesOn = (checkId: string) =>
+  votes.where('checkId', '==', checkId).where('kind', '==', 'gone');

@@ -1,0 +1,134 @@
+import { DAY_MS, HOUR_MS } from '../../../domain/time/durations';
+import { tidyChecks } from '../../../server';
+import { aCamera } from '../../support/checks';
+import {
+  aModerator,
+  aReport,
+  aSpotter,
+  auditTrail,
+  call,
+  checkOf,
+  confirm,
+  gone,
+  north,
+  outvote,
+  privateCopyOf,
+  report,
+  spotters,
+  store,
+  trustOf,
+  wait,
+  withEmptyBackend,
+} from './harness';
+
+withEmptyBackend();
+
+const ban = async ({ uid }, takeBack = true) =>
+  call(await aModerator(), 'banUser', {
+    userId: uid,
+    reason: 'Vandal',
+    until: null,
+    takeBack,
+  });
+
+test("a ban takes back a vandal's reports and votes in one step, and only once", async () => {
+  const { reporter, checkId } = await aReport({}, { note: 'Grey van' });
+  const { checkId: secondId } = await report(reporter, north(1000));
+  await store(aCamera());
+  const [vandal, ...others] = await spotters(3);
+  await report(vandal, { note: 'Something rude' });
+  for (const id of [checkId, secondId, 'camera']) {
+    await Promise.all([vandal, ...others].map(voter => gone(voter, id)));
+  }
+  const { checkId: fake } = await report(vandal, {
+    ...north(2000),
+    note: 'Fake',
+  });
+  expect(await trustOf(reporter)).toBe(42);
+
+  await ban(vandal);
+  expect(await auditTrail()).toMatchObject([{ action: 'banAndTakeBack' }]);
+  await ban(vandal);
+
+  for (const id of [checkId, secondId, 'camera']) {
+    expect(await checkOf(id)).toMatchObject({
+      status: 'active',
+      goneCount: 2,
+      confirmCount: 0,
+      flagReason: null,
+    });
+  }
+  expect(await checkOf(checkId)).toMatchObject({
+    note: 'Grey van',
+    additions: [],
+  });
+  expect(await privateCopyOf(fake)).toMatchObject({
+    status: 'removed',
+    note: 'Fake',
+  });
+  expect(await trustOf(reporter)).toBe(50);
+});
+
+test('a plain ban undoes nothing', async () => {
+  const { checkId } = await aReport();
+  await ban((await outvote(checkId))[0], false);
+  expect((await checkOf(checkId)).status).toBe('withdrawn');
+});
+
+test('a report that someone else has confirmed keeps warning, without its text', async () => {
+  const { reporter, checkId } = await aReport({}, { note: 'Something rude' });
+  await confirm(await aSpotter(), checkId);
+  await ban(reporter);
+  expect(await checkOf(checkId)).toMatchObject({
+    status: 'active',
+    note: null,
+  });
+});
+
+test('an unconfirmed report comes back unconfirmed', async () => {
+  const { checkId } = await aReport({ trustScore: 10 });
+  await ban((await outvote(checkId))[0]);
+  expect(await checkOf(checkId)).toMatchObject({
+    status: 'pending',
+    flagReason: 'lowTrust',
+  });
+});
+
+test.each([
+  ['has run out', 'expired', () => wait(3 * HOUR_MS)],
+  [
+    'is no longer public',
+    'expired',
+    () => {
+      wait(7 * DAY_MS);
+      return tidyChecks.run({});
+    },
+  ],
+  ['has been reported anew', 'withdrawn', () => aReport()],
+])(
+  'for a check that %s, only the trust comes back',
+  async (_, status, meanwhile) => {
+    const { reporter, checkId } = await aReport();
+    const [vandal] = await outvote(checkId);
+    await meanwhile();
+    await ban(vandal);
+
+    expect((await privateCopyOf(checkId)).status).toBe(status);
+    expect(await trustOf(reporter)).toBe(50);
+  },
+);
+
+test('a vote that Keep has overruled is not taken off the new count', async () => {
+  const { reporter, checkId } = await aReport();
+  const [vandal] = await outvote(checkId);
+  await call(await aModerator(), 'reviewReport', {
+    checkId,
+    decision: 'keep',
+    seenFlag: 'goneVotes',
+  });
+  await gone(await aSpotter(), checkId);
+  await ban(vandal);
+
+  expect((await checkOf(checkId)).goneCount).toBe(1);
+  expect(await trustOf(reporter)).toBe(50);
+});
