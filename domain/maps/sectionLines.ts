@@ -1,5 +1,5 @@
-import { endOf } from '../checks/placement';
-import { lineThrough, nearestOnLine, type Line } from '../geo/line';
+import { lineOf } from '../checks/sectionLine';
+import { nearestOnLine, type Line } from '../geo/line';
 import type { Point } from '../geo/sphere';
 import { sortByRanks } from '../lists/sortByRanks';
 import type { Check } from '../records/check';
@@ -17,7 +17,7 @@ export function linesOf(cameras: readonly Check[]) {
   const lines = cameras
     .filter(camera => camera.type === 'section')
     .map(section => {
-      const line = lineThrough([section, endOf(section)]);
+      const line = lineOf(section);
       return { section, line, bounds: boundsOf(line.points) };
     });
   return sortByRanks(lines, [({ line }) => -Math.round(line.lengthM)]);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { madeUpChecks } from '../../../dev/seed/madeUpChecks';
+import { encodeSectionPath } from '../../../domain/checks/sectionLine';
 import { metresBetween, pointAt } from '../../../domain/geo/sphere';
 import { frameAround, holds, WHOLE_COUNTRY } from '../../../domain/maps/bounds';
 import { clustererOf } from '../../../domain/maps/clusterer';
@@ -121,6 +122,14 @@ test('a line offers the sections that it covers, and not those that adjoin or cr
     ['next'],
     ['across'],
   ]);
+});
+
+test('a section is drawn along its road, also where only the bend is in view', () => {
+  const section = aSection('bent', east(0), east(4000));
+  const bend = pointAt(east(2000), 0, 3000);
+  const path = encodeSectionPath(section, [east(0), bend, east(4000)]);
+  const { lines } = mapOf([{ ...section, path }])(frameAround([bend], 300));
+  expect(metresBetween(lines[0].points[1], bend)).toBeLessThan(2);
 });
 
 describe('following the car', () => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { sectionEnd } from '../../../../domain/checks/placement';
 import { hidingTextBy } from '../../../../domain/checks/words';
+import { sectionLine } from '../../../../domain/checks/sectionLine';
 import { BlankState } from '../../../components/common/BlankState';
 import { Column } from '../../../components/common/Layout';
 import { Page } from '../../../components/common/Page';
@@ -54,6 +55,7 @@ export function CheckDetailScreen({
         type: check.type,
         start: check,
         end: sectionEnd(check),
+        path: sectionLine(check)?.points,
         onOpen: bounds =>
           navigation.popTo('Tabs', { screen: 'CheckMap', params: { bounds } }),
       }}

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isOsmId } from '../../../../domain/cameras/sourceIds';
 import { hasKnownAge, isLive } from '../../../../domain/checks/liveness';
-import { sectionEnd } from '../../../../domain/checks/placement';
-import { lineThrough } from '../../../../domain/geo/line';
+import { sectionLine } from '../../../../domain/checks/sectionLine';
 import { nearestTown } from '../../../../domain/places/towns';
 import type { Check } from '../../../../domain/records/check';
 import { LimitSign } from '../../../components/checks/LimitSign';
@@ -27,8 +26,7 @@ interface Props {
 
 function PlaceFacts({ check }: Pick<Props, 'check'>) {
   const { t } = useTranslation();
-  const end = sectionEnd(check);
-  const line = end && lineThrough([check, end]);
+  const line = sectionLine(check);
   const direction =
     destinationText(check) ?? capitalised(directionText(check) ?? '');
   return (
