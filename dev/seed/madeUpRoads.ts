@@ -1,6 +1,8 @@
+import { snapPosts } from '../../domain/addresses/snapPosts';
 import { lazy } from '../../domain/places/lazy';
 import { buildNetwork } from '../../domain/roads/buildNetwork';
 import type { Way } from '../../domain/roads/roads.types';
+import { postsAlong } from '../roads/plantPosts';
 import { dualCarriageway } from '../roads/sketch';
 import { CORRIDORS, type Corridor } from './corridors';
 
@@ -12,6 +14,10 @@ function waysAlong({ road: number, route, limits, apartM }: Corridor): Way[] {
 }
 
 /** The roads on which the made-up checks stand. */
-export const madeUpRoads = lazy(() =>
-  buildNetwork(CORRIDORS.flatMap(waysAlong)),
+export const madeUpRoads = lazy(
+  () =>
+    snapPosts(
+      buildNetwork(CORRIDORS.flatMap(waysAlong)),
+      CORRIDORS.flatMap(({ road, route }) => postsAlong(road, route, 1000)),
+    ).network,
 );

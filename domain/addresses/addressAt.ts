@@ -12,8 +12,13 @@ import { postAt } from './postAt';
 
 export type Address = Pick<
   Check,
-  'roadNumber' | 'street' | 'hectometre' | 'direction' | 'inferredDirection'
-> & { carriageway: 'Li' | 'Re' | null };
+  | 'roadNumber'
+  | 'street'
+  | 'hectometre'
+  | 'direction'
+  | 'inferredDirection'
+  | 'carriageway'
+>;
 
 export const NO_ADDRESS: Address = {
   roadNumber: null,

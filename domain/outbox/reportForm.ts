@@ -28,6 +28,7 @@ export const reportFormSchema = roadDetailsSchema.extend({
 
 export type RoadDetailsInput = z.input<typeof roadDetailsSchema>;
 export type ReportFormInput = z.input<typeof reportFormSchema>;
+export type ReportFormOutput = z.output<typeof reportFormSchema>;
 
 /** The reporter's course, if it says anything about the road under the pin. */
 export const courseAtPin = (pin: Point | null, car: Motion | null) =>
@@ -41,10 +42,12 @@ export const headingOfSide = (side: Side, courseDeg: number | null) =>
     ? null
     : wrapDeg(courseDeg + (side === 'other' ? 180 : 0));
 
-export function draftFromForm(
-  { pin, side, ...details }: z.output<typeof reportFormSchema>,
-  car: Motion | null,
-): ReportDraft {
+export function spotAtPin(pin: Point, side: Side, car: Motion | null) {
   const course = courseAtPin(pin, car);
-  return { ...details, ...pin, course, heading: headingOfSide(side, course) };
+  return { ...pin, course, heading: headingOfSide(side, course) };
 }
+
+export const draftFromForm = (
+  { pin, side, ...details }: ReportFormOutput,
+  car: Motion | null,
+): ReportDraft => ({ ...details, ...spotAtPin(pin, side, car) });

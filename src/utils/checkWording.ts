@@ -15,11 +15,10 @@ import { decimalText, momentText } from './formatting';
 type Directed = Headed &
   Pick<Check, 'type' | 'direction'> &
   Partial<Pick<Check, 'inferredDirection'>>;
-type Located = Point & Pick<Check, 'hectometre'>;
-type Addressed = Directed &
-  Located &
-  Pick<Check, 'roadNumber' | 'province'> &
+type Located = Point &
+  Pick<Check, 'hectometre'> &
   Partial<Pick<Check, 'street'>>;
+type Addressed = Directed & Located & Pick<Check, 'roadNumber' | 'province'>;
 
 /** "Beide richtingen" and "naar Utrecht" need no "direction" in front. */
 const READS_AS_DIRECTION =
@@ -77,12 +76,12 @@ const postText = ({ hectometre }: Located) =>
     ? null
     : i18n.t('checks.hectometre', { post: decimalText(hectometre) });
 
-export const townText = (point: Point) =>
+const townText = (point: Point) =>
   i18n.t('checks.near', { town: nearestTown(point).name });
 
 /** "hm 45.3 · near Bunnik" */
 export const locationText = (check: Located) =>
-  joined([postText(check), townText(check)]);
+  joined([check.street, postText(check), townText(check)]);
 
 /** On a numbered road the direction leads; elsewhere the street or the town. */
 export function headlineOf(check: Addressed) {

@@ -1,3 +1,4 @@
+import { reportAddress } from '../../../domain/addresses/reportAddress';
 import type { Motion } from '../../../domain/drive/drive.types';
 import { UNDO_MS } from '../../../domain/outbox/attempts';
 import { isRefusal } from '../../../domain/outbox/obstacles';
@@ -10,17 +11,25 @@ import {
   outcomeReached,
   quickReportQueued,
 } from '../slices/outboxSlice';
-import type { Thunk } from '../store.types';
+import { selectRoadNetwork } from '../slices/roadsSlice';
+import type { StoreState, Thunk } from '../store.types';
 import { readClock } from './queueClock';
 import { discardAction } from './queueThunks';
 import { queueReport, type Tap } from './spotterThunks';
 
-type Place = Pick<Motion, 'lat' | 'lng' | 'courseDeg'>;
+interface Place extends Pick<Motion, 'lat' | 'lng' | 'courseDeg'> {
+  drivenRoad?: string | null;
+}
 
-const draftAt = (
-  { lat, lng, courseDeg: course }: Place,
+function draftAt(
+  state: StoreState,
+  { lat, lng, courseDeg: course, drivenRoad }: Place,
   side: Side = 'both',
-) => ({ lat, lng, course, heading: headingOfSide(side, course) });
+) {
+  const spot = { lat, lng, course, heading: headingOfSide(side, course) };
+  const roads = selectRoadNetwork(state);
+  return { ...spot, ...reportAddress(roads, spot, { drivenRoad }) };
+}
 
 /**
  * A second tap while the first can still be undone is the same report. For a
@@ -34,8 +43,11 @@ export const reportHere = (): Tap => async (dispatch, getState) => {
   if (selectHeldAction(getState())) {
     return null;
   }
+  const drivenRoad = getState().drive.view.road?.number;
   const obstacle = await dispatch(
-    queueReport(draftAt(motion), { holdMs: UNDO_MS }),
+    queueReport(draftAt(getState(), { ...motion, drivenRoad }), {
+      holdMs: UNDO_MS,
+    }),
   );
   if (!obstacle) {
     dispatch(quickReportQueued());
@@ -50,7 +62,7 @@ export const queueKeptReports =
   (): Thunk<Promise<void>> => async (dispatch, getState) => {
     for (const { tappedAt, ...place } of getState().keptReports.places) {
       const obstacle = await dispatch(
-        queueReport(draftAt(place), { tappedAt }),
+        queueReport(draftAt(getState(), place), { tappedAt }),
       );
       if (obstacle && !isRefusal(obstacle)) {
         return;
@@ -74,11 +86,20 @@ export const chooseSide =
   (dispatch, getState) => {
     const held = selectHeldAction(getState());
     if (held) {
-      const { lat, lng, course: courseDeg } = held.payload;
+      const {
+        lat,
+        lng,
+        course: courseDeg,
+        roadNumber: drivenRoad,
+      } = held.payload;
       dispatch(
         heldReportChanged({
           id: held.id,
-          changes: draftAt({ lat, lng, courseDeg }, side),
+          changes: draftAt(
+            getState(),
+            { lat, lng, courseDeg, drivenRoad },
+            side,
+          ),
           dueAt: dispatch(readClock()) + UNDO_MS,
         }),
       );

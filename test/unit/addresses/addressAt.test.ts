@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { at } from '../../../dev/roads/sketch';
 import { addressAt, NO_ADDRESS } from '../../../domain/addresses/addressAt';
+import { reportAddress } from '../../../domain/addresses/reportAddress';
 import { aPost, motorway } from '../../support/motorway';
 
 const crossing = {
@@ -79,6 +80,15 @@ test.each([
 ])('there is no address %s', (_name, spot) => {
   expect(addressAt(roads, spot)).toEqual(NO_ADDRESS);
   expect(addressAt(null, spot)).toEqual(NO_ADDRESS);
+});
+
+test.each([
+  [{ ...at(19, -1000), course: 0 }, { drivenRoad: 'N2' }, 'N2'],
+  [northbound(300), { drivenRoad: 'N210' }, 'A2'],
+  [{ ...at(400, 1000), course: 0 }, { hasMovedPin: true }, 'N210'],
+  [{ ...at(400, 1000), course: 0 }, {}, null],
+])('a report at %j by %j is on the %s', (spot, reporter, road) => {
+  expect(reportAddress(roads, spot, reporter).roadNumber).toBe(road);
 });
 
 test('a signposted town comes before the next large one', () => {

@@ -8,8 +8,13 @@ import { Column, Row } from '../../../components/common/Layout';
 import { capitalised, locationText } from '../../../utils/checkWording';
 import { obstacleText } from '../../../utils/obstacleText';
 
+interface Props {
+  pin: Point | null;
+  street: string | null;
+}
+
 /** Says in words where the pin is, or what is wrong with it. */
-export function PinCaption({ pin }: { pin: Point | null }) {
+export function PinCaption({ pin, street }: Props) {
   const { t } = useTranslation();
   if (!pin) {
     return (
@@ -29,7 +34,7 @@ export function PinCaption({ pin }: { pin: Point | null }) {
       <IconDisc icon="place" accent="mobile" />
       <Column fill>
         <AppText variant="card">
-          {capitalised(locationText({ ...pin, hectometre: null }))}
+          {capitalised(locationText({ ...pin, street, hectometre: null }))}
         </AppText>
         <AppText variant="secondary" muted>
           {t('report.pin.adjust')}

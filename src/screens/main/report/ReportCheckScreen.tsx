@@ -20,6 +20,7 @@ import { ProvinceField } from './ProvinceField';
 import { ReportFooter } from './ReportFooter';
 import { RoadFields } from './RoadFields';
 import { toastObstacle } from './toastObstacle';
+import { useAddressFields } from './useAddressFields';
 import { useReportForm } from './useReportForm';
 
 const SEARCH_MAP_HEIGHT = 280;
@@ -32,6 +33,7 @@ export function ReportCheckScreen({
   const dispatch = useStoreDispatch();
   const { heldAt, tappedAt, takenOver } = route.params;
   const { form, pin, side, placePin } = useReportForm(heldAt, takenOver?.side);
+  const address = useAddressFields(form, heldAt);
   const course = courseAtPin(pin, heldAt);
   const isTaken = useRef(false);
   const [isQueued, setQueued] = useState(false);
@@ -50,7 +52,10 @@ export function ReportCheckScreen({
     }
     isTaken.current = true;
     const obstacle = await dispatch(
-      queueReport(draftFromForm(values, heldAt), { tappedAt }),
+      queueReport(
+        { ...address, ...draftFromForm(values, heldAt) },
+        { tappedAt },
+      ),
     );
     if (obstacle) {
       isTaken.current = false;
@@ -75,7 +80,7 @@ export function ReportCheckScreen({
         }}
         footer={<ReportFooter onSubmit={submit} />}
       >
-        <PinCaption pin={pin} />
+        <PinCaption pin={pin} street={address.street} />
         <RoadFields
           place={pin}
           towardsDeg={headingOfSide(side, course) ?? course}
