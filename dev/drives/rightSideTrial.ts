@@ -1,4 +1,11 @@
-import { pointAt, wrapDeg } from '../../domain/geo/sphere';
+import { facesCourse } from '../../domain/drive/relevance';
+import { flatMetres } from '../../domain/geo/flatMetres';
+import {
+  angleBetweenDeg,
+  bearingDeg,
+  pointAt,
+  wrapDeg,
+} from '../../domain/geo/sphere';
 import type { Check } from '../../domain/records/check';
 import { SECOND_MS } from '../../domain/time/durations';
 import { driveThrough } from './driveThrough';
@@ -18,6 +25,11 @@ const SECTION_M = 3000;
 const IN_TIME_MS = 8 * SECOND_MS;
 
 /** Where a check stands to the right of the car's lane, and whom it faces. */
+interface Offset {
+  asideM: number;
+  turnDeg: number;
+}
+
 const SIDES = {
   own: random => ({ asideM: random.between(0, 12), turnDeg: 0 }),
   opposite: random => ({ asideM: -random.between(8, 35), turnDeg: 180 }),
@@ -25,11 +37,11 @@ const SIDES = {
     asideM: random.between(-150, 150),
     turnDeg: random.oneOf([-90, 90]),
   }),
-  beside: random => ({ asideM: random.oneOf([-200, 200]), turnDeg: 0 }),
-} satisfies Record<
-  string,
-  (random: Random) => { asideM: number; turnDeg: number }
->;
+  beside: (random, parallelM) => ({
+    asideM: random.oneOf(parallelM.flatMap(metres => [-metres, metres])),
+    turnDeg: 0,
+  }),
+} satisfies Record<string, (random: Random, parallelM: number[]) => Offset>;
 
 export type Side = keyof typeof SIDES;
 export const OTHER_SIDES = ['opposite', 'crossing', 'beside'] as const;
@@ -59,15 +71,19 @@ const PLANTERS = {
 
 export type Planted = keyof typeof PLANTERS;
 
-function placeAt(side: Side, lane: Place, random: Random): Place {
-  const { asideM, turnDeg } = SIDES[side](random);
+function placeAt(lane: Place, { asideM, turnDeg }: Offset): Place {
   return {
     ...pointAt(lane, lane.headingDeg + 90, asideM),
     headingDeg: lane.headingDeg + turnDeg,
   };
 }
 
-function plantAlong(route: Route, kind: Planted, random: Random) {
+function plantAlong(
+  route: Route,
+  kind: Planted,
+  parallelM: number[],
+  random: Random,
+) {
   const length = Math.floor(route.lengthM / SPACING_M) - 1;
   return Array.from({ length }, (_, n) => (n + 1) * SPACING_M).flatMap(alongM =>
     (['own', ...OTHER_SIDES] as const).map(side => ({
@@ -75,38 +91,60 @@ function plantAlong(route: Route, kind: Planted, random: Random) {
       alongM,
       check: PLANTERS[kind](
         `${side}-${alongM}`,
-        placeAt(side, placeOn(route, alongM), random),
+        placeAt(placeOn(route, alongM), SIDES[side](random, parallelM)),
         random,
       ),
     })),
   );
 }
 
-/**
- * Drives a made-up road with a noisy phone past checks on every side. Without
- * `headings`, only the plain rule of distance and bearing is left.
- */
+type Drive = ReturnType<typeof driveThrough>;
+
+/** When a rule first sounds for a check. */
+const RULES = {
+  kiekuit: (check, { events }) =>
+    events
+      .filter(event => event.kind === 'warning')
+      .find(event => event.level === 'full' && event.check.id === check.id)?.at,
+  /** The best simple way: within 500 m and 45°, and facing within 45° too. */
+  plain: (check, { views }) =>
+    views.find(
+      ({ motion: car }) =>
+        car &&
+        car.courseDeg !== null &&
+        (car.speedKmh ?? 0) > 20 &&
+        flatMetres(car, check) <= 500 &&
+        angleBetweenDeg(car.courseDeg, bearingDeg(car, check)) <= 45 &&
+        facesCourse(check, car.courseDeg, 45),
+    )?.motion?.at,
+} satisfies Record<string, (check: Check, drive: Drive) => number | undefined>;
+
+interface Trial {
+  /** How far off the parallel roads lie. */
+  parallelM: number[];
+  rule?: keyof typeof RULES;
+}
+
+/** Drives a made-up road with a noisy phone, and no map, past checks on every side. */
 export function rightSideTrial(
   seed: number,
   kind: Planted,
-  { headings = true } = {},
+  { parallelM, rule = 'kiekuit' }: Trial,
 ): Outcome[] {
   const random = seededRandom(seed);
   const { route, kmhAt } = randomRoad(random, random.oneOf(ROAD_KINDS), ROAD_M);
   const truth = fixesAlong(route, { kmh: kmhAt, startAt: 0 });
-  const planted = plantAlong(route, kind, random);
-  const { events } = driveThrough(
+  const planted = plantAlong(route, kind, parallelM, random);
+  const drive = driveThrough(
     withPhoneNoise(truth, random),
-    planted.map(({ check }) =>
-      headings ? check : plantCheck(check.id, check),
-    ),
-  );
-  const sounds = events.filter(
-    event => event.kind === 'warning' && event.level === 'full',
+    planted.map(({ check }) => check),
   );
   return planted.map(({ side, alongM, check }) => {
-    const sound = sounds.find(event => event.check.id === check.id);
-    const leadMs = sound ? momentAt(truth, alongM) - sound.at : 0;
-    return { side, sounded: !!sound, soundedInTime: leadMs >= IN_TIME_MS };
+    const soundedAt = RULES[rule](check, drive) ?? Infinity;
+    return {
+      side,
+      sounded: soundedAt < Infinity,
+      soundedInTime: momentAt(truth, alongM) - soundedAt >= IN_TIME_MS,
+    };
   });
 }

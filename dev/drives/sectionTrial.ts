@@ -1,5 +1,6 @@
 import { metresToCheck, chordDeg } from '../../domain/checks/placement';
-import { KMH_PER_MPS } from '../../domain/geo/fix';
+import { KMH_PER_MPS, type Fix } from '../../domain/geo/fix';
+import { flatMetres } from '../../domain/geo/flatMetres';
 import { angleBetweenDeg, pointAt } from '../../domain/geo/sphere';
 import type { Check } from '../../domain/records/check';
 import { SECOND_MS } from '../../domain/time/durations';
@@ -18,6 +19,7 @@ const WIDEST_TURN_DEG = 120;
 const MEDIAN_M = 25;
 const JAM_CHANCE = 0.3;
 const TUNNEL_CHANCE = 0.2;
+const IMPOSSIBLE_MPS = 70;
 
 const across = (place: Place) =>
   pointAt(place, place.headingDeg - 90, MEDIAN_M);
@@ -76,6 +78,20 @@ function driveOn({ route, kmhAt }: Road, lengthM: number, random: Random) {
   return { truth, fixes: withGaps(withPhoneNoise(received, random), random) };
 }
 
+function withoutJumps(fixes: readonly Fix[]): Fix[] {
+  const kept: Fix[] = [];
+  for (const fix of fixes) {
+    const last = kept.at(-1);
+    if (
+      !last ||
+      flatMetres(last, fix) <= ((fix.at - last.at) / SECOND_MS) * IMPOSSIBLE_MPS
+    ) {
+      kept.push(fix);
+    }
+  }
+  return kept;
+}
+
 /** Drives a made-up section with a noisy phone, gaps, and maybe a jam or tunnel. */
 export function sectionTrial(seed: number) {
   const random = seededRandom(seed);
@@ -93,7 +109,7 @@ export function sectionTrial(seed: number) {
     .find(({ check }) => check.id === 'own');
   const everyFix = routeThrough([
     placeOn(road.route, START_M),
-    ...fixes.filter(({ at }) => at > enteredAt && at < leftAt),
+    ...withoutJumps(fixes).filter(({ at }) => at > enteredAt && at < leftAt),
     placeOn(road.route, START_M + lengthM),
   ]);
   return {

@@ -10,6 +10,7 @@ import { driveThrough } from '../drives/driveThrough';
 import { momentAt } from '../drives/fixesAlong';
 import { plantCheck } from '../drives/plantCheck';
 import { seededRandom, type Random } from '../drives/random';
+import { percentOf } from '../drives/tally';
 import { cameraSite, passedAfterM, roadLedTo, type Site } from './groundTruth';
 import { pathAcross, tripAlong, type Trip } from './trips';
 
@@ -168,4 +169,28 @@ export function roadTrial(
     }
   }
   return met;
+}
+
+export function sharesOf(meetings: readonly Meeting[]) {
+  const share = (
+    among: (met: Meeting) => boolean,
+    counts: (met: Meeting) => boolean,
+  ) => {
+    const all = meetings.filter(among);
+    return { percent: percentOf(all, counts), of: all.length };
+  };
+  return {
+    late: share(
+      met => met.isPassed,
+      met => !met.soundedInTime,
+    ),
+    needless: share(
+      met => met.announced,
+      met => !met.wasOnTheWay,
+    ),
+    othersSounded: share(
+      met => !met.wasOnTheWay,
+      met => met.sounded,
+    ),
+  };
 }

@@ -1,18 +1,22 @@
 import { KMH_PER_MPS } from '../geo/fix';
+import { flatMetres } from '../geo/flatMetres';
 import type { Check } from '../records/check';
 import { checkPositions } from '../roads/checkPositions';
 import { memoise } from '../utils/memoise';
 import { pathAhead } from '../roads/pathAhead';
 import { metresAlongPath } from '../roads/paths';
-import type { Road } from '../roads/roads.types';
+import type { Road, RoadPosition } from '../roads/roads.types';
 import { isSoonReached } from '../roads/soonReached';
-import { mayTurnOff, type Scene } from './scene';
+import type { Scene } from './scene';
 import { LONGEST_WARNING_M } from './surroundings';
 
 /** A check within warning distance may be this much further by a winding road. */
 const WINDING_M = 300;
 /** A check beyond a fork sounds this long before the car could be there. */
-const LAST_CALL_SECONDS = 9;
+const LAST_CALL_SECONDS = 10;
+/** To be round a corner this soon, a car must have slowed for it already. */
+const TURNING_SECONDS = 3;
+const FASTEST_MPS = 40;
 
 export interface RoadSighting {
   check: Check;
@@ -56,19 +60,23 @@ export function sightAlongRoad(
 /** Could the car be at the check within seconds, by any turn that it can make? */
 export function isJustBeyondTurn(check: Check, scene: Scene): boolean {
   const { roads, match, car } = scene;
-  if (!roads || !match) {
+  const mps = (car.speedKmh ?? 0) / KMH_PER_MPS;
+  const reachM = Math.max(mps, FASTEST_MPS) * LAST_CALL_SECONDS;
+  if (!roads || !match || flatMetres(car, check) > reachM) {
     return false;
   }
   const positions = checkPositions(roads, check);
-  const mps = (car.speedKmh ?? 0) / KMH_PER_MPS;
-  // Poles stand at junctions. Mobile checks seldom do, so they wait for a sign.
-  const mayBrake = check.type === 'fixed' || mayTurnOff(scene);
-  return match.likely.some(({ link, alongM }) =>
-    isSoonReached(
-      roads,
-      { link, alongM, mps, mayBrake },
-      positions,
-      LAST_CALL_SECONDS,
-    ),
+  const reaches = (goals: RoadPosition[], seconds: number, mayBrake: boolean) =>
+    goals.length > 0 &&
+    match.likely.some(({ link, alongM }) =>
+      isSoonReached(roads, { link, alongM, mps, mayBrake }, goals, seconds),
+    );
+  // Sounding in time for a check round a corner means sounding for all who
+  // cross there too. Only a pole that surely stands on that road is worth it.
+  const sure = positions.filter(one => one.isNearest && check.type === 'fixed');
+  return (
+    reaches(sure, LAST_CALL_SECONDS, true) ||
+    reaches(positions, LAST_CALL_SECONDS, false) ||
+    reaches(positions, TURNING_SECONDS, true)
   );
 }

@@ -3,7 +3,7 @@ import { KMH_PER_MPS } from '../geo/fix';
 import { angleBetweenDeg, RAD_PER_DEG, turnDeg } from '../geo/sphere';
 import type { Check } from '../records/check';
 import { areOnMap, isJustBeyondTurn, sightAlongRoad } from './alongRoad';
-import { mayTurnOff, turningDeg, type Scene } from './scene';
+import { turningDeg, type Scene } from './scene';
 import { sightAhead, type Sighting } from './sightings';
 
 // Is this check meant for this car? The road map says, where it has both. Off
@@ -22,6 +22,9 @@ const LOOP = { distanceM: 180, missM: 50, leaveDeg: 80, turningDeg: 15 };
 const SECTION_ASIDE_M = 120;
 /** Any nearer, a car bound for the check would already be pointing its way. */
 const COMMITTED_SECONDS = 5;
+/** A car this slow, or braking this hard, may be about to turn. */
+const CORNERING_KMH = 45;
+const BRAKING_SHARE = 0.85;
 
 /** The circular arc from the car to a check. Turns to the left are negative. */
 interface Arc {
@@ -82,6 +85,11 @@ const isRoundBend = ({ seconds, leaveDeg, arriveDeg, missM }: Arc) =>
   Math.abs(leaveDeg + arriveDeg) <= BEND.totalDeg &&
   Math.abs(arriveDeg) <=
     (seconds <= LAST_CALL.seconds ? LAST_CALL : BEND).arriveDeg;
+
+function mayTurnOff({ car, leg }: Scene): boolean {
+  const brakingKmh = BRAKING_SHARE * (leg.to.odometer.stride?.speedKmh ?? 0);
+  return (car.speedKmh ?? 0) <= Math.max(CORNERING_KMH, brakingKmh);
+}
 
 const isRoundCorner = (arc: Arc, scene: Scene) =>
   arc.distanceM <= CORNER.distanceM &&

@@ -7,10 +7,6 @@ import type { Motion, WarningSettings } from './drive.types';
 import type { Leg } from './fixes/tracker';
 import type { Surroundings } from './surroundings';
 
-/** A car this slow, or braking this hard, may be about to turn. */
-const CORNERING_KMH = 45;
-const BRAKING_SHARE = 0.85;
-
 /** What every rule gets to see at one trusted fix. */
 export interface Scene {
   car: Motion;
@@ -42,9 +38,4 @@ export function turningDeg({ car: { courseDeg }, leg }: Scene): number {
   return stride && courseDeg !== null
     ? turnDeg(stride.courseDeg, courseDeg)
     : 0;
-}
-
-export function mayTurnOff({ car, leg }: Scene): boolean {
-  const brakingKmh = BRAKING_SHARE * (leg.to.odometer.stride?.speedKmh ?? 0);
-  return (car.speedKmh ?? 0) <= Math.max(CORNERING_KMH, brakingKmh);
 }

@@ -13,8 +13,14 @@ export const ACROSS_M = 80;
 const ERROR_M = { report: 16, camera: 8 };
 /** The further a check is from its nearest road, the less that one stands out. */
 const DOUBT_PER_M = 1.5;
+const AS_NEAR_M = 5;
 /** A car that joins this soon after a section's start is told of it too. */
 const SECTION_MOUTH_M = 60;
+
+export interface CheckPosition extends RoadPosition {
+  /** False for those that count only when in doubt. */
+  isNearest: boolean;
+}
 
 /** Of positions that come nearest first, those that the check may belong to. */
 function aboutNearest(near: NearPosition[], { type }: Check): NearPosition[] {
@@ -34,32 +40,44 @@ function isWayBack(from: NearPosition, back: NearPosition): boolean {
   );
 }
 
-/** Its road number settles which road a check is on, where the map has that road. */
+/** A report's road number rules other numbers out; a camera's may be a guess. */
 function roadsBeside(near: NearPosition[], check: Check): NearPosition[] {
-  const numbered = (number: string | null) => (position: NearPosition) =>
-    position.link.road.number === number;
+  const { roadNumber, type } = check;
   const beside =
     near[0] && near[0].distanceM <= ROADSIDE_M ? aboutNearest(near, check) : [];
-  const named = check.roadNumber ? near.filter(numbered(check.roadNumber)) : [];
-  return named.length > 0
-    ? aboutNearest(named, check).concat(beside.filter(numbered(null)))
-    : beside;
+  const named = near.filter(
+    ({ link }) => roadNumber && link.road.number === roadNumber,
+  );
+  const isSettled = type === 'mobile' && named.length > 0;
+  return aboutNearest(named, check).concat(
+    beside.filter(
+      one => !named.includes(one) && !(isSettled && one.link.road.number),
+    ),
+  );
 }
 
-function findPositions(network: RoadNetwork, check: Check): RoadPosition[] {
+function findPositions(network: RoadNetwork, check: Check): CheckPosition[] {
   if (check.type === 'section') {
     const path = sectionPath(network, check);
-    return path
-      ? [0, SECTION_MOUTH_M].map(metres => positionOnPath(path, metres))
-      : [];
+    return (
+      path
+        ? [0, SECTION_MOUTH_M].map(metres => positionOnPath(path, metres))
+        : []
+    ).map(({ link, alongM }) => ({ link, alongM, isNearest: true }));
   }
   const near = positionsNear(network, check, ACROSS_M);
   const beside = roadsBeside(near, check);
   const across = near.filter(back => beside.some(one => isWayBack(one, back)));
   const { heading } = check;
-  return beside
+  const watched = beside
     .concat(aboutNearest(across, check))
     .filter(position => heading === null || runsAlong(position, heading));
+  const nearestM = Math.min(...watched.map(({ distanceM }) => distanceM));
+  return watched.map(({ link, alongM, distanceM }) => ({
+    link,
+    alongM,
+    isNearest: distanceM <= nearestM + AS_NEAR_M,
+  }));
 }
 
 const positionsIn = memoise((network: RoadNetwork) =>

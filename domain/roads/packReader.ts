@@ -107,29 +107,31 @@ function readRoad(pbf: Pbf): Road {
 /** Reads parts of a pack in place, so that opening one costs nothing. */
 export function packReader(bytes: Uint8Array) {
   const pbf = new Pbf(bytes);
-  if (bytes.length < HEADER_BYTES || pbf.readFixed32() !== PACK_SIGNATURE) {
+  // Pbf's own fixed-width reads go wrong in a view on part of a buffer.
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const wordAt = (offset: number) => view.getUint32(offset, true);
+  if (bytes.length < HEADER_BYTES || wordAt(0) !== PACK_SIGNATURE) {
     throw new Error('This is not a road pack that this version can read.');
   }
-  const directoryAt = pbf.readFixed32();
-  const cellCount = pbf.readFixed32();
+  const directoryAt = wordAt(4);
+  const cellCount = wordAt(8);
   if (bytes.length !== directoryAt + cellCount * DIRECTORY_ENTRY_BYTES) {
     throw new Error('The road pack is incomplete.');
   }
 
-  function keyAt(index: number): number {
-    pbf.pos = directoryAt + index * DIRECTORY_ENTRY_BYTES;
-    return pbf.readFixed32();
-  }
+  const entryAt = (index: number) =>
+    directoryAt + index * DIRECTORY_ENTRY_BYTES;
 
   return {
-    cellKeys: () => Array.from({ length: cellCount }, (_, n) => keyAt(n)),
+    cellKeys: () =>
+      Array.from({ length: cellCount }, (_, n) => wordAt(entryAt(n))),
 
     linesIn(key: number): StoredLine[] {
       for (let low = 0, high = cellCount; low < high;) {
         const middle = Math.floor((low + high) / 2);
-        const found = keyAt(middle);
+        const found = wordAt(entryAt(middle));
         if (found === key) {
-          pbf.pos = pbf.readFixed32();
+          pbf.pos = wordAt(entryAt(middle) + 4);
           return readCell(pbf, key);
         }
         if (found < key) {

@@ -67,7 +67,7 @@ export function isSoonReached(
         turns <= MOST_TURNS &&
         (car.mayBrake
           ? car.mps <= mpsAfter(turnMps, drivenM)
-          : turns === 0 || turnMps === Infinity) &&
+          : turnMps === Infinity) &&
         reaches({
           link: next,
           alongM: 0,

@@ -7,7 +7,9 @@ describe.each([
   ['cameras', 5],
   ['sections', 25],
 ])('with %s on 600 km of generated roads and a noisy phone', (kind, most) => {
-  const outcomes = seedsFrom(1, 30).flatMap(seed => rightSideTrial(seed, kind));
+  const outcomes = seedsFrom(1, 30).flatMap(seed =>
+    rightSideTrial(seed, kind, { parallelM: [200] }),
+  );
 
   test('99% of the driver’s own checks sound 8 s ahead', () => {
     const own = outcomes.filter(({ side }) => side === 'own');
