@@ -1,12 +1,13 @@
+import { encodeSectionPath } from '../checks/sectionLine';
 import type { Camera } from '../records/camera';
 import { pointOn } from '../roads/links';
-import { positionOnPath } from '../roads/paths';
+import { pointsOfPath, positionOnPath } from '../roads/paths';
 import { positionsNear } from '../roads/positionsNear';
-import type { Road, RoadNetwork, RoadPath } from '../roads/roads.types';
+import type { Road, RoadNetwork } from '../roads/roads.types';
 import { sectionPath } from '../roads/sectionPath';
 import { usualKmh } from '../roads/usualSpeed';
 import { impliedType, TOWN_LIMIT_KMH } from './impliedType';
-import { basedOn, basisOf, isEmpty, type FileFacts } from './listedCamera';
+import { basisOf, isEmpty, isInferred, type FileFacts } from './listedCamera';
 import { certainHeading, roadsUnder } from './roadUnderCamera';
 import type { CameraField } from './storedCamera';
 
@@ -30,15 +31,21 @@ function agreed(roads: Road[]) {
   };
 }
 
-const alongSection = (path: RoadPath | null) => ({
-  ...agreed(
-    SAMPLE_SHARES.flatMap(share =>
-      path ? positionOnPath(path, share * path.lengthM).link.road : [],
-    ),
-  ),
-  heading:
-    path && Math.round(pointOn(positionOnPath(path, 0)).headingDeg) % 360,
-});
+function alongSection(network: RoadNetwork, section: Camera) {
+  // Its heading may be that of the straight line, which a winding road leaves.
+  const path = sectionPath(network, { ...section, heading: null });
+  if (!path) {
+    return { ...agreed([]), heading: null, path };
+  }
+  const roads = SAMPLE_SHARES.map(
+    share => positionOnPath(path, share * path.lengthM).link.road,
+  );
+  return {
+    ...agreed(roads),
+    heading: Math.round(pointOn(positionOnPath(path, 0)).headingDeg) % 360,
+    path: encodeSectionPath(section, pointsOfPath(path)),
+  };
+}
 
 const atPole = (network: RoadNetwork, camera: Camera) => ({
   ...agreed(roadsUnder(network, camera).map(({ link }) => link.road)),
@@ -50,7 +57,7 @@ function typeOf(network: RoadNetwork, camera: Listed): Camera['type'] {
   const type = impliedType(camera);
   const isInDoubt =
     type === 'local' &&
-    basisOf(camera, 'speedLimit') === 'inferred' &&
+    isInferred(camera, 'speedLimit') &&
     positionsNear(network, camera, FASTER_ROAD_WITHIN_M).some(
       ({ link }) => usualKmh(link.road) > TOWN_LIMIT_KMH,
     );
@@ -67,7 +74,7 @@ export function completeFromRoads<Row extends Listed>(
   }
   const road =
     camera.type === 'section'
-      ? alongSection(sectionPath(network, { ...camera, heading: null }))
+      ? alongSection(network, camera)
       : atPole(network, camera);
   // The road's night limit goes with its day limit, not with another.
   const hasOtherLimit =
@@ -84,9 +91,9 @@ export function completeFromRoads<Row extends Listed>(
   const completed: Row = {
     ...camera,
     ...Object.fromEntries(fields.map(field => [field, found[field]])),
-    bases: { ...camera.bases, ...basedOn('inferred', fields) },
+    inferredFields: [...(camera.inferredFields ?? []), ...fields],
   };
-  return basisOf(camera, 'type') === 'inferred'
+  return isInferred(camera, 'type')
     ? { ...completed, type: typeOf(network, completed) }
     : completed;
 }

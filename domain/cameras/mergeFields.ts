@@ -1,6 +1,11 @@
 import { metresBetween } from '../geo/sphere';
 import { impliedType } from './impliedType';
-import { basisOf, isEmpty, type ListedCamera } from './listedCamera';
+import {
+  basisOf,
+  isEmpty,
+  isInferred,
+  type ListedCamera,
+} from './listedCamera';
 import { heldFields, rememberPlace } from './moderatorEdits';
 import { SAME_POLE_WITHIN_M, standAlike } from './samePole';
 import {
@@ -26,6 +31,7 @@ interface Claim {
 const DEPENDS_ON: Partial<Record<CameraField, CameraField>> = {
   nightSpeedLimit: 'speedLimit',
   hectometre: 'roadNumber',
+  path: 'endLat',
 };
 
 const TYPE_INPUTS = ['speedLimit', 'roadNumber', 'endLat'] as const;
@@ -55,36 +61,37 @@ function holderOf({ stored, camera }: Claim, field: CameraField) {
 function outranks({ stored, camera, list }: Claim, field: CameraField) {
   const basis = basisOf(camera, field);
   const held = originOf(stored, field);
-  if (basis === 'absent' || basis === 'empty') {
-    const hasMoved = metresBetween(stored, camera) > SAME_POLE_WITHIN_M;
-    return (
-      held?.list === list &&
-      isEmpty(camera[field]) &&
-      (held.isInferred ? hasMoved && !stored.movedFrom : basis === 'empty')
-    );
+  const hasOpinion = basis === 'given' || isInferred(camera, field);
+  if (basis === 'corrected' || !held) {
+    return basis === 'corrected' || hasOpinion;
+  }
+  if (held.list === list) {
+    // What was inferred for the old place says nothing of the new one.
+    const hasMoved =
+      !stored.movedFrom && metresBetween(stored, camera) > SAME_POLE_WITHIN_M;
+    return held.isInferred
+      ? hasOpinion || (hasMoved && isEmpty(camera[field]))
+      : basis !== 'absent';
   }
   const rank = (origin: Origin) =>
     (origin.isInferred ? 0 : 2) +
     (origin.list === (stored.sourceList ?? null) ? 1 : 0);
   return (
-    basis === 'corrected' ||
-    !held ||
-    held.list === list ||
-    (!isEmpty(camera[field]) &&
-      rank({ list, isInferred: basis === 'inferred' }) > rank(held))
+    hasOpinion &&
+    !isEmpty(camera[field]) &&
+    rank({ list, isInferred: isInferred(camera, field) }) > rank(held)
   );
 }
 
 /** What holds for the file's camera need not hold for the one that results. */
 function fitsWith(merged: StoredCamera, { camera }: Claim, field: CameraField) {
-  const basis = basisOf(camera, field);
-  if (basis === 'corrected' || isEmpty(camera[field])) {
+  if (basisOf(camera, field) === 'corrected' || isEmpty(camera[field])) {
     return true;
   }
   const other = DEPENDS_ON[field] ?? field;
   return (
     merged[other] === camera[other] &&
-    (basis !== 'inferred' ||
+    (!isInferred(camera, field) ||
       (metresBetween(merged, camera) <= SAME_POLE_WITHIN_M &&
         standAlike({ ...merged, type: camera.type }, camera)))
   );
@@ -110,7 +117,7 @@ function typeFor(merged: StoredCamera, claim: Claim): StoredCamera['type'] {
 function overruledBy(claim: Claim, field: CameraField): Holder | null {
   const basis = basisOf(claim.camera, field);
   const isOpinion = basis === 'given' && !/lat$|lng$/i.test(field);
-  return basis === 'absent'
+  return basis === 'absent' && !isInferred(claim.camera, field)
     ? null
     : (holderOf(claim, field) ?? (isOpinion ? 'otherList' : null));
 }
@@ -122,11 +129,13 @@ export function originsAfter(
   fields: CameraField[],
 ): Pick<StoredCamera, 'origins'> {
   const entries = CAMERA_FIELDS.flatMap(field => {
-    const isInferred = basisOf(camera, field) === 'inferred';
-    const isBorrowed = list !== (stored.sourceList ?? null);
-    const written = !isEmpty(camera[field]) &&
-      (isInferred || isBorrowed) && { list, isInferred };
-    const origin = fields.includes(field) ? written : stored.origins?.[field];
+    const written = { list, isInferred: isInferred(camera, field) };
+    const isOfNote =
+      !isEmpty(camera[field]) &&
+      (written.isInferred || list !== (stored.sourceList ?? null));
+    const origin = fields.includes(field)
+      ? isOfNote && written
+      : stored.origins?.[field];
     return origin ? [[field, origin] as const] : [];
   });
   const origins = Object.fromEntries(entries);
@@ -138,7 +147,7 @@ export function originsAfter(
 /** What a row changes in a stored camera, and where it is overruled. */
 export function mergeFields(claim: Claim) {
   const { stored, camera } = claim;
-  const isTypeImplied = basisOf(camera, 'type') === 'inferred';
+  const isTypeImplied = isInferred(camera, 'type');
   const differing = differingFields(stored, camera);
   const winning = differing.filter(
     field =>
@@ -147,7 +156,14 @@ export function mergeFields(claim: Claim) {
       outranks(claim, field),
   );
   const proposed = { ...stored, ...valuesOf(camera, winning) };
-  const fields = winning.filter(field => fitsWith(proposed, claim, field));
+  const accepted = winning.filter(field => fitsWith(proposed, claim, field));
+  const isOrphaned = (field: CameraField) =>
+    stored.origins?.[field]?.isInferred &&
+    isEmpty(camera[field]) &&
+    accepted.some(other => other === DEPENDS_ON[field]);
+  const fields = differing.filter(
+    field => accepted.includes(field) || isOrphaned(field),
+  );
   const changes: Partial<StoredCamera> = valuesOf(camera, fields);
 
   const type = typeFor({ ...stored, ...changes }, claim);

@@ -8,6 +8,7 @@ export const cameraSchema = checkSchema
     lng: true,
     endLat: true,
     endLng: true,
+    path: true,
     roadNumber: true,
     hectometre: true,
     direction: true,

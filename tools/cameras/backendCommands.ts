@@ -3,10 +3,11 @@ import { isTooManyToRetire } from '../../domain/cameras/goneCameras';
 import type { ImportPlan } from '../../domain/cameras/planImport';
 import { readCatalogue } from '../../server/cameras/catalogue';
 import { runImport, surveyImport } from '../../server/cameras/importCameras';
+import { readPublishedRoads } from '../../server/cameras/publishedRoads';
 import { OPERATOR } from '../../server/moderation/audit';
 import { targetProject } from '../targetProject';
 import { cameraCsv } from './cameraCsv';
-import type { CameraFile } from './readCameraFile';
+import { withRoads, type CameraFile } from './readCameraFile';
 import { describePlan, summariseFile } from './wording';
 
 export interface ImportOptions {
@@ -26,10 +27,11 @@ function refuseMassRetirement({ gone, catalogueSize }: ImportPlan): void {
 }
 
 export async function importFile(
-  file: CameraFile,
+  read: CameraFile,
   { dryRun, retireGone, force }: ImportOptions,
 ): Promise<void> {
   const project = targetProject();
+  const file = read.roads ? read : withRoads(read, await readPublishedRoads());
   const { cameras, skipped, unreadRows } = file;
   const source = { cameras, unreadRows };
   function onPlan(plan: ImportPlan): void {

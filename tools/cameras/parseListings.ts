@@ -3,7 +3,9 @@ import {
   isEmpty,
   type Basis,
   type FieldBases,
+  type FileFacts,
 } from '../../domain/cameras/listedCamera';
+import { encodeSectionPath } from '../../domain/checks/sectionLine';
 import type { Point } from '../../domain/geo/sphere';
 import { FileError } from '../files/fileError';
 import {
@@ -48,13 +50,22 @@ function readListing(entry: Entry, { remarks }: Findings) {
     remark('only a section has an end; left empty');
   }
   const details = readDetails(cells, remark);
-  const bases: FieldBases = { type: type ? 'given' : 'inferred' };
+  const path = encodeSectionPath(place, entry.path ?? []);
+  const bases: FieldBases = {
+    type: type ? 'given' : 'absent',
+    path: path ? 'given' : 'absent',
+  };
   for (const field of Object.keys(details) as (keyof typeof details)[]) {
     bases[field] = basisOfCell(cells[field], details[field]);
   }
   // Where the file names no province, the place that it gives does.
   bases.province = 'given';
-  const fields = { ...place, ...details, bases, isOnSideStreet };
+  const facts: FileFacts = {
+    bases,
+    inferredFields: type ? [] : ['type'],
+    isOnSideStreet,
+  };
+  const fields = { ...place, path, ...details, ...facts };
   return {
     entry,
     id,

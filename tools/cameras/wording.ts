@@ -67,7 +67,7 @@ function describeUpdate({ stored, changes }: CameraUpdate): string {
     .filter(field => field in changes)
     .map(field => {
       const values = [stored, changes].map(each => JSON.stringify(each[field]));
-      return `${field} ${values.join(' → ')}`;
+      return field === 'path' ? field : `${field} ${values.join(' → ')}`;
     });
   const joined = changes.otherSources ? ['the same pole as in this file'] : [];
   return `${label(stored)}: ${[...joined, ...differences].join(', ')}`;

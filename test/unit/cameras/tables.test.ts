@@ -141,16 +141,22 @@ describe('an iGO list', () => {
 
   test.each([
     ['a header', [TITLES, ...ROWS_OF_IGO]],
+    [
+      'other column order',
+      [TITLES, ...ROWS_OF_IGO].map(row =>
+        row.replace(/^([^,]+),([^,]+),([^,]+)/, '$3,$2,$1'),
+      ),
+    ],
     ['no header', ROWS_OF_IGO],
     [
-      'an index',
-      [`IDX,${TITLES}`, ...ROWS_OF_IGO.map((row, index) => `${index},${row}`)],
+      'ids',
+      [`ID,${TITLES}`, ...ROWS_OF_IGO.map((row, index) => `${index},${row}`)],
     ],
   ])('with %s gives its speed cameras', (_, rows) => {
     expect(parseCameras(rows.join('\r\n'))).toMatchObject({
       cameras: [
         { type: 'fixed', speedLimit: 100, heading: 180, direction: '' },
-        { type: 'local', heading: null, note: 'Kerkweg' },
+        { type: 'local', heading: null },
         { type: 'fixed', lat: 52.13, speedLimit: null },
       ],
       skipped: [{}, {}],

@@ -9,7 +9,7 @@ import {
 } from '../../files/table';
 import { CAMERA_LAYOUT } from '../values/columns';
 import { skipOf, type Entry, type Findings } from './entry';
-import { igoEntries, isIgoStart } from './igoEntries';
+import { asIgoTable, igoEntry } from './igo';
 
 const isCoordinate = (cell = '') =>
   /[.,]/.test(cell) && Math.abs(numberIn(cell)) <= 180;
@@ -65,11 +65,11 @@ function headedEntries(rows: Row[], findings: Findings): Entry[] {
 export function tableEntries(text: string, findings: Findings): Entry[] {
   const rows = readRows(text, isStart);
   const start = rows.findIndex(({ cells }) => isStart(cells));
-  const first = rows[start]?.cells ?? [];
-  if (isIgoStart(first)) {
-    return igoEntries(rows.slice(start));
+  const igoTable = asIgoTable(rows.slice(start));
+  if (igoTable) {
+    return headedEntries(igoTable, findings).map(igoEntry);
   }
-  return isSatnavRow(first)
+  return isSatnavRow(rows[start]?.cells ?? [])
     ? satnavEntries(rows)
     : headedEntries(rows, findings);
 }

@@ -47,6 +47,7 @@ export const CAMERA_LAYOUT = {
     province: ['provincie'],
     note: ['notes', 'opmerking', 'opmerkingen', 'toelichting', 'notitie'],
     exportKey: [],
+    dirType: [],
     name: [
       'naam',
       'description',
