@@ -1,13 +1,13 @@
+import type { PlainCamera } from '../../domain/checks/newCamera';
 import { pointAt, wrapDeg } from '../../domain/geo/sphere';
 import { provinceAt } from '../../domain/places/provinceAt';
 import { allTowns } from '../../domain/places/towns';
-import type { Camera } from '../../domain/records/camera';
 import type { CheckType } from '../../domain/records/check';
 import type { Random } from '../drives/random';
 import { placeOn } from '../drives/route';
 import { CORRIDORS } from './corridors';
 
-export type Site = Omit<Camera, 'type' | 'note'>;
+export type Site = Omit<PlainCamera, 'type' | 'note'>;
 type Spot = Omit<Site, 'province'>;
 
 const SECTION_LENGTH_M = [2000, 5000] as const;

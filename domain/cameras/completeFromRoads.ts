@@ -1,3 +1,4 @@
+import { addressAt } from '../addresses/addressAt';
 import { encodeSectionPath } from '../checks/sectionLine';
 import type { Camera } from '../records/camera';
 import { pointOn } from '../roads/links';
@@ -17,6 +18,10 @@ type Listed = Camera & FileFacts;
 const FASTER_ROAD_WITHIN_M = 60;
 /** A section's ends may lie just past the sign, or on a slip road. */
 const SAMPLE_SHARES = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
+
+const isOpen = (camera: Listed, field: CameraField) =>
+  isEmpty(camera[field]) &&
+  ['empty', 'absent'].includes(basisOf(camera, field));
 
 /** What all of these roads have in common. */
 function agreed(roads: Road[]) {
@@ -64,6 +69,35 @@ function typeOf(network: RoadNetwork, camera: Listed): Camera['type'] {
   return isInDoubt ? 'fixed' : type;
 }
 
+function roadFacts(network: RoadNetwork, camera: Camera): Partial<Camera> {
+  const road =
+    camera.type === 'section'
+      ? alongSection(network, camera)
+      : atPole(network, camera);
+  const heading = isOpen(camera, 'heading') ? road.heading : camera.heading;
+  const { roadNumber, street, hectometre, direction } = addressAt(network, {
+    ...camera,
+    heading,
+    roadNumber: camera.roadNumber ?? road.roadNumber,
+    isMapped: true,
+  });
+  // A section runs one way, so the towns at both ends would misname it.
+  const towards =
+    camera.type === 'section' && heading === null ? '' : direction;
+  const hasOtherLimit =
+    (camera.speedLimit ?? road.speedLimit) !== road.speedLimit;
+  return {
+    ...road,
+    roadNumber: road.roadNumber ?? roadNumber,
+    street,
+    hectometre,
+    direction: towards,
+    inferredDirection: (isOpen(camera, 'direction') && towards) || null,
+    // The road's night limit goes with its day limit, not with another.
+    ...(hasOtherLimit && { nightSpeedLimit: null }),
+  };
+}
+
 /** Fills in what a camera's file leaves open, from the road that it stands by. */
 export function completeFromRoads<Row extends Listed>(
   camera: Row,
@@ -72,22 +106,10 @@ export function completeFromRoads<Row extends Listed>(
   if (!network || camera.isOnSideStreet) {
     return camera;
   }
-  const road =
-    camera.type === 'section'
-      ? alongSection(network, camera)
-      : atPole(network, camera);
-  // The road's night limit goes with its day limit, not with another.
-  const hasOtherLimit =
-    (camera.speedLimit ?? road.speedLimit) !== road.speedLimit;
-  const found: Partial<Camera> = {
-    ...road,
-    ...(hasOtherLimit && { nightSpeedLimit: null }),
-  };
-
-  const isOpen = (field: CameraField) =>
-    isEmpty(camera[field]) &&
-    ['empty', 'absent'].includes(basisOf(camera, field));
-  const fields = (Object.keys(found) as CameraField[]).filter(isOpen);
+  const found = roadFacts(network, camera);
+  const fields = (Object.keys(found) as CameraField[]).filter(field =>
+    isOpen(camera, field),
+  );
   const completed: Row = {
     ...camera,
     ...Object.fromEntries(fields.map(field => [field, found[field]])),

@@ -31,6 +31,7 @@ interface Claim {
 const DEPENDS_ON: Partial<Record<CameraField, CameraField>> = {
   nightSpeedLimit: 'speedLimit',
   hectometre: 'roadNumber',
+  inferredDirection: 'direction',
   path: 'endLat',
 };
 

@@ -68,6 +68,7 @@ export function certainHeading(network: RoadNetwork, pole: Pole) {
       !(
         near.link.road.isOneWay &&
         near.rightM < 0 &&
+        near.distanceM > own.distanceM + MAP_ERROR_M &&
         runsAlong(near, own.headingDeg + 180) &&
         isSameRoad(near.link.road, own.link.road)
       ),

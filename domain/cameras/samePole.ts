@@ -1,4 +1,4 @@
-import { directionName } from '../checks/directionName';
+import { directionName, isDirectionInferred } from '../checks/directionName';
 import { sectionEnd } from '../checks/placement';
 import { angleBetweenDeg, metresBetween, type Point } from '../geo/sphere';
 import type { Check } from '../records/check';
@@ -20,8 +20,8 @@ export const isSameSpot = (a: Point, b: Point) =>
 const disagree = (a: unknown, b: unknown) =>
   !isEmpty(a) && !isEmpty(b) && a !== b;
 
-const signpost = ({ direction }: Pole) =>
-  directionName(direction).toLowerCase();
+const signpost = (pole: Pole) =>
+  isDirectionInferred(pole) ? '' : directionName(pole.direction).toLowerCase();
 
 /** Both sections or both not, and not facing different ways. */
 export const standAlike = (a: Pole, b: Pole) =>

@@ -1,15 +1,21 @@
 import type { Camera } from '../records/camera';
 import type { Check } from '../records/check';
 
+type FromRoads = 'street' | 'inferredDirection' | 'path';
+
+export type PlainCamera = Omit<Camera, FromRoads>;
+
 /** The record of a camera that enters the catalogue. */
 export function newCamera(
-  camera: Camera & { sourceId?: string },
+  camera: PlainCamera &
+    Partial<Pick<Check, FromRoads | 'sourceId' | 'expiresAt'>>,
   { id, number, now }: { id: string; number: number; now: number },
 ): Check {
   return {
     street: null,
     inferredDirection: null,
     path: null,
+    expiresAt: null,
     ...camera,
     id,
     number,
@@ -21,7 +27,6 @@ export function newCamera(
     reporterName: null,
     reportedAt: now,
     lastConfirmedAt: null,
-    expiresAt: null,
     confirmCount: 0,
     goneCount: 0,
     sourceId: camera.sourceId ?? null,

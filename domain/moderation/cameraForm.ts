@@ -18,6 +18,8 @@ export const cameraFormOf = (camera?: Check) => ({
   province: (camera?.province ?? null) as Province | null,
   roadNumber: typed(camera?.roadNumber),
   direction: typed(camera?.direction),
+  inferredDirection: camera?.inferredDirection ?? null,
+  street: typed(camera?.street),
   hectometre: typed(camera?.hectometre),
   heading: typed(camera?.heading),
   speedLimit: typed(camera?.speedLimit),

@@ -26,6 +26,7 @@ export function cameraCsv(catalogue: StoredCamera[]) {
         ...camera,
         id: guardId(id),
         direction: guardText(camera.direction),
+        street: guardText(camera.street ?? ''),
         note: guardText(camera.note ?? ''),
         exportKey: exportKey(camera, id, updatedAt),
       };

@@ -65,7 +65,13 @@ function readListing(entry: Entry, { remarks }: Findings) {
     inferredFields: type ? [] : ['type'],
     isOnSideStreet,
   };
-  const fields = { ...place, path, ...details, ...facts };
+  const fields = {
+    ...place,
+    path,
+    ...details,
+    inferredDirection: null,
+    ...facts,
+  };
   return {
     entry,
     id,

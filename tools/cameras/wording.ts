@@ -15,10 +15,12 @@ import { whereIs, type Findings, type Remark } from './sources/entry';
 import { isRoutine, ROUTINE_SKIPS } from './values/routineSkips';
 
 export function describeCamera(camera: ImportedCamera | StoredCamera): string {
-  const { speedLimit, nightSpeedLimit, heading } = camera;
+  const { speedLimit, nightSpeedLimit, heading, street, hectometre } = camera;
   const facts = [
     camera.type,
     camera.roadNumber,
+    street && shown(street),
+    hectometre !== null && `hm ${hectometre.toFixed(1)}`,
     speedLimit && `${speedLimit} km/h`,
     nightSpeedLimit && `${nightSpeedLimit} at night`,
     heading !== null && `heading ${heading}°`,

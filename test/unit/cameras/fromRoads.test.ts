@@ -28,7 +28,7 @@ const roads = buildNetwork([
     nightSpeedLimit: 130,
   }),
   { points: northward(55), kind: 'tertiary', speedLimit: 50 },
-  { points: northward(500), kind: 'tertiary', speedLimit: 50 },
+  { points: northward(500), name: 'Kerkweg', kind: 'tertiary', speedLimit: 50 },
   { points: northward(1000), number: 'N201', speedLimit: 50 },
 ]);
 
@@ -54,7 +54,7 @@ test.each([
     55,
     { type: 'fixed', roadNumber: null, speedLimit: 50 },
   ],
-  ['on a street', 506, { type: 'local', speedLimit: 50, heading: null }],
+  ['on a street', 506, { type: 'local', street: 'Kerkweg', heading: null }],
   ['on a slow N road', 1006, { type: 'fixed', roadNumber: 'N201' }],
   ['off the map', 300, { type: 'fixed', roadNumber: null, speedLimit: null }],
 ])('a pole %s', (_, eastM, camera) => {

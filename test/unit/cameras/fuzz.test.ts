@@ -108,6 +108,7 @@ describe('an export', () => {
       roadNumber: oneOf(null, 'A2', 'S100'),
       direction: awkwardText,
       note: awkwardText,
+      street: awkwardText,
     })
     .map(fields =>
       cameraSchema.parse({

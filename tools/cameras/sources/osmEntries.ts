@@ -65,6 +65,7 @@ function describingCells(
     id,
     note: noteIn(name),
     roadNumber: [name, road.ref, tags.ref].map(roadNamedIn).find(Boolean) ?? '',
+    street: road.name ?? '',
     speedLimit: limits.speedLimit ?? '',
     nightSpeedLimit: limits.nightSpeedLimit ?? '',
   };

@@ -46,6 +46,7 @@ export const CAMERA_LAYOUT = {
     hectometre: ['hectometer', 'hectometerpaal', 'hm', 'hmp'],
     province: ['provincie'],
     note: ['notes', 'opmerking', 'opmerkingen', 'toelichting', 'notitie'],
+    street: ['straat', 'straatnaam'],
     exportKey: [],
     dirType: [],
     name: [

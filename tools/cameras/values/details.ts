@@ -82,7 +82,7 @@ export function readDetails(cells: Cells, remark: (reason: string) => void) {
     return data ?? null;
   }
 
-  function text(column: 'direction' | 'note'): string {
+  function text(column: 'direction' | 'street' | 'note'): string {
     const whole = unguardText(cells[column] ?? '');
     const { max } = TEXT_LIMITS[column];
     if (whole.length <= max) {
@@ -106,6 +106,7 @@ export function readDetails(cells: Cells, remark: (reason: string) => void) {
   return {
     roadNumber: value('roadNumber', ROAD),
     hectometre: value('hectometre', HECTOMETRE),
+    street: text('street') || null,
     direction: direction(),
     province: value('province', PROVINCE),
     heading: value('heading', HEADING),
