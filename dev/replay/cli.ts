@@ -1,33 +1,46 @@
 import { Option, program } from 'commander';
-import type { WarnDistance } from '../../domain/drive/drive.types';
+import { isInCountry } from '../../domain/places/country';
+import {
+  DEFAULT_PREFERENCES,
+  preferencesSchema,
+  SPEED_MARGINS,
+  WARN_DISTANCES,
+} from '../../domain/preferences/preferences';
 import { ROADS_OPTION, type MapFiles } from '../../tools/cameras/mapFiles';
 import { readCheckFile } from '../../tools/cameras/readCheckFile';
 import { describeSkipped } from '../../tools/cameras/wording';
 import { FileError } from '../../tools/files/fileError';
 import { readTextFile } from '../../tools/files/readTextFile';
-import { driveThrough } from '../drives/driveThrough';
 import { jsonLine, textLine } from './eventLines';
+import { listenToDrive } from './listenToDrive';
 import { parseTrack } from './parseTrack';
 
 const TRACK_FORMATS =
   'A track is GPX, or CSV with the columns time,lat,lng,speed,heading,accuracy.';
 
-const DISTANCES = {
-  300: 300,
-  500: 500,
-  1000: 1000,
-  auto: 'auto',
-} satisfies Record<WarnDistance, WarnDistance>;
-
 interface Options extends MapFiles {
   checks: string;
   track: string;
-  distance: keyof typeof DISTANCES;
+  distance: string;
+  margin: string;
+  anyRoad: boolean;
+  sound: boolean;
   json: boolean;
 }
 
+const preferencesOf = ({ distance, margin, anyRoad, sound }: Options) =>
+  preferencesSchema.parse({
+    warnDistanceM: Number(distance) || distance,
+    speedMarginKmh: Number(margin),
+    roadSpeedAlert: anyRoad,
+    voice: !sound,
+  });
+
 async function replay(options: Options): Promise<void> {
-  const { checks, skipped } = await readCheckFile(options.checks, options);
+  const { checks, roads, skipped } = await readCheckFile(
+    options.checks,
+    options,
+  );
   const { fixes, remark } = readTextFile(
     options.track,
     parseTrack,
@@ -39,8 +52,17 @@ async function replay(options: Options): Promise<void> {
   if (remark) {
     console.error(`${options.track}: ${remark}`);
   }
-  const { events } = driveThrough(fixes, checks, {
-    warnDistanceM: DISTANCES[options.distance],
+  const hasBorder = fixes.some(isInCountry);
+  if (!hasBorder) {
+    console.error(
+      `${options.track}: never enters the Netherlands, so it is replayed without the border. The app gives no warnings there.`,
+    );
+  }
+  const events = await listenToDrive(fixes, {
+    checks,
+    roads,
+    preferences: preferencesOf(options),
+    hasBorder,
   });
   const lineOf = options.json ? jsonLine : textLine;
   for (const event of events) {
@@ -56,7 +78,9 @@ async function replay(options: Options): Promise<void> {
 
 program
   .name('npm run replay --')
-  .description('Drives a recorded track through the app’s own warning code.')
+  .description(
+    'Prints what the app would show, say and play on a recorded track.',
+  )
   .requiredOption(
     '--checks <file>',
     'a camera file, which may hold mobile checks',
@@ -65,9 +89,20 @@ program
   .addOption(ROADS_OPTION)
   .addOption(
     new Option('--distance <metres>', 'the warning distance')
-      .choices(Object.keys(DISTANCES))
-      .default('500'),
+      .choices(WARN_DISTANCES.map(String))
+      .default(String(DEFAULT_PREFERENCES.warnDistanceM)),
   )
+  .addOption(
+    new Option('--margin <km/h>', 'how far over the limit stays quiet')
+      .choices(SPEED_MARGINS.map(String))
+      .default(String(DEFAULT_PREFERENCES.speedMarginKmh)),
+  )
+  .option(
+    '--any-road',
+    'alert to speeding on any road with a known limit',
+    false,
+  )
+  .option('--sound', 'warn with tones in place of the voice', false)
   .option('--json', 'print one JSON object a line', false)
   .action(async (options: Options) => {
     try {

@@ -1,14 +1,22 @@
 import { SECOND_MS } from '../../domain/time/durations';
 import { shown } from '../../tools/files/cells';
-import type { TimedEvent } from '../drives/driveThrough';
+import type { ReplayEvent } from './listenToDrive';
 
 const tenths = (value: number) => Math.round(value * 10) / 10;
 
-const secondsInto = ({ at }: TimedEvent, startAt: number) =>
+const secondsInto = ({ at }: ReplayEvent, startAt: number) =>
   tenths((at - startAt) / SECOND_MS);
 
-function detailsOf(event: TimedEvent) {
+function detailsOf(event: ReplayEvent) {
   switch (event.kind) {
+    case 'speech':
+      return { text: event.text };
+    case 'tone':
+      return { tone: event.tone };
+    case 'speeding': {
+      const { cause, overKmh, limitsKmh } = event;
+      return { cause, overKmh, limitsKmh };
+    }
     case 'warning': {
       const { level, distanceM, limitsKmh, announce } = event;
       return { level, distanceM: Math.round(distanceM), limitsKmh, announce };
@@ -23,19 +31,25 @@ function detailsOf(event: TimedEvent) {
   }
 }
 
-export const jsonLine = (event: TimedEvent, startAt: number) =>
+export const jsonLine = (event: ReplayEvent, startAt: number) =>
   JSON.stringify({
     event: event.kind,
     time: secondsInto(event, startAt),
-    checkId: event.check.id,
+    ...('check' in event && { checkId: event.check.id }),
     ...detailsOf(event),
   });
 
 const limitsInWords = (limitsKmh: number[]) =>
   limitsKmh.length ? `, limit ${limitsKmh.join(' or ')}` : '';
 
-function inWords(event: TimedEvent): string {
+function inWords(event: ReplayEvent): string {
   switch (event.kind) {
+    case 'speech':
+      return `“${event.text}”`;
+    case 'tone':
+      return `♪ ${event.tone} tone`;
+    case 'speeding':
+      return `${event.overKmh} km/h too fast for the ${event.cause}${limitsInWords(event.limitsKmh)}`;
     case 'warning':
       return `${event.level} warning at ${Math.round(event.distanceM)} m${limitsInWords(event.limitsKmh)}`;
     case 'passed':
@@ -45,8 +59,9 @@ function inWords(event: TimedEvent): string {
   }
 }
 
-export function textLine(event: TimedEvent, startAt: number): string {
+export function textLine(event: ReplayEvent, startAt: number): string {
   const time = secondsInto(event, startAt).toFixed(1).padStart(8);
-  const { type, id } = event.check;
-  return `${time} s  ${type} ${shown(id)}: ${inWords(event)}`;
+  const subject =
+    'check' in event ? `${event.check.type} ${shown(event.check.id)}: ` : '';
+  return `${time} s  ${subject}${inWords(event)}`;
 }

@@ -61,7 +61,16 @@ export interface DriveView {
   section: SectionProgress | null;
 }
 
+/** Too fast close to a check, on average in a section, or on any road. */
+export interface Speeding {
+  kind: 'speeding';
+  cause: 'check' | 'section' | 'road';
+  limitsKmh: number[];
+  overKmh: number;
+}
+
 export type DriveEvent =
+  | Speeding
   /** `announce` is false when quiet, or when a neighbour was just announced. */
   | ({ kind: 'warning'; announce: boolean } & Warning)
   | { kind: 'passed'; check: Check; level: Warning['level']; closestM: number }

@@ -21,6 +21,11 @@ import {
   stepSections,
   type Sections,
 } from './sections/stepSections';
+import {
+  noSpeedAlerts,
+  stepSpeedAlerts,
+  type SpeedAlerts,
+} from './speedAlerts';
 import { surroundingsAt, type Surroundings } from './surroundings';
 import type { Encounter } from './warnings/encounter';
 import { followEncounters } from './warnings/followEncounters';
@@ -34,6 +39,7 @@ export interface DriveState {
   ahead: RoadAhead | null;
   encounters: readonly Encounter[];
   sections: Sections;
+  speedAlerts: SpeedAlerts;
   view: DriveView;
 }
 
@@ -59,6 +65,7 @@ export const initialDriveState: DriveState = {
   ahead: null,
   encounters: [],
   sections: noSections,
+  speedAlerts: noSpeedAlerts,
   view: { motion: null, road: null, next: null, warnings: [], section: null },
 };
 
@@ -127,9 +134,23 @@ export function stepDrive(
   }));
   const ahead = followRoad(state.ahead, scene);
   const view = viewOf(state.view, encounters, sections, ahead, scene);
-  return {
-    state: { tracker, nearby, match, ahead, encounters, sections, view },
+  const [speedAlerts, speeding] = stepSpeedAlerts(
+    state.speedAlerts,
     view,
-    events: followed.events.concat(results, warnings),
+    scene,
+  );
+  return {
+    state: {
+      tracker,
+      nearby,
+      match,
+      ahead,
+      encounters,
+      sections,
+      speedAlerts,
+      view,
+    },
+    view,
+    events: followed.events.concat(results, warnings, speeding),
   };
 }

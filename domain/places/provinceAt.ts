@@ -1,6 +1,6 @@
 import whichPolygon from 'which-polygon';
 import type { Point } from '../geo/sphere';
-import { isInCountry, isNearBorder } from './country';
+import { isInCountry, metresToBorder } from './country';
 import { lazy } from './lazy';
 import { nearestFinder } from './nearestFinder';
 import { provinceOutlines } from './outlines';
@@ -22,7 +22,7 @@ const nearestShore = lazy(() =>
 );
 
 const isNearCountry = (point: Point) =>
-  isInCountry(point) || isNearBorder(point, BORDER_MARGIN_M);
+  isInCountry(point) || metresToBorder(point) <= BORDER_MARGIN_M;
 
 /** The outlines predate 2019, when Vijfheerenlanden went over to Utrecht. */
 const isVijfheerenlanden = (drawnIn: Province, { lat, lng }: Point) =>

@@ -1,7 +1,13 @@
 import type { Motion } from '../drive/drive.types';
 import type { Fix } from '../geo/fix';
 import { msBetween, type ClockReading } from '../time/clock';
-import { hasDrivenOff, isDrivingSpeed, PARKED_AFTER_MS } from './parking';
+import {
+  HALTED_AFTER_MS,
+  hasMoved,
+  isDrivingSpeed,
+  PARKED_AFTER_MS,
+  sharperOf,
+} from './parking';
 import { signalAfter, type Signal } from './signal';
 
 /** `idle` has not driven yet; `driving` lasts through jams and traffic lights. */
@@ -12,6 +18,11 @@ export type ServiceState = 'off' | 'running' | 'failed';
 /** Only `transition` changes this. `health.ts` says when it is hindered. */
 export interface DriveStatus {
   phase: Phase;
+  /** Goes up when a drive ends, so that the next starts afresh. */
+  driveNumber: number;
+  /** Has stood still for a while, which may yet turn out to be parking. */
+  isHalted: boolean;
+  isAbroad: boolean;
   signal: Signal;
   service: ServiceState;
   isLocationOff: boolean;
@@ -21,15 +32,23 @@ export interface DriveStatus {
   isMuted: boolean;
   /** The last fix that was trusted, however long ago that was. */
   lastFix: { at: ClockReading; isMoving: boolean } | null;
-  /** Follows the car, and stays put while it is parked. */
+  /** Where the car last arrived; jitter does not move it. */
   parkingSpot: Fix | null;
   fullPowerSince: ClockReading | null;
   standingSince: ClockReading | null;
 }
 
+interface FixReceived {
+  type: 'fixReceived';
+  at: ClockReading;
+  fix: Fix;
+  /** Null when the fix is not trusted. */
+  motion: Motion | null;
+  isAbroad: boolean;
+}
+
 export type DriveTransition =
-  /** `motion` is null when the fix is not trusted. */
-  | { type: 'fixReceived'; at: ClockReading; fix: Fix; motion: Motion | null }
+  | FixReceived
   | { type: 'secondPassed'; at: ClockReading }
   | { type: 'fullPowerStarted'; at: ClockReading }
   | { type: 'appShown'; at: ClockReading }
@@ -45,6 +64,9 @@ export type DriveTransition =
 
 export const initialDriveStatus: DriveStatus = {
   phase: 'idle',
+  driveNumber: 0,
+  isHalted: false,
+  isAbroad: false,
   signal: 'searching',
   service: 'off',
   isLocationOff: false,
@@ -62,12 +84,16 @@ export const isOnTheMove = ({ lastFix }: DriveStatus) =>
 export const expectsService = ({ service }: DriveStatus) =>
   service === 'running' || service === 'failed';
 
-const hasStoodLong = ({ standingSince }: DriveStatus, now: ClockReading) =>
-  msBetween(standingSince ?? now, now) >= PARKED_AFTER_MS;
+const standingMs = ({ standingSince }: DriveStatus, now: ClockReading) =>
+  msBetween(standingSince ?? now, now);
+
+const hasStoodLong = (status: DriveStatus, now: ClockReading) =>
+  standingMs(status, now) >= PARKED_AFTER_MS;
 
 const park = (status: DriveStatus): DriveStatus => ({
   ...status,
   phase: 'parked',
+  driveNumber: status.driveNumber + 1,
   isMuted: false,
 });
 
@@ -77,31 +103,27 @@ const wake = (status: DriveStatus, at: ClockReading): DriveStatus => ({
   standingSince: at,
 });
 
-/** Even a fix too coarse to trust can show that a parked car has left. */
-function afterAnyFix(
+function afterFix(
   status: DriveStatus,
-  fix: Fix,
-  at: ClockReading,
+  { fix, motion, at, isAbroad }: FixReceived,
 ): DriveStatus {
-  const located = { ...status, isLocationOff: false };
-  if (status.phase !== 'parked' || !status.parkingSpot) {
-    return { ...located, parkingSpot: fix };
-  }
-  return hasDrivenOff(status.parkingSpot, fix) ? wake(located, at) : located;
-}
-
-function afterTrustedFix(
-  status: DriveStatus,
-  { speedKmh }: Motion,
-  at: ClockReading,
-): DriveStatus {
-  const isMoving = isDrivingSpeed(speedKmh);
-  const live: DriveStatus = {
+  const spot = status.parkingSpot ?? fix;
+  const isMoving = isDrivingSpeed(motion?.speedKmh ?? null);
+  const located: DriveStatus = {
     ...status,
-    signal: 'live',
-    lastFix: { at, isMoving },
+    ...(motion && { signal: 'live', lastFix: { at, isMoving } }),
+    isLocationOff: false,
+    isAbroad,
+    parkingSpot: fix,
   };
-  return isMoving ? { ...live, phase: 'driving', standingSince: at } : live;
+  if (!hasMoved(spot, fix, isMoving && isOnTheMove(status))) {
+    return { ...located, parkingSpot: sharperOf(spot, fix) };
+  }
+  if (isMoving) {
+    return { ...located, phase: 'driving', isHalted: false, standingSince: at };
+  }
+  // Even a fix too coarse to trust can show that a parked car has left.
+  return status.phase === 'parked' ? wake(located, at) : located;
 }
 
 function afterTime(status: DriveStatus, now: ClockReading): DriveStatus {
@@ -112,13 +134,17 @@ function afterTime(status: DriveStatus, now: ClockReading): DriveStatus {
     isMoving: isOnTheMove(status),
   });
   const hasParked = status.phase !== 'parked' && hasStoodLong(status, now);
-  if (signal === status.signal && !hasParked) {
+  const isHalted =
+    status.isHalted ||
+    (lastFix?.isMoving === false && standingMs(status, now) >= HALTED_AFTER_MS);
+  if (signal === status.signal && isHalted === status.isHalted && !hasParked) {
     return status;
   }
   // A new search knows nothing of how the car moved before it.
   return {
     ...(hasParked ? park(status) : status),
     signal,
+    isHalted,
     lastFix: signal === 'searching' ? null : lastFix,
   };
 }
@@ -134,11 +160,8 @@ export function transition(
   event: DriveTransition,
 ): DriveStatus {
   switch (event.type) {
-    case 'fixReceived': {
-      const { fix, motion, at } = event;
-      const located = afterAnyFix(status, fix, at);
-      return motion ? afterTrustedFix(located, motion, at) : located;
-    }
+    case 'fixReceived':
+      return afterFix(status, event);
     case 'secondPassed':
       return afterTime(status, event.at);
     case 'fullPowerStarted': {

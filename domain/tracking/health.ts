@@ -17,6 +17,13 @@ export interface Health extends DriveStatus {
 
 const OLD_DATA_MS = 30 * MINUTE_MS;
 
+export function freshnessOf({ dataAgeMs }: Health) {
+  if (dataAgeMs === null) {
+    return 'none';
+  }
+  return dataAgeMs < OLD_DATA_MS ? 'fresh' : 'old';
+}
+
 type Tests = Record<string, (health: Health) => boolean>;
 
 /** With one of these, nothing warns. The first explains those after it. */
@@ -26,6 +33,7 @@ const OUTAGES = {
     permission === 'denied' || permission === 'blocked',
   locationOff: ({ isLocationOff }) => isLocationOff,
   approximate: ({ isPrecise }) => !isPrecise,
+  abroad: ({ isAbroad }) => isAbroad,
   noGps: ({ signal }) => signal === 'lost' || signal === 'longLost',
   allTypesOff: ({ wantsWarnings }) => !wantsWarnings,
   noChecks: ({ canSync, dataAgeMs }) => !canSync && dataAgeMs === null,
@@ -36,8 +44,7 @@ const LIMITATIONS = {
   serviceStopped: ({ service }) => service === 'failed',
   needsAlways: ({ wantsBackground, permission }) =>
     wantsBackground && permission === 'whileUsing',
-  oldData: ({ canSync, dataAgeMs }) =>
-    !canSync && (dataAgeMs ?? 0) >= OLD_DATA_MS,
+  oldData: health => !health.canSync && freshnessOf(health) === 'old',
   notificationsBlocked: health =>
     !health.mayNotify && !OUTAGES.noPermission(health),
   noVoice: ({ lacksVoice }) => lacksVoice,
@@ -79,7 +86,8 @@ export function stopReasonOf(health: Health): StopReason | null {
   // A tunnel, or a phone that was carried indoors, has no signal either.
   const mayBeHarmless =
     outage === 'noGps' && !(signal === 'longLost' && isOnTheMove(health));
-  if (outage && !mayBeHarmless) {
+  // The border is announced aloud, and there is nothing to mend.
+  if (outage && outage !== 'abroad' && !mayBeHarmless) {
     return outage;
   }
   return (

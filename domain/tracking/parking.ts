@@ -1,20 +1,27 @@
-import { KMH_PER_MPS, type Fix } from '../geo/fix';
+import type { Fix } from '../geo/fix';
 import { metresBetween } from '../geo/sphere';
-import { MINUTE_MS } from '../time/durations';
+import { MINUTE_MS, SECOND_MS } from '../time/durations';
 
+export const HALTED_AFTER_MS = 30 * SECOND_MS;
 export const PARKED_AFTER_MS = 10 * MINUTE_MS;
 
 const WALKING_KMH = 10;
-const CAR_PARK_M = 80;
+/** With the speed to bear it out, a few car lengths will do, as in a jam. */
+const MOVED_M = { atSpeed: 20, otherwise: 80 };
 
 export const isDrivingSpeed = (speedKmh: number | null) =>
   speedKmh !== null && speedKmh > WALKING_KMH;
 
-/** Low-power fixes are coarse and often lack a speed, so distance counts too. */
-export function hasDrivenOff(spot: Fix, fix: Fix): boolean {
-  const doubtM = (spot.accuracyM ?? 0) + (fix.accuracyM ?? 0);
-  return (
-    isDrivingSpeed((fix.speedMps ?? 0) * KMH_PER_MPS) ||
-    metresBetween(spot, fix) > Math.max(CAR_PARK_M, doubtM)
+const doubtM = ({ accuracyM }: Fix) => accuracyM ?? 0;
+
+/** Speed alone is not enough: a phone that lies still gives a wild reading now and then. */
+export const hasMoved = (spot: Fix, fix: Fix, isAtSpeed: boolean) =>
+  metresBetween(spot, fix) >
+  Math.max(
+    MOVED_M[isAtSpeed ? 'atSpeed' : 'otherwise'],
+    doubtM(spot) + doubtM(fix),
   );
-}
+
+/** Of two fixes of one spot; a coarse one would hide the first kilometre of a drive. */
+export const sharperOf = (spot: Fix, fix: Fix) =>
+  doubtM(fix) < doubtM(spot) / 2 ? fix : spot;

@@ -28,7 +28,7 @@ export function viewAfter(
   view: DriveView,
   event: DriveTransition,
   before: DriveStatus,
-  { signal, phase }: DriveStatus,
+  { signal, phase, isAbroad }: DriveStatus,
 ): DriveView {
   if (event.type === 'watchEnded') {
     return { ...NOTHING, motion: withoutSpeed(view) };
@@ -37,5 +37,8 @@ export function viewAfter(
     return NOTHING;
   }
   const known = signal === before.signal ? view : viewWith(signal, view);
+  if (isAbroad) {
+    return { ...NOTHING, motion: known.motion };
+  }
   return phase === 'parked' ? { ...known, warnings: [] } : known;
 }

@@ -33,7 +33,8 @@ export interface PermissionsService {
   openSystemSettings(): Promise<void>;
 }
 
-export type Tone = 'mobile' | 'fixed' | 'section' | 'done';
+export type Tone =
+  'mobile' | 'fixed' | 'section' | 'speeding' | 'urgent' | 'done' | 'off';
 
 /** Nothing is spoken through a call. */
 export type SpeechResult = 'ended' | 'inCall';

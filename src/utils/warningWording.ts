@@ -8,13 +8,18 @@ function roundedMetres(distanceM: number): number {
 }
 
 /** "Fixed camera in 500 metres" */
-export function approachSentence(type: CheckType, distanceM: number): string {
+export function approachSentence(
+  type: CheckType,
+  distanceM: number,
+  isEstimate = false,
+): string {
   const metres = roundedMetres(distanceM);
   return i18n.t(
     metres < 1000 ? 'drive.speech.inMetres' : 'drive.speech.inKilometre',
     {
       type: i18n.t(`common.type.${type}`),
       metres,
+      context: isEstimate ? 'estimate' : undefined,
     },
   );
 }
@@ -26,3 +31,6 @@ export const limitSentence = (limitsKmh: readonly number[]) =>
     : i18n.t('drive.speech.limit', {
         kmh: limitsKmh.join(` ${i18n.t('drive.speech.or')} `),
       });
+
+export const sentences = (...parts: (string | false)[]) =>
+  parts.filter(Boolean).join(' ');

@@ -28,6 +28,17 @@ export const MELODIES: Record<string, Note[]> = {
     [C6, 0.2],
     [E6, 0.5],
   ],
+  speeding: [
+    [A5, 0.35],
+    [A5, 0.35],
+  ],
+  urgent: Array<Note>(6).fill([G6, 0.09]),
+  off: [
+    [E6, 0.2],
+    [C6, 0.2],
+    [A5, 0.2],
+    [G5, 0.5],
+  ],
   done: [
     [A5, 0.09],
     [D6, 0.22],

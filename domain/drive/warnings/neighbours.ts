@@ -6,7 +6,7 @@ import { sight } from '../sightings';
 import type { Encounter } from './encounter';
 
 /** Checks of one type this close together, as at a junction, sound as one. */
-const NEIGHBOUR_M = 150;
+export const NEIGHBOUR_M = 150;
 
 const areNeighbours = (a: Check, b: Check) =>
   a !== b && a.type === b.type && flatMetres(a, b) <= NEIGHBOUR_M;

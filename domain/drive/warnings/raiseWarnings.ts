@@ -9,7 +9,7 @@ import { checksInRange, isCrawling } from './warningRule';
 const encounterOf = ({ id }: Check, encounters: readonly Encounter[]) =>
   encounters.find(({ check }) => check.id === id);
 
-const including = (encounter: Encounter, others: readonly Encounter[]) =>
+export const including = (others: readonly Encounter[], encounter: Encounter) =>
   others
     .filter(({ check }) => check.id !== encounter.check.id)
     .concat(encounter);
@@ -62,9 +62,9 @@ export function raiseWarnings(
     if (known?.level !== level) {
       const encounter = encounterWith(sighting, level, encounters, scene);
       raised.push(encounter);
-      encounters = including(encounter, encounters);
+      encounters = including(encounters, encounter);
     } else if (isBackOnCourse(known)) {
-      encounters = including({ ...known, isShown: true }, encounters);
+      encounters = including(encounters, { ...known, isShown: true });
     }
   }
   return { encounters, raised };

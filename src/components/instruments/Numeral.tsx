@@ -37,10 +37,13 @@ export function Numeral({
 
 export function DistanceNumeral({
   metres,
+  isEstimate,
   ...look
-}: Look & { metres: number }) {
+}: Look & { metres: number; isEstimate?: boolean }) {
   const [value = '', unit] = distanceText(metres).split(' ');
-  return <Numeral value={value} unit={unit} {...look} />;
+  return (
+    <Numeral value={isEstimate ? `~${value}` : value} unit={unit} {...look} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -10,6 +10,7 @@ export const drive = {
     parked: 'Parked · resumes when you drive',
     paused: 'Paused',
     muted: 'Muted for this drive',
+    abroad: 'No warnings abroad',
     off: 'Warnings are not working',
   },
   switches: {
@@ -20,7 +21,18 @@ export const drive = {
   },
   next: {
     clear: 'No checks ahead',
-    clearText: 'None known in the next {{km}}\u00a0km.',
+    clearText:
+      'None known for {{km}}\u00a0km straight on, local cameras aside.',
+    nearby: 'A check is nearby',
+    nearbyText: 'It may be on another road.',
+    unconfirmed: 'Unconfirmed report nearby',
+    unconfirmedText: 'It does not warn until it is confirmed.',
+    typesOff: 'Some warnings are off',
+    typesOffText: 'Not looking out for: {{types}}.',
+    oldData: 'Checks may be missing',
+    oldDataText: 'The list has not been updated for a while.',
+    noCameras: 'No cameras known',
+    noCamerasText: 'For now, only mobile checks can warn.',
     unknown: 'Next check',
     unknownText: 'Appears here as you drive.',
   },
@@ -28,6 +40,7 @@ export const drive = {
     label: 'Warning',
     otherTraffic: 'For other traffic',
     then: 'Then: {{type}}',
+    estimate: 'No GPS signal · distance estimated',
     hide: 'Hide this warning',
   },
   section: {
@@ -42,6 +55,7 @@ export const drive = {
     text: 'You just passed a mobile check.',
     yes: 'Yes',
     gone: 'Gone',
+    skip: 'Skip this question',
   },
   stats: {
     mobileEverywhere: 'Mobile checks',
@@ -69,6 +83,10 @@ export const drive = {
     approximate: {
       title: 'Location is only approximate',
       text: 'Switch on precise location for Kiekuit to get warnings.',
+    },
+    abroad: {
+      title: 'Outside the Netherlands',
+      text: 'Kiekuit knows no checks here, and some countries forbid warning of them. It resumes when you are back.',
     },
     noGps: {
       title: 'No GPS signal',
@@ -141,9 +159,16 @@ export const drive = {
   },
   speech: {
     inMetres: '{{type}} in {{metres}} metres',
+    inMetres_estimate: '{{type}} in about {{metres}} metres',
+    inKilometre_estimate: '{{type}} in about 1 kilometre',
     inKilometre: '{{type}} in 1 kilometre',
     limit: 'Limit {{kmh}}.',
     or: 'or',
+    tooFast: 'Too fast.',
+    slowDown: 'Slow down.',
+    averageTooFast: 'Average too fast.',
+    abroad: 'Outside the Netherlands. Warnings off.',
+    home: 'Warnings on again.',
     sectionEnd: 'End of section control. Average {{kmh}}.',
     sectionOver:
       'End of section control. Average {{kmh}}, over the limit of {{limit}}.',

@@ -12,6 +12,7 @@ export const drive: typeof english = {
     parked: 'Geparkeerd · hervat als je rijdt',
     paused: 'Gepauzeerd',
     muted: 'Geluid uit voor deze rit',
+    abroad: 'Uit in het buitenland',
     off: 'Je wordt niet gewaarschuwd',
   },
   switches: {
@@ -22,7 +23,18 @@ export const drive: typeof english = {
   },
   next: {
     clear: 'Geen controles in zicht',
-    clearText: 'Niets bekend in de komende {{km}}\u00a0km.',
+    clearText:
+      'Rechtdoor {{km}}\u00a0km niets bekend, lokale camera’s daargelaten.',
+    nearby: 'Controle in de buurt',
+    nearbyText: 'Misschien op een andere weg.',
+    unconfirmed: 'Onbevestigde melding in de buurt',
+    unconfirmedText: 'Die waarschuwt pas na bevestiging.',
+    typesOff: 'Niet alles staat aan',
+    typesOffText: 'Geen waarschuwing voor: {{types}}.',
+    oldData: 'Er kunnen controles ontbreken',
+    oldDataText: 'De lijst is al een tijd niet bijgewerkt.',
+    noCameras: 'Geen camera’s bekend',
+    noCamerasText: 'Voorlopig hoor je alleen mobiele controles.',
     unknown: 'Volgende controle',
     unknownText: 'Verschijnt hier onderweg.',
   },
@@ -30,6 +42,7 @@ export const drive: typeof english = {
     label: 'Waarschuwing',
     otherTraffic: 'Voor ander verkeer',
     then: 'Daarna: {{type}}',
+    estimate: 'Geen gps · afstand geschat',
     hide: 'Verberg deze waarschuwing',
   },
   section: {
@@ -44,6 +57,7 @@ export const drive: typeof english = {
     text: 'Je bent net een mobiele controle gepasseerd.',
     yes: 'Ja',
     gone: 'Weg',
+    skip: 'Sla deze vraag over',
   },
   stats: {
     mobileEverywhere: 'Mobiele controles',
@@ -71,6 +85,10 @@ export const drive: typeof english = {
     approximate: {
       title: 'Je locatie is niet exact',
       text: 'Zet exacte locatie aan voor Kiekuit om gewaarschuwd te worden.',
+    },
+    abroad: {
+      title: 'Buiten Nederland',
+      text: 'Kiekuit kent hier geen controles, en in sommige landen is waarschuwen verboden. Terug in Nederland gaat het vanzelf weer aan.',
     },
     noGps: {
       title: 'Geen gps-signaal',
@@ -143,9 +161,16 @@ export const drive: typeof english = {
   },
   speech: {
     inMetres: '{{type}} over {{metres}} meter',
+    inMetres_estimate: '{{type}} over ongeveer {{metres}} meter',
+    inKilometre_estimate: '{{type}} over ongeveer 1 kilometer',
     inKilometre: '{{type}} over 1 kilometer',
     limit: 'Maximaal {{kmh}}.',
     or: 'of',
+    tooFast: 'Te hard.',
+    slowDown: 'Rem af.',
+    averageTooFast: 'Gemiddeld te hard.',
+    abroad: 'Buiten Nederland. Waarschuwingen uit.',
+    home: 'Waarschuwingen weer aan.',
     sectionEnd: 'Einde trajectcontrole. Gemiddeld {{kmh}}.',
     sectionOver:
       'Einde trajectcontrole. Gemiddeld {{kmh}}, waar je {{limit}} mag.',

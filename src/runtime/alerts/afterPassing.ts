@@ -7,6 +7,10 @@ import {
 import type { Check } from '../../../domain/records/check';
 import { SECOND_MS } from '../../../domain/time/durations';
 import { listen } from '../../store/listen';
+import {
+  selectQuestion,
+  selectSectionResult,
+} from '../../store/selectors/driveSelectors';
 import { selectVoteObstacle } from '../../store/selectors/outboxSelectors';
 import {
   fixReceived,
@@ -29,13 +33,14 @@ const mayVoteOn = (check: Check, state: StoreState) =>
 
 /**
  * Puts up a section's result or "Still there?". Both go away by themselves, so
- * that the driver need not touch the phone.
+ * that the driver need not touch the phone, but only after a whole spell in view.
  */
 export function showAfterPassing(store: AppStore): Unsubscribe {
   function show(event: DriveEvent) {
     if (event.kind === 'sectionEnd') {
       store.dispatch(sectionResultShown(event));
     } else if (
+      event.kind === 'passed' &&
       invitesStillThere(event) &&
       mayVoteOn(event.check, store.getState())
     ) {
@@ -43,21 +48,26 @@ export function showAfterPassing(store: AppStore): Unsubscribe {
     }
   }
 
+  /** A row of warnings may have kept it waiting until the car is too far on. */
+  function withdrawIfLate(check: Check | null) {
+    if (check && !mayVoteOn(check, store.getState())) {
+      store.dispatch(stillThereClosed());
+    }
+  }
+
   const closeAfter = (
-    field: 'sectionResult' | 'passedCheck',
+    selectShown: (state: StoreState) => unknown,
     staysMs: number,
     close: UnknownAction,
   ) =>
-    follow(
-      store,
-      state => state.drive[field],
-      shown =>
-        shown ? every(staysMs, () => store.dispatch(close)) : undefined,
+    follow(store, selectShown, shown =>
+      shown ? every(staysMs, () => store.dispatch(close)) : undefined,
     );
 
   return together(
     listen(store, fixReceived, ({ payload }) => payload.events.forEach(show)),
-    closeAfter('sectionResult', RESULT_STAYS_MS, sectionResultClosed()),
-    closeAfter('passedCheck', QUESTION_STAYS_MS, stillThereClosed()),
+    follow(store, selectQuestion, withdrawIfLate),
+    closeAfter(selectSectionResult, RESULT_STAYS_MS, sectionResultClosed()),
+    closeAfter(selectQuestion, QUESTION_STAYS_MS, stillThereClosed()),
   );
 }

@@ -1,39 +1,60 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { indexChecks } from '../../../domain/drive/checkIndex';
-import { initialDriveState, stepDrive } from '../../../domain/drive/stepDrive';
 import type { Fix } from '../../../domain/geo/fix';
+import {
+  initialTrip,
+  stepTrip,
+  tickTrip,
+  type TripContext,
+} from '../../../domain/tracking/trip';
 import { withoutHiddenText } from '../../store/selectors/checkSelectors';
 import { selectIsResting } from '../../store/selectors/driveSelectors';
 import { selectServerTime } from '../../store/selectors/timeSelectors';
-import { fixReceived } from '../../store/slices/driveSlice';
+import { fixReceived, secondPassed } from '../../store/slices/driveSlice';
 import type { AppStore } from '../../store/store.types';
 import type { Device } from '../../types/device.types';
 import { clockReadingOf } from '../../utils/clock';
 
-/** Steps the drive with each fix, and dispatches the result as one action. */
-export function createFixHandler(store: AppStore, device: Device) {
+export type FixHandler = ReturnType<typeof createFixHandler>;
+
+/** Steps the drive with each fix and each second, and dispatches each result as one action. */
+export function createFixHandler(
+  store: AppStore,
+  device: Device,
+  trip = initialTrip,
+) {
   // Two indexes, so that a new report does not rebuild the whole catalogue's.
   const indexCameras = lruMemoize(indexChecks);
   const indexMobile = lruMemoize(indexChecks);
   const hideText = lruMemoize(withoutHiddenText);
-  let drive = initialDriveState;
 
-  return function onFix(fix: Fix) {
+  function readContext(): TripContext {
     const at = clockReadingOf(device);
-    const { checks, preferences, roads } = store.getState();
+    const { checks, drive, preferences, roads } = store.getState();
     const mobile = hideText(checks.mobile, preferences.hiddenReporterIds);
-    const { state, view, events } = stepDrive(drive, fix, {
+    return {
       indexes: [indexCameras(checks.cameras), indexMobile(mobile)],
       roads: roads.network,
-      settings: selectIsResting(store.getState())
-        ? { ...preferences, warnTypes: [], roadSpeedAlert: false }
-        : preferences,
+      settings: preferences,
       now: selectServerTime(store.getState(), at.clockMs),
-    });
-    const isTrusted = view !== drive.view;
-    drive = state;
-    store.dispatch(
-      fixReceived({ fix, at, view: isTrusted ? view : null, events }),
-    );
+      status: drive.status,
+      isResting: selectIsResting(store.getState()),
+      at,
+    };
+  }
+
+  return {
+    onFix(fix: Fix) {
+      const context = readContext();
+      const { trip: next, ...step } = stepTrip(trip, fix, context);
+      trip = next;
+      store.dispatch(fixReceived({ ...step, fix, at: context.at }));
+    },
+    onSecond() {
+      const context = readContext();
+      const { trip: next, ...step } = tickTrip(trip, context);
+      trip = next;
+      store.dispatch(secondPassed({ ...step, at: context.at }));
+    },
   };
 }

@@ -4,6 +4,7 @@ import type {
 } from '../../../domain/drive/drive.types';
 import { i18n } from '../../content/i18n';
 import {
+  selectIsEstimate,
   selectIsMuted,
   selectNextCheck,
   selectFullWarning,
@@ -27,12 +28,16 @@ const roughDistance = (metres: number) =>
 
 type Lines = [title: string, ...sentences: string[]];
 
-const checkLines = ({ check, distanceM, limitsKmh }: Approach): Lines => [
+const checkLines = (
+  { check, distanceM, limitsKmh }: Approach,
+  isEstimate: boolean,
+): Lines => [
   i18n.t('drive.service.next', {
     type: i18n.t(`common.type.${check.type}`),
     distance: roughDistance(distanceM),
   }),
   limitSentence(limitsKmh),
+  isEstimate ? i18n.t('drive.warning.estimate') : '',
 ];
 
 const sectionLines = ({
@@ -53,7 +58,7 @@ function selectLines(state: StoreState): Lines {
     return sectionLines(section);
   }
   const outage = selectOutage(state);
-  if (outage) {
+  if (outage && !warning) {
     return [
       i18n.t(`drive.problems.${outage}.title`),
       i18n.t(`drive.problems.${outage}.text`),
@@ -61,7 +66,7 @@ function selectLines(state: StoreState): Lines {
   }
   const status = selectWarningStatus(state);
   if (check && status !== 'parked') {
-    return checkLines(check);
+    return checkLines(check, selectIsEstimate(state));
   }
   return status === 'on' || status === 'muted'
     ? [i18n.t('drive.service.title'), i18n.t('drive.service.body')]

@@ -3,6 +3,7 @@ import type { StoreState } from '../../store/store.types';
 import { together } from '../../utils/disposables';
 import type { Loop } from '../runtime.types';
 import { follow } from '../subscriptions';
+import { createFixHandler } from './createFixHandler';
 import { pollHealth } from './pollHealth';
 import { runService } from './runService';
 import { watchPosition } from './watchPosition';
@@ -14,7 +15,7 @@ const selectNeedsScreen = (state: StoreState) =>
 export const trackingLoop: Loop = (store, { device }) =>
   together(
     runService(store, device),
-    watchPosition(store, device),
+    watchPosition(store, device, createFixHandler(store, device)),
     pollHealth(store),
     follow(store, selectNeedsScreen, awake => device.keepScreenAwake(awake)),
   );

@@ -18,7 +18,7 @@ import type {
 import { clockReadingOf } from '../../utils/clock';
 import { every, together } from '../../utils/disposables';
 import { follow } from '../subscriptions';
-import { createFixHandler } from './createFixHandler';
+import type { FixHandler } from './createFixHandler';
 
 const RESTART_EVERY_MS = 10 * SECOND_MS;
 
@@ -32,8 +32,11 @@ function selectMode(state: StoreState): PositionMode | null {
 }
 
 /** Keeps the one position watch running at the power that the moment needs. */
-export function watchPosition(store: AppStore, device: Device): Unsubscribe {
-  const onFix = createFixHandler(store, device);
+export function watchPosition(
+  store: AppStore,
+  device: Device,
+  { onFix, onSecond }: FixHandler,
+): Unsubscribe {
   const send = (event: DriveTransition) =>
     store.dispatch(driveTransitioned(event));
   let stopWatch: Unsubscribe | null = null;
@@ -59,9 +62,7 @@ export function watchPosition(store: AppStore, device: Device): Unsubscribe {
       send({ type: foreground ? 'positionForgotten' : 'watchEnded' });
     } else if (mode === 'driving') {
       send({ type: 'fullPowerStarted', at: clockReadingOf(device) });
-      return every(SECOND_MS, () =>
-        send({ type: 'secondPassed', at: clockReadingOf(device) }),
-      );
+      return every(SECOND_MS, onSecond);
     }
   }
 

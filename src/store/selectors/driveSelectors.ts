@@ -1,3 +1,4 @@
+import type { Warning } from '../../../domain/drive/drive.types';
 import { kmhOver } from '../../../domain/drive/speeding';
 import { expectsService } from '../../../domain/tracking/driveMachine';
 import { isDrivingSpeed } from '../../../domain/tracking/parking';
@@ -36,17 +37,37 @@ export const selectWarnings = ({ drive }: StoreState) => drive.view.warnings;
 export const selectFullWarning = (state: StoreState) =>
   selectWarnings(state).find(({ level }) => level === 'full');
 
-/** How much too fast the car goes, for the check that warns or else the section. */
-export const selectOverKmh = (state: StoreState) =>
-  kmhOver(
-    selectSpeedKmh(state),
-    (selectFullWarning(state) ?? selectSection(state))?.limitsKmh ?? [],
-    state.preferences.speedMarginKmh,
-  );
+/** No fresh fix backs the distances on the screen. */
+export const selectIsEstimate = ({ drive }: StoreState) =>
+  drive.status.signal !== 'live';
+
+/**
+ * The warning that covers the screen. It makes way while the car stands, and a
+ * closed one comes back only when it turns from quiet to full.
+ */
+export function selectOpenWarning({ drive }: StoreState) {
+  const isOpen = ({ check, level }: Warning) =>
+    !drive.closedWarnings.some(
+      closed => closed.check.id === check.id && closed.level === level,
+    );
+  return drive.status.isHalted ? undefined : drive.view.warnings.find(isOpen);
+}
+
+export function selectOpenFullWarning(state: StoreState) {
+  const warning = selectOpenWarning(state);
+  return warning?.level === 'full' ? warning : undefined;
+}
+
+/** How much too fast the car goes: for these limits, or else for the section's. */
+export const selectOverKmh = (
+  state: StoreState,
+  limitsKmh: readonly number[] = selectSection(state)?.limitsKmh ?? [],
+) =>
+  kmhOver(selectSpeedKmh(state), limitsKmh, state.preferences.speedMarginKmh);
 
 /** What a full warning would hide: a section's average, or else a check of another type. */
 export function selectAside(state: StoreState) {
-  const shownType = selectFullWarning(state)?.check.type;
+  const shownType = selectOpenFullWarning(state)?.check.type;
   return (
     selectSection(state) ??
     selectWarnings(state).find(
@@ -55,21 +76,23 @@ export function selectAside(state: StoreState) {
   );
 }
 
-/** A closed warning comes back when it turns from quiet to full. */
-export function selectOverlayWarning(state: StoreState) {
-  const [warning] = selectWarnings(state);
-  const closed = state.drive.closedOverlay;
-  const isClosed =
-    closed?.check.id === warning?.check.id && closed?.level === warning?.level;
-  return isClosed ? undefined : warning;
-}
-
 export const selectQuietWarning = (state: StoreState) =>
   selectWarnings(state).find(({ level }) => level === 'quiet');
 
 /** The check to ask "Still there?" about. A full warning comes first. */
 export const selectQuestion = (state: StoreState) =>
-  selectFullWarning(state) ? null : state.drive.passedCheck;
+  selectOpenFullWarning(state) ? null : state.drive.passedCheck;
+
+/** A section's result waits for both, and for the app to be in view. */
+export const selectSectionResult = (state: StoreState) =>
+  state.phone.foreground &&
+  !selectOpenFullWarning(state) &&
+  !selectQuestion(state)
+    ? state.drive.sectionResult
+    : null;
+
+export const selectHasPassingCard = (state: StoreState) =>
+  (selectQuestion(state) ?? selectSectionResult(state)) !== null;
 
 export const selectIsPaused = ({ drive }: StoreState) => drive.status.isPaused;
 
@@ -86,8 +109,3 @@ export function selectShouldTrack(state: StoreState) {
     ? foreground && showsPosition
     : foreground || expectsService(state.drive.status);
 }
-
-/** Without a course or without checks, finding nothing ahead means nothing. */
-export const selectKnowsRoadAhead = (state: StoreState) =>
-  typeof selectMotion(state)?.courseDeg === 'number' &&
-  state.checks.syncedAt !== null;

@@ -1,11 +1,17 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { outlookOf } from '../../../domain/drive/outlook';
 import {
   driveModeOf,
+  freshnessOf,
   limitationsOf,
   outageOf,
   stopReasonOf,
   type Health,
 } from '../../../domain/tracking/health';
 import type { StoreState } from '../store.types';
+import { selectIsEstimate, selectMotion } from './driveSelectors';
+import { selectNow } from './timeSelectors';
 
 /** Null until the phone has told its permissions. */
 const selectHealth = ({
@@ -47,7 +53,7 @@ export function selectWarningStatus(state: StoreState) {
   const { service, signal, isMuted } = state.drive.status;
   const mode = selectDriveMode(state);
   if (mode === 'hindered') {
-    return 'off';
+    return selectOutage(state) === 'abroad' ? 'abroad' : 'off';
   }
   if (mode === 'parked' || mode === 'paused') {
     return mode;
@@ -63,3 +69,18 @@ export function selectWarningStatus(state: StoreState) {
   }
   return service === 'running' ? 'on' : 'whileOpen';
 }
+
+const selectFreshness = diagnosis(freshnessOf, 'none');
+
+const lastOutlookOf = lruMemoize(outlookOf, shallowEqual);
+
+export const selectOutlook = (state: StoreState) =>
+  lastOutlookOf({
+    car: selectIsEstimate(state) ? null : selectMotion(state),
+    roads: state.drive.view.road && state.roads.network,
+    cameras: state.checks.cameras,
+    mobile: state.checks.mobile,
+    data: selectFreshness(state),
+    warnTypes: state.preferences.warnTypes,
+    now: selectNow(state),
+  });

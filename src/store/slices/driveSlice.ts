@@ -1,10 +1,10 @@
 import {
   createAction,
   createSlice,
+  isAnyOf,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type {
-  DriveEvent,
   DriveView,
   SectionResult,
   Warning,
@@ -19,6 +19,7 @@ import {
   type DriveStatus,
   type DriveTransition,
 } from '../../../domain/tracking/driveMachine';
+import type { TripStep } from '../../../domain/tracking/trip';
 import { viewAfter } from '../../../domain/tracking/viewAfter';
 import { appShown } from './phoneSlice';
 
@@ -30,17 +31,13 @@ interface DriveSliceState {
   /** The check that "Still there?" asks about. */
   passedCheck: Check | null;
   isDashboardShown: boolean;
-  /** The warning that was closed over another screen. */
-  closedOverlay: Warning | null;
+  /** Those that the driver has closed, for as long as they last. */
+  closedWarnings: Warning[];
 }
 
-/** A fix, and what `stepDrive` made of it. */
-interface SteppedFix {
-  fix: Fix;
+/** What the drive made of a fix, or of a second without one. */
+interface Step extends Omit<TripStep, 'trip'> {
   at: ClockReading;
-  /** Null when the fix is not trusted. */
-  view: DriveView | null;
-  events: DriveEvent[];
 }
 
 const initialState: DriveSliceState = {
@@ -50,12 +47,16 @@ const initialState: DriveSliceState = {
   sectionResult: null,
   passedCheck: null,
   isDashboardShown: false,
-  closedOverlay: null,
+  closedWarnings: [],
 };
 
 function applyTransition(state: DriveSliceState, event: DriveTransition) {
   const status = transition(state.status, event);
   state.view = viewAfter(state.view, event, state.status, status);
+  if (status.driveNumber !== state.status.driveNumber) {
+    state.sectionResult = null;
+    state.passedCheck = null;
+  }
   state.status = status;
 }
 
@@ -65,17 +66,31 @@ export const driveSlice = createSlice({
   reducers: {
     fixReceived(
       state,
-      { payload: { fix, at, view } }: PayloadAction<SteppedFix>,
+      { payload }: PayloadAction<Step & { fix: Fix; isAbroad: boolean }>,
     ) {
+      const { fix, at, view, isAbroad } = payload;
       if (view) {
         state.view = view;
         state.isMocked = fix.mocked;
       }
       if (view?.warnings.length === 0) {
-        state.closedOverlay = null;
+        state.closedWarnings = initialState.closedWarnings;
       }
       const motion = view?.motion ?? null;
-      applyTransition(state, { type: 'fixReceived', fix, at, motion });
+      applyTransition(state, {
+        type: 'fixReceived',
+        fix,
+        at,
+        motion,
+        isAbroad,
+      });
+    },
+    secondPassed(state, { payload: { at, view } }: PayloadAction<Step>) {
+      applyTransition(state, { type: 'secondPassed', at });
+      if (view) {
+        // Reports and votes go by the position, so that is never an estimate.
+        state.view = { ...view, motion: state.view.motion };
+      }
     },
     driveTransitioned(state, { payload }: PayloadAction<DriveTransition>) {
       applyTransition(state, payload);
@@ -92,8 +107,8 @@ export const driveSlice = createSlice({
     stillThereClosed(state) {
       state.passedCheck = null;
     },
-    overlayClosed(state, { payload }: PayloadAction<Warning>) {
-      state.closedOverlay = payload;
+    warningsClosed(state) {
+      state.closedWarnings = state.view.warnings;
     },
     dashboardFocusChanged(state, { payload }: PayloadAction<boolean>) {
       state.isDashboardShown = payload;
@@ -107,14 +122,18 @@ export const driveSlice = createSlice({
 
 export const {
   fixReceived,
+  secondPassed,
   driveTransitioned,
   sectionResultShown,
   sectionResultClosed,
   stillThereAsked,
   stillThereClosed,
-  overlayClosed,
+  warningsClosed,
   dashboardFocusChanged,
 } = driveSlice.actions;
+
+/** Either action that carries the drive's events. */
+export const driveStepped = { match: isAnyOf(fixReceived, secondPassed) };
 
 /** The user wants to hear what a warning sounds like. */
 export const sampleRequested = createAction('drive/sampleRequested');

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { isWithinLimit, kmhOver } from '../../../domain/drive/speeding';
-import { hasDrivenOff } from '../../../domain/tracking/parking';
+import { hasMoved } from '../../../domain/tracking/parking';
 import { signalAfter } from '../../../domain/tracking/signal';
 import { approachSentence } from '../../../src/utils/warningWording';
 import { north } from '../../support/road';
@@ -40,11 +40,15 @@ test('a fix that strays within its own accuracy never wakes a parked phone', () 
       upTo(3000),
       upTo(100),
       (accuracyM, percent) =>
-        !hasDrivenOff(spot, {
-          ...standing,
-          ...north((accuracyM * percent) / 100),
-          accuracyM,
-        }),
+        !hasMoved(
+          spot,
+          {
+            ...standing,
+            ...north((accuracyM * percent) / 100),
+            accuracyM,
+          },
+          true,
+        ),
     ),
   );
 });

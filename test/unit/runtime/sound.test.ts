@@ -20,7 +20,7 @@ test.each([
   ['en', 100, 500, 'Fixed camera in 500 metres. Limit 100.'],
   ['nl', 100, 500, 'Flitspaal over 500 meter. Maximaal 100.'],
   ['en', null, 300, 'Fixed camera in 300 metres.'],
-  ['nl', 80, 1000, 'Flitspaal over 1 kilometer. Maximaal 80.'],
+  ['nl', 120, 1000, 'Flitspaal over 1 kilometer. Maximaal 120.'],
 ] as const)(
   'speaks once, in %s, with limit %s at %d m',
   async (language, speedLimit, warnDistanceM, text) => {
@@ -151,16 +151,23 @@ test('the queue outlives a loudspeaker on which every call hangs', async () => {
 });
 
 test.each([
-  [96, 'End of section control. Average 96.'],
-  [110, 'End of section control. Average 110, over the limit of 100.'],
-])('a section driven at %d ends with its result', async (kmh, result) => {
-  const car = await startCar({ checks: [aSection(0, 3000)] });
-  await car.driveTo(3200, kmh);
-  expect(car.spoken()).toEqual([
-    'Section control in 500 metres. Limit 100.',
-    result,
-  ]);
-});
+  [96, '', 'End of section control. Average 96.'],
+  [
+    110,
+    ' Too fast.',
+    'End of section control. Average 110, over the limit of 100.',
+  ],
+])(
+  'a section driven at %d ends with its result',
+  async (kmh, verdict, result) => {
+    const car = await startCar({ checks: [aSection(0, 3000)] });
+    await car.driveTo(3200, kmh);
+    expect(car.spoken()).toEqual([
+      `Section control in 500 metres. Limit 100.${verdict}`,
+      result,
+    ]);
+  },
+);
 
 test('sections side by side are spoken once, with both limits', async () => {
   const parallel = aSection(0, 3000, {

@@ -5,6 +5,7 @@ import {
   selectMotion,
   selectIsMocked,
   selectQuestion,
+  selectSectionResult,
   selectWarnings,
 } from '../../../src/store/selectors/driveSelectors';
 import { selectOwnActions } from '../../../src/store/selectors/outboxSelectors';
@@ -177,9 +178,38 @@ describe('Still there?', () => {
     });
     await car.driveTo(60);
     expect(car.see(selectQuestion)).toBeNull();
-    await car.driveTo(200);
+    await car.driveTo(200, 21);
     expect(car.see(selectQuestion)).toMatchObject({ id: 'mobile' });
   });
+
+  test('is dropped when warnings keep it waiting until a vote would be refused', async () => {
+    const cameras = Array.from({ length: 14 }, (_, index) =>
+      aCamera({ id: `camera-${index}`, ...north(400 * (index + 1)) }),
+    );
+    const car = await startCar({
+      checks: [aMobileCheck(), ...cameras],
+      userId: 'driver',
+    });
+    await car.driveTo(5700);
+    expect(car.see(selectWarnings)).toEqual([]);
+    expect(car.see(selectQuestion)).toBeNull();
+  });
+});
+
+test('a section’s result outlasts a warning and a locked screen, and then has its time', async () => {
+  const car = await startCar({
+    checks: [aSection(-1000, 1000), aCamera(north(1490))],
+  });
+  await car.driveTo(1450, 60);
+  expect(car.see(selectSectionResult)).toBeNull();
+  await car.driveTo(1550, 60);
+  await car.change({ foreground: false });
+  await car.go(60, 60);
+  await car.change({ foreground: true });
+  await car.go(14, 60);
+  expect(car.see(selectSectionResult)?.averageKmh).toBeCloseTo(60, 0);
+  await car.go(2, 60);
+  expect(car.see(selectSectionResult)).toBeNull();
 });
 
 test("a hidden reporter's check warns without their words", async () => {

@@ -47,8 +47,11 @@ export function createPlayer(loudspeaker: Loudspeaker) {
     return outcome;
   }
 
-  const beep = ({ tone }: Sound) =>
-    cutOffIfStuck(() => loudspeaker.play(tone), PATIENCE_MS.tone);
+  async function beep({ tones }: Sound) {
+    for (const tone of tones) {
+      await cutOffIfStuck(() => loudspeaker.play(tone), PATIENCE_MS.tone);
+    }
+  }
 
   const say = (words: string) =>
     cutOffIfStuck(
@@ -65,7 +68,10 @@ export function createPlayer(loudspeaker: Loudspeaker) {
     );
 
   /** Falls back on the tone. */
-  async function speak(sound: Sound, isStale: () => boolean) {
+  async function speak(
+    sound: Sound & { words: string },
+    isStale: () => boolean,
+  ) {
     // A voice that hung may hang again, and the driver cannot wait to find out.
     const beepsFirst = lastSpeech === 'stuck';
     if (beepsFirst) {

@@ -21,14 +21,18 @@ export function createSoundQueue(store: AppStore, loudspeaker: Loudspeaker) {
     return next;
   }
 
-  async function speak(sound: Sound, announcement: Announcement) {
+  async function play(sound: Sound, announcement: Announcement) {
+    const { words } = sound;
+    if (words === null || !store.getState().preferences.voice) {
+      return player.beep(sound);
+    }
     const outcome = await player.speak(
-      sound,
+      { ...sound, words },
       () => !announcement(store.getState()),
     );
     // A warning has a notification of its own.
     if (outcome === 'inCall' && sound.distanceM === Infinity) {
-      store.dispatch(remarkUnspoken(sound.words));
+      store.dispatch(remarkUnspoken(words));
     }
   }
 
@@ -36,10 +40,8 @@ export function createSoundQueue(store: AppStore, loudspeaker: Loudspeaker) {
     isPlaying = true;
     while (waiting.length > 0) {
       const next = takeNext();
-      if (next && store.getState().preferences.voice) {
-        await speak(next.sound, next.announcement);
-      } else if (next) {
-        await player.beep(next.sound);
+      if (next) {
+        await play(next.sound, next.announcement);
       }
       if (waiting.length === 0) {
         // Gives the music its volume back, whatever happened before.

@@ -1,10 +1,13 @@
-import type { DriveEvent } from '../../../../domain/drive/drive.types';
+import { isOnTheMove } from '../../../../domain/tracking/driveMachine';
 import { listen } from '../../../store/listen';
 import {
   selectIsMuted,
   selectIsPaused,
 } from '../../../store/selectors/driveSelectors';
-import { fixReceived, sampleRequested } from '../../../store/slices/driveSlice';
+import {
+  driveStepped,
+  sampleRequested,
+} from '../../../store/slices/driveSlice';
 import { reportKept } from '../../../store/slices/keptReportsSlice';
 import { quickReportQueued } from '../../../store/slices/outboxSlice';
 import type { AppStore, StoreState } from '../../../store/store.types';
@@ -12,6 +15,7 @@ import type { Loudspeaker, Unsubscribe } from '../../../types/device.types';
 import { together } from '../../../utils/disposables';
 import { follow } from '../../subscriptions';
 import {
+  announceBorder,
   announceEvent,
   announceKept,
   announceReported,
@@ -19,9 +23,6 @@ import {
   type Announcement,
 } from './announcements';
 import { createSoundQueue } from './createSoundQueue';
-
-const isAudible = (event: DriveEvent) =>
-  event.kind !== 'passed' && event.announce;
 
 const selectIsSilenced = (state: StoreState) =>
   selectIsMuted(state) || selectIsPaused(state);
@@ -44,8 +45,18 @@ export function playSounds(
         loudspeaker.hush().catch(console.warn);
       }
     }),
-    listen(store, fixReceived, ({ payload }) =>
-      announce(...payload.events.filter(isAudible).map(announceEvent)),
+    listen(store, driveStepped, ({ payload }) =>
+      announce(...payload.events.flatMap(event => announceEvent(event) ?? [])),
+    ),
+    follow(
+      store,
+      state => state.drive.status.isAbroad,
+      isAbroad => {
+        // Only to a driver: not to a phone that wakes up in a hotel.
+        if (isOnTheMove(store.getState().drive.status)) {
+          announce(announceBorder(isAbroad));
+        }
+      },
     ),
     listen(store, sampleRequested, () => enqueue([announceSample()])),
     listen(store, quickReportQueued, () => announce(announceReported())),

@@ -4,7 +4,8 @@ import { StatusBar } from 'react-native';
 import { Stage } from '../../../components/common/Stage';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
 import {
-  selectFullWarning,
+  selectHasPassingCard,
+  selectOpenFullWarning,
   selectPhase,
 } from '../../../store/selectors/driveSelectors';
 import { dashboardFocusChanged } from '../../../store/slices/driveSlice';
@@ -31,13 +32,14 @@ const reportButtons = <ReportButtons />;
 export function DriveScreen() {
   const isFocused = useIsFocused();
   const phase = useStoreValue(selectPhase);
-  const warning = useStoreValue(selectFullWarning);
+  const warning = useStoreValue(selectOpenFullWarning);
+  const cruise = useStoreValue(selectHasPassingCard) ? 'passed' : phase;
   return (
     <>
       {isFocused && <WhileInView />}
       <Stage
         isAboveTabs
-        scene={warning ? 'warning' : phase}
+        scene={warning ? 'warning' : cruise}
         ground={instrumentPaint.ground[warning?.check.type ?? 'cruise']}
         isBare={warning !== undefined}
         lead={warning ? <Countdown warning={warning} /> : <SpeedHero />}

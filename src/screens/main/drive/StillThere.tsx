@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { CHECK_ICONS } from '../../../components/checks/checkIcons';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
-import { IconDisc } from '../../../components/common/IconDisc';
+import { IconButton } from '../../../components/common/IconButton';
 import { Column, Row } from '../../../components/common/Layout';
 import { GaugeLabel } from '../../../components/instruments/GaugeLabel';
 import { PlaceLine } from '../../../components/instruments/PlaceLine';
 import { themedStyles, usePalette } from '../../../contexts/PaletteContext';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
 import { selectQuestion } from '../../../store/selectors/driveSelectors';
+import { stillThereClosed } from '../../../store/slices/driveSlice';
 import { answerStillThere } from '../../../store/thunks/spotterThunks';
+import { space } from '../../../theme/metrics';
 
 export function StillThere() {
   const { t } = useTranslation();
@@ -22,18 +23,23 @@ export function StillThere() {
   }
   return (
     <Card style={styles.card}>
-      <Row gap="md">
-        <IconDisc
-          icon={CHECK_ICONS[check.type]}
-          accent={check.type}
-          size={52}
-        />
+      <Row gap="xs">
         <Column fill>
-          <GaugeLabel variant="title" role="heading" aria-live="polite">
+          <GaugeLabel
+            variant="title"
+            color={text}
+            role="heading"
+            aria-live="polite"
+          >
             {t('drive.stillThere.title')}
           </GaugeLabel>
           <PlaceLine check={check} color={text} />
         </Column>
+        <IconButton
+          icon="close"
+          label={t('drive.stillThere.skip')}
+          onPress={() => dispatch(stillThereClosed())}
+        />
       </Row>
       <Row gap="md">
         <Button
@@ -56,6 +62,11 @@ export function StillThere() {
 }
 
 const useStyles = themedStyles(palette => ({
-  card: { borderWidth: 2, borderColor: palette.accents.mobile.ink },
-  answer: { flex: 1, minHeight: 72 },
+  card: {
+    gap: space.sm,
+    padding: space.md,
+    borderWidth: 2,
+    borderColor: palette.accents.mobile.ink,
+  },
+  answer: { flex: 1, minHeight: 64 },
 }));

@@ -1,65 +1,54 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Warning } from '../../../../domain/drive/drive.types';
-import { IconButton } from '../../../components/common/IconButton';
-import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
+import { useStoreValue } from '../../../hooks/useStore';
 import {
-  selectOverlayWarning,
-  selectQuestion,
+  selectHasPassingCard,
+  selectOpenWarning,
 } from '../../../store/selectors/driveSelectors';
-import { overlayClosed } from '../../../store/slices/driveSlice';
-import { instrumentPaint } from '../../../theme/instruments';
 import { radius, shadow, size, space } from '../../../theme/metrics';
+import { SectionResultCard } from './cruise/SectionResultCard';
 import { StillThere } from './StillThere';
+import { CloseWarningButton } from './warning/CloseWarningButton';
 import { WarningStrip } from './warning/WarningStrip';
 
-function ClosableWarning({ warning }: { warning: Warning }) {
-  const { t } = useTranslation();
-  const dispatch = useStoreDispatch();
-  // In a jam it would otherwise cover a screen's header for minutes.
-  const close = (
-    <IconButton
-      icon="close"
-      label={t('drive.warning.hide')}
-      color={instrumentPaint.ink}
-      onPress={() => dispatch(overlayClosed(warning))}
-    />
-  );
-  return <WarningStrip warning={warning} action={close} />;
-}
+/** Clears the tab bar, or the button at the foot of a form. */
+const FOOT_CLEARANCE = size.control + space.lg;
 
-const Floating = ({ children }: { children: ReactNode }) => (
-  <View style={styles.floating}>{children}</View>
-);
+function Floating({ style, children, ...rest }: ViewProps) {
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <View {...rest} style={[styles.layer, { left, right }, style]}>
+      <View style={styles.floating}>{children}</View>
+    </View>
+  );
+}
 
 function Layer() {
   const { t } = useTranslation();
-  const { top, left, right } = useSafeAreaInsets();
-  const warning = useStoreValue(selectOverlayWarning);
-  const question = useStoreValue(selectQuestion);
-  if (!warning && !question) {
-    return null;
-  }
+  const { top, bottom } = useSafeAreaInsets();
+  const warning = useStoreValue(selectOpenWarning);
+  const hasPassingCard = useStoreValue(selectHasPassingCard);
   return (
-    <View
-      role="region"
-      aria-label={t('drive.warning.label')}
-      style={[styles.layer, { top, left, right }]}
-    >
+    <>
       {warning && (
-        <Floating>
-          <ClosableWarning warning={warning} />
+        <Floating
+          role="region"
+          aria-label={t('drive.warning.label')}
+          style={{ top }}
+        >
+          <WarningStrip warning={warning} action={<CloseWarningButton />} />
         </Floating>
       )}
-      {question && (
-        <Floating>
+      {hasPassingCard && (
+        <Floating style={{ bottom: bottom + FOOT_CLEARANCE }}>
           <StillThere />
+          <SectionResultCard />
         </Floating>
       )}
-    </View>
+    </>
   );
 }
 
@@ -75,7 +64,6 @@ const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
     alignItems: 'center',
-    gap: space.sm,
     padding: space.sm,
     pointerEvents: 'box-none',
   },

@@ -1,46 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { HORIZON_M } from '../../../../../domain/drive/surroundings';
 import { CHECK_ICONS } from '../../../../components/checks/checkIcons';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import { Icon } from '../../../../components/common/Icon';
-import { IconDisc } from '../../../../components/common/IconDisc';
 import { Column, layout, Row } from '../../../../components/common/Layout';
 import { LimitSigns } from '../../../../components/instruments/LimitSigns';
-import { DistanceNumeral } from '../../../../components/instruments/Numeral';
 import { PlaceLine } from '../../../../components/instruments/PlaceLine';
 import { usePalette } from '../../../../contexts/PaletteContext';
 import { useStoreValue } from '../../../../hooks/useStore';
 import {
   selectIsInSection,
-  selectKnowsRoadAhead,
   selectNextCheck,
 } from '../../../../store/selectors/driveSelectors';
 import { numeralSize, signSize } from '../../../../theme/instruments';
 import { space } from '../../../../theme/metrics';
-
-function NothingAhead() {
-  const { t } = useTranslation();
-  const isClear = useStoreValue(selectKnowsRoadAhead);
-  const wording = isClear ? 'clear' : 'unknown';
-  return (
-    <Card edge={isClear ? 'good' : 'neutral'} style={[layout.row, styles.card]}>
-      <IconDisc
-        icon={isClear ? 'check' : 'explore'}
-        accent={isClear ? 'good' : 'neutral'}
-        size={52}
-      />
-      <Column fill>
-        <AppText variant="section">{t(`drive.next.${wording}`)}</AppText>
-        <AppText variant="secondary" muted>
-          {t(`drive.next.${wording}Text`, { km: HORIZON_M / 1000 })}
-        </AppText>
-      </Column>
-    </Card>
-  );
-}
+import { DistanceAhead } from '../warning/DistanceAhead';
+import { EstimateNote } from '../warning/EstimateNote';
+import { OutlookCard } from './OutlookCard';
 
 export function NextCheckCard() {
   const { t } = useTranslation();
@@ -49,7 +27,9 @@ export function NextCheckCard() {
   const next = useStoreValue(selectNextCheck);
   const isInSection = useStoreValue(selectIsInSection);
   if (!next) {
-    return isInSection ? null : <NothingAhead />;
+    return isInSection ? null : (
+      <OutlookCard style={[layout.row, styles.card]} />
+    );
   }
   const { check, distanceM, limitsKmh } = next;
   const { ink } = accents[check.type];
@@ -66,12 +46,13 @@ export function NextCheckCard() {
             {t(`common.type.${check.type}`)}
           </AppText>
         </Row>
-        <DistanceNumeral
+        <DistanceAhead
           metres={distanceM}
           size={numeralSize.card}
           color={text}
         />
         <PlaceLine check={check} color={caption} />
+        <EstimateNote color={caption} />
       </Column>
       <LimitSigns limitsKmh={limitsKmh} size={signSize.card} />
     </Card>

@@ -4,6 +4,7 @@ import { SpeedDial } from '../../../../components/instruments/SpeedDial';
 import { SpeedTile } from '../../../../components/instruments/SpeedTile';
 import { useStoreValue } from '../../../../hooks/useStore';
 import {
+  selectHasPassingCard,
   selectIsInSection,
   selectOverKmh,
   selectSpeedKmh,
@@ -13,13 +14,15 @@ import { MuteButton, PauseButton } from '../DriveSwitches';
 import { StatusLine } from '../health/StatusLine';
 import { useInstrumentSizes } from '../useInstrumentSizes';
 
-/** Below this, the dial makes way for a section's card. */
+/** Below this, the dial makes way for a section's card or a question. */
 const ROOMY_DIAL = 220;
 
 export function SpeedHero() {
   const speedKmh = useStoreValue(selectSpeedKmh);
   const overKmh = useStoreValue(selectOverKmh);
-  const isInSection = useStoreValue(selectIsInSection);
+  const needsRoom = useStoreValue(
+    state => selectIsInSection(state) || selectHasPassingCard(state),
+  );
   const { dial } = useInstrumentSizes();
   const reading = { speedKmh, overKmh };
   return (
@@ -27,7 +30,7 @@ export function SpeedHero() {
       <StatusLine />
       <Column style={[styles.centred, styles.wide]}>
         <Row style={[styles.centred, { width: dial }]}>
-          {isInSection && dial < ROOMY_DIAL ? (
+          {needsRoom && dial < ROOMY_DIAL ? (
             <SpeedTile {...reading} size={numeralSize.average} />
           ) : (
             <SpeedDial {...reading} diameter={dial} />

@@ -15,6 +15,7 @@ const ICONS: Record<Problem, IconName> = {
   noPermission: 'location-off',
   locationOff: 'location-off',
   approximate: 'location-searching',
+  abroad: 'public-off',
   noGps: 'gps-off',
   allTypesOff: 'volume-off',
   noChecks: 'cloud-off',

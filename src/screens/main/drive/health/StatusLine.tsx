@@ -16,6 +16,7 @@ const ICONS: Record<ReturnType<typeof selectWarningStatus>, IconName> = {
   parked: 'local-parking',
   paused: 'pause',
   muted: 'volume-off',
+  abroad: 'public-off',
   off: 'warning',
 };
 
@@ -23,7 +24,7 @@ const ICONS: Record<ReturnType<typeof selectWarningStatus>, IconName> = {
 export function StatusLine() {
   const { t } = useTranslation();
   const status = useStoreValue(selectWarningStatus);
-  const isSilent = ['off', 'paused', 'muted'].includes(status);
+  const isSilent = ['off', 'paused', 'muted', 'abroad'].includes(status);
   const ink = isSilent ? instrumentPaint.onAlarm : instrumentPaint.ink;
   return (
     <Row

@@ -56,6 +56,7 @@ export function useRemedy(problem: Problem): Remedy | null {
       };
     case 'paused':
     case 'locationOff':
+    case 'abroad':
     case 'noGps':
       return null;
   }

@@ -10,10 +10,7 @@ import { Icon, type IconName } from '../../../../components/common/Icon';
 import { layout, Row } from '../../../../components/common/Layout';
 import { GaugeLabel } from '../../../../components/instruments/GaugeLabel';
 import { LimitSigns } from '../../../../components/instruments/LimitSigns';
-import {
-  DistanceNumeral,
-  Numeral,
-} from '../../../../components/instruments/Numeral';
+import { Numeral } from '../../../../components/instruments/Numeral';
 import { useStoreValue } from '../../../../hooks/useStore';
 import { selectAside } from '../../../../store/selectors/driveSelectors';
 import {
@@ -22,6 +19,7 @@ import {
   signSize,
 } from '../../../../theme/instruments';
 import { radius, size, space } from '../../../../theme/metrics';
+import { DistanceAhead } from './DistanceAhead';
 
 const { ink, well, alarm } = instrumentPaint;
 
@@ -76,11 +74,7 @@ function Following({ check, distanceM, limitsKmh }: Warning) {
       color={ink}
       limitsKmh={limitsKmh}
     >
-      <DistanceNumeral
-        metres={distanceM}
-        size={numeralSize.aside}
-        color={ink}
-      />
+      <DistanceAhead metres={distanceM} size={numeralSize.aside} color={ink} />
     </Line>
   );
 }

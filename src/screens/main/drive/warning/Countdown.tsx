@@ -7,13 +7,15 @@ import { CHECK_ICONS } from '../../../../components/checks/checkIcons';
 import { Icon } from '../../../../components/common/Icon';
 import { Column } from '../../../../components/common/Layout';
 import { GaugeLabel } from '../../../../components/instruments/GaugeLabel';
-import { DistanceNumeral } from '../../../../components/instruments/Numeral';
 import { PlaceLine } from '../../../../components/instruments/PlaceLine';
 import { ProgressBar } from '../../../../components/instruments/ProgressBar';
 import { useStoreValue } from '../../../../hooks/useStore';
 import { selectAside } from '../../../../store/selectors/driveSelectors';
 import { instrumentPaint, numeralSize } from '../../../../theme/instruments';
+import { size, space } from '../../../../theme/metrics';
 import { useInstrumentSizes } from '../useInstrumentSizes';
+import { CloseWarningButton } from './CloseWarningButton';
+import { DistanceAhead } from './DistanceAhead';
 
 const { ink, track } = instrumentPaint;
 
@@ -26,7 +28,7 @@ export function Countdown({
   const { t } = useTranslation();
   const { scale } = useInstrumentSizes();
   const hasRoomForSymbol = useStoreValue(
-    state => scale > 1 || !selectAside(state),
+    state => scale > (selectAside(state) ? 1 : 0.85),
   );
   const [firstM] = useState(Math.max(1, distanceM));
   // A toast from a moment ago would cover the type.
@@ -38,23 +40,32 @@ export function Countdown({
       {hasRoomForSymbol && (
         <Icon name={CHECK_ICONS[check.type]} size={56 * scale} color={ink} />
       )}
-      <GaugeLabel role="alert" aria-live="assertive" variant="hero" centred>
+      <GaugeLabel
+        role="alert"
+        aria-live="assertive"
+        variant={hasRoomForSymbol ? 'hero' : 'title'}
+        centred
+        style={!hasRoomForSymbol && styles.besideClose}
+      >
         {t(`common.type.${check.type}`)}
       </GaugeLabel>
       <Column style={styles.place}>
         <PlaceLine check={check} color={ink} large />
       </Column>
-      <DistanceNumeral
+      <DistanceAhead
         metres={distanceM}
         size={numeralSize.countdown * scale}
         color={ink}
       />
       <ProgressBar share={distanceM / firstM} color={ink} trackColor={track} />
+      <CloseWarningButton style={styles.close} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   countdown: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  close: { position: 'absolute', top: -space.sm, right: -space.md },
+  besideClose: { marginHorizontal: size.target - space.md },
   place: { maxWidth: '100%' },
 });

@@ -7,7 +7,6 @@ import { Icon, type IconName } from '../../../../components/common/Icon';
 import { Column, layout, Row } from '../../../../components/common/Layout';
 import { GaugeLabel } from '../../../../components/instruments/GaugeLabel';
 import { LimitSigns } from '../../../../components/instruments/LimitSigns';
-import { DistanceNumeral } from '../../../../components/instruments/Numeral';
 import { TooFast } from '../../../../components/instruments/TooFast';
 import { useStoreValue } from '../../../../hooks/useStore';
 import { selectOverKmh } from '../../../../store/selectors/driveSelectors';
@@ -18,6 +17,8 @@ import {
 } from '../../../../theme/instruments';
 import { radius, space } from '../../../../theme/metrics';
 import { distanceText } from '../../../../utils/formatting';
+import { DistanceAhead } from './DistanceAhead';
+import { EstimateNote } from './EstimateNote';
 
 const { ink, ground } = instrumentPaint;
 
@@ -40,9 +41,9 @@ function ForOthers({ check, distanceM }: Warning) {
   );
 }
 
-function ForDriver({ check, distanceM }: Warning) {
+function ForDriver({ check, distanceM, limitsKmh }: Warning) {
   const { t } = useTranslation();
-  const overKmh = useStoreValue(selectOverKmh);
+  const overKmh = useStoreValue(state => selectOverKmh(state, limitsKmh));
   return (
     <Column fill accessible>
       <Heading
@@ -50,13 +51,10 @@ function ForDriver({ check, distanceM }: Warning) {
         title={t(`common.type.${check.type}`)}
       />
       <Row wrap style={styles.reading}>
-        <DistanceNumeral
-          metres={distanceM}
-          size={numeralSize.card}
-          color={ink}
-        />
+        <DistanceAhead metres={distanceM} size={numeralSize.card} color={ink} />
         {overKmh > 0 && <TooFast kmh={overKmh} />}
       </Row>
+      <EstimateNote color={ink} />
     </Column>
   );
 }
