@@ -15,7 +15,7 @@ const WINDING_M = 300;
 /** A check beyond a fork sounds this long before the car could be there. */
 const LAST_CALL_SECONDS = 10;
 /** To be round a corner this soon, a car must have slowed for it already. */
-const TURNING_SECONDS = 3;
+const TURNING_SECONDS = 2.5;
 const FASTEST_MPS = 40;
 
 export interface RoadSighting {

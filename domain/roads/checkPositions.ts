@@ -10,7 +10,7 @@ import { sectionPath } from './sectionPath';
 /** The two directions of one road lie at most this far apart. */
 export const ACROSS_M = 80;
 /** A report's place comes from a passing phone, a camera's from a map. */
-const ERROR_M = { report: 16, camera: 8 };
+const ERROR_M = { report: 12, camera: 8 };
 /** The further a check is from its nearest road, the less that one stands out. */
 const DOUBT_PER_M = 1.5;
 const AS_NEAR_M = 5;

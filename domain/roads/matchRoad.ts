@@ -19,7 +19,7 @@ const JUMP_DOUBT = 14;
 /** Most cars pass an exit by, so it takes some evidence to believe in a turn. */
 const TURN_DOUBT = 2;
 const LIKELY_DOUBT = 5;
-const LEADING_DOUBT = 1.5;
+const LEADING_DOUBT = 1;
 /** A fix counts in full once the car has moved this far, so a jam proves nothing. */
 const FULL_EVIDENCE_M = 20;
 const MOST_CANDIDATES = 6;

@@ -1,16 +1,15 @@
 import { memoise } from '../utils/memoise';
-import { isSameRoad } from './links';
 import type { Link, RoadNetwork, RoadPath, RoadPosition } from './roads.types';
 import { detourDeg } from './turns';
 
 /** A link this short is part of a junction, and has no direction to speak of. */
-const JUNCTION_M = 12;
+const JUNCTION_M = 20;
 const LARGEST_JUNCTION_LINKS = 40;
 /** Of two ways across a junction that are otherwise alike, the shorter wins. */
 const DEG_PER_CROSSED_LINK = 2;
 
-/** Onto another road, a way is straight on only if it stands out like this. */
-const CLEAR = { mostDeg: 85, aheadByDeg: 30 };
+/** Unless it plainly goes on, a way is straight on only if it stands out. */
+const CLEAR = { surelyDeg: 35, mostDeg: 65, aheadByDeg: 30 };
 
 /** The links across a junction or roundabout, and the one that leaves it. */
 interface Exit {
@@ -61,7 +60,7 @@ function crossJunction(
   const isClear =
     best &&
     (!rival ||
-      isSameRoad(from.road, best.exit.link.road) ||
+      best.deg <= CLEAR.surelyDeg ||
       (best.deg <= CLEAR.mostDeg && rival.deg - best.deg >= CLEAR.aheadByDeg));
   return isClear ? best.exit.crossed.concat(best.exit.link) : [];
 }
