@@ -18,6 +18,8 @@ export interface NearestSpot extends Point {
   alongM: number;
   distanceM: number;
   headingDeg: number;
+  /** How far the point lies to the right of the line; negative is to the left. */
+  rightM: number;
 }
 
 export function lineThrough(points: readonly Point[]): Line {
@@ -34,7 +36,7 @@ export function nearestOnLine(
   { lat, lng }: Point,
 ): NearestSpot {
   const lngScale = metresPerDegLng(lat);
-  let nearest = { index: 1, share: 0, squared: Infinity };
+  let nearest = { index: 1, share: 0, squared: Infinity, cross: 0 };
   for (let index = 1; index < points.length; index++) {
     const from = points[index - 1] as Point;
     const to = points[index] as Point;
@@ -50,18 +52,25 @@ export function nearestOnLine(
     const offNorth = north - share * runNorth;
     const squared = offEast * offEast + offNorth * offNorth;
     if (squared < nearest.squared) {
-      nearest = { index, share, squared };
+      nearest = {
+        index,
+        share,
+        squared,
+        cross: east * runNorth - north * runEast,
+      };
     }
   }
-  const { index, share, squared } = nearest;
+  const { index, share, squared, cross } = nearest;
   const fromM = offsetsM[index - 1] as number;
+  const runM = (offsetsM[index] as number) - fromM;
   const from = points[index - 1] as Point;
   const to = points[index] as Point;
   return {
     lat: from.lat + share * (to.lat - from.lat),
     lng: from.lng + share * (to.lng - from.lng),
-    alongM: fromM + share * ((offsetsM[index] as number) - fromM),
+    alongM: fromM + share * runM,
     distanceM: Math.sqrt(squared),
     headingDeg: bearingDeg(from, to),
+    rightM: cross / (runM || 1),
   };
 }

@@ -1,4 +1,4 @@
-import { flatMetres } from '../geo/flatMetres';
+import { lineThrough } from '../geo/line';
 import { bearingDeg, type Point } from '../geo/sphere';
 import type { HectometrePost, Link, Road, RoadPosition } from './roads.types';
 
@@ -9,11 +9,7 @@ export function linksAlong(
   points: readonly Point[],
   posts: readonly HectometrePost[],
 ): Link[] {
-  let lengthM = 0;
-  const offsetsM = points.map((point, index) => {
-    lengthM += index === 0 ? 0 : flatMetres(points[index - 1] as Point, point);
-    return lengthM;
-  });
+  const { offsetsM, lengthM } = lineThrough(points);
   const forward = { id: lineId * 2, road, points, offsetsM, lengthM, posts };
   if (road.isOneWay) {
     return [forward];

@@ -24,6 +24,7 @@ const LEADING_DOUBT = 1;
 const FULL_EVIDENCE_M = 20;
 const MOST_CANDIDATES = 6;
 const ON_ROAD_M = 25;
+const STRAY_M = 100;
 const END_M = 0.01;
 const WINDING = { factor: 1.5, slackM: 30 };
 /** Beyond this, as through a tunnel, only straight on is followed. */
@@ -146,7 +147,10 @@ export function matchRoad(
     .sort((a, b) => a.doubt - b.doubt || a.distanceM - b.distanceM);
   const best = scored[0];
   if (!best) {
-    return null;
+    // One stray fix does not undo what is known of the last split.
+    return previous?.isOnRoad && movedM < STRAY_M
+      ? { ...previous, isOnRoad: false }
+      : null;
   }
   const leastDoubt = best.doubt;
   const candidates = scored

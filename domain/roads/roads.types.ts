@@ -1,3 +1,4 @@
+import type { Line } from '../geo/line';
 import type { Point } from '../geo/sphere';
 
 /** OpenStreetMap's main roads, the largest first. */
@@ -38,14 +39,10 @@ export interface HectometrePost {
 }
 
 /** A stretch without junctions, in one direction of travel. */
-export interface Link {
+export interface Link extends Line {
   /** Holds within one pack. Compare links by it, as they are read afresh. */
   id: number;
   road: Road;
-  points: readonly Point[];
-  /** How far along the link each point lies. */
-  offsetsM: readonly number[];
-  lengthM: number;
   posts: readonly HectometrePost[];
 }
 

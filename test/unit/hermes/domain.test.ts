@@ -7,6 +7,7 @@ import { seededRandom } from '../../../dev/drives/random';
 import { randomRoad } from '../../../dev/drives/randomRoad';
 import { placeOn } from '../../../dev/drives/route';
 import { madeUpChecks } from '../../../dev/seed/madeUpChecks';
+import { buildNetwork } from '../../../domain/roads/buildNetwork';
 import { HOUR_MS } from '../../../domain/time/durations';
 import { MORNING } from '../../support/checks';
 import { outcomeOf, PROBES } from './probes';
@@ -43,6 +44,11 @@ function makeInput() {
       random,
     ),
     onTheWay,
+    roadPack: [
+      ...buildNetwork([
+        { name: 'Súdwesthoekerdyk', speedLimit: 80, points: route.vertices },
+      ]).bytes,
+    ],
   };
 }
 

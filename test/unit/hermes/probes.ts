@@ -24,6 +24,7 @@ import {
 } from '../../../domain/preferences/preferences';
 import { checkSchema } from '../../../domain/records/check';
 import { isSameDirection } from '../../../domain/reports/sameCheck';
+import { openRoadPack } from '../../../domain/roads/openRoadPack';
 import {
   amsterdamDay,
   amsterdamMidnight,
@@ -54,6 +55,14 @@ export const PROBES = {
         next?.distanceM,
         section?.averageKmh,
       ]),
+    ];
+  },
+  roads: ({ fixes, onTheWay, roadPack }) => {
+    const roads = openRoadPack(Uint8Array.from(roadPack));
+    const { events, views } = driveThrough(fixes, onTheWay, {}, roads);
+    return [
+      ...events,
+      ...views.map(({ road, next }) => [road, next?.distanceM]),
     ];
   },
   time: ({ instants }) =>

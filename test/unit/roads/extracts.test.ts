@@ -1,21 +1,12 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { at } from '../../../dev/roads/sketch';
 import { placeOnRoad } from '../../../domain/roads/placeOnRoad';
 import { readOsmExtract } from '../../../tools/osm/readOsmExtract';
 import { readRoadFile } from '../../../tools/roads/readRoadFile';
 import { roadOf } from '../../../tools/roads/roadTags';
+import { aFile } from '../../support/cameraCommand';
 import { osmPbf } from '../../support/osmPbf';
 
-const folder = mkdtempSync(join(tmpdir(), 'roads-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-
-function fileOf(bytes) {
-  const path = join(folder, 'map.osm.pbf');
-  writeFileSync(path, bytes);
-  return path;
-}
+const fileOf = bytes => aFile('map.osm.pbf', bytes);
 
 const nodes = [1, 2, 3, 4, 5].map(id => ({ id, ...at(0, id * 100) }));
 const withWay = (tags, nodeIds = [1, 2, 3]) =>

@@ -1,0 +1,58 @@
+import { spawnSync } from 'node:child_process';
+import { at } from '../../../dev/roads/sketch';
+import { openRoadPack } from '../../../domain/roads/openRoadPack';
+import { db } from '../../../server/store/firebase';
+import { readPack } from '../../../server/store/packs';
+import { clearEmulators } from '../../emulator/clearEmulators';
+import { aFile } from '../../support/cameraCommand';
+import { osmPbf } from '../../support/osmPbf';
+
+const extractOf = (ref, lengthM) =>
+  osmPbf({
+    nodes: [
+      { id: 1, ...at(0, 0) },
+      { id: 2, ...at(0, lengthM) },
+    ],
+    ways: [{ id: 1, nodeIds: [1, 2], tags: { highway: 'primary', ref } }],
+  });
+
+const importRoads = (bytes, ...options) =>
+  spawnSync(
+    process.execPath,
+    [
+      '--import',
+      'tsx',
+      'tools/roads/cli.ts',
+      'import',
+      aFile('map.osm.pbf', bytes),
+      ...options,
+    ],
+    { encoding: 'utf8' },
+  );
+
+const publishedRoad = async () =>
+  openRoadPack(await readPack('roads')).allLinks()[0].road.number;
+
+beforeAll(clearEmulators);
+afterAll(() => db.terminate());
+
+test('an import publishes the roads, and a cut-off or far smaller file leaves them', async () => {
+  expect(importRoads(extractOf('N201', 10_000))).toMatchObject({
+    status: 0,
+    stdout: expect.stringMatching(/Roads: 10 km.*Published to demo-/s),
+  });
+
+  for (const [bytes, message] of [
+    [extractOf('N202', 10_000).subarray(0, -5), 'the file is cut off'],
+    [extractOf('N203', 2000), '--allow-smaller'],
+  ]) {
+    expect(importRoads(bytes)).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining(message as string),
+    });
+  }
+  expect(await publishedRoad()).toBe('N201');
+
+  importRoads(extractOf('N203', 2000), '--allow-smaller');
+  expect(await publishedRoad()).toBe('N203');
+});
