@@ -20,8 +20,9 @@ import type { MapViewProps, Region } from 'react-native-maps';
 import { toBounds, toRegion } from '../../src/components/maps/coordinates';
 import { MapContext } from './contexts';
 import { emit } from './events';
-import { addLand, addMainRoads } from './land';
+import { addLand } from './land';
 import { paintOf } from './paint';
+import { addRoads } from './roads';
 import { addTowns } from './towns';
 
 interface Props extends MapViewProps {
@@ -81,7 +82,7 @@ export function MapView({ ref, ...props }: Props) {
     const element = container.current as HTMLElement;
     const opened = openMap(element, latest());
     const stopTowns = addTowns(opened, addLand(opened));
-    addMainRoads(opened);
+    addRoads(opened);
     const reportRegion = () =>
       latest().onRegionChangeComplete?.(regionOf(opened), {});
     opened.on('moveend', reportRegion);

@@ -1,13 +1,5 @@
-import {
-  geoJSON,
-  polygon,
-  polyline,
-  svg,
-  type LatLngTuple,
-  type Map,
-} from 'leaflet';
+import { geoJSON, polygon, svg, type LatLngTuple, type Map } from 'leaflet';
 import { provinceOutlines } from '../../domain/places/outlines';
-import { CORRIDORS } from '../seed/corridors';
 
 /** A sketch of the neighbours' coast, joined up beneath the provinces. */
 // prettier-ignore
@@ -33,17 +25,4 @@ export function addLand(map: Map) {
   polygon(MAINLAND, look('map-abroad')).addTo(map);
   geoJSON(provinceOutlines, { style: look('map-province') }).addTo(map);
   return renderer;
-}
-
-/** Only a sketch, but it is where the made-up checks stand. */
-export function addMainRoads(map: Map): void {
-  const courses = CORRIDORS.map(({ route }) => [...route.vertices]);
-  const roads = polyline(courses, {
-    className: 'map-road',
-    interactive: false,
-  });
-  const fitWidth = () =>
-    roads.setStyle({ weight: 1.3 ** (map.getZoom() - 5.5) });
-  fitWidth().addTo(map);
-  map.on('zoomend', fitWidth);
 }

@@ -22,6 +22,8 @@ export const preferencesSchema = z.object({
   listSort: z.enum(LIST_SORTS).catch('date'),
   disclaimerAccepted: z.boolean().catch(false),
   welcomeFinished: z.boolean().catch(false),
+  /** Whether the driver has been told that signs come before the map's limits. */
+  signsNoticeSeen: z.boolean().catch(false),
   language: z.enum(LANGUAGE_CHOICES).catch('system'),
   appearance: z.enum(APPEARANCES).catch('system'),
   recentRoads: z.array(roadNumberField).catch([]),

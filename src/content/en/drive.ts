@@ -2,6 +2,10 @@ export const drive = {
   speed: 'Speed {{kmh}} km/h',
   speedUnknown: 'Speed unknown',
   tooFast: '{{kmh}} too fast',
+  road: {
+    current: 'You are on the {{road}}',
+    signsFirst: 'This limit comes from the map. Road signs always come first.',
+  },
   status: {
     on: 'Warnings on',
     whileOpen: 'Warnings on while the app is open',

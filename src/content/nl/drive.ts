@@ -4,6 +4,10 @@ export const drive: typeof english = {
   speed: 'Snelheid {{kmh}} km/u',
   speedUnknown: 'Snelheid onbekend',
   tooFast: '{{kmh}} te hard',
+  road: {
+    current: 'Je rijdt op de {{road}}',
+    signsFirst: 'Deze limiet komt van de kaart. De borden gaan altijd voor.',
+  },
   status: {
     on: 'Waarschuwingen aan',
     whileOpen: 'Waarschuwt zolang de app open is',

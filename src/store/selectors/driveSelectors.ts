@@ -58,10 +58,26 @@ export function selectOpenFullWarning(state: StoreState) {
   return warning?.level === 'full' ? warning : undefined;
 }
 
-/** How much too fast the car goes: for these limits, or else for the section's. */
+export const selectRoadNumber = ({ drive }: StoreState) =>
+  drive.view.road?.number;
+
+/** On a mapped road only. What a section enforces goes before what the map says. */
+export function selectRoadLimits({ drive }: StoreState): readonly number[] {
+  const { road, section } = drive.view;
+  return road && section?.limitsKmh.length
+    ? section.limitsKmh
+    : (road?.limitsKmh ?? []);
+}
+
+/** The map may be out of date, so it judges only a driver who has asked for that. */
+const selectJudgedLimits = (state: StoreState) =>
+  selectSection(state)?.limitsKmh ??
+  (state.preferences.roadSpeedAlert ? selectRoadLimits(state) : []);
+
+/** How much too fast the car goes: for these limits, or else for where it is. */
 export const selectOverKmh = (
   state: StoreState,
-  limitsKmh: readonly number[] = selectSection(state)?.limitsKmh ?? [],
+  limitsKmh: readonly number[] = selectJudgedLimits(state),
 ) =>
   kmhOver(selectSpeedKmh(state), limitsKmh, state.preferences.speedMarginKmh);
 

@@ -18,6 +18,7 @@ import { NextCheckCard } from './NextCheckCard';
 import { SavedRoads } from './SavedRoads';
 import { SectionCard } from './SectionCard';
 import { SectionResultCard } from './SectionResultCard';
+import { SignsFirstNotice } from './SignsFirstNotice';
 
 function QuietWarning() {
   const warning = useStoreValue(selectQuietWarning);
@@ -42,6 +43,7 @@ export function CruiseCards() {
       <SectionCard />
       {!outage && <NextCheckCard />}
       <QuietWarning />
+      <SignsFirstNotice />
       <LimitationBanners />
       {!isDriving && <SavedRoads />}
       <DriveStats />
