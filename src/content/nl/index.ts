@@ -1,5 +1,6 @@
 import { about } from './about';
 import { account } from './account';
+import { camera } from './camera';
 import { checks } from './checks';
 import { common } from './common';
 import { detail } from './detail';
@@ -16,6 +17,7 @@ import { welcome } from './welcome';
 export const nl = {
   about,
   account,
+  camera,
   checks,
   common,
   detail,

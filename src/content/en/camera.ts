@@ -1,0 +1,45 @@
+export const camera = {
+  pin: {
+    hint: 'Tap the map, or hold and drag the pin.',
+    missing: 'Tap the map to place the pin, in the Netherlands.',
+  },
+  pins: {
+    hint: 'Tap the map for the start, then for the end. Hold a pin to drag it.',
+    missing: 'Place both the start and the end, in the Netherlands.',
+  },
+  speedLimit: { label: 'Day limit', hint: 'km/h' },
+  nightSpeedLimit: { label: 'Night limit', hint: '19:00–06:00, if different' },
+  limitRule: 'Enter 5 to 130.',
+  heading: {
+    label: 'Where is the checked traffic going?',
+    hint: 'Other traffic gets no sound, so choose “{{all}}” when in doubt.',
+    both: 'Both ways',
+    all: 'All ways',
+  },
+  winds: {
+    north: 'North',
+    'north-east': 'Northeast',
+    east: 'East',
+    'south-east': 'Southeast',
+    south: 'South',
+    'south-west': 'Southwest',
+    west: 'West',
+    'north-west': 'Northwest',
+  },
+  lastDay: 'Stands here until',
+  pole: {
+    label: 'What stands here?',
+    hint: 'It warns as a mobile check until a moderator makes it a camera.',
+    mobile: 'Mobile check',
+    permanent: 'Permanent pole',
+    movable: 'Movable pole',
+  },
+  correction: {
+    open: 'Suggest a correction',
+    openHint: 'Wrong limit, direction or place',
+    title: 'Correct camera #{{number}}',
+    lead: 'Change what is wrong.',
+    noteHint: 'Only moderators read this.',
+    unchanged: 'Change the limit, the direction or the place first.',
+  },
+};
