@@ -5,6 +5,10 @@ import { program } from 'commander';
 import { interruptionSignal } from '../../test/emulator/interruption';
 import { loadCameraFile } from '../../tools/cameras/loadCameraFile';
 import { ROADS_OPTION, type MapFiles } from '../../tools/cameras/mapFiles';
+import {
+  HECTOMETRES_OPTION,
+  loadHectometres,
+} from '../../tools/hectometres/loadHectometres';
 import { readRoadFile } from '../../tools/roads/readRoadFile';
 import { openRadioLink } from '../preview/server/radioLink';
 import { startPreview } from '../preview/server/startPreview';
@@ -21,8 +25,9 @@ async function readFiles(files: Files) {
   if (files.cameras) {
     return loadCameraFile(files.cameras, files);
   }
-  const roads = files.roads ? await readRoadFile(files.roads) : madeUpRoads();
-  return { roads, cameras: undefined };
+  const withHectometres = loadHectometres(files.hectometres);
+  const real = files.roads ? await readRoadFile(files.roads) : null;
+  return { roads: withHectometres(real) ?? madeUpRoads(), cameras: undefined };
 }
 
 async function runDemo(files: Files) {
@@ -69,6 +74,7 @@ program
   .description('Runs the app in a browser, against local Firebase emulators.')
   .option('--cameras <file>', 'import this file instead of made-up checks')
   .addOption(ROADS_OPTION)
+  .addOption(HECTOMETRES_OPTION)
   .action(runDemo)
   .parseAsync()
   .catch((error: Error) => program.error(error.message));

@@ -11,6 +11,7 @@ import { readCheckFile } from '../../tools/cameras/readCheckFile';
 import { describeSkipped } from '../../tools/cameras/wording';
 import { FileError } from '../../tools/files/fileError';
 import { readTextFile } from '../../tools/files/readTextFile';
+import { HECTOMETRES_OPTION } from '../../tools/hectometres/loadHectometres';
 import { jsonLine, textLine } from './eventLines';
 import { listenToDrive } from './listenToDrive';
 import { parseTrack } from './parseTrack';
@@ -87,6 +88,7 @@ program
   )
   .requiredOption('--track <file>', 'a GPX or CSV track')
   .addOption(ROADS_OPTION)
+  .addOption(HECTOMETRES_OPTION)
   .addOption(
     new Option('--distance <metres>', 'the warning distance')
       .choices(WARN_DISTANCES.map(String))

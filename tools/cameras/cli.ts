@@ -1,5 +1,6 @@
 import { program } from 'commander';
 import { withoutFileFacts } from '../../domain/cameras/listedCamera';
+import { HECTOMETRES_OPTION } from '../hectometres/loadHectometres';
 import type { ImportOptions } from './backendCommands';
 import { loadCameraFile } from './loadCameraFile';
 import { ROADS_OPTION, type MapFiles } from './mapFiles';
@@ -25,6 +26,7 @@ program
   .command('check <file>')
   .description('show what an import would hold; needs no server')
   .addOption(ROADS_OPTION)
+  .addOption(HECTOMETRES_OPTION)
   .option('--json', 'print one JSON object a line', false)
   .action(check);
 
@@ -32,6 +34,7 @@ program
   .command('import <file>')
   .description("add the file's new cameras and update its known ones")
   .addOption(ROADS_OPTION)
+  .addOption(HECTOMETRES_OPTION)
   .option('--dry-run', 'show the plan and write nothing', false)
   .option('--retire-gone', 'retire the cameras that have left the file', false)
   .option('--force', 'retire them, however many they are', false)

@@ -3,6 +3,7 @@ import { Option } from 'commander';
 /** The files that tell a command where the roads run. */
 export interface MapFiles {
   roads?: string;
+  hectometres?: string;
 }
 
 export const ROADS_OPTION = new Option(

@@ -1,5 +1,6 @@
 import type { RoadNetwork } from '../../domain/roads/roads.types';
 import { readTextFile } from '../files/readTextFile';
+import { loadHectometres } from '../hectometres/loadHectometres';
 import { isOsmPbf, readOsmExtract } from '../osm/readOsmExtract';
 import { networkOfExtract, readRoadFile } from '../roads/readRoadFile';
 import { isMainRoad } from '../roads/roadTags';
@@ -30,6 +31,7 @@ export async function readListings<Parsed>(
   files: MapFiles,
   parse: (readEntries: EntryReader) => Parsed,
 ): Promise<Parsed & { roads: RoadNetwork | null }> {
+  const withHectometres = loadHectometres(files.hectometres);
   const extract = isOsmPbf(path)
     ? await readExtract(path, (files.roads ?? path) === path)
     : null;
@@ -42,5 +44,5 @@ export async function readListings<Parsed>(
       );
   const roads =
     extract?.roads ?? (files.roads ? await readRoadFile(files.roads) : null);
-  return { ...parsed, roads };
+  return { ...parsed, roads: withHectometres(roads) };
 }

@@ -13,11 +13,18 @@ export async function publishRoads(
 ) {
   const published = allowSmaller ? undefined : await readPack('roads');
   if (published) {
-    const { km } = summariseRoads(roads);
-    const { km: publishedKm } = summariseRoads(openRoadPack(published));
+    const { km, postedKm } = summariseRoads(roads);
+    const { km: publishedKm, postedKm: publishedPostedKm } = summariseRoads(
+      openRoadPack(published),
+    );
     if (km < publishedKm * LEAST_SHARE_KEPT) {
       throw new Error(
         `The file has ${km} km of road, and the published map ${publishedKm} km. Nothing was written. If the smaller map is meant, add --allow-smaller.`,
+      );
+    }
+    if (postedKm === 0 && publishedPostedKm > 0) {
+      throw new Error(
+        'The published map has hectometres, and this one has none. Nothing was written. Add --hectometres FILE, or --allow-smaller to drop them.',
       );
     }
   }

@@ -10,6 +10,7 @@ export function summariseRoads({ allLinks, bytes }: RoadNetwork) {
     km: kmOf(links),
     numberedKm: kmOf(links.filter(({ road }) => road.number)),
     limitedKm: kmOf(links.filter(({ road }) => road.speedLimit)),
+    postedKm: kmOf(links.filter(({ posts }) => posts.length > 0)),
     kB: Math.ceil(bytes.length / 1000),
   };
 }
