@@ -1,3 +1,4 @@
+import { isDirectionInferred } from '../checks/directionName';
 import { nearestTown } from '../places/towns';
 import type { Check } from '../records/check';
 import { roadNumberField } from '../records/fields';
@@ -13,7 +14,8 @@ const OTHER_NAMES = new Map([
 /** Whoever types one of these means the city; the filter offers the province. */
 const NAMED_AFTER_A_CITY = ['Groningen', 'Utrecht'];
 
-const FILLERS = ['richting', 'direction', 'hm', 'bij', 'near'];
+const TOWARDS = ['richting', 'direction'];
+const FILLERS = [...TOWARDS, 'hm', 'bij', 'near'];
 
 /** A road ("a 2"), a number ("#217"), a hectometre ("45,3") or a word. */
 const TERM = /\b[ans][\s-]*\d{1,3}\b(?![.,]\d)|#\s*\d+|\d+[.,]\d\b|[a-z\d]+/g;
@@ -31,6 +33,8 @@ const wordsOf = (text: string) =>
 interface Entry {
   check: Check;
   words: string;
+  /** Apart, or "leiden" would find every camera on a road to Leiden. */
+  inferredWords: string;
 }
 
 function entriesOf(checks: readonly Check[]): Entry[] {
@@ -48,14 +52,20 @@ function entriesOf(checks: readonly Check[]): Entry[] {
       words(nearestTown(check).name) +
       words(check.street) +
       words(check.roadNumber) +
-      words(check.direction) +
+      words(isDirectionInferred(check) ? '' : check.direction) +
       words(check.note) +
       words(NAMED_AFTER_A_CITY.includes(check.province) ? '' : check.province),
+    inferredWords: words(isDirectionInferred(check) ? check.direction : ''),
   }));
 }
 
-function testFor(term: string): (entry: Entry) => boolean {
-  const road = roadNumberField.safeParse(term).data;
+const roadIn = (term: string) => roadNumberField.safeParse(term).data;
+
+function testFor(
+  term: string,
+  asksDirection: boolean,
+): (entry: Entry) => boolean {
+  const road = roadIn(term);
   const number = Number(term.replace('#', '').replace(',', '.'));
   if (road) {
     return ({ check }) => check.roadNumber === road;
@@ -75,7 +85,9 @@ function testFor(term: string): (entry: Entry) => boolean {
       words.includes(word);
   }
   const beginning = ` ${term}`;
-  return ({ words }) => words.includes(beginning);
+  return ({ words, inferredWords }) =>
+    words.includes(beginning) ||
+    (asksDirection && inferredWords.includes(beginning));
 }
 
 /**
@@ -91,7 +103,12 @@ export function checkSearch(checks: readonly Check[]) {
       // "#217" and "'s-Hertogenbosch" begin with a sign.
       return /[^\s#'’]/.test(text) ? [] : checks;
     }
-    const tests = terms.filter(term => !FILLERS.includes(term)).map(testFor);
+    const asksDirection = terms.some(
+      term => TOWARDS.includes(term) || roadIn(term),
+    );
+    const tests = terms
+      .filter(term => !FILLERS.includes(term))
+      .map(term => testFor(term, asksDirection));
     entries ??= entriesOf(checks);
     return tests
       .reduce((found, test) => found.filter(test), entries)

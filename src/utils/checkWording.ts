@@ -129,16 +129,14 @@ export function ageText(at: number, now: number): string {
     : i18n.t('checks.age.hoursAndMinutes', { hours, minutes });
 }
 
+const typeText = ({ type }: Check) => i18n.t(`common.type.${type}`);
+
+const roadText = (check: Check) =>
+  joined([check.roadNumber ?? check.street, directionText(check)], ' ');
+
 /** "Mobile check A12 direction Utrecht" */
 export const nameText = (check: Check) =>
-  joined(
-    [
-      i18n.t(`common.type.${check.type}`),
-      check.roadNumber ?? check.street,
-      directionText(check),
-    ],
-    ' ',
-  );
+  joined([typeText(check), roadText(check)], ' ');
 
 /** When a mobile check was reported, or the limit at a camera. */
 export function keyFactText(check: Check, now: number): string | null {
@@ -158,9 +156,11 @@ const mapLink = ({ lat, lng }: Point) =>
 export function shareText(check: Check, now: number): string {
   // A hectometre post means nothing without its road.
   const post = check.roadNumber && postText(check);
+  // Cameras may share a spot. A mobile check's number holds for one day only.
+  const number = check.type === 'mobile' ? null : `#${check.number}`;
   const sentence = joined(
     [
-      nameText(check),
+      joined([typeText(check), number, roadText(check)], ' '),
       seenText(check),
       post,
       post && check.type === 'mobile' ? null : townText(check),

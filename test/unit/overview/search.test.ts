@@ -4,9 +4,10 @@ import { checkSearch } from '../../../domain/lists/search';
 import { nearestTown } from '../../../domain/places/towns';
 import { aCamera, MORNING } from '../../support/checks';
 
+const TO_BREDA = { direction: 'Breda', inferredDirection: 'Breda' };
 const cameras = [
   { number: 1, roadNumber: 'A2', hectometre: 70.2, direction: 'Amsterdam' },
-  { number: 2, roadNumber: 'A27', note: 'On the viaduct' },
+  { number: 2, roadNumber: 'A27', note: 'On the viaduct', ...TO_BREDA },
   { number: 3, roadNumber: 'A2', lat: 50.85, lng: 5.71, province: 'Limburg' },
   { number: 4, street: 'Oranjeëlaan', lat: 52.16, lng: 4.48 },
   { number: 5, street: '18 Septemberplein', lat: 51.69, lng: 5.3 },
@@ -34,6 +35,10 @@ test.each([
   ['den bosch', [5]],
   ['’s-Hertogenbosch 18 september', [5]],
   ['A2 richting Amsterdam, hm 70,2', [1]],
+  ['amsterdam', [1]],
+  ['breda', []],
+  ['breda a27', [2]],
+  ['richting breda', [2]],
   ['a2 70', [1]],
   ['limburg', [3]],
   ['utrecht', [217]],

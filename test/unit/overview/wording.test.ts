@@ -56,7 +56,7 @@ test('a check is shared in either language', async () => {
 test('without a road, the town says where a check is', () => {
   const camera = aCamera({ ...AT_BUNNIK, heading: 270, hectometre: 0 });
   expect(shareText(camera, MORNING)).toBe(
-    `Fixed camera westbound, near Bunnik, limit 100 km/h\n${LINK}`,
+    `Fixed camera #1 westbound, near Bunnik, limit 100 km/h\n${LINK}`,
   );
   expect(headlineOf(camera)).toEqual({
     title: 'Near Bunnik',
@@ -86,7 +86,7 @@ test('in a street, the street leads', () => {
     subtitle: 'near Bunnik',
   });
   expect(shareText(camera, MORNING)).toMatch(
-    /^Local camera Stationsweg, near Bunnik,/,
+    /^Local camera #1 Stationsweg, near Bunnik,/,
   );
 });
 
