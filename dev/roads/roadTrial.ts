@@ -29,6 +29,8 @@ export interface Meeting {
   sounded: boolean;
   soundedInTime: boolean;
   announced: boolean;
+  /** It sounded while the car was on no known road, so by angles alone. */
+  wasOffMap: boolean;
 }
 
 /** The same meetings, in the same order, for a phone with the roads and one without. */
@@ -49,8 +51,9 @@ function meetingsOn(
   const lastM = trip.route.lengthM - RUN_UP_M;
   const endsAt = momentAt(trip.truth, lastM);
   const fixes = trip.fixes.filter(({ at }) => at < endsAt);
-  const sounds = driveThrough(fixes, checks, {}, roads)
-    .events.filter(event => event.kind === 'warning')
+  const { events, views } = driveThrough(fixes, checks, {}, roads);
+  const sounds = events
+    .filter(event => event.kind === 'warning')
     .filter(({ level }) => level === 'full');
   return sites.flatMap(site => {
     const passedM = passedAfterM(trip, site.watched);
@@ -70,6 +73,10 @@ function meetingsOn(
       sounded: sound !== undefined,
       soundedInTime: leadMs >= IN_TIME_MS,
       announced: sound?.announce ?? false,
+      wasOffMap: views.some(
+        ({ motion, road }) =>
+          sound && roads && motion?.at === sound.at && !road,
+      ),
     };
   });
 }
@@ -186,6 +193,10 @@ export function sharesOf(meetings: readonly Meeting[]) {
     ),
     needless: share(
       met => met.announced,
+      met => !met.wasOnTheWay,
+    ),
+    needlessOnMap: share(
+      met => met.announced && !met.wasOffMap,
       met => !met.wasOnTheWay,
     ),
     othersSounded: share(

@@ -10,7 +10,7 @@ const PACE_CHANGE_MPS2 = 2;
 const CORNER = { lengthM: 35, gripMps2: 3 };
 /** A slighter turn than this is a fork, taken at any speed. */
 const FORK_DEG = 25;
-const MOST_TURNS = 1;
+const MOST_TURNS = 2;
 
 /** A car on its way, as it would be had it made these turns. */
 interface Run extends RoadPosition {
