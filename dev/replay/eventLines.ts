@@ -23,9 +23,12 @@ function detailsOf(event: ReplayEvent) {
     }
     case 'passed':
       return { closestM: Math.round(event.closestM) };
+    case 'sectionJoined':
+      return { limitsKmh: event.limitsKmh };
     case 'sectionEnd':
+    case 'chainEnd':
       return {
-        averageKmh: tenths(event.averageKmh),
+        averageKmh: event.averageKmh && tenths(event.averageKmh),
         limitsKmh: event.limitsKmh,
       };
   }
@@ -42,6 +45,9 @@ export const jsonLine = (event: ReplayEvent, startAt: number) =>
 const limitsInWords = (limitsKmh: number[]) =>
   limitsKmh.length ? `, limit ${limitsKmh.join(' or ')}` : '';
 
+const averageInWords = (kmh: number | null) =>
+  kmh === null ? 'average unknown' : `average ${tenths(kmh)} km/h`;
+
 function inWords(event: ReplayEvent): string {
   switch (event.kind) {
     case 'speech':
@@ -54,8 +60,12 @@ function inWords(event: ReplayEvent): string {
       return `${event.level} warning at ${Math.round(event.distanceM)} m${limitsInWords(event.limitsKmh)}`;
     case 'passed':
       return `passed at ${Math.round(event.closestM)} m`;
+    case 'sectionJoined':
+      return `joined${limitsInWords(event.limitsKmh)}`;
     case 'sectionEnd':
-      return `ended, average ${tenths(event.averageKmh)} km/h${limitsInWords(event.limitsKmh)}`;
+      return `ended, ${averageInWords(event.averageKmh)}${limitsInWords(event.limitsKmh)}`;
+    case 'chainEnd':
+      return `the worst part of the control, ${averageInWords(event.averageKmh)}`;
   }
 }
 

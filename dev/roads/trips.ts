@@ -89,6 +89,12 @@ export function tripAlong(
 
 export type Trip = ReturnType<typeof tripAlong>;
 
+export const nearestRoads = (network: RoadNetwork, point: Point) =>
+  positionsNear(network, point, NEAREST_ROADS.withinM).slice(
+    0,
+    NEAREST_ROADS.most,
+  );
+
 /** The quickest route between the roads nearest to two places. */
 export function pathBetween(
   network: RoadNetwork,
@@ -96,12 +102,12 @@ export function pathBetween(
   to: Point,
   maxM = Infinity,
 ): RoadPath | null {
-  const roadsAt = (point: Point) =>
-    positionsNear(network, point, NEAREST_ROADS.withinM).slice(
-      0,
-      NEAREST_ROADS.most,
-    );
-  return routeBetween(network, roadsAt(from), roadsAt(to), { maxM });
+  return routeBetween(
+    network,
+    nearestRoads(network, from),
+    nearestRoads(network, to),
+    { maxM },
+  );
 }
 
 /** A route between places on two sides of a point, if it happens to pass near it. */

@@ -93,11 +93,15 @@ function estimatedFix(
   };
 }
 
-/** The average stays as it was last measured. */
-const sectionOf = ({ section }: DriveView, guess: DriveView) =>
-  section && section.check.id === guess.section?.check.id
-    ? { ...section, remainingM: guess.section.remainingM }
-    : section && { ...section, remainingM: 0 };
+/** The average stays as it was last measured, and a part entered since has none. */
+function sectionOf({ section }: DriveView, { section: guess }: DriveView) {
+  if (!guess) {
+    return section && { ...section, remainingM: 0 };
+  }
+  return section?.check.id === guess.check.id
+    ? { ...section, remainingM: guess.remainingM }
+    : { ...guess, averageKmh: null, overKmh: 0, recovery: null };
+}
 
 /** The drive `silentMs` after its last fix; null while that fix is the best there is. */
 export function stepEstimate(

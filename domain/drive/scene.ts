@@ -15,13 +15,22 @@ export interface Scene {
   nearby: Surroundings;
   roads: RoadNetwork | null;
   match: RoadMatch | null;
+  /** The later parts of a chain that the driver already knows of. */
+  silentIds?: readonly string[];
   settings: WarningSettings;
   now: number;
 }
 
-export function canWarn(check: Check, { settings, now }: Scene): boolean {
+export function canWarn(
+  check: Check,
+  { settings, silentIds, now }: Scene,
+): boolean {
   const types: readonly CheckType[] = settings.warnTypes;
-  return types.includes(check.type) && isActive(check, now);
+  return (
+    types.includes(check.type) &&
+    isActive(check, now) &&
+    !silentIds?.includes(check.id)
+  );
 }
 
 /** A check as the last refresh has it; null once it should no longer warn. */

@@ -14,10 +14,10 @@ import { initialTracker, trackFix, type Tracker } from './fixes/tracker';
 import { nextCheck } from './nextCheck';
 import { followRoad, type RoadAhead } from './roadAhead';
 import type { Scene } from './scene';
+import { chainAhead, silentJoins } from './sections/joins';
 import { limitsAhead } from './sections/sideBySide';
 import {
   noSections,
-  sectionProgress,
   stepSections,
   type Sections,
 } from './sections/stepSections';
@@ -71,15 +71,16 @@ export const initialDriveState: DriveState = {
 
 const warningOf = (
   { check, distanceM, level, neighbours }: Encounter,
-  { runs }: Sections,
+  sections: Sections,
   scene: Scene,
 ): Warning =>
   level === 'full'
     ? {
         level,
+        chain: chainAhead(check, sections, scene),
         ...approachTo(
           { check, distanceM },
-          limitsAhead(check, runs, scene, neighbours),
+          limitsAhead(check, sections.runs, scene, neighbours),
           scene,
         ),
       }
@@ -88,6 +89,9 @@ const warningOf = (
 const byUrgency = (a: Encounter, b: Encounter) =>
   Number(b.level === 'full') - Number(a.level === 'full') ||
   a.distanceM - b.distanceM;
+
+const isForOwnSection = ({ check, level }: Encounter) =>
+  check.type === 'section' && level === 'full';
 
 function viewOf(
   before: DriveView,
@@ -105,7 +109,7 @@ function viewOf(
       next &&
       approachTo(next, limitsAhead(next.check, sections.runs, scene), scene),
     warnings: shown.map(encounter => warningOf(encounter, sections, scene)),
-    section: sectionProgress(sections, scene),
+    section: sections.progress,
   };
 }
 
@@ -122,9 +126,16 @@ export function stepDrive(
   const car = leg.to.motion;
   const nearby = surroundingsAt(state.nearby, car, indexes);
   const match = roads && matchRoad(state.match, car, roads);
-  const scene = { car, leg, sureLegs, nearby, roads, match, settings, now };
+  const seen = { car, leg, sureLegs, nearby, roads, match, settings, now };
 
-  const { sections, events: results } = stepSections(state.sections, scene);
+  const warned = state.encounters.filter(isForOwnSection);
+  const { sections, events: results } = stepSections(
+    state.sections,
+    warned,
+    seen,
+  );
+  const silentIds = silentJoins(sections, warned, seen);
+  const scene = silentIds.length > 0 ? { ...seen, silentIds } : seen;
   const followed = followEncounters(state.encounters, scene);
   const { encounters, raised } = raiseWarnings(followed.encounters, scene);
   const warnings = raised.map((encounter): DriveEvent => ({

@@ -2,6 +2,7 @@ import type { Point } from '../geo/sphere';
 import type { Check } from '../records/check';
 import { flatMetres } from '../geo/flatMetres';
 import { areSameIndexes, checksAround, type CheckIndex } from './checkIndex';
+import { partsAround, type Part } from './sections/sectionIndex';
 
 /** How far ahead the Dashboard looks. */
 export const HORIZON_M = 3000;
@@ -17,7 +18,8 @@ export interface Surroundings {
   checks: readonly Check[];
   /** Those of them that may come within warning distance before a refresh. */
   close: readonly Check[];
-  sections: readonly Check[];
+  /** The sections that the car may be in, or come into. */
+  parts: readonly Part[];
 }
 
 export function surroundingsAt(
@@ -33,8 +35,8 @@ export function surroundingsAt(
   ) {
     return known;
   }
-  const reachM =
-    Math.max(HORIZON_M, Math.min(movedM, LONGEST_TUNNEL_M)) + REFRESH_AFTER_M;
+  const reachM = HORIZON_M + REFRESH_AFTER_M;
+  const partsReachM = LONGEST_WARNING_M + Math.min(movedM, LONGEST_TUNNEL_M);
   const checks = indexes.flatMap(index => checksAround(index, centre, reachM));
   return {
     centre,
@@ -43,6 +45,6 @@ export function surroundingsAt(
     close: checks.filter(
       check => flatMetres(centre, check) <= LONGEST_WARNING_M + REFRESH_AFTER_M,
     ),
-    sections: checks.filter(({ type }) => type === 'section'),
+    parts: indexes.flatMap(index => partsAround(index, centre, partsReachM)),
   };
 }

@@ -99,6 +99,7 @@ function givenCourseDeg(fix: Fix, { earlier, strideDeg }: Past): number | null {
 export function motionAt(fix: Fix, past: Past): Motion {
   const { earlier, lastCourseDeg } = past;
   let speedMps = givenSpeedMps(fix, earlier[0]);
+  const isSpeedMeasured = speedMps !== null;
   let courseDeg = givenCourseDeg(fix, past);
   if (speedMps === null || courseDeg === null) {
     const derived = derive(fix, earlier);
@@ -111,6 +112,7 @@ export function motionAt(fix: Fix, past: Past): Motion {
     lng: fix.lng,
     at: fix.at,
     speedKmh: speedMps === null ? null : speedMps * KMH_PER_MPS,
+    isSpeedMeasured,
     courseDeg: isMoving ? (courseDeg ?? lastCourseDeg) : lastCourseDeg,
   };
 }

@@ -7,26 +7,31 @@ import {
 import { MINUTE_MS } from '../../time/durations';
 import { isJump } from '../fixes/plausibility';
 import type { Leg } from '../fixes/tracker';
+import { passingTime, type Timing } from './passingTime';
 
 /** A wide carriageway, a loosely placed record and GPS error together. */
-const HALF_WIDTH_M = 70;
+export const HALF_WIDTH_M = 70;
 const HALF_DEPTH_M = 2;
 /** How far a road may bend away from a leg, per metre from the nearer fix. */
 const STRAY_PER_M = 0.5;
-/** Over a longer gap, the moment of passing would be a guess. */
+/** Over a longer gap, the car may have gone any way. */
 const LONGEST_GAP_MS = 10 * MINUTE_MS;
 
+/** A line across the road, for traffic that goes one way. */
+export interface Gate extends Point {
+  facingDeg: number;
+}
+
 /** When, and at what odometer reading, the car went through a gate. */
-export interface Passage {
-  at: number;
+export interface Passage extends Timing {
   odometerM: number;
 }
 
-function offsetFrom(gate: Point, facingDeg: number, car: Point) {
+function offsetFrom(gate: Gate, car: Point) {
   const east = (car.lng - gate.lng) * metresPerDegLng(gate.lat);
   const north = (car.lat - gate.lat) * M_PER_DEG_LAT;
-  const sin = Math.sin(facingDeg * RAD_PER_DEG);
-  const cos = Math.cos(facingDeg * RAD_PER_DEG);
+  const sin = Math.sin(gate.facingDeg * RAD_PER_DEG);
+  const cos = Math.cos(gate.facingDeg * RAD_PER_DEG);
   return { pastM: east * sin + north * cos, asideM: east * cos - north * sin };
 }
 
@@ -34,17 +39,13 @@ const canBeTimed = ({ from, to }: Leg) =>
   to.motion.at - from.motion.at <= LONGEST_GAP_MS &&
   !isJump(from.motion, to.motion);
 
-/** Where a leg crosses the line across the road at `gate`, going forward. */
-export function passageThrough(
-  gate: Point,
-  facingDeg: number,
-  leg: Leg,
-): Passage | null {
-  const after = offsetFrom(gate, facingDeg, leg.to.motion);
+/** Where a leg crosses a gate, going forward. */
+export function passageThrough(gate: Gate, leg: Leg): Passage | null {
+  const after = offsetFrom(gate, leg.to.motion);
   if (after.pastM < -HALF_DEPTH_M) {
     return null;
   }
-  const before = offsetFrom(gate, facingDeg, leg.from.motion);
+  const before = offsetFrom(gate, leg.from.motion);
   const advanceM = after.pastM - before.pastM;
   if (before.pastM > HALF_DEPTH_M || advanceM <= 0 || !canBeTimed(leg)) {
     return null;
@@ -56,7 +57,7 @@ export function passageThrough(
     return null;
   }
   return {
-    at: atGate(leg.from.motion.at, leg.to.motion.at),
+    ...passingTime(leg, share),
     odometerM: atGate(leg.from.odometer.totalM, leg.to.odometer.totalM),
   };
 }

@@ -1,79 +1,115 @@
-import { metresToCheck, chordDeg, endOf } from '../../checks/placement';
-import { KMH_PER_MPS } from '../../geo/fix';
-import { bearingDeg, M_PER_DEG_LAT } from '../../geo/sphere';
-import type { Check } from '../../records/check';
-import { HOUR_MS, SECOND_MS } from '../../time/durations';
-import type { Leg } from '../fixes/tracker';
 import { flatMetres } from '../../geo/flatMetres';
-import { entryDeg, leadsInto } from '../relevance';
-import { canWarn, type Scene } from '../scene';
-import { isCrawling } from '../warnings/warningRule';
-import { passageThrough, type Passage } from './gate';
+import { nearestOnLine } from '../../geo/line';
+import { HOUR_MS } from '../../time/durations';
+import type { Leg } from '../fixes/tracker';
+import type { Scene } from '../scene';
+import { nextMark, odometerErrorM, type Mark } from './average';
+import { FIT, fitOf, standingAt, trustAfter, type Standing } from './fit';
+import { passageThrough } from './gate';
+import type { Timing } from './passingTime';
+import type { Part } from './sectionIndex';
+import type { Stretch } from './stretch';
 
-/** Dutch sections stray up to 450 m from the line between their ends. */
-const CORRIDOR_M = 700;
-const TURNED_AWAY_M = 300;
+/** Off a known road by this much, the car is not coming back to it. */
+const STRAYED_M = 500;
+/** Where the road is unknown: the further from the line, the less it may turn away. */
+const LEAVING = [
+  { asideM: 0, turnedAwayM: 300 },
+  { asideM: 700, turnedAwayM: 100 },
+  { asideM: 2000, turnedAwayM: 0 },
+];
 /** Outlasts any jam: the driver has parked along the way. */
 const LONGEST_RUN_MS = 2 * HOUR_MS;
-/** A start further than this beyond a leg's own length was not passed on it. */
-const GATE_SEARCH_M = 100;
-/** A leg this long shows the direction better than the course at its end. */
-const TELLING_LEG_M = 100;
 
-/** One section that the car is driving through. */
+/** One section that the car is, or may be, driving through. */
 export interface Run {
-  check: Check;
-  entry: Passage;
-  closestToEndM: number;
+  part: Part;
+  stretch: Stretch;
+  /** The clock and the odometer when it began. */
+  began: { now: number; odometerM: number };
+  /** Null when the car was not seen to pass the start. */
+  entry: Mark | null;
+  /** From where the car has been followed without losing count. */
+  followedFrom: Mark | null;
+  here: Mark;
+  remainingM: number;
+  leastRemainingM: number;
+  asideM: number;
+  trust: number;
+  standing: Standing;
+  /** When the car last seemed to be on another road. */
+  misfitAt: number;
 }
 
-export const metresLeft = ({ check }: Run, { car }: Scene) =>
-  flatMetres(car, endOf(check));
+/** A known road is measured along, as the enforcer does; any other by odometer. */
+const markOn = (
+  { stretch, here }: Run,
+  leg: Leg,
+  timing: Timing,
+  { alongM, odometerM }: { alongM: number; odometerM: number },
+) =>
+  nextMark(
+    here,
+    timing,
+    stretch.isTraced
+      ? { metres: alongM, errorM: 0 }
+      : { metres: odometerM, errorM: odometerErrorM(leg) },
+    leg.to.motion,
+  );
 
-export const averageKmh = (from: Passage, to: Passage) =>
-  ((to.odometerM - from.odometerM) / (to.at - from.at)) *
-  SECOND_MS *
-  KMH_PER_MPS;
+export function continueRun(run: Run, leg: Leg, scene: Scene): Run {
+  const { line, isTraced, end } = run.stretch;
+  const { motion: car, odometer } = leg.to;
+  const spot = nearestOnLine(line, car);
+  const here = markOn(
+    run,
+    leg,
+    { at: car.at, errorMs: 0 },
+    { alongM: spot.alongM, odometerM: odometer.totalM },
+  );
+  const remainingM = isTraced
+    ? line.lengthM - spot.alongM
+    : flatMetres(car, end);
+  const fit = fitOf(run, spot, scene);
+  const trust = trustAfter(run.trust, fit, flatMetres(leg.from.motion, car));
+  return {
+    ...run,
+    followedFrom:
+      here.errorM > run.here.errorM ? here : (run.followedFrom ?? here),
+    here,
+    remainingM,
+    leastRemainingM: Math.min(run.leastRemainingM, remainingM),
+    asideM: spot.distanceM,
+    trust,
+    standing: standingAt(trust, run.standing),
+    misfitAt: fit < FIT.possible ? car.at : run.misfitAt,
+  };
+}
 
-function directionDeg({ from, to }: Leg, legM: number): number | null {
-  if (legM >= TELLING_LEG_M) {
-    return bearingDeg(from.motion, to.motion);
+/** Has the driver turned off midway, or the time been lost? */
+export function isAbandoned(run: Run, { from, to }: Leg, now: number): boolean {
+  const turnedAwayM = run.remainingM - run.leastRemainingM;
+  const hasLeft = run.stretch.isTraced
+    ? run.asideM > STRAYED_M
+    : LEAVING.some(
+        most => run.asideM >= most.asideM && turnedAwayM >= most.turnedAwayM,
+      );
+  return (
+    hasLeft ||
+    // One that came by the start keeps its time, in case the match was wrong.
+    (run.trust <= 0 && !run.entry) ||
+    to.motion.at < from.motion.at ||
+    now - run.began.now > LONGEST_RUN_MS
+  );
+}
+
+/** Where the car went through the section's end on this leg, if it did. */
+export function exitOf(run: Run, leg: Leg) {
+  const passage = passageThrough(run.stretch.end, leg);
+  if (!passage || passage.at <= (run.entry?.at ?? -Infinity)) {
+    return null;
   }
-  const { stride } = to.odometer;
-  return (stride && isCrawling(to.motion) ? stride : to.motion).courseDeg;
-}
-
-/** The sections whose start the car drove through on this leg. */
-export function runsEntered(leg: Leg, scene: Scene): Run[] {
-  const car = leg.to.motion;
-  const legM = flatMetres(leg.from.motion, car);
-  const latReach = (legM + GATE_SEARCH_M) / M_PER_DEG_LAT;
-  const isCandidate = (check: Check) =>
-    Math.abs(check.lat - car.lat) <= latReach && canWarn(check, scene);
-  return scene.nearby.sections.filter(isCandidate).flatMap(check => {
-    const entry = passageThrough(check, entryDeg(check), leg);
-    const courseDeg = directionDeg(leg, legM);
-    return entry && courseDeg !== null && leadsInto(check, courseDeg)
-      ? { check, entry, closestToEndM: flatMetres(check, endOf(check)) }
-      : [];
-  });
-}
-
-export function exitOf({ check, entry }: Run, leg: Leg): Passage | null {
-  const exit = passageThrough(endOf(check), chordDeg(check), leg);
-  return exit && exit.at > entry.at ? exit : null;
-}
-
-/** The run one leg later; null once the driver has left the section midway. */
-export function continueRun(run: Run, { from, to }: Leg): Run | null {
-  const { check, entry } = run;
-  const car = to.motion;
-  const toEndM = flatMetres(car, endOf(check));
-  const closestToEndM = Math.min(run.closestToEndM, toEndM);
-  const hasLeft =
-    metresToCheck(car, check) > CORRIDOR_M ||
-    toEndM > closestToEndM + TURNED_AWAY_M;
-  const isTimeLost =
-    car.at < from.motion.at || car.at - entry.at > LONGEST_RUN_MS;
-  return hasLeft || isTimeLost ? null : { check, entry, closestToEndM };
+  const { odometerM } = passage;
+  const alongM = run.stretch.line.lengthM;
+  return { odometerM, mark: markOn(run, leg, passage, { alongM, odometerM }) };
 }

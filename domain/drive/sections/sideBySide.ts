@@ -1,22 +1,69 @@
-import type { Check } from '../../records/check';
+import { endTogether, SAME_GANTRY_M } from '../../checks/chains';
 import { flatMetres } from '../../geo/flatMetres';
+import type { Check } from '../../records/check';
+import { memoise } from '../../utils/memoise';
+import { areOnMap, isJustBeyondTurn, sightAlongRoad } from '../alongRoad';
 import { limitsOf } from '../limits';
 import { entryDeg, leadsInto } from '../relevance';
 import { canWarn, type Scene } from '../scene';
-import { metresLeft, type Run } from './run';
+import type { Run } from './run';
+import type { Part } from './sectionIndex';
 
-/** Starts and ends this close together stand at the same gantry. */
-export const SAME_GANTRY_M = 150;
+// A car is in one section at a time, but GPS alone cannot tell a main
+// carriageway from the parallel one, or from a slip road.
+
+export const isSamePart = (a: Part, b: Part) => a.check.id === b.check.id;
+
+export const follows = (later: Part, earlier: Part) =>
+  later.before.some(({ id }) => id === earlier.check.id) ||
+  earlier.onward.some(({ id }) => id === later.check.id);
+
+/** Could the car be in either, rather than in one after the other? */
+export const areRivals = (a: Part, b: Part) =>
+  !isSamePart(a, b) && !follows(a, b) && !follows(b, a);
+
+/** Two ways in to one end, such as from a slip road and from further back. */
+export const areTwins = (a: Part, b: Part) =>
+  a.chain.members.has(b.check.id) &&
+  a.check.speedLimit === b.check.speedLimit &&
+  endTogether(a.check, b.check);
+
+/** The runs that the car may really be in: the most trusted, then the oldest, first. */
+export const likelyRuns = memoise((runs: readonly Run[]): readonly Run[] => {
+  const trusted = runs.filter(({ trust }) => trust > 0);
+  const bestEntered = trusted
+    .slice()
+    .sort(
+      (a, b) => Number(!a.entry) - Number(!b.entry) || a.misfitAt - b.misfitAt,
+    );
+  return trusted
+    .filter(
+      run => bestEntered.find(({ part }) => areTwins(run.part, part)) === run,
+    )
+    .sort((a, b) => b.trust - a.trust);
+});
 
 const startsBeside = (section: Check, other: Check) =>
-  other !== section &&
+  other.type === 'section' &&
+  other.id !== section.id &&
   flatMetres(section, other) <= SAME_GANTRY_M &&
   leadsInto(other, entryDeg(section));
 
-/**
- * The limits at a check ahead. GPS cannot tell a main carriageway from the
- * parallel one, so a section also has the limits of those that run beside it.
- */
+const mayLieAhead = (section: Check, scene: Scene) =>
+  !areOnMap(section, scene) ||
+  sightAlongRoad(section, scene) !== null ||
+  isJustBeyondTurn(section, scene);
+
+/** The sections at the same gantry that the car may enter instead. */
+export const startingBeside = (section: Check, scene: Scene) =>
+  scene.nearby.checks.filter(
+    other =>
+      startsBeside(section, other) &&
+      canWarn(other, scene) &&
+      mayLieAhead(other, scene),
+  );
+
+/** The limits at a check ahead: for a section, of each that the car may be in there. */
 export function limitsAhead(
   check: Check,
   runs: readonly Run[],
@@ -27,11 +74,10 @@ export function limitsAhead(
     return limitsOf([check].concat(neighbours), scene.now);
   }
   const beyondM = flatMetres(scene.car, check) + SAME_GANTRY_M;
-  const continuing = runs
-    .filter(run => metresLeft(run, scene) > beyondM)
-    .map(run => run.check);
-  const starting = scene.nearby.sections.filter(
-    other => startsBeside(check, other) && canWarn(other, scene),
-  );
-  return limitsOf([check, ...continuing, ...starting], scene.now);
+  const continuing = likelyRuns(runs)
+    .filter(run => run.standing !== 'found' && run.remainingM > beyondM)
+    .map(run => run.part.check);
+  const beside = startingBeside(check, scene);
+  const own = beside.length === 0 || mayLieAhead(check, scene) ? [check] : [];
+  return limitsOf(own.concat(beside, continuing), scene.now);
 }

@@ -1,125 +1,160 @@
-import { SECOND_MS } from '../../time/durations';
+import { MINUTE_MS } from '../../time/durations';
 import type { DriveEvent, SectionProgress } from '../drive.types';
-import type { Leg } from '../fixes/tracker';
 import { limitsOf } from '../limits';
-import { canWarn, type Scene } from '../scene';
+import type { Scene } from '../scene';
 import { kmhOver } from '../speeding';
-import type { Passage } from './gate';
-import {
-  averageKmh,
-  continueRun,
-  exitOf,
-  metresLeft,
-  runsEntered,
-  type Run,
-} from './run';
-import { limitsAhead, SAME_GANTRY_M } from './sideBySide';
+import type { Encounter } from '../warnings/encounter';
+import { isCrawling } from '../warnings/warningRule';
+import { progressOf } from './progress';
+import { chainResult } from './results';
+import { continueRun } from './run';
+import { likelyRuns } from './sideBySide';
+import { driveLeg, type Visit } from './visit';
 
-/** Until then the average is mostly GPS noise, and the speed stands in. */
-const AVERAGE_SETTLES_MS = 4 * SECOND_MS;
+/** By then, the car would have been seen to enter the next part. */
+const NEXT_PART_WITHIN_M = 250;
+/** After longer without a fix, an end is no longer news. */
+const STALE_END_MS = 10 * MINUTE_MS;
 
-export interface Sections {
-  /** Oldest first. There are several where sections run side by side. */
-  runs: readonly Run[];
-  lastExit: Passage | null;
+export interface Sections extends Visit {
+  progress: SectionProgress | null;
+  /** The limits that the driver has heard; null before any word of the chain. */
+  announcedKmh: readonly number[] | null;
+  /** The driver has heard that they are too fast, with no lawful part since. */
+  wasTooFast: boolean;
 }
 
-export const noSections: Sections = { runs: [], lastExit: null };
-
-const areApart = (earlier: Passage, later: Passage) =>
-  later.odometerM - earlier.odometerM > SAME_GANTRY_M;
-
-const judged = (average: number, limitsKmh: number[], { settings }: Scene) => ({
-  averageKmh: average,
-  limitsKmh,
-  overKmh: kmhOver(average, limitsKmh, settings.speedMarginKmh),
-});
-
-function resultOf(
-  run: Run,
-  exit: Passage,
-  { runs, lastExit }: Sections,
-  scene: Scene,
-): DriveEvent {
-  const alongside = runs
-    .filter(({ entry }) => areApart(entry, exit))
-    .map(({ check }) => check);
-  return {
-    kind: 'sectionEnd',
-    check: run.check,
-    ...judged(
-      averageKmh(run.entry, exit),
-      limitsOf([run.check, ...alongside], scene.now),
-      scene,
-    ),
-    announce: !lastExit || areApart(lastExit, exit),
-  };
-}
+export const noSections: Sections = {
+  runs: [],
+  results: [],
+  contested: [],
+  progress: null,
+  announcedKmh: null,
+  wasTooFast: false,
+};
 
 interface SectionStep {
   sections: Sections;
   events: readonly DriveEvent[];
 }
 
-function driveLeg(before: SectionStep, leg: Leg, scene: Scene): SectionStep {
-  const started = runsEntered(leg, scene);
-  if (started.length === 0 && before.sections.runs.length === 0) {
-    return before;
-  }
-  const open = before.sections.runs.filter(run => canWarn(run.check, scene));
-  const entered = started.filter(
-    ({ check }) => !open.some(run => run.check.id === check.id),
+function isBetweenParts({ results }: Visit, { leg }: Scene): boolean {
+  return results.some(
+    ({ part, toM }) =>
+      part.onward.length > 0 &&
+      leg.to.odometer.totalM - toM < NEXT_PART_WITHIN_M,
   );
-  const runs: Run[] = [];
-  const events = [...before.events];
-  let { lastExit } = before.sections;
-  for (const run of open.concat(entered)) {
-    const exit = exitOf(run, leg);
-    const continued = continueRun(run, leg);
-    if (exit) {
-      events.push(resultOf(run, exit, { runs: open, lastExit }, scene));
-      lastExit = exit;
-    } else if (continued) {
-      runs.push(continued);
-    }
-  }
-  return { sections: { runs, lastExit }, events };
 }
 
-export function stepSections(sections: Sections, scene: Scene): SectionStep {
-  let step: SectionStep = { sections, events: [] };
-  if (sections.runs.length > 0 || scene.nearby.sections.length > 0) {
-    for (const leg of scene.sureLegs) {
-      step = driveLeg(step, leg, scene);
-    }
+/** At the chain's last gantry, or wherever the driver turned off. */
+function leave(sections: Sections, scene: Scene): SectionStep {
+  if (isBetweenParts(sections, scene)) {
+    return { sections, events: [] };
   }
-  return step;
-}
-
-export function sectionProgress(
-  { runs }: Sections,
-  scene: Scene,
-): SectionProgress | null {
-  const run = runs[0];
-  if (!run) {
-    return null;
-  }
-  const { car, leg, now } = scene;
-  const here = { at: car.at, odometerM: leg.to.odometer.totalM };
-  const hasSettled = car.at - run.entry.at >= AVERAGE_SETTLES_MS;
-  const checks = runs.map(({ check }) => check);
+  const { runs, results } = sections;
+  const isRecent = scene.sureLegs.every(
+    ({ from, to }) => to.motion.at - from.motion.at <= STALE_END_MS,
+  );
+  const { speedMarginKmh } = scene.settings;
   return {
-    check: run.check,
-    ...judged(
-      hasSettled
-        ? Math.max(0, averageKmh(run.entry, here))
-        : (car.speedKmh ?? 0),
-      // Just past the start, a section beside this one may be yet to begin.
-      areApart(run.entry, here)
-        ? limitsOf(checks, now)
-        : limitsAhead(run.check, runs, scene),
-      scene,
-    ),
-    remainingM: metresLeft(run, scene),
+    sections: runs.length > 0 ? { ...noSections, runs } : noSections,
+    events:
+      isRecent && results.length > 0
+        ? [{ kind: 'chainEnd', ...chainResult(results, speedMarginKmh) }]
+        : [],
   };
+}
+
+const isNews = (limitsKmh: number[], announcedKmh: Sections['announcedKmh']) =>
+  !announcedKmh ||
+  (limitsKmh.length > 0 && !limitsKmh.some(kmh => announcedKmh.includes(kmh)));
+
+function stay(
+  sections: Sections,
+  progress: SectionProgress,
+  scene: Scene,
+): SectionStep {
+  const { check, isSure, limitsKmh, overKmh, remainingM } = progress;
+  let { announcedKmh, wasTooFast } = sections;
+  const events: DriveEvent[] = [];
+  if (isSure && scene.sureLegs.includes(scene.leg) && !isCrawling(scene.car)) {
+    if (isNews(limitsKmh, announcedKmh)) {
+      events.push({
+        kind: 'sectionJoined',
+        check,
+        limitsKmh,
+        remainingM,
+      });
+      announcedKmh = limitsKmh;
+    }
+    if (overKmh > 0 && !wasTooFast) {
+      events.push({ kind: 'speeding', cause: 'section', limitsKmh, overKmh });
+      wasTooFast = true;
+    }
+  }
+  return {
+    sections: { ...sections, announcedKmh, wasTooFast, progress },
+    events,
+  };
+}
+
+/** Of warnings at one gantry only the first sounds, with the limits then possible. */
+function limitsHeard(
+  warned: readonly Encounter[],
+  { announcedKmh }: Sections,
+  now: number,
+) {
+  const heard = warned
+    .filter(({ wasAnnounced }) => wasAnnounced)
+    .flatMap(({ check, neighbours }) => [check, ...neighbours]);
+  return [...new Set(limitsOf(heard, now).concat(announcedKmh ?? []))];
+}
+
+/** `warned` holds the sections whose start has warned this driver. */
+export function stepSections(
+  before: Sections,
+  warned: readonly Encounter[],
+  scene: Scene,
+): SectionStep {
+  const visit = scene.sureLegs.reduce<Visit>(
+    (soFar, leg) => driveLeg(soFar, leg, scene),
+    before,
+  );
+  if (visit === noSections) {
+    return { sections: before, events: [] };
+  }
+  const ended = visit.results.filter(each => !before.results.includes(each));
+  const likely = likelyRuns(visit.runs);
+  const wasWarned = warned.some(({ check }) =>
+    likely.some(({ part }) => part.chain.members.has(check.id)),
+  );
+  const sections = {
+    ...visit,
+    progress: null,
+    announcedKmh: wasWarned
+      ? limitsHeard(warned, before, scene.now)
+      : before.announcedKmh,
+    wasTooFast:
+      before.wasTooFast &&
+      ended.every(
+        ({ averageKmh, limitsKmh }) =>
+          averageKmh === null || kmhOver(averageKmh, limitsKmh, 0) > 0,
+      ),
+  };
+  const [run] = likely;
+  // A fix that is still in doubt moves the figures, and decides nothing.
+  const shown =
+    run && !scene.sureLegs.includes(scene.leg)
+      ? continueRun(run, scene.leg, scene)
+      : run;
+  const step = shown
+    ? stay(sections, progressOf(shown, sections, scene), scene)
+    : leave(sections, scene);
+  const ends = ended.map(({ part, averageKmh, limitsKmh }): DriveEvent => ({
+    kind: 'sectionEnd',
+    check: part.check,
+    averageKmh,
+    limitsKmh,
+  }));
+  return { ...step, events: ends.concat(step.events) };
 }

@@ -37,7 +37,7 @@ const mayVoteOn = (check: Check, state: StoreState) =>
  */
 export function showAfterPassing(store: AppStore): Unsubscribe {
   function show(event: DriveEvent) {
-    if (event.kind === 'sectionEnd') {
+    if (event.kind === 'chainEnd') {
       store.dispatch(sectionResultShown(event));
     } else if (
       event.kind === 'passed' &&

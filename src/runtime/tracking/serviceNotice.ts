@@ -20,6 +20,7 @@ import type { StoreState } from '../../store/store.types';
 import type { Notice } from '../../types/device.types';
 import { channelOf } from '../../utils/channelOf';
 import { distanceText } from '../../utils/formatting';
+import { averageText, averageTitle } from '../../utils/sectionWording';
 import { limitSentence } from '../../utils/warningWording';
 
 /** Each change redraws the notification, so distances go in steps. */
@@ -40,14 +41,11 @@ const checkLines = (
   isEstimate ? i18n.t('drive.warning.estimate') : '',
 ];
 
-const sectionLines = ({
-  averageKmh,
-  limitsKmh,
-  remainingM,
-}: SectionProgress): Lines => [
-  i18n.t('drive.service.average', { kmh: Math.round(averageKmh) }),
-  limitSentence(limitsKmh),
-  i18n.t('drive.service.left', { distance: roughDistance(remainingM) }),
+const sectionLines = (section: SectionProgress): Lines => [
+  `${averageTitle(section)} ${averageText(section.averageKmh)} ${i18n.t('common.kmh')}`,
+  section.isSure ? '' : i18n.t('drive.section.unsure'),
+  limitSentence(section.limitsKmh),
+  i18n.t('drive.service.left', { distance: roughDistance(section.remainingM) }),
 ];
 
 function selectLines(state: StoreState): Lines {

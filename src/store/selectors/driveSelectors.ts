@@ -64,15 +64,19 @@ export const selectRoadNumber = ({ drive }: StoreState) =>
 /** On a mapped road only. What a section enforces goes before what the map says. */
 export function selectRoadLimits({ drive }: StoreState): readonly number[] {
   const { road, section } = drive.view;
-  return road && section?.limitsKmh.length
+  return road && section?.isSure && section.limitsKmh.length > 0
     ? section.limitsKmh
     : (road?.limitsKmh ?? []);
 }
 
 /** The map may be out of date, so it judges only a driver who has asked for that. */
-const selectJudgedLimits = (state: StoreState) =>
-  selectSection(state)?.limitsKmh ??
-  (state.preferences.roadSpeedAlert ? selectRoadLimits(state) : []);
+function selectJudgedLimits(state: StoreState) {
+  const section = selectSection(state);
+  if (section?.isSure) {
+    return section.limitsKmh;
+  }
+  return state.preferences.roadSpeedAlert ? selectRoadLimits(state) : [];
+}
 
 /** How much too fast the car goes: for these limits, or else for where it is. */
 export const selectOverKmh = (

@@ -151,20 +151,23 @@ test('the queue outlives a loudspeaker on which every call hangs', async () => {
 });
 
 test.each([
-  [96, '', 'End of section control. Average 96.'],
+  [96, '', ['End of section control. Average 96.']],
   [
     110,
     ' Too fast.',
-    'End of section control. Average 110, over the limit of 100.',
+    [
+      'Average too fast. Limit 100.',
+      'End of section control. Average 110, over the limit of 100.',
+    ],
   ],
 ])(
   'a section driven at %d ends with its result',
-  async (kmh, verdict, result) => {
+  async (kmh, verdict, later) => {
     const car = await startCar({ checks: [aSection(0, 3000)] });
     await car.driveTo(3200, kmh);
     expect(car.spoken()).toEqual([
-      `Section control in 500 metres. Limit 100.${verdict}`,
-      result,
+      `Section control in 500 metres, for 3 kilometres. Limit 100.${verdict}`,
+      ...later,
     ]);
   },
 );
@@ -178,7 +181,7 @@ test('sections side by side are spoken once, with both limits', async () => {
   const car = await startCar({ checks: [aSection(0, 3000), parallel] });
   await car.driveTo(3200, 78);
   expect(car.spoken()).toEqual([
-    'Section control in 500 metres. Limit 80 or 100.',
+    'Section control in 500 metres, for 3 kilometres. Limit 80 or 100.',
     'End of section control. Average 78.',
   ]);
 });

@@ -14,8 +14,13 @@ export const along = (stops, { kmh = 100 as any, startAt = MORNING } = {}) =>
 export const withoutMotion = (fixes, unknown: number | null = null) =>
   fixes.map(fix => ({ ...fix, speedMps: unknown, headingDeg: unknown }));
 
-export function drive(fixes, checks = [aCamera()], settings = {}) {
-  const { events, views } = driveThrough(fixes, checks, settings);
+export function drive(
+  fixes,
+  checks = [aCamera()],
+  settings = {},
+  roads: any = null,
+) {
+  const { events, views } = driveThrough(fixes, checks, settings, roads);
   const ofKind = (kind): any[] => events.filter(event => event.kind === kind);
   return {
     views,
@@ -23,6 +28,9 @@ export function drive(fixes, checks = [aCamera()], settings = {}) {
     levels: ofKind('warning').map(({ level }) => level),
     passes: ofKind('passed'),
     results: ofKind('sectionEnd'),
+    chainEnds: ofKind('chainEnd'),
+    joins: ofKind('sectionJoined'),
+    speedings: ofKind('speeding'),
   };
 }
 

@@ -1,8 +1,7 @@
 import type {
-  Approach,
   DriveEvent,
-  SectionResult,
   Speeding,
+  Warning,
 } from '../../../../domain/drive/drive.types';
 import type { WarningType } from '../../../../domain/records/check';
 import { SECOND_MS } from '../../../../domain/time/durations';
@@ -15,10 +14,12 @@ import {
 } from '../../../store/selectors/driveSelectors';
 import type { StoreState } from '../../../store/store.types';
 import type { Tone } from '../../../types/device.types';
+import { joinedWords, resultWords } from '../../../utils/sectionWording';
 import {
   approachSentence,
   limitSentence,
   sentences,
+  warningSentence,
 } from '../../../utils/warningWording';
 
 export interface Sound {
@@ -41,15 +42,13 @@ function speedSentence(state: StoreState) {
   return i18n.t(isLawful ? 'drive.speech.slowDown' : 'drive.speech.tooFast');
 }
 
-function warningSound(
-  { check, distanceM, limitsKmh }: Approach,
-  state: StoreState,
-): Sound {
+function warningSound(warning: Warning, state: StoreState): Sound {
+  const { check, distanceM, limitsKmh } = warning;
   const type = check.type as WarningType;
   const isOver = selectOverKmh(state, limitsKmh) > 0;
   return {
     words: sentences(
-      `${approachSentence(type, distanceM, selectIsEstimate(state))}.`,
+      warningSentence(warning, selectIsEstimate(state)),
       limitSentence(limitsKmh),
       isOver && speedSentence(state),
     ),
@@ -62,20 +61,6 @@ function remark(sound: Omit<Sound, 'distanceM'>): Announcement {
   const staleAt = Date.now() + REMARK_KEEPS_MS;
   return () =>
     Date.now() < staleAt ? { ...sound, distanceM: Infinity } : null;
-}
-
-function resultWords({
-  averageKmh,
-  overKmh,
-  limitsKmh,
-}: SectionResult): string {
-  return i18n.t(
-    overKmh > 0 ? 'drive.speech.sectionOver' : 'drive.speech.sectionEnd',
-    {
-      kmh: Math.round(averageKmh),
-      limit: limitsKmh[0],
-    },
-  );
 }
 
 const announceWarning =
@@ -114,10 +99,11 @@ export function announceEvent(event: DriveEvent): Announcement | null {
       return event.announce ? announceWarning(event.check.id) : null;
     case 'speeding':
       return announceSpeeding(event);
+    case 'sectionJoined':
+      return remark({ words: joinedWords(event), tones: ['section'] });
+    case 'chainEnd':
+      return remark({ words: resultWords(event), tones: ['done'] });
     case 'sectionEnd':
-      return event.announce
-        ? remark({ words: resultWords(event), tones: ['done'] })
-        : null;
     case 'passed':
       return null;
   }

@@ -24,6 +24,7 @@ import { useStoreValue } from '../../../hooks/useStore';
 import { selectMotion } from '../../../store/selectors/driveSelectors';
 import { space } from '../../../theme/metrics';
 import type { TabRoutes } from '../../../types/routes.types';
+import { SectionCard } from '../drive/cruise/SectionCard';
 import { ChecksLayer } from './ChecksLayer';
 import { Legend, LEGEND_HEIGHT } from './Legend';
 import { LocatingNotice } from './LocatingNotice';
@@ -109,17 +110,20 @@ export function CheckMapScreen({
       </BaseMap>
       <View style={[styles.behindStatusBar, { height: top }]} />
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.overlay}>
-        <Row gap="md" style={styles.top}>
-          <Column fill gap="sm" style={styles.seeThrough}>
-            {isFollowing ? <LocatingNotice /> : <MapNotice />}
-          </Column>
-          <MapButton
-            icon="my-location"
-            label={t(isFollowing ? 'map.stopFollowing' : 'map.locate')}
-            isOn={isFollowing}
-            onPress={isFollowing ? letGo : () => tell({ type: 'located' })}
-          />
-        </Row>
+        <Column gap="md" style={styles.seeThrough}>
+          <SectionCard />
+          <Row gap="md" style={styles.top}>
+            <Column fill gap="sm" style={styles.seeThrough}>
+              {isFollowing ? <LocatingNotice /> : <MapNotice />}
+            </Column>
+            <MapButton
+              icon="my-location"
+              label={t(isFollowing ? 'map.stopFollowing' : 'map.locate')}
+              isOn={isFollowing}
+              onPress={isFollowing ? letGo : () => tell({ type: 'located' })}
+            />
+          </Row>
+        </Column>
         <Column gap="md" style={styles.seeThrough}>
           <MapButton
             icon="zoom-out-map"

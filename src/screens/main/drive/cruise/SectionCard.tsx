@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { sectionEnd } from '../../../../../domain/checks/placement';
-import { metresBetween } from '../../../../../domain/geo/sphere';
+import type { SectionProgress } from '../../../../../domain/drive/drive.types';
 import { AppText } from '../../../../components/common/AppText';
 import { Card } from '../../../../components/common/Card';
 import { Column, layout, Row } from '../../../../components/common/Layout';
@@ -12,30 +11,77 @@ import { ProgressBar } from '../../../../components/instruments/ProgressBar';
 import { TooFast } from '../../../../components/instruments/TooFast';
 import { usePalette } from '../../../../contexts/PaletteContext';
 import { useStoreValue } from '../../../../hooks/useStore';
-import { selectSection } from '../../../../store/selectors/driveSelectors';
+import { useValueInView } from '../../../../hooks/useValueInView';
+import {
+  selectIsEstimate,
+  selectSection,
+} from '../../../../store/selectors/driveSelectors';
 import { numeralSize, signSize } from '../../../../theme/instruments';
 import { space } from '../../../../theme/metrics';
 import { distanceText } from '../../../../utils/formatting';
+import { averageText, averageTitle } from '../../../../utils/sectionWording';
+
+/** What to do about the average, or why to doubt it. */
+function Remark({ recovery, isSure }: SectionProgress) {
+  const { t } = useTranslation();
+  const { text } = usePalette();
+  const isEstimate = useStoreValue(selectIsEstimate);
+  if (isEstimate || !isSure) {
+    return (
+      <AppText variant="secondary" muted>
+        {t(isEstimate ? 'drive.section.noGps' : 'drive.section.unsure')}
+      </AppText>
+    );
+  }
+  return (
+    recovery && (
+      <GaugeLabel color={text}>
+        {t('drive.section.recovery', {
+          kmh: recovery.kmh,
+          distance: distanceText(recovery.forM),
+        })}
+      </GaugeLabel>
+    )
+  );
+}
+
+function Foot({ remainingM, overKmh, part }: SectionProgress) {
+  const { t } = useTranslation();
+  const about = useStoreValue(selectIsEstimate) ? '~' : '';
+  return (
+    <Row wrap style={styles.foot}>
+      <AppText variant="section" style={layout.grow}>
+        {t('drive.section.left', {
+          distance: about + distanceText(remainingM),
+        })}
+      </AppText>
+      {overKmh > 0 ? (
+        <TooFast kmh={overKmh} />
+      ) : (
+        part && <AppText muted>{t('drive.section.part', { ...part })}</AppText>
+      )}
+    </Row>
+  );
+}
 
 /** The running average in a section, against its limit. */
 export function SectionCard() {
   const { t } = useTranslation();
   const { accents, text, divider } = usePalette();
-  const section = useStoreValue(selectSection);
+  const section = useValueInView(selectSection);
   if (!section) {
     return null;
   }
-  const { check, averageKmh, overKmh, limitsKmh, remainingM } = section;
-  const lengthM = Math.max(1, metresBetween(check, sectionEnd(check) ?? check));
+  const { averageKmh, overKmh, limitsKmh, remainingM, lengthM } = section;
   return (
     <Card edge="section" accessible style={styles.card}>
       <Row>
         <Column fill>
           <GaugeLabel color={accents.section.ink}>
-            {t('drive.section.average')}
+            {averageTitle(section)}
           </GaugeLabel>
           <Numeral
-            value={Math.round(averageKmh)}
+            value={averageText(averageKmh)}
             unit={t('common.kmh')}
             size={numeralSize.average}
             color={overKmh > 0 ? accents.danger.ink : text}
@@ -48,12 +94,8 @@ export function SectionCard() {
         color={accents.section.ink}
         trackColor={divider}
       />
-      <Row wrap style={styles.foot}>
-        <AppText variant="section" style={layout.grow}>
-          {t('drive.section.left', { distance: distanceText(remainingM) })}
-        </AppText>
-        {overKmh > 0 && <TooFast kmh={overKmh} />}
-      </Row>
+      <Foot {...section} />
+      <Remark {...section} />
     </Card>
   );
 }

@@ -1,19 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isWithinLimit } from '../../../../../domain/drive/speeding';
+import type { SectionResult } from '../../../../../domain/drive/drive.types';
+import { AppText } from '../../../../components/common/AppText';
 import { Badge } from '../../../../components/common/Badge';
 import { Card } from '../../../../components/common/Card';
 import { IconButton } from '../../../../components/common/IconButton';
 import { Row } from '../../../../components/common/Layout';
 import { GaugeLabel } from '../../../../components/instruments/GaugeLabel';
+import { LimitSigns } from '../../../../components/instruments/LimitSigns';
 import { Numeral } from '../../../../components/instruments/Numeral';
 import { TooFast } from '../../../../components/instruments/TooFast';
 import { usePalette } from '../../../../contexts/PaletteContext';
 import { useStoreDispatch, useStoreValue } from '../../../../hooks/useStore';
 import { selectSectionResult } from '../../../../store/selectors/driveSelectors';
 import { sectionResultClosed } from '../../../../store/slices/driveSlice';
-import { numeralSize } from '../../../../theme/instruments';
+import { numeralSize, signSize } from '../../../../theme/instruments';
 import { space } from '../../../../theme/metrics';
+import { averageText, resultKind } from '../../../../utils/sectionWording';
+
+/** Where there is no verdict, the limits let the driver judge. */
+function Verdict({ overKmh, isWithinLimit, limitsKmh }: SectionResult) {
+  const { t } = useTranslation();
+  if (overKmh > 0) {
+    return <TooFast kmh={overKmh} />;
+  }
+  return isWithinLimit ? (
+    <Badge icon="check" accent="good" label={t('drive.section.withinLimit')} />
+  ) : (
+    <LimitSigns limitsKmh={limitsKmh} size={signSize.aside} />
+  );
+}
 
 export function SectionResultCard() {
   const { t } = useTranslation();
@@ -23,28 +39,25 @@ export function SectionResultCard() {
   if (!result) {
     return null;
   }
-  const { averageKmh, overKmh, limitsKmh } = result;
+  const kind = resultKind(result);
   return (
     <Card edge="section" role="status" style={styles.card}>
       <GaugeLabel color={accents.section.ink} style={styles.title}>
-        {t('drive.section.ended')}
+        {t(`drive.section.ended.${kind}`, { part: result.part?.number })}
       </GaugeLabel>
-      <Row wrap style={styles.verdict}>
-        <Numeral
-          value={Math.round(averageKmh)}
-          unit={t('common.kmh')}
-          size={numeralSize.card}
-          color={text}
-        />
-        {overKmh > 0 && <TooFast kmh={overKmh} />}
-        {isWithinLimit(averageKmh, limitsKmh) && (
-          <Badge
-            icon="check"
-            accent="good"
-            label={t('drive.section.withinLimit')}
+      {kind === 'unknown' ? (
+        <AppText muted>{t('drive.section.untimed')}</AppText>
+      ) : (
+        <Row wrap style={styles.verdict}>
+          <Numeral
+            value={averageText(result.averageKmh)}
+            unit={t('common.kmh')}
+            size={numeralSize.card}
+            color={text}
           />
-        )}
-      </Row>
+          <Verdict {...result} />
+        </Row>
+      )}
       <IconButton
         icon="close"
         label={t('common.close')}

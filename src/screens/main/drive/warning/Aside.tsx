@@ -19,6 +19,7 @@ import {
   signSize,
 } from '../../../../theme/instruments';
 import { radius, size, space } from '../../../../theme/metrics';
+import { averageText } from '../../../../utils/sectionWording';
 import { DistanceAhead } from './DistanceAhead';
 
 const { ink, well, alarm } = instrumentPaint;
@@ -42,19 +43,28 @@ const Line = ({ icon, title, color, limitsKmh, children }: LineProps) => (
   </Row>
 );
 
-function Average({ averageKmh, overKmh, limitsKmh }: SectionProgress) {
+function Average({
+  averageKmh,
+  averageSince,
+  overKmh,
+  limitsKmh,
+}: SectionProgress) {
   const { t } = useTranslation();
   const isOver = overKmh > 0;
   const color = isOver ? alarm : ink;
   return (
     <Line
       icon={isOver ? 'warning' : CHECK_ICONS.section}
-      title={t('drive.section.averageShort')}
+      title={t(
+        averageSince === null
+          ? 'drive.section.averageShort'
+          : 'drive.section.averagePartial',
+      )}
       color={color}
       limitsKmh={limitsKmh}
     >
       <Numeral
-        value={Math.round(averageKmh)}
+        value={averageText(averageKmh)}
         size={numeralSize.aside}
         color={color}
       />

@@ -1,0 +1,93 @@
+import {
+  selectNextCheck,
+  selectSection,
+  selectSectionResult,
+} from '../../../src/store/selectors/driveSelectors';
+import { aCamera } from '../../support/checks';
+import { aSection, north } from '../../support/road';
+import { startCar } from '../runtime/car';
+
+const chainOf = (...limits) =>
+  limits.map((speedLimit, index) =>
+    aSection(2000 * index, 2000 * (index + 1), {
+      id: `part-${index + 1}`,
+      speedLimit,
+    }),
+  );
+
+const ANNOUNCED = 'Section control in 500 metres, for 6 kilometres. Limit 100.';
+
+test('a chain is announced once, and its one end names the worst part', async () => {
+  const car = await startCar({
+    checks: [...chainOf(100, 100, 100), aCamera(north(8000))],
+  });
+  await car.driveTo(2000, 90);
+  await car.driveTo(3700, 100);
+  expect(car.see(selectSection)).toMatchObject({
+    part: { number: 2, count: 3 },
+    averageKmh: expect.closeTo(100, 0),
+    remainingM: expect.closeTo(2300, -2),
+  });
+  expect(car.see(selectNextCheck)).toBeNull();
+  expect(car.notices()).toEqual([]);
+  await car.driveTo(4000, 100);
+  await car.driveTo(6100, 80);
+  expect(car.spoken()).toEqual([
+    ANNOUNCED,
+    'End of section control. Worst average 100 in part 2.',
+  ]);
+  expect(car.see(selectSectionResult)).toMatchObject({ isWithinLimit: true });
+});
+
+test('a join speaks only of another limit, and the worst part is the furthest over its own', async () => {
+  const car = await startCar({ checks: chainOf(100, 80, 80) });
+  await car.driveTo(1400, 100);
+  await car.driveTo(4000, 80);
+  await car.driveTo(6100, 90);
+  expect(car.spoken()).toEqual([
+    ANNOUNCED,
+    'New limit in 500 metres. Limit 80.',
+    'Average too fast. Limit 80.',
+    'End of section control. Worst average 90 in part 3, over the limit of 80.',
+  ]);
+});
+
+test('too fast is said once, and again only after a lawful part', async () => {
+  const car = await startCar({ checks: chainOf(100, 100, 100, 100) });
+  const said = () => car.spoken().filter(text => /^Average/.test(text)).length;
+  await car.driveTo(-100, 100);
+  await car.driveTo(300, 120);
+  expect(said()).toBe(1);
+  await car.driveTo(4000, 120);
+  await car.driveTo(6000, 95);
+  expect(said()).toBe(1);
+  await car.driveTo(7000, 120);
+  expect(said()).toBe(2);
+});
+
+test('a restart inside a chain says where the driver is, once', async () => {
+  const car = await startCar({
+    checks: [aSection(-3000, 0, { id: 'behind' }), ...chainOf(100)],
+  });
+  await car.driveTo(2100, 90);
+  expect(car.spoken()).toEqual([
+    'Section control, 4 kilometres to go. Limit 100.',
+    'End of section control. Worst known average 90 in part 2.',
+  ]);
+  expect(car.see(selectSectionResult)).toMatchObject({
+    isWithinLimit: false,
+    overKmh: 0,
+  });
+});
+
+test('a part entered in a tunnel shows, without an average', async () => {
+  const car = await startCar({ checks: chainOf(100, 100, 100) });
+  await car.driveTo(1800, 90);
+  await car.tunnel(20, 90);
+  expect(car.see(selectSection)).toMatchObject({
+    part: { number: 2 },
+    averageKmh: null,
+    remainingM: expect.closeTo(3700, -2),
+  });
+  expect(car.spoken()).toEqual([ANNOUNCED]);
+});
