@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { checkSchema } from '../records/check';
+import { checkSchema, FLAG_REASONS } from '../records/check';
 import { countField, idField, instantField } from '../records/fields';
 
 /** A check with what the server remembers of the verdicts on it. */
@@ -11,6 +11,8 @@ export const judgedCheckSchema = checkSchema.extend({
   /** It began unconfirmed, and no moderator has approved it. */
   needsConfirms: z.boolean().optional(),
   votedGoneAt: instantField.nullish(),
+  /** Its text still needs a moderator's eye if a Gone vote is taken back. */
+  flagBeforeGone: z.enum(FLAG_REASONS).nullish(),
   isGoneByModerator: z.boolean().optional(),
   /** The authors of its additions, in a form that can be queried. */
   contributorIds: z.array(idField).optional(),

@@ -63,6 +63,7 @@ export function goneVerdict(
       status: 'withdrawn',
       flagReason: isQueued ? 'goneVotes' : null,
       votedGoneAt: tappedAt,
+      flagBeforeGone: check.flagReason,
       isGoneByModerator: isByModerator,
       ...(check.status === 'pending' && { needsConfirms: true }),
     },

@@ -34,7 +34,8 @@ function withoutConfirm(check: JudgedCheck): Verdict {
 function withoutGone(check: JudgedCheck, now: number): Verdict {
   const goneCount = Math.max(0, check.goneCount - 1);
   const status = statusAt({ ...check, status: openStatus(check) }, now);
-  const flagReason = status === 'pending' ? 'lowTrust' : null;
+  const flagReason =
+    status === 'expired' ? null : (check.flagBeforeGone ?? null);
   return isOutvoted(check)
     ? restoration(check, { goneCount, status, flagReason })
     : { changes: { goneCount } };

@@ -6,6 +6,9 @@ import { commit } from '../store/commit';
 import { applyVerdict } from './applyVerdict';
 import { findCheck } from './storedCheck';
 
+/** Few, since several may move one reporter's trust and so conflict. */
+const AT_ONCE = 10;
+
 type Scope = (check: JudgedCheck, now: number) => boolean;
 
 /** Deletes a vote and undoes what it did, if its check is within `scope`. */
@@ -25,14 +28,16 @@ export const takeBackVote = (voteId: string, scope: Scope) =>
     }
   });
 
-/** As far back as a vote can stand. One by one: several may move one user's trust. */
+/** As far back as a vote can stand. */
 export async function takeBackVotes(userId: string, scope: Scope) {
   const { docs } = await votes
     .where('userId', '==', userId)
     .where('createdAt', '>', new Date(Date.now() - VOTE_LAPSES_MS))
     .orderBy('createdAt', 'desc')
     .get();
-  for (const { id } of docs) {
-    await takeBackVote(id, scope);
+  for (let from = 0; from < docs.length; from += AT_ONCE) {
+    await Promise.all(
+      docs.slice(from, from + AT_ONCE).map(({ id }) => takeBackVote(id, scope)),
+    );
   }
 }

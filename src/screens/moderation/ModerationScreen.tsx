@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Chip } from '../../components/common/Chip';
 import { Column, layout, Row } from '../../components/common/Layout';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { useWaitingQuery } from '../../store/slices/moderationData';
@@ -12,6 +11,7 @@ import { AuditSection } from './AuditSection';
 import { CamerasSection } from './cameras/CamerasSection';
 import { InboxSection } from './inbox/InboxSection';
 import { QueueSection } from './queue/QueueSection';
+import { SectionTab } from './SectionTab';
 import { UsersSection } from './users/UsersSection';
 
 const SECTIONS = {
@@ -31,27 +31,6 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
   const { data, refetch } = useWaitingQuery();
   const waiting: Partial<Record<SectionName, number>> = data ?? {};
 
-  function tabFor(name: SectionName) {
-    const title = t(`moderation.sections.${name}`);
-    const count = waiting[name];
-    return (
-      <Chip
-        key={name}
-        role="tab"
-        label={count ? `${title} ${count}` : title}
-        aria-label={title}
-        accessibilityHint={
-          count ? t('moderation.waiting', { count }) : undefined
-        }
-        selected={name === shown}
-        onPress={() => {
-          show(name);
-          void refetch();
-        }}
-      />
-    );
-  }
-
   return (
     <Column fill>
       <ScreenHeader title={t('moderation.title')} onBack={navigation.goBack} />
@@ -63,7 +42,18 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
             style={styles.scroller}
           >
             <Row role="tablist" style={styles.tabs}>
-              {(Object.keys(SECTIONS) as SectionName[]).map(tabFor)}
+              {(Object.keys(SECTIONS) as SectionName[]).map(name => (
+                <SectionTab
+                  key={name}
+                  label={t(`moderation.sections.${name}`)}
+                  waiting={waiting[name]}
+                  selected={name === shown}
+                  onPress={() => {
+                    show(name);
+                    void refetch();
+                  }}
+                />
+              ))}
             </Row>
           </ScrollView>
           <Section />

@@ -13,6 +13,7 @@ import {
 import { DisplayGroup } from './DisplayGroup';
 import { FiltersGroup } from './FiltersGroup';
 import { SpeedingGroup } from './SpeedingGroup';
+import { ModerationRow } from './ModerationRow';
 import { WarningsGroup } from './WarningsGroup';
 
 export function PreferencesScreen() {
@@ -32,12 +33,7 @@ export function PreferencesScreen() {
         {isModerator && (
           <>
             <Divider />
-            <LinkRow
-              leading={<IconDisc icon="shield" accent="section" />}
-              title={t('preferences.moderation.title')}
-              subtitle={t('preferences.moderation.summary')}
-              onPress={() => navigation.navigate('Moderation')}
-            />
+            <ModerationRow />
           </>
         )}
       </Card>

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../../../domain/time/durations';
 import { tidyChecks } from '../../../server';
-import { aCamera } from '../../support/checks';
+import { aCamera, MORNING } from '../../support/checks';
 import {
   aModerator,
   aReport,
@@ -85,14 +85,17 @@ test('a report that someone else has confirmed keeps warning, without its text',
   });
 });
 
-test('an unconfirmed report comes back unconfirmed', async () => {
-  const { checkId } = await aReport({ trustScore: 10 });
-  await ban((await outvote(checkId))[0]);
-  expect(await checkOf(checkId)).toMatchObject({
-    status: 'pending',
-    flagReason: 'lowTrust',
-  });
-});
+test.each([
+  [{ trustScore: 10 }, 'pending', 'lowTrust'],
+  [{ createdAt: MORNING }, 'active', 'newAccount'],
+])(
+  'a report by %j comes back %s, and still in the queue',
+  async (profile, status, flagReason) => {
+    const { checkId } = await aReport(profile);
+    await ban((await outvote(checkId))[0]);
+    expect(await checkOf(checkId)).toMatchObject({ status, flagReason });
+  },
+);
 
 test.each([
   ['has run out', 'expired', () => wait(3 * HOUR_MS)],

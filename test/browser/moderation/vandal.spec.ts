@@ -31,8 +31,9 @@ test('a vandal is found among the voters and undone, and appeals', async ({
     await act(voter, 'vote', { checkId, kind: 'gone' });
   }
   const moderator = await openPhone(await aModerator());
-  await openModeration(moderator, 'Queue');
-  await expect(moderator.text(/^Queue 1$/)).toBeVisible();
+  await moderator.openTab('Settings');
+  await moderator.tap('Moderation 1 in the queue · 0 new in the inbox');
+  await expect(moderator.text(/^Queue1$/)).toBeVisible();
   await expect(moderator.text('Grey van')).toBeVisible();
   await moderator.tap(/^Voters/);
   await expect(button(moderator, /^Test vandal Gone/)).toBeVisible();
@@ -60,7 +61,7 @@ test('a vandal is found among the voters and undone, and appeals', async ({
 
   await moderator.tap('Back');
   await moderator.openTab('Inbox');
-  await expect(moderator.text(/^Inbox 1$/)).toBeVisible();
+  await expect(moderator.text(/^Inbox1$/)).toBeVisible();
   await expect(moderator.page.getByRole('article')).toHaveText([
     /^Appeal.*It really was gone/,
   ]);
@@ -96,7 +97,7 @@ test('a complaint about added text leads to the check and to its author', async 
   await confirm(moderator, 'Reset name');
   await expect(driver.text(/^Added by Spotter/)).toBeVisible();
   await moderator.tap('Back');
-  await moderator.tap('Check');
+  await moderator.tap('Check detail');
   await moderator.tap('Remove text');
   await confirm(moderator, 'Remove text');
   await expect(driver.text('Something rude')).toHaveCount(0);

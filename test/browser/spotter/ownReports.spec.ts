@@ -4,6 +4,8 @@ import {
   aSpotter,
   button,
   exhaustAttempts,
+  field,
+  openDetail,
   storedChecks,
   submitReport,
 } from '../support/spotter';

@@ -10,11 +10,11 @@ import { GroupHeading } from '../../../components/common/RowGroup';
 import { useStoreValue } from '../../../hooks/useStore';
 import {
   selectOwnActions,
-  selectOwnReceipts,
   selectUserId,
 } from '../../../store/selectors/outboxSelectors';
 import { useOwnReportsQuery } from '../../../store/slices/ownReportsData';
 import { selectIsOnline } from '../../../store/slices/phoneSlice';
+import { selectProfile } from '../../../store/slices/sessionSlice';
 import { PastReportCard } from './PastReportCard';
 import { QueuedCards } from './QueuedCard';
 
@@ -26,12 +26,8 @@ function History({ hasQueued }: { hasQueued: boolean }) {
   const [count, setCount] = useState(FIRST_COUNT);
   const userId = useStoreValue(selectUserId);
   const isOnline = useStoreValue(selectIsOnline);
-  const lastSentId = useStoreValue(
-    state =>
-      selectOwnReceipts(state)
-        .filter(({ kind }) => kind === 'report')
-        .pop()?.id,
-  );
+  // It comes by the same stream as the history, so a fetch after it is current.
+  const reportCount = useStoreValue(state => selectProfile(state)?.reportCount);
   // One more than is shown tells whether there are older ones.
   const {
     data: reports = [],
@@ -40,7 +36,7 @@ function History({ hasQueued }: { hasQueued: boolean }) {
     refetch,
   } = useOwnReportsQuery(
     userId
-      ? { userId, count: count + 1, freshFor: [isOnline, lastSentId] }
+      ? { userId, count: count + 1, freshFor: [isOnline, reportCount] }
       : skipToken,
   );
 
