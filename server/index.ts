@@ -12,5 +12,7 @@ export { discardAction } from './reports/discardAction';
 export { submitReport } from './reports/submitReport';
 export { vote } from './reports/vote';
 export { sendSuggestion } from './suggestions/sendSuggestion';
+export { publishChecks } from './sync/publishChecks';
+export { serverTime } from './sync/serverTime';
 export { expireChecks } from './upkeep/expireChecks';
 export { tidyChecks } from './upkeep/tidyChecks';

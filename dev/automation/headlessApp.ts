@@ -13,20 +13,22 @@ import type { StoreState } from '../../src/store/store.types';
 import type { Credentials } from '../../src/types/accounts.types';
 import { createSimulatedDevice } from '../hardware/simulatedDevice';
 import { openEmulatedFirebase } from '../preview/emulatedFirebase';
-import { openRadioLink } from '../preview/server/radioLink';
+import { openRadioLink, type RadioLink } from '../preview/server/radioLink';
 
 type Options = Parameters<typeof createSimulatedDevice>[0] & {
   user?: Credentials;
   loops?: Loop[];
+  link?: RadioLink;
 };
 
 /** The app without its screens, in Node, against the emulators. */
 export async function startHeadlessApp({
   user,
   loops,
+  link,
   ...conditions
 }: Options) {
-  const link = await openRadioLink();
+  link ??= await openRadioLink();
   const backend = createBackend(
     openEmulatedFirebase(link.addresses, inMemoryPersistence, randomUUID()),
   );
@@ -59,7 +61,7 @@ export async function startHeadlessApp({
 
   function stop() {
     stopRuntime();
-    link.close();
+    link?.close();
   }
 
   return { store, backend, hardware, link, outcomes, until, stop };

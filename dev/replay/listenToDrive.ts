@@ -11,7 +11,7 @@ import { createFixHandler } from '../../src/runtime/tracking/createFixHandler';
 import { watchPosition } from '../../src/runtime/tracking/watchPosition';
 import { createStore } from '../../src/store/createStore';
 import { listen } from '../../src/store/listen';
-import { checksArrived } from '../../src/store/slices/checksSlice';
+import { cacheLoaded } from '../../src/store/slices/checksSlice';
 import { driveStepped } from '../../src/store/slices/driveSlice';
 import { permissionsChanged } from '../../src/store/slices/phoneSlice';
 import { preferencesChanged } from '../../src/store/slices/preferencesSlice';
@@ -88,9 +88,7 @@ export async function listenToDrive(
   store.dispatch(
     preferencesChanged({ ...preferences, disclaimerAccepted: true }),
   );
-  store.dispatch(
-    checksArrived({ ...store.getState().checks, cameras: checks }),
-  );
+  store.dispatch(cacheLoaded({ ...store.getState().checks, cameras: checks }));
   if (roads) {
     store.dispatch(roadsLoaded(roads));
   }

@@ -1,6 +1,5 @@
 import type { Check } from '../../domain/records/check';
 import { withChanges } from '../../domain/sync/cachedChecks';
-import { syncProgressAt } from '../../domain/sync/cursor';
 import { openCheckCache } from '../../src/store/persistence/checkCache';
 import { createMemoryStorage } from '../hardware/memoryStorage';
 
@@ -12,7 +11,8 @@ export async function cacheOf(checks: Check[], syncedAt: number) {
   const disk = new Map<string, string>();
   await openCheckCache(createMemoryStorage(disk)).save({
     ...holding(checks),
-    syncProgress: syncProgressAt(syncedAt),
+    cursor: syncedAt,
+    digestAt: syncedAt,
     syncedAt,
     clockLeadMs: 0,
   });

@@ -1,22 +1,33 @@
-import { hasOpenStatus, isLive } from '../checks/liveness';
+import { hasOpenStatus } from '../checks/liveness';
 import type { Check } from '../records/check';
 import { HOUR_MS } from '../time/durations';
-import type { SyncProgress } from './cursor';
+import { supersedes } from './checkChanges';
 
-/** Apart, so that a vote on a mobile check leaves the catalogue untouched. */
+/** Apart, so that a change to a mobile check leaves the catalogue untouched. */
 export interface CachedChecks {
   mobile: readonly Check[];
   cameras: readonly Check[];
-  /** Kept a while, so that a slow answer cannot reopen one. */
+  /** Kept a while, so that a slow answer or an older pack cannot reopen one. */
   closed: readonly Check[];
 }
 
 export interface SyncedChecks extends CachedChecks {
-  /** Null until the first sync, and when the cache was damaged. */
-  syncProgress: SyncProgress | null;
-  /** When the server last answered, by the phone's clock. */
+  /** Every change stamped up to here is held. Null without a whole cache. */
+  cursor: number | null;
+  /** The server time up to which every confirm's new expiry is held. */
+  digestAt: number | null;
+  /** When the server last answered the delta, by the phone's clock. */
   syncedAt: number | null;
   clockLeadMs: number;
+}
+
+export type OpenGroup = 'mobile' | 'cameras';
+
+/** All open checks of a group, with every change stamped up to `cursor`. */
+export interface Snapshot {
+  group: OpenGroup;
+  checks: readonly Check[];
+  cursor: number;
 }
 
 const CLOSED_KEPT_MS = 3 * HOUR_MS;
@@ -28,18 +39,13 @@ function groupOf(check: Check): keyof CachedChecks {
   return check.type === 'mobile' ? 'mobile' : 'cameras';
 }
 
-const supersedes = (change: Check, held: Check) =>
-  change.updatedAt === held.updatedAt
-    ? JSON.stringify(change) !== JSON.stringify(held)
-    : change.updatedAt > held.updatedAt;
-
 export const newestUpdateOf = (checks: readonly Check[]) =>
   checks.reduce((newest, check) => Math.max(newest, check.updatedAt), 0);
 
-function newsAmong(changes: readonly Check[], held: CachedChecks) {
+function newsAmong(changes: readonly Check[], cached: CachedChecks) {
   const news = new Map(changes.map(change => [change.id, change]));
   for (const group of news.size > 0
-    ? [held.mobile, held.cameras, held.closed]
+    ? [cached.mobile, cached.cameras, cached.closed]
     : []) {
     for (const check of group) {
       const change = news.get(check.id);
@@ -51,35 +57,38 @@ function newsAmong(changes: readonly Check[], held: CachedChecks) {
   return news;
 }
 
-/**
- * Merges by id, and closes what the changes' stamps show to have expired.
- * A group in which nothing changed keeps its identity.
- */
+/** Merges by id. A group in which nothing changed keeps its identity. */
 export function withChanges(
-  held: CachedChecks,
+  cached: CachedChecks,
   changes: readonly Check[],
 ): CachedChecks {
-  const news = newsAmong(changes, held);
+  const news = newsAmong(changes, cached);
   if (news.size === 0) {
-    return held;
-  }
-  const serverTime = newestUpdateOf(changes);
-  for (const check of held.mobile) {
-    if (!news.has(check.id) && !isLive(check, serverTime)) {
-      news.set(check.id, { ...check, status: 'expired' });
-    }
+    return cached;
   }
   const merged = (group: keyof CachedChecks) => {
-    const kept = held[group].filter(check => !news.has(check.id));
+    const kept = cached[group].filter(check => !news.has(check.id));
     const added = [...news.values()].filter(check => groupOf(check) === group);
-    const isSame = kept.length === held[group].length && added.length === 0;
-    return isSame ? held[group] : kept.concat(added);
+    const isSame = kept.length === cached[group].length && added.length === 0;
+    return isSame ? cached[group] : kept.concat(added);
   };
-  const isRecent = ({ updatedAt, expiresAt }: Check) =>
-    Math.max(updatedAt, expiresAt ?? 0) > serverTime - CLOSED_KEPT_MS;
+  const keptSince = newestUpdateOf(changes) - CLOSED_KEPT_MS;
   return {
     mobile: merged('mobile'),
     cameras: merged('cameras'),
-    closed: merged('closed').filter(isRecent),
+    closed: merged('closed').filter(({ updatedAt }) => updatedAt > keptSince),
   };
+}
+
+/** What the snapshot lacks has closed, unless it is newer than the snapshot. */
+export function withSnapshot(
+  cached: CachedChecks,
+  { group, checks, cursor }: Snapshot,
+): CachedChecks {
+  const openIds = new Set(checks.map(check => check.id));
+  const kept = cached[group].filter(
+    ({ id, updatedAt }) => openIds.has(id) || updatedAt > cursor,
+  );
+  const isSame = kept.length === cached[group].length;
+  return withChanges(isSame ? cached : { ...cached, [group]: kept }, checks);
 }

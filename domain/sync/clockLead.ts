@@ -1,24 +1,13 @@
-import { MINUTE_MS } from '../time/durations';
-
-/** More than a late commit and a slow answer take together. */
-const SLACK_MS = MINUTE_MS;
-
-interface News {
-  /** The server's stamp on a change that the answer before did not have. */
-  stamp: number;
-  /** When the two answers came, by the phone's clock. */
-  unheardAt: number;
-  heardAt: number;
+interface TimeAnswer {
+  serverTime: number;
+  /** By the phone's clock. */
+  askedAt: number;
+  answeredAt: number;
 }
 
 /**
- * How far the phone's clock is ahead of the server's, which would expire checks
- * early. The change was made between the two answers, and that bounds the lead.
+ * How far the phone's clock is at least ahead of the server's, or behind it if
+ * negative. However slow the answer, a clock that is right gets no correction.
  */
-export function clockLeadAfter(
-  leadMs: number,
-  { stamp, unheardAt, heardAt }: News,
-): number {
-  const atLeastMs = unheardAt - stamp - SLACK_MS;
-  return Math.max(0, Math.min(Math.max(leadMs, atLeastMs), heardAt - stamp));
-}
+export const clockLeadOf = ({ serverTime, askedAt, answeredAt }: TimeAnswer) =>
+  Math.min(Math.max(0, askedAt - serverTime), answeredAt - serverTime);

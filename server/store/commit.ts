@@ -4,6 +4,9 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
 } from 'firebase-admin/firestore';
+import type { Check } from '../../domain/records/check';
+import { isUrgentChange, outdatesDigest } from '../../domain/sync/checkChanges';
+import { correctDigest } from './checkPacks';
 import { toDocument } from './documents';
 import { db } from './firebase';
 
@@ -21,16 +24,24 @@ export class WriteConflict extends Error {}
 export class Writes {
   private readonly batch = db.batch();
   private isEmpty = true;
+  private isDigestOutdated = false;
 
   create<Shape>(ref: DocumentReference<Shape>, record: Shape): void {
     this.batch.create(ref, record);
     this.isEmpty = false;
   }
 
-  /** Also moves `updatedAt`, where the document has one. */
+  /** On a check, also moves `updatedAt` if every phone must hear of the change. */
   update<Shape>(read: DocumentSnapshot<Shape>, changes: Partial<Shape>): void {
-    const updatedAt: unknown = read.get('updatedAt');
-    this.updateUnnoticed(read, updatedAt ? { ...changes, updatedAt } : changes);
+    if (read.ref.parent.id === 'checks') {
+      const before = read.data() as Check;
+      const after = { ...before, ...changes };
+      this.isDigestOutdated ||= outdatesDigest(before, after);
+      if (isUrgentChange(before, after, Date.now())) {
+        changes = { ...changes, updatedAt: Date.now() };
+      }
+    }
+    this.updateUnnoticed(read, changes);
   }
 
   /** For a change that no phone needs to fetch. */
@@ -67,6 +78,9 @@ export class Writes {
         ? new WriteConflict(error.message)
         : error;
     });
+    if (this.isDigestOutdated) {
+      await correctDigest();
+    }
   }
 }
 

@@ -1,5 +1,6 @@
 import {
   collection,
+  doc,
   documentId,
   getDocsFromServer,
   limit,
@@ -7,12 +8,13 @@ import {
   orderBy,
   query,
   startAfter,
-  type Timestamp,
   where,
   type Firestore,
   type Query,
   type QueryDocumentSnapshot,
+  type Timestamp,
 } from 'firebase/firestore';
+import { assemblePack } from '../../domain/packs/pack';
 import {
   CAMERA_TYPES,
   checkSchema,
@@ -20,17 +22,16 @@ import {
   OPEN_STATUSES,
   type Check,
 } from '../../domain/records/check';
+import { decodeCheckPack } from '../../domain/sync/checkPack';
 import type { CheckFeed } from '../types/backend.types';
+import { together } from '../utils/disposables';
+import { startDeadline, withDeadline } from './deadline';
 import { decodeAll } from './decoding';
 import { exactTimestamp } from './exactTimestamp';
+import { createPackSource } from './packSource';
 
-const PAGE_SIZE = 1000;
+const PAGE_SIZE = 250;
 const IDS_PER_QUERY = 30;
-
-const IN_GROUP = {
-  mobile: where('type', '==', 'mobile'),
-  cameras: where('type', 'in', CAMERA_TYPES),
-};
 
 /** A phone expires checks by itself, so hearing of that is not worth a read. */
 const NOT_EXPIRED = where(
@@ -39,11 +40,14 @@ const NOT_EXPIRED = where(
   checkStatusField.exclude(['expired']).options,
 );
 
+const readPage = async (rest: Query, size: number) =>
+  (await withDeadline(getDocsFromServer(query(rest, limit(size))))).docs;
+
 /** Pages from a snapshot, so by the query's order and then by id. */
 async function readAll(rest: Query): Promise<Check[]> {
   const checks: Check[] = [];
   for (;;) {
-    const { docs } = await getDocsFromServer(query(rest, limit(PAGE_SIZE)));
+    const docs = await readPage(rest, PAGE_SIZE);
     checks.push(...decodeAll(checkSchema, docs));
     if (docs.length < PAGE_SIZE) {
       return checks;
@@ -54,49 +58,91 @@ async function readAll(rest: Query): Promise<Check[]> {
 
 export function createCheckFeed(db: Firestore): CheckFeed {
   const checks = collection(db, 'checks');
+  const packs = createPackSource(db);
   const updatedAfter = (ms: number, order: 'asc' | 'desc' = 'asc') =>
     query(
       checks,
       where('updatedAt', '>', exactTimestamp(ms)),
       orderBy('updatedAt', order),
     );
+  const delta = (ms: number) => query(updatedAfter(ms), NOT_EXPIRED);
 
   return {
+    async pack(group) {
+      const manifest = await packs.manifest(group);
+      if (!manifest) {
+        return null;
+      }
+      const bytes = await assemblePack(manifest, id => packs.part(group, id));
+      try {
+        const packed = decodeAll(checkSchema, decodeCheckPack(bytes));
+        return { checks: packed, readAt: manifest.publishedAt };
+      } catch (error) {
+        console.warn(`The ${group} pack is unreadable`, error);
+        return null;
+      }
+    },
+
     async newestUpdate() {
-      const { docs } = await getDocsFromServer(
-        query(updatedAfter(0, 'desc'), limit(1)),
-      );
-      const stamp: Timestamp | undefined = docs[0]?.get('updatedAt');
+      const [newest] = await readPage(updatedAfter(0, 'desc'), 1);
+      const stamp: Timestamp | undefined = newest?.get('updatedAt');
       return stamp?.toMillis() ?? 0;
     },
 
-    open: group =>
+    openMobile: () =>
       readAll(
-        query(checks, IN_GROUP[group], where('status', 'in', OPEN_STATUSES)),
+        query(
+          checks,
+          where('type', '==', 'mobile'),
+          where('status', 'in', OPEN_STATUSES),
+        ),
       ),
 
-    changedAfter: (ms, group) =>
-      readAll(query(updatedAfter(ms), group ? IN_GROUP[group] : NOT_EXPIRED)),
+    async camerasChanged({ after, until, tooMany }) {
+      const changed = query(
+        updatedAfter(after),
+        where('updatedAt', '<=', exactTimestamp(until)),
+        where('type', 'in', CAMERA_TYPES),
+      );
+      if (tooMany === undefined) {
+        return readAll(changed);
+      }
+      const docs = await readPage(changed, tooMany);
+      return docs.length < tooMany ? decodeAll(checkSchema, docs) : null;
+    },
+
+    changedAfter: ms => readAll(delta(ms)),
 
     observeAfter(ms, onChanges, onLost) {
+      const endDeadline = startDeadline(onLost);
       // A snapshot from the cache may be partial: hold it until the server confirms.
       const unconfirmed: QueryDocumentSnapshot[] = [];
-      return onSnapshot(
-        query(updatedAfter(ms), NOT_EXPIRED),
+      const stop = onSnapshot(
+        delta(ms),
         { includeMetadataChanges: true },
         snapshot => {
-          for (const { type, doc } of snapshot.docChanges()) {
-            if (type !== 'removed') {
-              unconfirmed.push(doc);
+          for (const change of snapshot.docChanges()) {
+            if (change.type !== 'removed') {
+              unconfirmed.push(change.doc);
             }
           }
           if (!snapshot.metadata.fromCache) {
+            endDeadline();
             onChanges(decodeAll(checkSchema, unconfirmed.splice(0)));
           }
         },
         onLost,
       );
+      return together(stop, endDeadline);
     },
+
+    observeOne: (id, onChange) =>
+      onSnapshot(
+        doc(checks, id),
+        read =>
+          decodeAll(checkSchema, read.exists() ? [read] : []).forEach(onChange),
+        error => console.warn('A check is no longer followed', error.code),
+      ),
 
     async byIds(ids) {
       const reads: Promise<Check[]>[] = [];

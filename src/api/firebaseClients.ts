@@ -1,6 +1,10 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+} from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '../../domain/contracts/callables';
 
@@ -12,7 +16,13 @@ export function openFirebase(
   const app = initializeApp(options, appName);
   return {
     auth: initializeAuth(app, { persistence }),
-    db: getFirestore(app),
+    // The app has its own cache. The SDK would fetch, one by one, each document
+    // that it remembers and that a later answer no longer holds.
+    db: initializeFirestore(app, {
+      localCache: memoryLocalCache({
+        garbageCollector: memoryEagerGarbageCollector(),
+      }),
+    }),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

@@ -16,7 +16,7 @@ import { follow } from './subscriptions';
 const CLOCK_TICK_MS = 10 * SECOND_MS;
 
 /** Mirrors the phone's connection, visibility, permissions, language and voice. */
-export const phoneLoop: Loop = (store, { device, backend }) => {
+export const phoneLoop: Loop = (store, { device }) => {
   const tick = () => store.dispatch(clockTicked(Date.now()));
 
   function applyLanguage() {
@@ -35,7 +35,6 @@ export const phoneLoop: Loop = (store, { device, backend }) => {
   return together(
     device.observeOnline(online => {
       if (online !== store.getState().phone.online) {
-        void backend.setOnline(online);
         store.dispatch(connectionChanged(online));
       }
     }),

@@ -6,23 +6,33 @@ import type {
 import type { PackManifest, PackName } from '../../domain/packs/pack';
 import type { Check } from '../../domain/records/check';
 import type { ReportEntry } from '../../domain/records/reportEntry';
+import type { OpenGroup } from '../../domain/sync/cachedChecks';
 import type { Accounts } from './accounts.types';
 import type { Unsubscribe } from './device.types';
 import type { ModerationReads } from './moderation.types';
 
 /** Every method answers from the server or fails; none answers from a cache. */
 export interface CheckFeed {
+  /** A group's open checks as last published; null without a readable pack. */
+  pack(group: OpenGroup): Promise<{ checks: Check[]; readAt: number } | null>;
   /** The latest `updatedAt` of all; 0 when there are no checks. */
   newestUpdate(): Promise<number>;
-  open(group: 'mobile' | 'cameras'): Promise<Check[]>;
-  /** In any status, oldest change first. */
-  changedAfter(updatedAt: number, group?: 'cameras'): Promise<Check[]>;
+  openMobile(): Promise<Check[]>;
+  /** By `updatedAt`. Null, after that many reads, when there are `tooMany`. */
+  camerasChanged(span: {
+    after: number;
+    until: number;
+    tooMany?: number;
+  }): Promise<Check[] | null>;
+  /** The delta: every change but an expiry, the oldest first. */
+  changedAfter(updatedAt: number): Promise<Check[]>;
   /** The same, as it happens. After `onLost` it must be started again. */
   observeAfter(
     updatedAt: number,
     onChanges: (checks: Check[]) => void,
-    onLost: () => void,
+    onLost: (error: Error) => void,
   ): Unsubscribe;
+  observeOne(id: string, onChange: (check: Check) => void): Unsubscribe;
   byIds(ids: string[]): Promise<Check[]>;
 }
 
@@ -41,8 +51,8 @@ export interface Backend {
     name: Name,
     input: CallInput<Name>,
   ): Promise<CallAnswer<Name>>;
-  /** Lets connections rest while offline, and resume without their backoff. */
-  setOnline(online: boolean): Promise<void>;
+  /** Closes Firestore's connection, or opens one without backoff. Calls need none. */
+  setOnline(online: boolean): void;
   checks: CheckFeed;
   packs: PackSource;
   accounts: Accounts;

@@ -16,6 +16,7 @@ export async function openRadioLink() {
   const relays: Server[] = [];
   const sockets = new Set<Socket>();
   let isConnected = true;
+  let isStalled = false;
 
   function carry(socket: Socket, port: number) {
     if (!isConnected) {
@@ -23,6 +24,9 @@ export async function openRadioLink() {
       return;
     }
     sockets.add(socket);
+    if (isStalled) {
+      socket.cork();
+    }
     pipeline(
       socket,
       connect({ host: LOOPBACK, port, noDelay: true }),
@@ -61,6 +65,11 @@ export async function openRadioLink() {
   return {
     addresses,
     setConnected,
+    /** Holds back every answer, and tells the phone nothing. */
+    setStalled(stalled: boolean) {
+      isStalled = stalled;
+      sockets.forEach(socket => (stalled ? socket.cork() : socket.uncork()));
+    },
     close() {
       setConnected(false);
       relays.forEach(relay => relay.close());

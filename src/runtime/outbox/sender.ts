@@ -23,9 +23,7 @@ import {
 import type { AppStore } from '../../store/store.types';
 import { readClock } from '../../store/thunks/queueClock';
 import type { Backend } from '../../types/backend.types';
-import type { Unsubscribe } from '../../types/device.types';
 import { deliver } from './deliver';
-import { refreshAfterWrite } from './refreshAfterWrite';
 
 /** A call fails a moment before the phone says that it is offline. */
 const OFFLINE_NOTICE_MS = SECOND_MS;
@@ -46,7 +44,6 @@ export function createSender(store: AppStore, backend: Backend) {
   let isBusy = false;
   let isStopped = false;
   let discardRetry: ReturnType<typeof setTimeout> | undefined;
-  let cancelSync: Unsubscribe | undefined;
 
   /** Nobody is told of an action that was discarded meanwhile. */
   function settle(change: PayloadAction<{ id: string }>, outcome: Outcome) {
@@ -79,18 +76,12 @@ export function createSender(store: AppStore, backend: Backend) {
   }
 
   async function attempt(action: PendingAction) {
-    const beforeWrite = store.getState();
     try {
       const { checkId, event } = await deliver(backend, action, {
         now: dispatch(readClock()),
-        chosenName: beforeWrite.session.chosenName,
+        chosenName: store.getState().session.chosenName,
       });
       settle(actionAccepted({ id: action.id, checkId }), { event });
-      cancelSync?.();
-      cancelSync =
-        isStopped || !checkId
-          ? undefined
-          : refreshAfterWrite(store, checkId, beforeWrite);
     } catch (error) {
       await handleFailure(action, error);
     }
@@ -140,7 +131,6 @@ export function createSender(store: AppStore, backend: Backend) {
   function stop() {
     isStopped = true;
     clearTimeout(discardRetry);
-    cancelSync?.();
   }
 
   return { sendWhatIsDue, stop };

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { listen } from '../../store/listen';
 import { openCheckCache } from '../../store/persistence/checkCache';
-import { checksArrived } from '../../store/slices/checksSlice';
+import { cacheLoaded, deltaReceived } from '../../store/slices/checksSlice';
 import type { AppStore } from '../../store/store.types';
 import type { KeyValueStorage, Unsubscribe } from '../../types/device.types';
 
@@ -15,10 +15,10 @@ export async function connectCache(
     .load()
     .catch(error => console.warn('The cached checks are unreadable', error));
   if (cached) {
-    store.dispatch(checksArrived(cached));
+    store.dispatch(cacheLoaded(cached));
   }
   const saves = new Mutex();
-  return listen(store, checksArrived, () =>
+  return listen(store, deltaReceived, () =>
     saves
       .runExclusive(() => cache.save(store.getState().checks))
       .catch(error => console.warn('The checks were not cached', error)),

@@ -2,7 +2,7 @@ import { openRoadPack } from '../../../domain/roads/openRoadPack';
 import type { RoadNetwork } from '../../../domain/roads/roads.types';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time/durations';
 import { listen } from '../../store/listen';
-import { checksArrived } from '../../store/slices/checksSlice';
+import { deltaReceived } from '../../store/slices/checksSlice';
 import { roadsLoaded } from '../../store/slices/roadsSlice';
 import { startStopwatch } from '../../utils/clock';
 import { together } from '../../utils/disposables';
@@ -47,7 +47,7 @@ export const roadsLoop: Loop = (store, adapters) => {
 
   return together(
     // So the checks come first, and a phone that rests asks nothing.
-    listen(store, checksArrived, () => isDue() && update()),
+    listen(store, deltaReceived, () => isDue() && update()),
     () => clearTimeout(timer),
   );
 };

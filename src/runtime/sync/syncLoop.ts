@@ -1,89 +1,147 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
-import { MINUTE_MS, SECOND_MS } from '../../../domain/time/durations';
-import { checksArrived } from '../../store/slices/checksSlice';
-import { appShown, connectionChanged } from '../../store/slices/phoneSlice';
+import { isDigestDue } from '../../../domain/sync/digest';
+import { OVERDUE_MS, refreshAfterMs } from '../../../domain/sync/refreshTimes';
+import { SECOND_MS } from '../../../domain/time/durations';
+import { listen } from '../../store/listen';
+import { selectSyncMode } from '../../store/selectors/syncSelectors';
 import {
-  asDelta,
-  isRecentlySynced,
-  refreshChecks,
-  storeFetched,
-} from '../../store/thunks/syncThunks';
-import type { Unsubscribe } from '../../types/device.types';
+  deltaReceived,
+  refreshEnded,
+  refreshRequested,
+  refreshStarted,
+} from '../../store/slices/checksSlice';
+import { actionAccepted } from '../../store/slices/outboxSlice';
+import { connectionChanged } from '../../store/slices/phoneSlice';
+import { fetchCheck } from '../../store/thunks/syncThunks';
 import { startStopwatch } from '../../utils/clock';
 import { every, together } from '../../utils/disposables';
 import type { Loop } from '../runtime.types';
-import { afterEachAction } from '../subscriptions';
+import { afterEachAction, follow } from '../subscriptions';
+import { createServerClock } from './serverClock';
+import { openSyncSession, type SyncSession } from './syncSession';
 
-const FOREGROUND_POLL_MS = MINUTE_MS;
-const BACKGROUND_POLL_MS = 5 * MINUTE_MS;
-/** After a failure, the wait is this share of the usual one. */
-const RETRY_SHARE = 1 / 6;
-
-const isReturn = (action: UnknownAction) =>
-  appShown.match(action) || (connectionChanged.match(action) && action.payload);
-
-/** Listens in the foreground, and polls whenever the server has been silent. */
-export const syncLoop: Loop = (store, { backend, device }) => {
+/** Decides when the phone connects, asks, gives up and rests. */
+export const syncLoop: Loop = (store, adapters) => {
+  const { dispatch, getState } = store;
+  const { backend, device } = adapters;
+  const clock = createServerClock(store, adapters);
+  let session: SyncSession | undefined;
+  let isAsking = false;
   let silenceMs = () => Infinity;
-  let stopListening: Unsubscribe | undefined;
-  let isListenerLost = false;
+  let unsettled = 0;
+  let phoneSaysOnline = true;
 
-  function listenIfWanted() {
-    const { phone, checks } = store.getState();
-    const isWanted =
-      phone.online &&
-      phone.foreground &&
-      !isListenerLost &&
-      isRecentlySynced(checks);
-    if (!isWanted || !checks.syncProgress) {
-      stopListening?.();
-      stopListening = undefined;
-      return;
+  function closeSession() {
+    session?.close();
+    session = undefined;
+    isAsking = false;
+  }
+
+  function fail(error: unknown) {
+    console.warn('Checks could not be refreshed', error);
+    closeSession();
+    silenceMs = startStopwatch(device);
+    dispatch(refreshEnded({ hasFailed: true }));
+    if (!phoneSaysOnline) {
+      backend.setOnline(false);
+      dispatch(connectionChanged(false));
     }
-    stopListening ??= backend.checks.observeAfter(
-      checks.syncProgress.cursor,
-      changes => store.dispatch(storeFetched(asDelta(changes))),
-      () => {
-        isListenerLost = true;
-      },
+  }
+
+  function succeed() {
+    isAsking = false;
+    dispatch(refreshEnded({ hasFailed: false }));
+    if (!getState().phone.online) {
+      dispatch(connectionChanged(true));
+    }
+  }
+
+  function connect(): SyncSession {
+    // A new connection gets past one that has stalled, and past the SDK's backoff.
+    if (getState().checks.hasFailed) {
+      backend.setOnline(false);
+    }
+    backend.setOnline(true);
+    return openSyncSession(store, adapters, clock, fail);
+  }
+
+  function refresh() {
+    const asked = (session ??= connect());
+    isAsking = true;
+    silenceMs = startStopwatch(device);
+    dispatch(refreshStarted());
+    void clock.verify();
+    asked.refresh().then(
+      () => asked === session && succeed(),
+      error => asked === session && fail(error),
     );
   }
 
-  function pollIfDue() {
-    const { phone, checks } = store.getState();
-    const usualMs = phone.foreground ? FOREGROUND_POLL_MS : BACKGROUND_POLL_MS;
-    const waitMs = checks.hasFailed ? usualMs * RETRY_SHARE : usualMs;
-    if (phone.online && !checks.isRefreshing && silenceMs() >= waitMs) {
-      restartSilence();
-      isListenerLost = false;
-      void store.dispatch(refreshChecks());
+  function refreshOnRequest() {
+    const { phone, checks } = getState();
+    if (phone.foreground && !checks.isRefreshing) {
+      // A request that is overdue is given up.
+      if (isAsking) {
+        closeSession();
+      }
+      refresh();
     }
   }
 
-  function restartSilence() {
+  function changeMode(mode: ReturnType<typeof selectSyncMode>) {
+    if (mode === 'online') {
+      if (!session) {
+        refresh();
+      }
+      return;
+    }
+    closeSession();
+    backend.setOnline(false);
     silenceMs = startStopwatch(device);
+    dispatch(refreshEnded({ hasFailed: getState().checks.hasFailed }));
   }
 
   function keepCurrent() {
-    listenIfWanted();
-    pollIfDue();
-  }
-
-  function onAction(action: UnknownAction) {
-    if (checksArrived.match(action)) {
-      restartSilence();
-    } else if (isReturn(action)) {
-      silenceMs = () => Infinity;
+    const { phone, checks } = getState();
+    if (isAsking) {
+      // The first sync has a whole catalogue to fetch, and nothing stale to show.
+      const hasCache = checks.syncedAt !== null;
+      if (checks.isRefreshing && hasCache && silenceMs() >= OVERDUE_MS) {
+        dispatch(refreshEnded({ hasFailed: true }));
+      }
+    } else if (selectSyncMode(getState()) !== 'resting') {
+      const dueAfterMs = refreshAfterMs({
+        online: phone.online,
+        foreground: phone.foreground,
+        hasFailed: checks.hasFailed,
+        isBehind:
+          clock.hasJumped() || isDigestDue(checks.digestAt, clock.now()),
+        unsettled,
+      });
+      if (silenceMs() >= dueAfterMs) {
+        refresh();
+      }
     }
-    keepCurrent();
   }
 
-  const stop = together(
-    // Timers can stall with the screen off, but each fix changes the store.
-    afterEachAction(store, onAction),
+  return together(
+    device.observeOnline(online => {
+      phoneSaysOnline = online;
+    }),
+    listen(store, deltaReceived, ({ payload: { changes } }) => {
+      silenceMs = startStopwatch(device);
+      unsettled = changes.length;
+    }),
+    listen(store, refreshRequested, refreshOnRequest),
+    // The delta does not bring one's own vote.
+    listen(
+      store,
+      actionAccepted,
+      ({ payload: { checkId } }) => checkId && dispatch(fetchCheck(checkId)),
+    ),
+    follow(store, selectSyncMode, changeMode),
+    // Timers can stall with the screen off, but each fix is an action.
+    afterEachAction(store, keepCurrent),
     every(SECOND_MS, keepCurrent),
-    () => stopListening?.(),
+    closeSession,
   );
-  keepCurrent();
-  return stop;
 };

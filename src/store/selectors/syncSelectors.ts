@@ -20,3 +20,11 @@ export function selectFirstSyncStatus(state: StoreState) {
     ? 'done'
     : status;
 }
+
+/** A phone that is out of sight and not on a drive rests: it reads nothing. */
+export function selectSyncMode({ phone, drive }: StoreState) {
+  if (!phone.foreground && drive.status.phase !== 'driving') {
+    return 'resting';
+  }
+  return phone.online ? 'online' : 'offline';
+}

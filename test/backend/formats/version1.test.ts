@@ -80,7 +80,7 @@ describe("the phone's storage at format version 1", () => {
       checks: {
         mobile: JSON.parse(phone['checks:mobile:0']),
         cameras: JSON.parse(phone['checks:cameras:0']),
-        syncProgress: { cursor: JSON.parse(phone['checks:index']).cursor },
+        cursor: JSON.parse(phone['checks:index']).cursor,
       },
     });
     expect([...disk.keys()]).toEqual(Object.keys(phone));
@@ -136,16 +136,11 @@ describe('Firestore at format version 1, once migrated,', () => {
       user: await signInFor(MODERATOR),
       loops: [sessionLoop],
     });
-    const { checks, moderation, reportHistory } = app.backend;
+    const { moderation, reportHistory } = app.backend;
     const lists = {
-      checks: [
-        ...(await Promise.all(
-          (await checks.changedAfter(0, 'mobile')).map(({ id }) =>
-            moderation.check(id),
-          ),
-        )),
-        ...(await checks.changedAfter(0, 'cameras')),
-      ],
+      checks: await Promise.all(
+        recordsIn('checks').map(({ id }) => moderation.check(id)),
+      ),
       users: (await moderation.users('newest', null)).entries,
       suggestions: (await moderation.suggestions({}, null)).entries,
       auditEvents: (await moderation.auditEvents(null)).entries,

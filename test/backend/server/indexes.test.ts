@@ -3,6 +3,7 @@ import declared from '../../../firestore.indexes.json';
 import { expireChecks, tidyChecks } from '../../../server';
 import { goneVotesOn } from '../../../server/checks/checkQueries';
 import { migrate } from '../../../server/migrations/migrate';
+import { publishCheckPacks } from '../../../server/store/checkPacks';
 import { db } from '../../../server/store/firebase';
 import { createCheckFeed } from '../../../src/api/checkFeed';
 import { createModerationReads } from '../../../src/api/moderationReads';
@@ -50,13 +51,17 @@ const QUERIES = {
     const { reporter } = await aReport({}, { actionId: 'one' });
     await call(reporter, 'discardAction', { actionId: 'one' });
   },
+  'server/store/checkPacks.ts': publishCheckPacks,
   'server/upkeep/expireChecks.ts': () => expireChecks.run({}),
   'server/upkeep/tidyChecks.ts': () => tidyChecks.run({}),
   'src/api/checkFeed.ts': firestore =>
     callAll(createCheckFeed(firestore), {
       newestUpdate: [[]],
-      open: [['mobile'], ['cameras']],
-      changedAfter: [[0], [0, 'mobile'], [0, 'cameras']],
+      pack: [['mobile']],
+      openMobile: [[]],
+      camerasChanged: [[{ after: 0, until: 1 }]],
+      changedAfter: [[0]],
+      observeOne: [],
       observeAfter: [[0, () => {}, () => {}]],
       byIds: [[['one', 'two']]],
     }),

@@ -4,6 +4,7 @@ import { pass, showOverview } from './overviewTabs';
 import { madeUpChecks } from '../../../dev/seed/madeUpChecks';
 import { pointAt } from '../../../domain/geo/sphere';
 import { PlaceMap } from '../../../src/components/maps/PlaceMap';
+import { syncLoop } from '../../../src/runtime/sync/syncLoop';
 import { headlineOf } from '../../../src/utils/checkWording';
 import { aMobileCheck, MORNING, ON_THE_A2 } from '../../support/checks';
 
@@ -118,7 +119,8 @@ describe('the List', () => {
 
   test('asks the server when pulled, and keeps its rows when that fails', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-    await showOverview('List', { checks });
+    await showOverview('List', { checks, loops: [syncLoop] });
+    expect(screen.queryByText(/^No answer from the server/)).toBeNull();
     await act(async () =>
       screen.UNSAFE_getByType(RefreshControl).props.onRefresh(),
     );

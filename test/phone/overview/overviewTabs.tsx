@@ -14,7 +14,7 @@ import { CheckListScreen } from '../../../src/screens/main/list/CheckListScreen'
 import { CheckMapScreen } from '../../../src/screens/main/map/CheckMapScreen';
 import { createStore } from '../../../src/store/createStore';
 import { preferencesChanged } from '../../../src/store/slices/preferencesSlice';
-import { asDelta, storeFetched } from '../../../src/store/thunks/syncThunks';
+import { deltaReceived } from '../../../src/store/slices/checksSlice';
 import { MORNING } from '../../support/checks';
 
 jest.mock('react-native-maps', () => require('../../fakes/maps'));
@@ -31,16 +31,38 @@ afterEach(() => jest.clearAllTimers());
 export const pass = (seconds: number) =>
   act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 
-/** The List and the Map on the real store without a server, with `tab` in view. */
+/** Answers the first sync, and nothing after it. */
+const fadingServer = checks => ({
+  setOnline() {},
+  call: async () => ({ now: Date.now() }),
+  checks: {
+    pack: async () => ({ checks, readAt: Date.now() }),
+    camerasChanged: async () => [],
+    observeAfter(_cursor, hear) {
+      hear([]);
+      return jest.fn();
+    },
+    observeOne: () => jest.fn(),
+    changedAfter: () => Promise.reject(new Error('unavailable')),
+  },
+});
+
+/** The List and the Map on the real store, with `tab` in view. */
 export async function showOverview(
   tab: 'List' | 'Map',
-  { checks, preferences = {} },
+  { checks, preferences = {}, loops = [] },
 ) {
   const phone = createSimulatedDevice();
-  const adapters = { device: phone.device, backend: {} as any };
+  const adapters = {
+    device: phone.device,
+    backend: fadingServer(checks),
+  };
   const store = createStore(adapters);
-  const deliver = changes => store.dispatch(storeFetched(asDelta(changes)));
-  [phoneLoop, trackingLoop, alertsLoop].forEach(loop => loop(store, adapters));
+  const deliver = changes =>
+    store.dispatch(deltaReceived({ changes, cursor: 0, syncedAt: Date.now() }));
+  [phoneLoop, trackingLoop, alertsLoop, ...loops].forEach(loop =>
+    loop(store, adapters),
+  );
   store.dispatch(
     preferencesChanged({ disclaimerAccepted: true, ...preferences }),
   );

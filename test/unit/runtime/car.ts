@@ -11,7 +11,7 @@ import { createStore } from '../../../src/store/createStore';
 import { preferencesChanged } from '../../../src/store/slices/preferencesSlice';
 import { accountChanged } from '../../../src/store/slices/sessionSlice';
 import type { StoreState } from '../../../src/store/store.types';
-import { asDelta, storeFetched } from '../../../src/store/thunks/syncThunks';
+import { deltaReceived } from '../../../src/store/slices/checksSlice';
 import { MORNING } from '../../support/checks';
 import { north } from '../../support/road';
 
@@ -58,7 +58,7 @@ export async function startCar({
   await wait(0.01);
   const quit = await starting;
   const deliver = (changes: Check[]) =>
-    store.dispatch(storeFetched(asDelta(changes)));
+    store.dispatch(deltaReceived({ changes, cursor: 0, syncedAt: Date.now() }));
   if (checks) {
     deliver(checks);
   }

@@ -1,8 +1,13 @@
 import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
 import { withChanges } from '../../../domain/sync/cachedChecks';
-import { syncProgressAt } from '../../../domain/sync/cursor';
 import { openCheckCache } from '../../../src/store/persistence/checkCache';
+import version1 from '../../formats/1/phone.json';
 import { aCamera, aMobileCheck, MORNING } from '../../support/checks';
+
+const inOrder = state => ({
+  ...state,
+  cameras: [...state.cameras].sort((a, b) => (a.id < b.id ? -1 : 1)),
+});
 
 async function savedCache(count: number, fields = {}) {
   const camera = aCamera(fields);
@@ -12,8 +17,9 @@ async function savedCache(count: number, fields = {}) {
       id: `camera-${index}`,
     })),
     mobile: [aMobileCheck()],
-    closed: [],
-    syncProgress: syncProgressAt(MORNING),
+    closed: [aMobileCheck({ id: 'gone', status: 'withdrawn' })],
+    cursor: MORNING,
+    digestAt: MORNING,
     syncedAt: MORNING,
     clockLeadMs: 5000,
   };
@@ -34,22 +40,52 @@ test('30,000 of the longest checks come back whole, in values that Android can r
   expect(
     Math.max(...[...disk.values()].map(text => new Blob([text]).size)),
   ).toBeLessThan(1_000_000);
-  expect(await cache.load()).toEqual(state);
+  expect(inOrder(await cache.load())).toEqual(inOrder(state));
 });
 
-test('a vote on a mobile check leaves the catalogue on disk alone', async () => {
+test('one change among 100 mobile checks rewrites one small part', async () => {
   const { storage, cache } = await savedCache(1200);
-  const loaded = await cache.load();
+  const mobile = Array.from({ length: 100 }, (_, index) =>
+    aMobileCheck({ id: `report-${index}` }),
+  );
+  const before = { ...(await cache.load()), mobile };
+  await cache.save(before);
   const writes = jest.spyOn(storage, 'setMany');
 
   await cache.save({
-    ...loaded,
-    ...withChanges(loaded, [aMobileCheck({ confirmCount: 1 })]),
+    ...before,
+    ...withChanges(before, [{ ...mobile[0], confirmCount: 1 }]),
   });
 
-  expect(writes.mock.calls.map(([entries]) => Object.keys(entries))).toEqual([
-    ['checks:mobile:0', 'checks:index'],
+  const [[entries]] = writes.mock.calls;
+  expect(Object.keys(entries)).toEqual([
+    expect.stringContaining('checks:mobile:'),
+    'checks:index',
   ]);
+  expect(Object.values(entries).join('').length).toBeLessThan(10_000);
+});
+
+test("version 1's cache gets the fields of today, and leaves nothing behind", async () => {
+  const disk = new Map(
+    Object.entries(version1).filter(([key]) => key.startsWith('checks:')),
+  );
+  const storage = createMemoryStorage(disk);
+  const cache = openCheckCache(storage);
+  const loaded = await cache.load();
+  expect(loaded).toMatchObject({
+    cameras: JSON.parse(version1['checks:cameras:0']).map(aCamera),
+    cursor: JSON.parse(version1['checks:index']).cursor,
+    digestAt: null,
+  });
+
+  await cache.save(loaded);
+
+  const { parts } = JSON.parse(disk.get('checks:index'));
+  const reloaded = await openCheckCache(storage).load();
+  expect(disk.size).toBe(parts.length + 1);
+  for (const group of ['mobile', 'cameras']) {
+    expect(new Set(reloaded[group])).toEqual(new Set(loaded[group]));
+  }
 });
 
 test('what a failed save missed goes with the next', async () => {
@@ -61,7 +97,9 @@ test('what a failed save missed goes with the next', async () => {
   await expect(cache.save(changed)).rejects.toThrow('Disk full');
   await cache.save(changed);
 
-  expect(await openCheckCache(storage).load()).toEqual(changed);
+  expect(inOrder(await openCheckCache(storage).load())).toEqual(
+    inOrder(changed),
+  );
 });
 
 test.each([
@@ -72,14 +110,12 @@ test.each([
   'a part that is %s costs the cursor, but not the other parts',
   async (_, damage) => {
     const { disk, cache } = await savedCache(1200);
-    disk.set('checks:cameras:1', damage(disk.get('checks:cameras:1')));
+    const text = disk.get('checks:cameras:1');
+    disk.set('checks:cameras:1', damage(text));
 
-    const { syncProgress, cameras, mobile } = await cache.load();
+    const { cursor, digestAt, cameras, mobile } = await cache.load();
 
-    expect([syncProgress, cameras.length, mobile.length]).toEqual([
-      null,
-      700,
-      1,
-    ]);
+    expect([cursor, digestAt, mobile.length]).toEqual([null, null, 1]);
+    expect(cameras).toHaveLength(1200 - JSON.parse(text).length);
   },
 );

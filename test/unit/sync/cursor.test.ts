@@ -1,10 +1,6 @@
 import fc from 'fast-check';
-import {
-  advance,
-  COMMIT_DELAY_MS,
-  syncProgressAt,
-  serverTimeAtLeast,
-} from '../../../domain/sync/cursor';
+import { clockLeadOf } from '../../../domain/sync/clockLead';
+import { COMMIT_DELAY_MS, cursorAfter } from '../../../domain/sync/cursor';
 
 const EPOCH = 1_800_000_000_000;
 const seconds = (max: number) => fc.nat(max).map(count => count * 1000);
@@ -16,53 +12,27 @@ const writes = fc.array(
   }),
   { maxLength: 40, size: 'max' },
 );
-const polls = fc.array(
-  fc.record({ idleMs: seconds(15), asleepMs: seconds(5), tookMs: seconds(12) }),
-  {
-    maxLength: 15,
-    size: 'max',
-  },
+const pauses = fc.array(
+  fc.record({ awakeMs: seconds(15), asleepMs: seconds(5) }),
+  { maxLength: 25, size: 'max' },
 );
 
 test('the cursor never passes a write that was not seen', () => {
   fc.assert(
-    fc.property(writes, polls, (written, asked) => {
-      const seen = new Set();
-      let progress = syncProgressAt(0);
+    fc.property(writes, pauses, (written, waits) => {
+      let newest = { stamp: 0, heardAtMs: 0 };
       let [serverMs, uptimeMs] = [EPOCH, 0];
-      for (const { idleMs, asleepMs, tookMs } of asked) {
-        serverMs += idleMs + asleepMs;
-        uptimeMs += idleMs;
-        const askedAtLeast = serverTimeAtLeast(progress, uptimeMs);
-        const pageAfter = stamp =>
-          written.filter(
-            write =>
-              write.stamp > stamp && write.stamp + write.delayMs <= serverMs,
-          );
-
-        // The second page is read later, and only looks past the first.
-        const first = pageAfter(progress.cursor);
-        serverMs += tookMs;
-        uptimeMs += tookMs;
-        const answer = [
-          ...first,
-          ...pageAfter(
-            Math.max(progress.cursor, ...first.map(write => write.stamp)),
-          ),
-        ];
-
-        answer.forEach(write => seen.add(write));
-        const newest = Math.max(0, ...answer.map(write => write.stamp));
-        progress = advance(progress, {
-          newest,
-          uptimeMs,
-          elapsedMs: tookMs,
-          askedAtLeast,
-        });
+      for (const { awakeMs, asleepMs } of waits) {
+        serverMs += awakeMs + asleepMs;
+        uptimeMs += awakeMs;
+        const isSeen = write => write.stamp + write.delayMs <= serverMs;
+        const stamp = Math.max(...written.filter(isSeen).map(w => w.stamp));
+        if (stamp > newest.stamp) {
+          newest = { stamp, heardAtMs: uptimeMs };
+        }
+        const cursor = cursorAfter(newest, uptimeMs);
         expect(
-          written.filter(
-            write => write.stamp <= progress.cursor && !seen.has(write),
-          ),
+          written.filter(write => write.stamp <= cursor && !isSeen(write)),
         ).toEqual([]);
       }
     }),
@@ -71,18 +41,23 @@ test('the cursor never passes a write that was not seen', () => {
 });
 
 test('once nothing can be committing, the newest write is not read again', () => {
-  const heard = advance(syncProgressAt(0), {
-    newest: EPOCH,
-    uptimeMs: 0,
-    elapsedMs: 0,
-    askedAtLeast: 0,
-  });
-  expect(heard.cursor).toBe(EPOCH - COMMIT_DELAY_MS);
+  const newest = { stamp: EPOCH, heardAtMs: 0 };
+  expect(cursorAfter(newest, 0)).toBe(EPOCH - COMMIT_DELAY_MS);
+  expect(cursorAfter(newest, COMMIT_DELAY_MS)).toBe(EPOCH);
+});
 
-  const uptimeMs = 60_000;
-  const askedAtLeast = serverTimeAtLeast(heard, uptimeMs);
-  const newest = EPOCH + 30_000;
-  expect(
-    advance(heard, { newest, uptimeMs, elapsedMs: 0, askedAtLeast }).cursor,
-  ).toBe(newest);
+test('a clock is corrected to within the round trip, and never too far', () => {
+  const leads = fc.oneof(fc.constant(0), fc.integer());
+  fc.assert(
+    fc.property(leads, seconds(20), seconds(20), (leadMs, upMs, downMs) => {
+      const found = clockLeadOf({
+        serverTime: EPOCH,
+        askedAt: EPOCH + leadMs - upMs,
+        answeredAt: EPOCH + leadMs + downMs,
+      });
+      expect(Math.abs(found - leadMs)).toBeLessThanOrEqual(upMs + downMs);
+      expect(Math.abs(found)).toBeLessThanOrEqual(Math.abs(leadMs));
+    }),
+    { seed: 5 },
+  );
 });

@@ -11,6 +11,7 @@ import { selectCheck } from '../../../store/selectors/checkSelectors';
 import { selectActionsOnCheck } from '../../../store/selectors/outboxSelectors';
 import { selectNow } from '../../../store/selectors/timeSelectors';
 import type { ScreenProps } from '../../../types/routes.types';
+import { LiveCounts } from '../LiveCounts';
 import { OwnReportButtons } from '../report/OwnReportButtons';
 import { QueuedCard } from '../report/QueuedCard';
 import { SyncBanner } from '../SyncBanner';
@@ -63,6 +64,7 @@ export function CheckDetailScreen({
     >
       <Column gap="lg">
         <CheckSummary check={shown} now={now} />
+        <LiveCounts checkId={checkId} />
         <SyncBanner />
         {actions.map(action => (
           <QueuedCard key={action.id} action={action} />

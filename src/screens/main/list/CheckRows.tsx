@@ -1,6 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  RefreshControl,
+  StyleSheet,
+  View,
+  type ViewToken,
+} from 'react-native';
 import { metresToCheck } from '../../../../domain/checks/placement';
 import type { Point } from '../../../../domain/geo/sphere';
 import type { Check } from '../../../../domain/records/check';
@@ -12,6 +18,7 @@ import { useValueInView } from '../../../hooks/useValueInView';
 import { selectNow } from '../../../store/selectors/timeSelectors';
 import { refreshChecks } from '../../../store/thunks/syncThunks';
 import { size, space } from '../../../theme/metrics';
+import { LiveCounts } from '../LiveCounts';
 import { useHeldUnderFinger } from './useHeldUnderFinger';
 
 interface Props {
@@ -28,6 +35,9 @@ const KEEP_PLACE = {
   autoscrollToTopThreshold: space.huge,
 };
 
+/** Rows that are only scrolled past cost no read. */
+const IN_VIEW = { itemVisiblePercentThreshold: 1, minimumViewTime: 500 };
+
 export function CheckRows({ rows, from, header, blank }: Props) {
   const palette = usePalette();
   const dispatch = useStoreDispatch();
@@ -35,6 +45,7 @@ export function CheckRows({ rows, from, header, blank }: Props) {
   const open = useOpenCheck();
   const { shown, handlers } = useHeldUnderFinger(rows);
   const [isPulled, setPulled] = useState(false);
+  const [inView, setInView] = useState<{ viewableItems: ViewToken<Check>[] }>();
   const list = useRef<FlatList<Check>>(null);
   useScrollToTop(list);
 
@@ -59,29 +70,36 @@ export function CheckRows({ rows, from, header, blank }: Props) {
   );
 
   return (
-    <FlatList
-      ref={list}
-      data={shown}
-      renderItem={renderRow}
-      ListHeaderComponent={header}
-      ListEmptyComponent={blank}
-      initialNumToRender={5}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={from ? null : KEEP_PLACE}
-      contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isPulled}
-          onRefresh={refresh}
-          tintColor={palette.primary}
-          colors={[palette.primary]}
-          progressBackgroundColor={palette.card}
-        />
-      }
-      {...handlers}
-    />
+    <>
+      {inView?.viewableItems.map(({ key }) => (
+        <LiveCounts key={key} checkId={key} />
+      ))}
+      <FlatList
+        ref={list}
+        data={shown}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        ListEmptyComponent={blank}
+        initialNumToRender={5}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        viewabilityConfig={IN_VIEW}
+        onViewableItemsChanged={setInView}
+        maintainVisibleContentPosition={from ? null : KEEP_PLACE}
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl
+            refreshing={isPulled}
+            onRefresh={refresh}
+            tintColor={palette.primary}
+            colors={[palette.primary]}
+            progressBackgroundColor={palette.card}
+          />
+        }
+        {...handlers}
+      />
+    </>
   );
 }
 

@@ -1,0 +1,8 @@
+import { DIGEST_EVERY_MINUTES } from '../../domain/sync/digest';
+import { publishCheckPacks } from '../store/checkPacks';
+import { scheduled } from '../upkeep/scheduled';
+
+export const publishChecks = scheduled(
+  `every ${DIGEST_EVERY_MINUTES} minutes`,
+  publishCheckPacks,
+);
