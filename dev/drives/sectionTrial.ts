@@ -118,7 +118,7 @@ export function sectionTrial(seed: number) {
     /** The error of simply adding up the distances from fix to fix. */
     summedErrorKmh: errorOf(kmhOver(everyFix.lengthM)),
     startedOpposite: views.some(
-      ({ section }) => section?.check.id === 'opposite',
+      ({ section }) => section?.isSure && section.check.id === 'opposite',
     ),
   };
 }
