@@ -11,6 +11,7 @@ const OPPOSITE_BEYOND_DEG = 90;
 type Directed = Pick<
   Check,
   | 'roadNumber'
+  | 'street'
   | 'carriageway'
   | 'heading'
   | 'course'
@@ -36,10 +37,12 @@ export const areAligned = (
 ) => (a === null || b === null ? null : angleBetweenDeg(a, b) <= withinDeg);
 
 function byRoad(a: Directed, b: Directed): boolean | null {
-  if (!a.roadNumber || !b.roadNumber) {
+  if (![a, b].every(({ roadNumber, street }) => roadNumber || street)) {
     return null;
   }
-  if (a.roadNumber !== b.roadNumber) {
+  // The street beside a motorway has a name but no number.
+  const known = a.roadNumber && b.roadNumber ? 'roadNumber' : 'street';
+  if (a[known] !== b[known]) {
     return false;
   }
   return a.carriageway && b.carriageway

@@ -73,6 +73,22 @@ test.each([
       { roadNumber: 'N397', hectometre: 3.1, course: 0 },
     ],
   ],
+  [
+    'the A2 and a street beside it',
+    2,
+    [
+      { ...A2, course: 0 },
+      { street: 'Parallelweg', course: 0 },
+    ],
+  ],
+  [
+    'one numbered road under two names',
+    1,
+    [
+      { ...A2, street: 'Ring', course: 0 },
+      { ...A2, street: 'Tunnel', course: 0 },
+    ],
+  ],
 ])('%s make %i', async (_, count, reports) => {
   for (const [index, fields] of reports.entries()) {
     await aReport({}, { direction: '', ...north(50 * index), ...fields });
