@@ -1,5 +1,5 @@
 import { flatMetres } from '../geo/flatMetres';
-import { bearingDeg, type Point } from '../geo/sphere';
+import { angleBetweenDeg, bearingDeg, type Point } from '../geo/sphere';
 import {
   allTowns,
   builtUpRadiusM,
@@ -8,10 +8,8 @@ import {
   type Town,
 } from '../places/towns';
 import { pointOn } from '../roads/links';
-import { pathAhead } from '../roads/pathAhead';
-import { positionOnPath } from '../roads/paths';
 import type { Road, RoadNetwork, RoadPosition } from '../roads/roads.types';
-import { sharesNumbering } from './postAt';
+import { followRoad } from './followRoad';
 
 /**
  * Signs name the first city within `aheadM`. A road leads to a town when it
@@ -24,8 +22,8 @@ const SCALES = {
 type Scale = (typeof SCALES)['other'];
 
 const STEP_M = 1000;
-/** The road is read in legs, since the first city is seldom far. */
-const LEG_M = 10_000;
+/** A road may wind back this far, or this far round, and still lead on. */
+const WINDING = { metres: 500, deg: 120 };
 
 /** A sign may also name "Centrum" or a ring road, which says little in a list. */
 const townOnSign = ({ destination }: Road) =>
@@ -41,23 +39,23 @@ const townOnSign = ({ destination }: Road) =>
 /** A point each kilometre, until the road ends or, as a ring does, turns back. */
 function* wayAhead(roads: RoadNetwork, from: RoadPosition, scale: Scale) {
   const start = pointOn(from);
-  let position = from;
+  let nextM = STEP_M;
   let furthestM = 0;
-  let offRoadM = 0;
-  for (let legM = 0; legM < scale.aheadM; legM += LEG_M) {
-    const leg = pathAhead(roads, position, LEG_M);
-    for (let alongM = STEP_M; alongM <= LEG_M; alongM += STEP_M) {
-      position = positionOnPath(leg, alongM);
-      const point = pointOn(position);
+  for (const { link, enteredM } of followRoad(roads, from, 1, scale.onwardM)) {
+    for (; nextM <= enteredM + link.lengthM; nextM += STEP_M) {
+      const point = pointOn({ link, alongM: nextM - enteredM });
       const awayM = flatMetres(start, point);
-      const { number } = position.link.road;
-      offRoadM = sharesNumbering(number, from.link.road.number)
-        ? 0
-        : offRoadM + STEP_M;
-      if (awayM <= furthestM || offRoadM > scale.onwardM) {
+      const roundDeg = angleBetweenDeg(
+        start.headingDeg,
+        bearingDeg(start, point),
+      );
+      const hasTurnedBack =
+        awayM < furthestM - WINDING.metres ||
+        (roundDeg > WINDING.deg && !from.link.road.isSlipRoad);
+      if (hasTurnedBack || nextM > scale.aheadM) {
         return;
       }
-      furthestM = awayM;
+      furthestM = Math.max(furthestM, awayM);
       yield point;
     }
   }
@@ -108,7 +106,8 @@ function townAhead(
   const end = way[way.length - 1];
   const towardsDeg = end ? bearingDeg(start, end) : start.headingDeg;
   const isInTown = !signpostedTowns().every(isElsewhere);
-  return town ?? (isInTown ? undefined : townsAhead(start, towardsDeg)[0]);
+  const beyond = isInTown ? [] : townsAhead(start, towardsDeg);
+  return town ?? beyond.find(({ population }) => population >= scale.city);
 }
 
 /** Where a numbered road leads: what its sign says, or the next large place. */

@@ -1,15 +1,19 @@
 import { hectometreField } from '../records/fields';
-import { pathAhead, pathBehind } from '../roads/pathAhead';
-import type { Link, RoadNetwork, RoadPosition } from '../roads/roads.types';
+import type { RoadNetwork, RoadPosition } from '../roads/roads.types';
+import { followRoad } from './followRoad';
 
 /** Posts further apart than this say nothing of the road between them. */
-const LONGEST_GAP_M = 5000;
+const LONGEST_GAP_M = 8000;
+/** Nor do two that are both further off than this. */
+const NEAREST_WITHIN_M = 2500;
 /** How far two posts' numbers may disagree with the road between them. */
-const JUMP_M = 250;
+const JUMP_M = 300;
 /** How far the numbering is carried on past the last post. */
-const RUN_OUT_M = 600;
+const RUN_OUT_M = 1000;
 /** This near to a post, its own number is right whichever way they count. */
-const AT_POST_M = 150;
+const AT_POST_M = 200;
+/** A road may share another's number, or have none, for this long. */
+const BREAK_M = 1000;
 /** More than one a side, since a table holds the odd misplaced post. */
 const POSTS_PER_SIDE = 4;
 
@@ -21,32 +25,26 @@ interface NearbyPost {
 
 type Pair = [NearbyPost, NearbyPost];
 
-/** The A9 goes on as the N9, and its numbering with it. */
-export const sharesNumbering = (a: string | null, b: string | null) =>
-  a !== null && b !== null && a.slice(1) === b.slice(1);
-
-/** The nearest posts on `links`, which lead ahead of `from` (1) or back (-1). */
-function postsAlong(from: RoadPosition, links: readonly Link[], sign: 1 | -1) {
-  const into = (link: Link, alongM: number) =>
-    sign === 1 ? alongM : link.lengthM - alongM;
+/** The nearest posts ahead (1) or behind (-1). */
+function postsBeyond(roads: RoadNetwork, from: RoadPosition, sign: 1 | -1) {
   const found: NearbyPost[] = [];
-  let linkStartM = -into(from.link, from.alongM);
-  for (const link of links) {
-    if (sharesNumbering(link.road.number, from.link.road.number)) {
-      for (const { alongM, hectometre } of link.posts) {
-        const metres = linkStartM + into(link, alongM);
-        if (metres >= 0 && metres <= LONGEST_GAP_M) {
-          found.push({ aheadM: sign * metres, hectometre });
-        }
+  for (const step of followRoad(roads, from, sign, BREAK_M)) {
+    const { link, enteredM, isOwnRoad } = step;
+    if (enteredM > LONGEST_GAP_M || found.length >= POSTS_PER_SIDE) {
+      break;
+    }
+    for (const { alongM, hectometre } of isOwnRoad ? link.posts : []) {
+      const metres = enteredM + (sign === 1 ? alongM : link.lengthM - alongM);
+      if (metres >= 0) {
+        found.push({ aheadM: sign * metres, hectometre });
       }
     }
-    linkStartM += link.lengthM;
   }
   return found.sort(nearestFirst).slice(0, POSTS_PER_SIDE);
 }
 
-const nearestFirst = (a: NearbyPost, b: NearbyPost) =>
-  Math.abs(a.aheadM) - Math.abs(b.aheadM);
+const awayM = (post?: NearbyPost) => Math.abs(post?.aheadM ?? Infinity);
+const nearestFirst = (a: NearbyPost, b: NearbyPost) => awayM(a) - awayM(b);
 
 const gapM = ([a, b]: Pair) => Math.abs(b.aheadM - a.aheadM);
 const numberedM = ([a, b]: Pair) =>
@@ -61,12 +59,17 @@ const interpolated = ([a, b]: Pair) =>
   (a.aheadM * (b.hectometre - a.hectometre)) / (b.aheadM - a.aheadM);
 
 /** Those around the position or, past the last post, those that lead up to it. */
-function pairsOf(behind: NearbyPost[], ahead: NearbyPost[]): Pair[] {
-  const around = behind.flatMap(a => ahead.map((b): Pair => [a, b]));
-  const [last, ...earlier] = [...behind, ...ahead];
-  return around.length === 0 && last && Math.abs(last.aheadM) <= RUN_OUT_M
-    ? earlier.reverse().map(post => [last, post])
-    : around.sort((a, b) => gapM(a) - gapM(b));
+function pairsOf(near: NearbyPost[], far: NearbyPost[]): Pair[] {
+  const [nearest, ...others] = near;
+  const around = near
+    .filter(post => awayM(post) <= NEAREST_WITHIN_M)
+    .flatMap(post => far.map((other): Pair => [post, other]))
+    .sort((a, b) => gapM(a) - gapM(b));
+  const isPastLast =
+    awayM(nearest) <= RUN_OUT_M && awayM(far[0]) > NEAREST_WITHIN_M;
+  return nearest && isPastLast
+    ? around.concat(others.reverse().map(post => [nearest, post]))
+    : around;
 }
 
 /** The numbers rise along the right-hand carriageway, and fall along the left. */
@@ -75,16 +78,14 @@ const sideOf = ([a, b]: Pair) =>
 
 /** What a post would read at this position; null where the posts do not tell. */
 export function postAt(roads: RoadNetwork, position: RoadPosition) {
-  const before = pathBehind(roads, position, LONGEST_GAP_M).links;
-  const after = pathAhead(roads, position, LONGEST_GAP_M).links;
-  const behind = postsAlong(position, [...before].reverse(), -1);
-  const ahead = postsAlong(position, after, 1);
-  const pair = pairsOf(behind, ahead).find(agree);
+  const behind = postsBeyond(roads, position, -1);
+  const ahead = postsBeyond(roads, position, 1);
+  const [near, far] =
+    awayM(behind[0]) < awayM(ahead[0]) ? [behind, ahead] : [ahead, behind];
+  const pair = pairsOf(near, far).find(agree);
   const km = pair
     ? interpolated(pair)
-    : [...behind, ...ahead]
-        .sort(nearestFirst)
-        .find(post => Math.abs(post.aheadM) <= AT_POST_M)?.hectometre;
+    : near.find(post => awayM(post) <= AT_POST_M)?.hectometre;
   return {
     hectometre: hectometreField.safeParse(km).data ?? null,
     side: pair ? sideOf(pair) : null,

@@ -7,7 +7,7 @@ import type {
   NearPosition,
   RoadNetwork,
 } from '../roads/roads.types';
-import { sharesNumbering } from './postAt';
+import { sharesNumbering } from './followRoad';
 
 export interface ListedPost extends Point {
   /** Null leaves it to the map. */

@@ -20,7 +20,10 @@ interface Exit {
 const isInJunction = ({ road, lengthM }: Link) =>
   road.isRoundabout || lengthM < JUNCTION_M;
 
-function exitsFrom(from: Link, neighbours: (link: Link) => readonly Link[]) {
+export function exitsFrom(
+  from: Link,
+  neighbours: (link: Link) => readonly Link[],
+) {
   const seen = new Set([from.id]);
   const crossings: Link[][] = [[]];
   const exits: Exit[] = [];

@@ -203,6 +203,23 @@ describe('hectometres', () => {
     ).toBe(4.4);
   });
 
+  test('and the direction follow a road that turns off at a junction', () => {
+    const corner = at(3000, 1000);
+    const turning = motorway({
+      ways: [
+        { number: 'N5', points: [at(5000, 1000), corner, at(5000, 10_000)] },
+        { number: 'N6', points: [corner, at(-20_000, 1000)] },
+      ],
+      posts: [
+        { ...at(4000, 1000), roadNumber: 'N5', hectometre: 1 },
+        { ...at(3200, 1900), roadNumber: 'N5', hectometre: 2.9 },
+      ],
+    });
+    expect(
+      addressAt(turning, { ...at(3400, 1000), course: 270 }),
+    ).toMatchObject({ hectometre: 1.6, direction: 'Nieuwegein' });
+  });
+
   test('are right wherever the posts stand', () => {
     const metres = fc.integer({ min: 0, max: 4000 });
     fc.assert(
