@@ -1,9 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
 import { Tappable } from '../components/common/Tappable';
+import {
+  useIsLandscape,
+  useIsSmallWindow,
+} from '../components/common/windowShape';
 import { themedStyles, usePalette } from '../contexts/PaletteContext';
 import { radius, size, space } from '../theme/metrics';
 import type { TabRoutes } from '../types/routes.types';
@@ -19,7 +23,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
+  const isSmallWindow = useIsSmallWindow();
   const clearance = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
@@ -45,7 +50,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-selected={isActive}
             onPress={open}
-            style={[styles.tab, width > height && styles.lowTab]}
+            style={[
+              styles.tab,
+              isLandscape && styles.lowTab,
+              isSmallWindow && styles.tightTab,
+            ]}
           >
             <Icon name={ICONS[name]} color={colour} />
             <AppText
@@ -81,6 +90,7 @@ const useStyles = themedStyles(palette => ({
     paddingVertical: space.sm,
   },
   lowTab: { flexDirection: 'row', gap: space.sm },
+  tightTab: { gap: 0, paddingVertical: space.xs },
   label: { fontWeight: '600' },
   underline: {
     position: 'absolute',

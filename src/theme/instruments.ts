@@ -1,7 +1,3 @@
-import { palettes } from './palettes';
-
-const { accents, hero, onHero } = palettes.light;
-
 /** Sizes of the figures that are read at arm's length. */
 export const numeralSize = {
   aside: 28,
@@ -13,17 +9,9 @@ export const numeralSize = {
 
 export const signSize = { aside: 36, card: 58, warning: 112 };
 
-/** The same deep colours by day and by night: a pale screen would dazzle. */
+/** On the hero or a warning's ground, which are deep in both themes. */
 export const instrumentPaint = {
-  ground: {
-    cruise: hero,
-    quiet: accents.neutral.ink,
-    mobile: accents.mobile.ink,
-    fixed: accents.fixed.ink,
-    section: accents.section.ink,
-    local: accents.local.ink,
-  },
-  ink: onHero,
+  ink: '#FFFFFF',
   well: 'rgba(0, 0, 0, 0.22)',
   track: 'rgba(255, 255, 255, 0.24)',
   alarm: '#FDE047',

@@ -12,6 +12,14 @@ const light = {
   divider: '#E2E8F0',
   text: '#0F172A',
   caption: '#64748B',
+  /** Under a warning's white text; `quiet` is for other traffic. */
+  grounds: {
+    quiet: '#475569',
+    mobile: '#B91C1C',
+    fixed: '#1D4ED8',
+    section: '#6D28D9',
+    local: '#0F766E',
+  },
   accents: {
     info: { ink: '#1D4ED8', tint: '#DBEAFE' },
     neutral: { ink: '#475569', tint: '#E2E8F0' },
@@ -36,6 +44,15 @@ const dark: Palette = {
   isDark: true,
   primary: '#60A5FA',
   onPrimary: SLATE,
+  // At night, any large field of bright colour dazzles.
+  hero: '#040A1F',
+  grounds: {
+    quiet: '#1E293B',
+    mobile: '#450A0A',
+    fixed: '#11204D',
+    section: '#2A1058',
+    local: '#042F2E',
+  },
   page: SLATE,
   card: '#1E293B',
   divider: '#334155',

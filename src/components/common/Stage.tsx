@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../contexts/PaletteContext';
-import { useIsLandscape } from './useIsLandscape';
+import { useIsLandscape, useIsSmallWindow } from './windowShape';
 import { radius, size, space } from '../../theme/metrics';
 import { Column, layout } from './Layout';
 
@@ -44,6 +44,7 @@ export function Stage({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
+  const isSmall = useIsSmallWindow();
   const backdrop = {
     backgroundColor: ground,
     paddingTop: insets.top,
@@ -56,7 +57,11 @@ export function Stage({
     styles.roundedLeft,
     !isLandscape && styles.roundedRight,
   ];
-  const paddedLead = <View style={[styles.column, styles.lead]}>{lead}</View>;
+  const paddedLead = (
+    <View style={[styles.column, styles.lead, isSmall && styles.smallLead]}>
+      {lead}
+    </View>
+  );
   return (
     <View style={[styles.stage, backdrop]}>
       {isLandscape && (
@@ -71,8 +76,12 @@ export function Stage({
             style={[besideNotch, !isBare && sheet, isLandscape && layout.grow]}
           >
             <Column
-              gap="md"
-              style={[styles.column, isBare ? styles.bare : styles.content]}
+              gap={isSmall ? 'sm' : 'md'}
+              style={[
+                styles.column,
+                isBare ? styles.bare : styles.content,
+                isSmall && (isBare ? styles.smallBare : styles.smallContent),
+              ]}
             >
               {children}
             </Column>
@@ -80,7 +89,12 @@ export function Stage({
         </Scroller>
         <View style={[besideNotch, aboveHomeBar, isBare ? sheet : styles.page]}>
           <View
-            style={[styles.column, styles.footer, isBare && styles.content]}
+            style={[
+              styles.column,
+              styles.footer,
+              isBare && styles.content,
+              isSmall && styles.smallFooter,
+            ]}
           >
             {footer}
           </View>
@@ -111,4 +125,8 @@ const useStyles = themedStyles(palette => ({
     paddingBottom: space.lg,
   },
   footer: { paddingTop: space.md, paddingBottom: space.md },
+  smallLead: { paddingVertical: space.xs },
+  smallContent: { paddingTop: space.md },
+  smallBare: { paddingTop: space.xs, paddingBottom: space.sm },
+  smallFooter: { paddingTop: space.sm, paddingBottom: space.xs },
 }));

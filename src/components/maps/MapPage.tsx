@@ -1,5 +1,5 @@
 import type { ComponentProps, Key } from 'react';
-import { useIsLandscape } from '../common/useIsLandscape';
+import { useIsLandscape } from '../common/windowShape';
 import { radius } from '../../theme/metrics';
 import { Page } from '../common/Page';
 import { PlaceMap } from './PlaceMap';

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StatusBar } from 'react-native';
 import { Stage } from '../../../components/common/Stage';
+import { usePalette } from '../../../contexts/PaletteContext';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
 import {
   selectHasPassingCard,
@@ -9,7 +10,6 @@ import {
   selectPhase,
 } from '../../../store/selectors/driveSelectors';
 import { dashboardFocusChanged } from '../../../store/slices/driveSlice';
-import { instrumentPaint } from '../../../theme/instruments';
 import { ReportButtons } from '../report/ReportButtons';
 import { CruiseCards } from './cruise/CruiseCards';
 import { SpeedHero } from './cruise/SpeedHero';
@@ -31,6 +31,7 @@ const reportButtons = <ReportButtons />;
 
 export function DriveScreen() {
   const isFocused = useIsFocused();
+  const { hero, grounds } = usePalette();
   const phase = useStoreValue(selectPhase);
   const warning = useStoreValue(selectOpenFullWarning);
   const cruise = useStoreValue(selectHasPassingCard) ? 'passed' : phase;
@@ -40,7 +41,7 @@ export function DriveScreen() {
       <Stage
         isAboveTabs
         scene={warning ? 'warning' : cruise}
-        ground={instrumentPaint.ground[warning?.check.type ?? 'cruise']}
+        ground={warning ? grounds[warning.check.type] : hero}
         isBare={warning !== undefined}
         lead={warning ? <Countdown warning={warning} /> : <SpeedHero />}
         footer={reportButtons}

@@ -1,7 +1,8 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
+import { usePalette } from '../../../contexts/PaletteContext';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
 import {
   selectIsMuted,
@@ -10,31 +11,34 @@ import {
 import { switchMute, switchPause } from '../../../store/thunks/driveThunks';
 import { instrumentPaint } from '../../../theme/instruments';
 
-const { ink, well, alarm, onAlarm } = instrumentPaint;
+const { ink, alarm, onAlarm } = instrumentPaint;
 
-const CornerSwitch = ({
+function DriveSwitch({
   isOn,
   style,
   ...button
-}: ComponentProps<typeof IconButton> & { isOn: boolean }) => (
-  <IconButton
-    {...button}
-    color={isOn ? onAlarm : ink}
-    style={[styles.corner, isOn && styles.on, style]}
-  />
-);
+}: ComponentProps<typeof IconButton> & { isOn: boolean }) {
+  const { heroWash } = usePalette();
+  return (
+    <IconButton
+      {...button}
+      color={isOn ? onAlarm : ink}
+      style={[{ backgroundColor: isOn ? alarm : heroWash }, style]}
+    />
+  );
+}
 
-export function MuteButton() {
+export function MuteButton({ style }: Pick<ViewProps, 'style'>) {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const isMuted = useStoreValue(selectIsMuted);
   return (
-    <CornerSwitch
+    <DriveSwitch
       isOn={isMuted}
       icon={isMuted ? 'volume-off' : 'volume-up'}
       label={t(isMuted ? 'drive.switches.unmute' : 'drive.switches.mute')}
       onPress={() => dispatch(switchMute(!isMuted))}
-      style={styles.left}
+      style={style}
     />
   );
 }
@@ -44,19 +48,11 @@ export function PauseButton() {
   const dispatch = useStoreDispatch();
   const isPaused = useStoreValue(selectIsPaused);
   return (
-    <CornerSwitch
+    <DriveSwitch
       isOn={isPaused}
       icon={isPaused ? 'play-arrow' : 'pause'}
       label={t(isPaused ? 'drive.switches.resume' : 'drive.switches.pause')}
       onPress={() => dispatch(switchPause(!isPaused))}
-      style={styles.right}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: 0, backgroundColor: well },
-  on: { backgroundColor: alarm },
-  left: { left: 0 },
-  right: { right: 0 },
-});

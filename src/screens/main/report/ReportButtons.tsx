@@ -6,6 +6,7 @@ import type { Obstacle } from '../../../../domain/outbox/obstacles';
 import { Button } from '../../../components/common/Button';
 import { layout, Row } from '../../../components/common/Layout';
 import { toast } from '../../../components/common/Toasts';
+import { usePalette } from '../../../contexts/PaletteContext';
 import { useStoreDispatch, useStoreValue } from '../../../hooks/useStore';
 import { selectIsAtSpeed } from '../../../store/selectors/driveSelectors';
 import { selectHeldAction } from '../../../store/selectors/outboxSelectors';
@@ -22,6 +23,7 @@ export function ReportButtons() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useStoreDispatch();
+  const { isDark } = usePalette();
   const isSessionKnown = useStoreValue(selectIsSessionKnown);
   const isAtSpeed = useStoreValue(selectIsAtSpeed);
   const held = useStoreValue(selectHeldAction);
@@ -64,6 +66,8 @@ export function ReportButtons() {
               label={t(isAtSpeed ? 'report.here' : 'report.open')}
               icon="add-location-alt"
               accent="mobile"
+              // Filled, it would be the brightest thing in the car.
+              look={isDark ? 'outlined' : 'filled'}
               disabled={!isSessionKnown}
               onPress={isAtSpeed ? reportAtOnce : openForm}
               style={layout.fill}

@@ -10,9 +10,13 @@ import { GaugeLabel } from '../../../../components/instruments/GaugeLabel';
 import { PlaceLine } from '../../../../components/instruments/PlaceLine';
 import { ProgressBar } from '../../../../components/instruments/ProgressBar';
 import { useStoreValue } from '../../../../hooks/useStore';
-import { selectAside } from '../../../../store/selectors/driveSelectors';
+import {
+  selectAside,
+  selectIsMuted,
+} from '../../../../store/selectors/driveSelectors';
 import { instrumentPaint, numeralSize } from '../../../../theme/instruments';
 import { size, space } from '../../../../theme/metrics';
+import { MuteButton } from '../DriveSwitches';
 import { useInstrumentSizes } from '../useInstrumentSizes';
 import { CloseWarningButton } from './CloseWarningButton';
 import { DistanceAhead } from './DistanceAhead';
@@ -27,9 +31,10 @@ export function Countdown({
 }) {
   const { t } = useTranslation();
   const { scale } = useInstrumentSizes();
-  const hasRoomForSymbol = useStoreValue(
-    state => scale > (selectAside(state) ? 1 : 0.85),
-  );
+  const isMuted = useStoreValue(selectIsMuted);
+  const hasAside = useStoreValue(state => Boolean(selectAside(state)));
+  const hasRoomForSymbol = scale > (hasAside ? 1 : 0.85);
+  const hasRoomForPlace = !hasAside || scale > 0.85;
   const [firstM] = useState(Math.max(1, distanceM));
   // A toast from a moment ago would cover the type.
   useEffect(() => {
@@ -49,15 +54,18 @@ export function Countdown({
       >
         {t(`common.type.${check.type}`)}
       </GaugeLabel>
-      <Column style={styles.place}>
-        <PlaceLine check={check} color={ink} large />
-      </Column>
+      {hasRoomForPlace && (
+        <Column style={styles.place}>
+          <PlaceLine check={check} color={ink} large />
+        </Column>
+      )}
       <DistanceAhead
         metres={distanceM}
         size={numeralSize.countdown * scale}
         color={ink}
       />
       <ProgressBar share={distanceM / firstM} color={ink} trackColor={track} />
+      {isMuted && <MuteButton style={styles.mute} />}
       <CloseWarningButton style={styles.close} />
     </Column>
   );
@@ -65,7 +73,8 @@ export function Countdown({
 
 const styles = StyleSheet.create({
   countdown: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  close: { position: 'absolute', top: -space.sm, right: -space.md },
-  besideClose: { marginHorizontal: size.target - space.md },
+  close: { position: 'absolute', top: -space.xs, right: -space.md },
+  mute: { position: 'absolute', top: 0, left: -space.sm },
+  besideClose: { marginHorizontal: size.target - space.sm },
   place: { maxWidth: '100%' },
 });

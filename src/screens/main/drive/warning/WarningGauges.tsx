@@ -25,7 +25,7 @@ export function WarningGauges({
 }: {
   warning: Warning;
 }) {
-  const { scale } = useInstrumentSizes();
+  const { scale, isSmallWindow } = useInstrumentSizes();
   const speedKmh = useStoreValue(selectSpeedKmh);
   const overKmh = useStoreValue(state => selectOverKmh(state, limitsKmh));
   const isEstimate = useStoreValue(selectIsEstimate);
@@ -41,7 +41,8 @@ export function WarningGauges({
           <SpeedTile
             speedKmh={speedKmh}
             overKmh={overKmh}
-            size={numeralSize.speed * scale}
+            size={Math.max(numeralSize.card, numeralSize.speed * scale)}
+            inline={isSmallWindow}
           />
         )}
       </Row>
@@ -56,7 +57,8 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
     borderRadius: radius.sheet,
     backgroundColor: instrumentPaint.well,
   },

@@ -8,6 +8,7 @@ import { Column, layout, Row } from '../../../../components/common/Layout';
 import { GaugeLabel } from '../../../../components/instruments/GaugeLabel';
 import { LimitSigns } from '../../../../components/instruments/LimitSigns';
 import { TooFast } from '../../../../components/instruments/TooFast';
+import { usePalette } from '../../../../contexts/PaletteContext';
 import { useStoreValue } from '../../../../hooks/useStore';
 import { selectOverKmh } from '../../../../store/selectors/driveSelectors';
 import {
@@ -20,7 +21,7 @@ import { distanceText } from '../../../../utils/formatting';
 import { DistanceAhead } from './DistanceAhead';
 import { EstimateNote } from './EstimateNote';
 
-const { ink, ground } = instrumentPaint;
+const { ink, track } = instrumentPaint;
 
 const Heading = ({ icon, title }: { icon: IconName; title: string }) => (
   <Row>
@@ -69,7 +70,8 @@ export function WarningStrip({
 }) {
   const isQuiet = warning.level === 'quiet';
   const paint = {
-    backgroundColor: ground[isQuiet ? 'quiet' : warning.check.type],
+    backgroundColor:
+      usePalette().grounds[isQuiet ? 'quiet' : warning.check.type],
   };
   return (
     <Row gap="xs" style={[styles.strip, paint]}>
@@ -85,6 +87,8 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: track,
   },
   reading: { rowGap: 0 },
 });
