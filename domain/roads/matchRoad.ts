@@ -12,14 +12,14 @@ import type { Link, NearPosition, RoadNetwork } from './roads.types';
 const REACH_M = 45;
 const OFF_COURSE_DEG = 70;
 /** A lane's offset and GPS drift explain this much, however long it lasts. */
-const ASIDE = { freeM: 8, spreadM: 10 };
+const ASIDE = { freeM: 9, spreadM: 10 };
 const ASKEW = { freeDeg: 8, spreadDeg: 25 };
 /** The doubt of a road that the car could not have driven to. */
 const JUMP_DOUBT = 14;
 /** Most cars pass an exit by, so it takes some evidence to believe in a turn. */
 const TURN_DOUBT = 2;
-/** Doubt no larger than that wears off, if no evidence bears it out. */
-const FADING = { belowDoubt: 2.5, perM: 1 / 80 };
+/** That doubt wears off over this distance if the other road stays as near. */
+const TURN_FADES_M = 250;
 const LIKELY_DOUBT = 5;
 const LEADING_DOUBT = 1;
 /** A fix counts in full once the car has moved this far, so a jam proves nothing. */
@@ -80,8 +80,10 @@ function isAbeam(
   );
 }
 
-const faded = (doubt: number, movedM: number) =>
-  doubt < FADING.belowDoubt ? Math.max(0, doubt - movedM * FADING.perM) : doubt;
+const faded = ({ doubt, distanceM }: Candidate, movedM: number) =>
+  doubt <= TURN_DOUBT && distanceM <= ASIDE.freeM
+    ? Math.max(0, doubt - (TURN_DOUBT * movedM) / TURN_FADES_M)
+    : doubt;
 
 /** The least doubt with which the car can have come to each link. */
 function inheritedDoubts(
@@ -110,7 +112,7 @@ function inheritedDoubts(
 
   for (const from of candidates) {
     const { link, alongM } = from;
-    const doubt = faded(from.doubt, movedM);
+    const doubt = faded(from, movedM);
     const searchM = Math.min(rangeM, LONGEST_SEARCH_M);
     spread(link, alongM + searchM - link.lengthM, doubt);
     if (rangeM > searchM && movedM < LONGEST_GAP_M) {
