@@ -14,6 +14,8 @@ export interface WarningSettings {
 export interface Motion extends Point {
   at: number;
   speedKmh: number | null;
+  /** The lowest speed of the last few seconds, which no stray reading can raise. */
+  sustainedKmh: number;
   /** By the phone itself, and not worked out from positions. */
   isSpeedMeasured?: boolean;
   courseDeg: number | null;

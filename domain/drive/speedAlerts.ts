@@ -2,12 +2,12 @@ import { KMH_PER_MPS } from '../geo/fix';
 import { SECOND_MS } from '../time/durations';
 import type { DriveView, Speeding } from './drive.types';
 import type { Scene } from './scene';
-import { kmhOver } from './speeding';
+import { carKmhOver, kmhOver } from './speeding';
 import { NEIGHBOUR_M } from './warnings/neighbours';
 
 /** Time enough to brake gently. */
 const URGENT = { seconds: 5, leastM: 100 };
-/** Longer than a bad reading, or than coasting down to a new limit begins. */
+/** Time to ease off for a new limit, and for a wrong match to mend itself. */
 const ROAD_ALERT_AFTER_MS = 4 * SECOND_MS;
 const ROAD_REARM_AFTER_MS = 20 * SECOND_MS;
 
@@ -31,7 +31,7 @@ type Step = [SpeedAlerts, Speeding[]];
 function nearCheck(
   alerts: SpeedAlerts,
   { warnings }: DriveView,
-  { car: { speedKmh }, settings }: Scene,
+  { car, settings }: Scene,
 ): Step {
   if (warnings.length === 0 && alerts.urgedIds.length === 0) {
     return [alerts, []];
@@ -47,10 +47,10 @@ function nearCheck(
   );
   const nearM = Math.max(
     URGENT.leastM,
-    ((speedKmh ?? 0) / KMH_PER_MPS) * URGENT.seconds,
+    ((car.speedKmh ?? 0) / KMH_PER_MPS) * URGENT.seconds,
   );
   for (const { distanceM, limitsKmh } of cameras) {
-    const overKmh = kmhOver(speedKmh, limitsKmh, settings.speedMarginKmh);
+    const overKmh = carKmhOver(car, limitsKmh, settings.speedMarginKmh);
     if (distanceM <= nearM && overKmh > 0) {
       const withNeighbours = cameras
         .filter(other => other.distanceM <= distanceM + NEIGHBOUR_M)
@@ -67,13 +67,14 @@ function nearCheck(
 function onAnyRoad(
   alerts: SpeedAlerts,
   { road, warnings, section }: DriveView,
-  { car: { speedKmh, at }, settings }: Scene,
+  { car, settings }: Scene,
 ): Step {
   if (!settings.roadSpeedAlert) {
     return [alerts, []];
   }
+  const { speedKmh, at } = car;
   const isOver = (limits: number[]) =>
-    kmhOver(speedKmh, limits, settings.speedMarginKmh) > 0;
+    carKmhOver(car, limits, settings.speedMarginKmh) > 0;
   const limitsKmh = road?.limitsKmh ?? [];
   const limitKmh = Math.max(...limitsKmh);
   const overKmh = kmhOver(speedKmh, limitsKmh, 0);

@@ -1,3 +1,5 @@
+import type { Motion } from './drive.types';
+
 // Speeds are judged in whole km/h, as shown. Where several limits are possible,
 // a speed between them is neither too fast nor within the limit.
 
@@ -10,6 +12,16 @@ export function kmhOver(
   const overKmh = Math.round(speedKmh ?? 0) - Math.max(...limitsKmh);
   return limitsKmh.length > 0 && overKmh > marginKmh ? overKmh : 0;
 }
+
+/** The same for the car itself, once it has kept that up for a few seconds. */
+export const carKmhOver = (
+  car: Motion | null,
+  limitsKmh: readonly number[],
+  marginKmh: number,
+) =>
+  car && kmhOver(car.sustainedKmh, limitsKmh, marginKmh) > 0
+    ? kmhOver(car.speedKmh, limitsKmh, marginKmh)
+    : 0;
 
 export const isWithinLimit = (
   speedKmh: number | null,

@@ -22,6 +22,7 @@ interface Past {
   earlier: readonly Fix[];
   lastCourseDeg: number | null;
   strideDeg: number | null;
+  slowestKmh: number;
 }
 
 type Timed = Pick<Fix, 'lat' | 'lng' | 'at'>;
@@ -107,11 +108,13 @@ export function motionAt(fix: Fix, past: Past): Motion {
     courseDeg ??= derived.courseDeg;
   }
   const isMoving = speedMps !== null && speedMps >= WALKING_MPS;
+  const speedKmh = speedMps === null ? null : speedMps * KMH_PER_MPS;
   return {
     lat: fix.lat,
     lng: fix.lng,
     at: fix.at,
-    speedKmh: speedMps === null ? null : speedMps * KMH_PER_MPS,
+    speedKmh,
+    sustainedKmh: Math.min(speedKmh ?? 0, past.slowestKmh),
     isSpeedMeasured,
     courseDeg: isMoving ? (courseDeg ?? lastCourseDeg) : lastCourseDeg,
   };

@@ -21,6 +21,8 @@ export interface Trail extends Waypoint {
   accuracyM: number;
   /** The last few seconds, newest first. */
   recent: readonly Fix[];
+  /** What was made of them, and of any that came in between. */
+  motions: readonly Motion[];
   since: number;
   /** Where the car was before the gap or jump with which this trail began. */
   origin: Waypoint | null;
@@ -41,6 +43,7 @@ export function startTrail(fix: Fix, origin: Waypoint | null): Trail {
     earlier: [],
     lastCourseDeg: null,
     strideDeg: null,
+    slowestKmh: Infinity,
   });
   return {
     motion,
@@ -49,6 +52,7 @@ export function startTrail(fix: Fix, origin: Waypoint | null): Trail {
       : startOdometer(motion),
     accuracyM: accuracyOf(fix),
     recent: [fix],
+    motions: [motion],
     since: fix.at,
     origin,
   };
@@ -61,17 +65,23 @@ function remember(recent: readonly Fix[], fix: Fix): readonly Fix[] {
   return [fix].concat(recent.filter(({ at }) => fix.at - at < MEMORY_MS));
 }
 
+const slower = (kmh: number, { speedKmh }: Motion) =>
+  Math.min(kmh, speedKmh ?? kmh);
+
 export function extendTrail(trail: Trail, fix: Fix): Trail {
+  const motions = trail.motions.filter(({ at }) => fix.at - at < MEMORY_MS);
   const motion = motionAt(fix, {
     earlier: trail.recent,
     lastCourseDeg: trail.motion.courseDeg,
     strideDeg: trail.odometer.stride?.courseDeg ?? null,
+    slowestKmh: motions.reduce(slower, Infinity),
   });
   return {
     motion,
     odometer: advanceOdometer(trail.odometer, motion),
     accuracyM: accuracyOf(fix),
     recent: remember(trail.recent, fix),
+    motions: motions.concat(motion),
     since: trail.since,
     origin: trail.origin,
   };

@@ -44,7 +44,7 @@ export const drive = {
     label: 'Warning',
     otherTraffic: 'For other traffic',
     then: 'Then: {{type}}',
-    estimate: 'No GPS signal · distance estimated',
+    estimate: 'No GPS signal. Distance estimated.',
     hide: 'Hide this warning',
   },
   section: {
@@ -198,6 +198,6 @@ export const drive = {
     },
     averageOver: '{{average}}, over the limit of {{limit}}.',
     kept: 'Place kept. Sign in once you have stopped.',
-    reported: 'Check reported. Thank you.',
+    reported: 'Check reported.',
   },
 };

@@ -46,7 +46,7 @@ export const drive: typeof english = {
     label: 'Waarschuwing',
     otherTraffic: 'Voor ander verkeer',
     then: 'Daarna: {{type}}',
-    estimate: 'Geen gps · afstand geschat',
+    estimate: 'Geen gps. Afstand geschat.',
     hide: 'Verberg deze waarschuwing',
   },
   section: {
@@ -202,6 +202,6 @@ export const drive: typeof english = {
     },
     averageOver: '{{average}}, waar je {{limit}} mag.',
     kept: 'Plek bewaard. Log in zodra je stilstaat.',
-    reported: 'Controle gemeld. Bedankt.',
+    reported: 'Controle gemeld.',
   },
 };

@@ -1,5 +1,5 @@
 import type { Warning } from '../../../domain/drive/drive.types';
-import { kmhOver } from '../../../domain/drive/speeding';
+import { carKmhOver } from '../../../domain/drive/speeding';
 import { expectsService } from '../../../domain/tracking/driveMachine';
 import { isDrivingSpeed } from '../../../domain/tracking/parking';
 import { selectMayLocate } from '../slices/phoneSlice';
@@ -72,8 +72,9 @@ export function selectRoadLimits({ drive }: StoreState): readonly number[] {
 /** The map may be out of date, so it judges only a driver who has asked for that. */
 function selectJudgedLimits(state: StoreState) {
   const section = selectSection(state);
-  if (section?.isSure) {
-    return section.limitsKmh;
+  const check = selectFullWarning(state) ?? (section?.isSure ? section : null);
+  if (check) {
+    return check.limitsKmh;
   }
   return state.preferences.roadSpeedAlert ? selectRoadLimits(state) : [];
 }
@@ -83,7 +84,7 @@ export const selectOverKmh = (
   state: StoreState,
   limitsKmh: readonly number[] = selectJudgedLimits(state),
 ) =>
-  kmhOver(selectSpeedKmh(state), limitsKmh, state.preferences.speedMarginKmh);
+  carKmhOver(selectMotion(state), limitsKmh, state.preferences.speedMarginKmh);
 
 /** What a full warning would hide: a section's average, or else a check of another type. */
 export function selectAside(state: StoreState) {

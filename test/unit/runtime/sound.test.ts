@@ -192,5 +192,5 @@ test('a one-tap report is confirmed aloud', async () => {
   const reporting = car.dispatch(reportHere());
   await wait(1);
   expect(await reporting).toBeNull();
-  expect(car.spoken()).toEqual(['Check reported. Thank you.']);
+  expect(car.spoken()).toEqual(['Check reported.']);
 });

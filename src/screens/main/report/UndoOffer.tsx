@@ -85,7 +85,14 @@ export function UndoOffer({
     if (await dispatch(undoReportHere())) {
       const at = report.createdAt;
       navigation.navigate('ReportCheck', {
-        heldAt: { lat, lng, at, courseDeg: course, speedKmh: null },
+        heldAt: {
+          lat,
+          lng,
+          at,
+          courseDeg: course,
+          speedKmh: null,
+          sustainedKmh: 0,
+        },
         tappedAt: at,
         takenOver: { side },
       });
