@@ -125,3 +125,14 @@ onAndroid(
     expect(app.tray.pendingTasks).toBe(1);
   },
 );
+
+onAndroid('Report here in a tunnel does not report its entrance', async () => {
+  const app = await appOutOfSight();
+  await wait(30);
+  await app.tray.press('Report here');
+  await wait(10);
+  expect(app.calls).toEqual([]);
+  expect(app.notices()).toMatchObject([
+    { title: expect.stringMatching(/position/i) },
+  ]);
+});

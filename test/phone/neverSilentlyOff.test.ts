@@ -1,6 +1,6 @@
 import { amsterdamTime } from '../../domain/time/amsterdam';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
-import { aCamera } from '../support/checks';
+import { aCamera, aMobileCheck } from '../support/checks';
 import { aSection } from '../support/road';
 import { testOn } from './newPhone';
 import { appOutOfSight, runningApp, wait } from './runningApp';
@@ -23,6 +23,7 @@ test.each([
     expect(app.notices()).toMatchObject([
       { title: 'Warnings have stopped', body: expect.stringMatching(advice) },
     ]);
+    expect(app.server.listeners).toBe(0);
     await app.become('active');
     expect(app.notices()).toEqual([]);
   },
@@ -119,4 +120,22 @@ test('during a call, a tone and one notification stand in for each sentence', as
   expect(app.audio.heard).toEqual(['tone_section.wav', 'tone_done.wav']);
   await app.go(30, 100);
   expect(app.notices()).toEqual([]);
+});
+
+test('a connection that returns unannounced is found, and the queue is sent', async () => {
+  // Each try that fails is logged.
+  const logged = jest.spyOn(console, 'warn').mockImplementation();
+  const app = await runningApp({ checks: [aMobileCheck()] });
+  app.server.isReachable = false;
+  app.network.connect('none');
+  await app.become('background');
+  await app.driveTo(120);
+  await app.tray.press('Yes');
+  await app.go(5 * 60, 100);
+  expect(app.server).toMatchObject({ listeners: 0, calls: [] });
+
+  app.server.isReachable = true;
+  await app.go(62, 100);
+  expect(app.server).toMatchObject({ listeners: 1, calls: [{ name: 'vote' }] });
+  logged.mockRestore();
 });

@@ -8,6 +8,43 @@ export const wait = (seconds: number) => settled(seconds * 1000);
 
 afterEach(() => jest.clearAllTimers());
 
+/** Just enough of one to tell when the phone talks to it. */
+function standInServer(checks: Check[]) {
+  const answer = async value =>
+    server.isReachable ? value : Promise.reject(new Error('unavailable'));
+  const server = {
+    isReachable: true,
+    listeners: 0,
+    calls: [] as any[],
+    backend: {
+      setOnline() {},
+      async call(name, input) {
+        if (name === 'serverTime') {
+          return answer({ now: Date.now() });
+        }
+        server.calls.push(await answer({ name, ...input }));
+        return { checkId: input.actionId, status: 'active', merged: false };
+      },
+      checks: {
+        pack: () =>
+          answer({
+            checks: checks.filter(({ type }) => type === 'mobile'),
+            readAt: Date.now(),
+          }),
+        camerasChanged: () => answer([]),
+        changedAfter: () => answer([]),
+        byIds: () => answer([]),
+        observeAfter(_cursor, onChanges, onLost) {
+          server.listeners++;
+          answer([]).then(onChanges, onLost);
+          return () => server.listeners--;
+        },
+      },
+    },
+  };
+  return server;
+}
+
 /** The runtime on the real adapters, without screens, 2 km south of the test camera. */
 export async function runningApp({
   checks = [] as Check[],
@@ -23,15 +60,8 @@ export async function runningApp({
     phone.disk.set(key, value),
   );
 
-  const calls: any[] = [];
-  const backend = {
-    setOnline() {},
-    async call(name, input) {
-      calls.push({ name, ...input });
-      return { checkId: input.actionId, status: 'active', merged: false };
-    },
-  };
-  const adapters = { device: phone.device, backend };
+  const server = standInServer(checks);
+  const adapters = { device: phone.device, backend: server.backend };
   // Loaded afresh, along with the libraries.
   const load = (path: string) => require(`../../src/${path}`);
   const store = load('store/createStore').createStore(adapters);
@@ -44,6 +74,7 @@ export async function runningApp({
       load('runtime/phoneLoop').phoneLoop,
       load('runtime/tracking/trackingLoop').trackingLoop,
       load('runtime/alerts/alertsLoop').alertsLoop,
+      load('runtime/sync/syncLoop').syncLoop,
       load('runtime/outbox/outboxLoop').outboxLoop,
     ]),
     wait(0.1),
@@ -69,7 +100,8 @@ export async function runningApp({
 
   return {
     ...phone,
-    calls,
+    server,
+    calls: server.calls,
     signIn,
     go,
     driveTo: (metres: number, kmh = 100) =>

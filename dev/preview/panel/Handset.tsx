@@ -15,6 +15,7 @@ interface Props {
 export function Handset({ phone, onSwitchedOn }: Props) {
   const frame = useRef<HTMLIFrameElement>(null);
   const [isRotated, setRotated] = useState(false);
+  const [isSplit, setSplit] = useState(false);
   const [isDark, setDark] = useState(
     matchMedia('(prefers-color-scheme: dark)').matches,
   );
@@ -28,7 +29,12 @@ export function Handset({ phone, onSwitchedOn }: Props) {
 
   return (
     <div className="stage">
-      <div className="handset" data-rotated={isRotated} data-dark={isDark}>
+      <div
+        className="handset"
+        data-rotated={isRotated}
+        data-split={isSplit}
+        data-dark={isDark}
+      >
         <iframe
           ref={frame}
           title="Kiekuit on a phone"
@@ -44,6 +50,13 @@ export function Handset({ phone, onSwitchedOn }: Props) {
           onClick={() => setRotated(!isRotated)}
         >
           Rotate
+        </Push>
+        <Push
+          icon="splitscreen"
+          aria-pressed={isSplit}
+          onClick={() => setSplit(!isSplit)}
+        >
+          Split
         </Push>
         <Push
           icon="dark_mode"

@@ -35,6 +35,11 @@
     height: 390px;
   }
 
+  &[data-split='true'] {
+    width: min(412px, 100vw - 28px);
+    height: 430px;
+  }
+
   /* A framed page takes this for the system's colour scheme. */
   iframe {
     display: block;

@@ -53,7 +53,6 @@ export function BaseMap({
   const [initialRegion] = useState(() => toRegion(opensOn));
   const map = useRef<MapView>(null);
   const wanted = useRef<Bounds>(null);
-  const wasReady = useRef(false);
 
   function show(bounds: Bounds) {
     wanted.current = bounds;
@@ -61,12 +60,11 @@ export function BaseMap({
   }
   useImperativeHandle(ref, () => ({ show }));
 
-  // Android drops a move asked for too early, and is "ready" again at each return.
+  // Android drops a move asked for too early.
   function repeatEarlyMove() {
-    if (wanted.current && !wasReady.current) {
+    if (wanted.current) {
       show(wanted.current);
     }
-    wasReady.current = true;
   }
 
   return (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { askLabel } from '../../utils/askLabel';
 import { Button } from '../common/Button';
 
 interface Props {
@@ -17,18 +18,17 @@ export function PermissionButtons({
   onDecline,
 }: Props) {
   const { t } = useTranslation();
-  if (Platform.OS === 'ios') {
-    return <Button label={t('welcome.continue')} busy={busy} onPress={onAsk} />;
-  }
   return (
     <>
-      <Button label={allowLabel} busy={busy} onPress={onAsk} />
-      <Button
-        label={t('welcome.notNow')}
-        look="plain"
-        disabled={busy}
-        onPress={onDecline}
-      />
+      <Button label={askLabel(allowLabel)} busy={busy} onPress={onAsk} />
+      {Platform.OS !== 'ios' && (
+        <Button
+          label={t('welcome.notNow')}
+          look="plain"
+          disabled={busy}
+          onPress={onDecline}
+        />
+      )}
     </>
   );
 }

@@ -5,6 +5,7 @@ import {
   askPermission,
   openSystemSettings,
 } from '../../store/thunks/permissionThunks';
+import { askLabel } from '../../utils/askLabel';
 
 /** Asks while the phone still will, and opens its settings after that. */
 export function AllowLocationButton() {
@@ -15,7 +16,11 @@ export function AllowLocationButton() {
   );
   return (
     <Button
-      label={t(isBlocked ? 'common.openSystemSettings' : 'map.allowLocation')}
+      label={
+        isBlocked
+          ? t('common.openSystemSettings')
+          : askLabel(t('map.allowLocation'))
+      }
       onPress={() =>
         isBlocked
           ? dispatch(openSystemSettings())

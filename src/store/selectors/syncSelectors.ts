@@ -1,4 +1,5 @@
 import type { StoreState } from '../store.types';
+import { selectPhase, selectShouldTrack } from './driveSelectors';
 
 export const selectSyncedAt = (state: StoreState) => state.checks.syncedAt;
 
@@ -22,8 +23,11 @@ export function selectFirstSyncStatus(state: StoreState) {
 }
 
 /** A phone that is out of sight and not on a drive rests: it reads nothing. */
-export function selectSyncMode({ phone, drive }: StoreState) {
-  if (!phone.foreground && drive.status.phase !== 'driving') {
+export function selectSyncMode(state: StoreState) {
+  const { phone } = state;
+  const isWarning =
+    selectShouldTrack(state) && selectPhase(state) === 'driving';
+  if (!phone.foreground && !isWarning) {
     return 'resting';
   }
   return phone.online ? 'online' : 'offline';

@@ -8,6 +8,7 @@ const keptPlaceSchema = z.object({
   lat: z.number(),
   lng: z.number(),
   courseDeg: z.number().nullable(),
+  drivenRoad: z.string().nullish(),
   tappedAt: z.number(),
 });
 

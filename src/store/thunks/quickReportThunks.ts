@@ -37,7 +37,8 @@ function draftAt(
  */
 export const reportHere = (): Tap => async (dispatch, getState) => {
   const motion = selectMotion(getState());
-  if (!motion) {
+  // In a tunnel, the last fix lies far behind.
+  if (!motion || getState().drive.status.signal !== 'live') {
     return { reason: 'noPosition' };
   }
   if (selectHeldAction(getState())) {
@@ -53,7 +54,9 @@ export const reportHere = (): Tap => async (dispatch, getState) => {
     dispatch(quickReportQueued());
   } else if (obstacle.reason === 'signInRequired') {
     const { lat, lng, courseDeg } = motion;
-    dispatch(reportKept({ lat, lng, courseDeg, tappedAt: Date.now() }));
+    dispatch(
+      reportKept({ lat, lng, courseDeg, drivenRoad, tappedAt: Date.now() }),
+    );
   }
   return obstacle;
 };

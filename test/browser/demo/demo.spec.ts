@@ -72,6 +72,12 @@ test('the demo imports a camera file, and its car is warned once', async ({
     { timeout: 60_000 },
   );
   expect(await accessProblems(page)).toEqual([]);
+
+  const lockScreen = page.getByRole('region', { name: 'Lock screen' });
+  await lockScreen.getByRole('button', { name: 'Report here' }).click();
+  await expect(lockScreen).toContainText('Place kept');
+  await lockScreen.getByRole('button', { name: 'Stop' }).click();
+  await expect(lockScreen.getByRole('button')).toHaveText([/Unlock/]);
 });
 
 test("the made-up demo gives a moderator's test login work to do", async ({

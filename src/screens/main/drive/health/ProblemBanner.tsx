@@ -8,6 +8,7 @@ import { useStoreDispatch, useStoreValue } from '../../../../hooks/useStore';
 import { selectSyncedAt } from '../../../../store/selectors/syncSelectors';
 import { selectNow } from '../../../../store/selectors/timeSelectors';
 import { askForWarnings } from '../../../../store/thunks/permissionThunks';
+import { askLabel } from '../../../../utils/askLabel';
 import { momentText } from '../../../../utils/formatting';
 import { useRemedy } from './useRemedy';
 
@@ -63,7 +64,7 @@ export function ProblemBanner({
           />
           {mayAsk && (
             <Button
-              label={t('drive.mend.allow')}
+              label={askLabel(t('drive.mend.allow'))}
               accent={accent}
               onPress={() => dispatch(askForWarnings())}
               style={layout.grow}
