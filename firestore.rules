@@ -62,6 +62,10 @@ service cloud.firestore {
       allow read: if isModerator() || isUser(resource.data.userId);
     }
 
+    match /corrections/{correctionId} {
+      allow read: if isModerator();
+    }
+
     match /suggestions/{suggestionId} {
       allow read: if isModerator();
     }

@@ -1,6 +1,8 @@
 export { deleteAccount, eraseDeletedUser } from './accounts/deleteAccount';
 export { openProfile } from './accounts/openProfile';
 export { importCameras, retireCamera, saveCamera } from './cameras/cameraCalls';
+export { reviewCorrection } from './cameras/reviewCorrection';
+export { submitCorrection } from './cameras/submitCorrection';
 export { banUser, liftBan } from './moderation/bans';
 export { lookUpUsers } from './moderation/lookUpUsers';
 export { markSuggestion } from './moderation/markSuggestion';

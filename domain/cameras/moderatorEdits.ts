@@ -1,13 +1,19 @@
 import { RefusalError } from '../contracts/refusal';
-import type { Camera } from '../records/camera';
 import {
-  differingFields,
-  valuesOf,
-  type CameraField,
-  type StoredCamera,
-} from './storedCamera';
+  cameraSchema,
+  editableField,
+  type Camera,
+  type EditableField,
+  type EditedCamera,
+} from '../records/camera';
+import type { Check } from '../records/check';
+import { requireSoundPlace } from './admission';
+import { valuesOf, type CameraField, type StoredCamera } from './storedCamera';
 
 export const RETIRED = { status: 'removed', flagReason: null } as const;
+
+/** Well within what the database can store. */
+const LAST_INSTANT = Date.UTC(3000, 0);
 
 const PLACE: CameraField[] = ['lat', 'lng', 'province'];
 const SHAPE: CameraField[] = ['type', 'endLat', 'endLng'];
@@ -47,21 +53,57 @@ function requireInCatalogue({ type, status }: StoredCamera): void {
   }
 }
 
-/** What a moderator's edit changes; null when it changes nothing. */
+export function requireFutureEnd(expiresAt: number | null, now: number): void {
+  if (expiresAt !== null && (expiresAt <= now || expiresAt > LAST_INSTANT)) {
+    throw new RefusalError({ reason: 'invalidInput', field: 'expiresAt' });
+  }
+}
+
+/** A camera with some fields of another. Refused if those no longer go together. */
+export function withFieldsOf(
+  stored: Check,
+  camera: Camera,
+  fields: CameraField[],
+): Camera {
+  const { data } = cameraSchema.safeParse({
+    ...stored,
+    ...valuesOf(camera, fields),
+  });
+  if (!data) {
+    throw new RefusalError({ reason: 'invalidInput', field: 'fields' });
+  }
+  requireSoundPlace(data, 'camera');
+  return data;
+}
+
+/** A caller that names no fields may not know of these, and must not clear them. */
+const OPTIONAL: EditableField[] = [
+  'street',
+  'inferredDirection',
+  'path',
+  'expiresAt',
+];
+
+/** What an edit of `fields` changes; null when it changes nothing. */
 export function decideEdit(
   stored: StoredCamera,
-  camera: Camera,
+  camera: EditedCamera,
+  fields = editableField.options.filter(
+    field => camera[field] !== null || !OPTIONAL.includes(field),
+  ),
 ): Partial<StoredCamera> | null {
   requireInCatalogue(stored);
-  const fields = differingFields(stored, camera);
-  if (fields.length === 0) {
+  const changed = fields.filter(field => stored[field] !== camera[field]);
+  if (changed.length === 0) {
     return null;
   }
+  const edited = changed.filter(field => field !== 'expiresAt');
   const { editedFields = [] } = stored;
   return {
-    ...valuesOf(camera, fields),
-    ...rememberPlace(stored, fields),
-    editedFields: [...new Set([...editedFields, ...fields])],
+    ...valuesOf(withFieldsOf(stored, camera, edited), edited),
+    ...(changed.includes('expiresAt') && { expiresAt: camera.expiresAt }),
+    ...rememberPlace(stored, edited),
+    editedFields: [...new Set([...editedFields, ...edited])],
   };
 }
 

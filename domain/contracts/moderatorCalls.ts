@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { cameraSchema, importedCameraSchema } from '../records/camera';
+import {
+  editableField,
+  editedCameraSchema,
+  importedCameraSchema,
+} from '../records/camera';
 import { checkSchema, type Check } from '../records/check';
 import { banReasonField, idField, orNull } from '../records/fields';
 import { BANNED_FOR_GOOD, type Profile } from '../records/profile';
@@ -20,7 +24,15 @@ export const moderatorPayloads = {
   saveCamera: z.object({
     checkId: orNull(idField),
     actionId: idField.optional(),
-    camera: cameraSchema,
+    camera: editedCameraSchema,
+    /** Those to save, in an edit; without it, all of them. */
+    fields: editableField.array().max(editableField.options.length).nullish(),
+  }),
+  reviewCorrection: z.object({
+    correctionId: idField,
+    decision: z.enum(['accept', 'decline']),
+    /** When a new pole leaves again. */
+    expiresAt: checkSchema.shape.expiresAt,
   }),
   retireCamera: z.object({ checkId: idField }),
   importCameras: z.object({
@@ -51,6 +63,7 @@ export interface ModeratorAnswers {
   reviewReport: Pick<Check, 'status'>;
   removeText: null;
   saveCamera: { checkId: string; number: number };
+  reviewCorrection: null;
   retireCamera: null;
   importCameras: { added: number; changed: number; unchanged: number };
   lookUpUsers: { users: FoundUser[] };

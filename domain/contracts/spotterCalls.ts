@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { cameraSchema } from '../records/camera';
 import { checkSchema, type Check } from '../records/check';
+import { correctableField, POLE_KINDS } from '../records/correction';
 import {
   displayNameField,
   idField,
@@ -45,15 +47,28 @@ export const spotterPayloads = {
     .extend({
       ...queuedAction,
       province: orNull(provinceField),
+      /** Also asks the moderators to make it a camera. */
+      pole: z.enum(POLE_KINDS).nullish(),
       /** How much of its age went on filling in the form. */
       draftingMs: z.number().min(0).optional(),
       /** Used if this call gets there before `openProfile`. */
       displayName: orNull(displayNameField),
     }),
+  /** Asks the moderators to give a camera these `fields` of `camera`. */
+  submitCorrection: z.object({
+    ...queuedAction,
+    checkId: idField,
+    camera: cameraSchema,
+    fields: correctableField
+      .array()
+      .min(1)
+      .max(correctableField.options.length),
+    note: checkSchema.shape.note,
+  }),
   vote: voteSchema
     .pick({ checkId: true, kind: true })
     .extend({ ...queuedAction, lat: latField, lng: lngField }),
-  /** Undoes a report or a vote if it has arrived, and bars it if not. */
+  /** Undoes an action if it has arrived, and bars it if not. */
   discardAction: z.object(queuedAction).omit({ ageMs: true }),
   /** A reporter adds details. A field that is left out stays as it is. */
   amendReport: z.object({
@@ -77,6 +92,7 @@ export const spotterPayloads = {
 
 export interface SpotterAnswers {
   submitReport: { checkId: string; status: Check['status']; merged: boolean };
+  submitCorrection: null;
   vote: Pick<Check, 'status' | 'confirmCount' | 'goneCount'>;
   discardAction: null;
   amendReport: null;

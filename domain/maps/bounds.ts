@@ -68,3 +68,9 @@ export const overlap = (a: Bounds, b: Bounds) =>
   a.north >= b.south &&
   a.west <= b.east &&
   a.east >= b.west;
+
+export const shorterSideM = ({ south, west, north, east }: Bounds) =>
+  Math.min(
+    (north - south) * M_PER_DEG_LAT,
+    (east - west) * metresPerDegLng(south),
+  );

@@ -59,6 +59,9 @@ function limitsOn({
   if (kind === 'confirm' || kind === 'gone') {
     return limitsOnVote(kind, checkType);
   }
+  if (kind === 'correction') {
+    return ['report'];
+  }
   return kind === 'withdrawal' ? [] : [kind];
 }
 

@@ -58,6 +58,16 @@ const voteContent = z.object({
   }),
 });
 
+const correctionContent = z.object({
+  kind: z.literal('correction'),
+  payload: spotterPayloads.submitCorrection.omit({
+    actionId: true,
+    ageMs: true,
+    madeBy: true,
+  }),
+  subject: voteContent.shape.subject,
+});
+
 const suggestionContent = z.object({
   kind: z.literal('suggestion'),
   payload: messageSchema,
@@ -67,6 +77,7 @@ const suggestionContent = z.object({
 export const pendingActionSchema = z.discriminatedUnion('kind', [
   envelope.extend(reportContent.shape),
   envelope.extend(voteContent.shape),
+  envelope.extend(correctionContent.shape),
   envelope.extend(suggestionContent.shape),
 ]);
 
@@ -77,6 +88,7 @@ export const receiptSchema = envelope.pick({ id: true, userId: true }).extend({
     'confirm',
     'gone',
     'withdrawal',
+    'correction',
     'suggestion',
     'appeal',
   ]),
@@ -88,9 +100,16 @@ export const receiptSchema = envelope.pick({ id: true, userId: true }).extend({
 });
 
 export type ReportDraft = z.input<typeof reportDraftSchema>;
+export type CorrectionDraft = Omit<
+  z.input<typeof correctionContent>['payload'],
+  'checkId'
+>;
 export type Message = z.output<typeof messageSchema>;
 export type ActionContent = z.input<
-  typeof reportContent | typeof voteContent | typeof suggestionContent
+  | typeof reportContent
+  | typeof voteContent
+  | typeof correctionContent
+  | typeof suggestionContent
 >;
 export type PendingAction = z.output<typeof pendingActionSchema>;
 export type PendingVote = Extract<PendingAction, { isWithdrawal: boolean }>;

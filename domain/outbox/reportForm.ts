@@ -11,7 +11,7 @@ export type Side = (typeof SIDES)[number];
 /** Further from the car, the road may run another way. */
 const COURSE_HOLDS_M = 1000;
 
-const { lat, lng, note } = spotterPayloads.submitReport.shape;
+const { lat, lng, note, pole } = spotterPayloads.submitReport.shape;
 
 export const roadDetailsSchema = spotterPayloads.submitReport.pick({
   roadNumber: true,
@@ -24,6 +24,7 @@ export const reportFormSchema = roadDetailsSchema.extend({
   province: provinceField.nullable().pipe(provinceField),
   side: z.enum(SIDES),
   note,
+  pole,
 });
 
 export type RoadDetailsInput = z.input<typeof roadDetailsSchema>;

@@ -31,5 +31,14 @@ export const importedCameraSchema = cameraSchema.safeExtend({
   sourceId: z.string().min(1).max(200),
 });
 
+/** Only a moderator can give a camera an end: the last moment of a movable pole. */
+export const editedCameraSchema = cameraSchema.safeExtend({
+  expiresAt: checkSchema.shape.expiresAt,
+});
+
+export const editableField = editedCameraSchema.keyof();
+
+export type EditedCamera = z.output<typeof editedCameraSchema>;
+export type EditableField = keyof EditedCamera;
 export type Camera = z.output<typeof cameraSchema>;
 export type ImportedCamera = z.output<typeof importedCameraSchema>;

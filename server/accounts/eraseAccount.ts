@@ -14,6 +14,7 @@ import {
   votes,
 } from '../store/collections';
 import { commit } from '../store/commit';
+import { deleteCorrectionsBy } from '../store/corrections';
 import { db } from '../store/firebase';
 import { revise } from '../store/revise';
 import { readFormerAccount } from './readFormerAccount';
@@ -95,6 +96,7 @@ export async function eraseAccount(
     revise(votes.where('userId', '==', userId), (writes, vote) =>
       writes.delete(vote),
     ),
+    deleteCorrectionsBy(userId),
     leaveInbox(userId),
     leaveAuditTrail(userId),
   ]);

@@ -2,17 +2,19 @@ import {
   requireImportable,
   requireSoundPlace,
 } from '../../domain/cameras/admission';
+import { requireFutureEnd } from '../../domain/cameras/moderatorEdits';
 import { moderatorCallable } from '../calls/callable';
 import { createCamera, editCamera, retire } from './editCameras';
 import { runImport } from './importCameras';
 
 export const saveCamera = moderatorCallable(
   'saveCamera',
-  async ({ checkId, actionId, camera }, moderator) => {
+  async ({ checkId, actionId, camera, fields }, moderator) => {
     requireSoundPlace(camera, 'camera');
+    requireFutureEnd(camera.expiresAt, Date.now());
     const { id, number } = await (checkId === null
       ? createCamera(camera, moderator, actionId)
-      : editCamera(checkId, camera, moderator));
+      : editCamera({ checkId, actor: moderator }, camera, fields ?? undefined));
     return { checkId: id, number };
   },
 );
@@ -20,7 +22,7 @@ export const saveCamera = moderatorCallable(
 export const retireCamera = moderatorCallable(
   'retireCamera',
   async ({ checkId }, moderator) => {
-    await retire(checkId, moderator);
+    await retire({ checkId, actor: moderator });
     return null;
   },
 );

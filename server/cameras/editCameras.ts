@@ -4,68 +4,86 @@ import {
   decideRetirement,
 } from '../../domain/cameras/moderatorEdits';
 import type { StoredCamera } from '../../domain/cameras/storedCamera';
+import { cameraChanges } from '../../domain/moderation/cameraChanges';
 import { checkLabel } from '../../domain/moderation/checkLabel';
 import type { AuditEvent } from '../../domain/records/auditEvent';
-import type { Camera } from '../../domain/records/camera';
+import type { EditableField, EditedCamera } from '../../domain/records/camera';
 import { audit, type Actor } from '../moderation/audit';
-import { commit } from '../store/commit';
+import { commit, type Writes } from '../store/commit';
 import { existing } from '../store/documents';
 import { addCameras, readNumbering, storedCameras } from './catalogue';
 
-const about = (camera: StoredCamera) => ({
+export const auditEntry = (camera: StoredCamera, before = camera) => ({
   targetId: camera.id,
   detail: checkLabel(camera),
+  changes: cameraChanges(before, camera),
 });
+
+type Decision = (stored: StoredCamera) => Partial<StoredCamera> | null;
+
+export async function changeCamera(
+  writes: Writes,
+  checkId: string,
+  decide: Decision,
+) {
+  const read = await storedCameras.doc(checkId).get();
+  const before = existing(read);
+  const changes = decide(before);
+  if (changes) {
+    writes.update(read, changes);
+  }
+  return { before, after: changes ? { ...before, ...changes } : before };
+}
 
 interface Order {
   checkId: string;
   actor: Actor;
-  action: AuditEvent['action'];
 }
 
-const changeCamera = (
-  { checkId, actor, action }: Order,
-  decide: (stored: StoredCamera) => Partial<StoredCamera> | null,
+const commitChange = (
+  { checkId, actor }: Order,
+  action: AuditEvent['action'],
+  decide: Decision,
 ) =>
   commit(async writes => {
-    const read = await storedCameras.doc(checkId).get();
-    const stored = existing(read);
-    const changes = decide(stored);
-    const changed = { ...stored, ...changes };
-    if (changes) {
-      writes.update(read, changes);
-      audit(writes, actor, { action, ...about(changed) });
+    const { before, after } = await changeCamera(writes, checkId, decide);
+    if (after !== before) {
+      audit(writes, actor, { action, ...auditEntry(after, before) });
     }
-    return changed;
+    return after;
   });
 
-export const editCamera = (checkId: string, camera: Camera, actor: Actor) =>
-  changeCamera({ checkId, actor, action: 'editCamera' }, stored =>
-    decideEdit(stored, camera),
+export const editCamera = (
+  order: Order,
+  camera: EditedCamera,
+  fields?: EditableField[],
+) =>
+  commitChange(order, 'editCamera', stored =>
+    decideEdit(stored, camera, fields),
   );
 
 /** When a call is sent again, its camera exists, and is edited instead. */
 export async function createCamera(
-  camera: Camera,
+  camera: EditedCamera,
   actor: Actor,
-  id: string = randomUUID(),
+  checkId: string = randomUUID(),
 ) {
   const created = await commit(async writes => {
     const [earlier, numbering] = await Promise.all([
-      storedCameras.doc(id).get(),
+      storedCameras.doc(checkId).get(),
       readNumbering(),
     ]);
     if (earlier.exists) {
       return null;
     }
-    const [added] = addCameras(writes, [camera], numbering, () => id) as [
+    const [added] = addCameras(writes, [camera], numbering, () => checkId) as [
       StoredCamera,
     ];
-    audit(writes, actor, { action: 'createCamera', ...about(added) });
+    audit(writes, actor, { action: 'createCamera', ...auditEntry(added) });
     return added;
   });
-  return created ?? editCamera(id, camera, actor);
+  return created ?? editCamera({ checkId, actor }, camera);
 }
 
-export const retire = (checkId: string, actor: Actor) =>
-  changeCamera({ checkId, actor, action: 'retireCamera' }, decideRetirement);
+export const retire = (order: Order) =>
+  commitChange(order, 'retireCamera', decideRetirement);

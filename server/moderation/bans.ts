@@ -4,6 +4,7 @@ import { withoutReport } from '../../domain/reports/withoutReport';
 import { moderatorCallable } from '../calls/callable';
 import { changeChecksNaming } from '../checks/changeChecks';
 import { takeBackVotes } from '../checks/takeBackVotes';
+import { deleteCorrectionsBy } from '../store/corrections';
 import { changeUser } from './changeUser';
 
 /** The ban lands first, so that nothing new can slip in behind the undoing. */
@@ -20,6 +21,7 @@ export const banUser = moderatorCallable(
       );
       // On closed checks too, for the trust that they cost others.
       await takeBackVotes(userId, () => true);
+      await deleteCorrectionsBy(userId);
     }
     return null;
   },

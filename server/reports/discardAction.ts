@@ -10,6 +10,7 @@ import { changeCheck } from '../checks/changeChecks';
 import { takeBackVote } from '../checks/takeBackVotes';
 import { receiptsOf, reportsOf } from '../store/collections';
 import { commit } from '../store/commit';
+import { correctionOf } from '../store/corrections';
 import { existing } from '../store/documents';
 
 /** From this commit on, the action has either landed or will be refused. */
@@ -51,6 +52,7 @@ export const discardAction = spotterCallable(
     const [entry, receipt] = await Promise.all([
       reportsOf(userId).doc(actionId).get(),
       receiptsOf(userId).doc(actionId).get(),
+      correctionOf({ userId, actionId }).delete(),
     ]);
     const voteId = receipt.data()?.voteId;
     if (entry.exists) {

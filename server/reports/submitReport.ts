@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { proposePole } from '../../domain/cameras/corrections';
 import { timingOf } from '../../domain/checks/lifetime';
 import { sightingOf } from '../../domain/checks/words';
 import { voteId } from '../../domain/records/vote';
@@ -13,6 +14,7 @@ import { readReportsAround } from '../checks/checkQueries';
 import { checks, mobileCounter, reportsOf, votes } from '../store/collections';
 import type { Writes } from '../store/commit';
 import { commitOnce } from '../store/commitOnce';
+import { correctionOf, newCorrection } from '../store/corrections';
 import { existing } from '../store/documents';
 
 /**
@@ -64,6 +66,13 @@ async function planReport(
   }
   if (vote) {
     writes.create(votes.doc(vote.id), vote);
+  }
+  if (report.pole) {
+    const sender = { userId, actionId: report.actionId };
+    writes.create(
+      correctionOf(sender),
+      newCorrection(proposePole(check, report), sender, timing.tappedAt),
+    );
   }
   writes.update(reporter, decision.reporterChanges);
   return {

@@ -15,7 +15,9 @@ export const expireChecks = scheduled('every 1 minutes', async now => {
       .where('expiresAt', '<=', new Date(now)),
     async (writes, overdue) => {
       const stored = await withPrivateCopy(overdue);
-      saveCheck(writes, stored, { status: 'expired', flagReason: null });
+      // Phones keep a camera until they hear that it is retired.
+      const status = stored.check.type === 'mobile' ? 'expired' : 'removed';
+      saveCheck(writes, stored, { status, flagReason: null });
     },
   );
 });

@@ -19,10 +19,12 @@ import type { z } from 'zod';
 import { isClosedReport, withWordsFrom } from '../../domain/checks/words';
 import { auditEventSchema } from '../../domain/records/auditEvent';
 import {
+  CAMERA_TYPES,
   checkSchema,
   FLAG_REASONS,
   type Check,
 } from '../../domain/records/check';
+import { correctionSchema } from '../../domain/records/correction';
 import { profileSchema } from '../../domain/records/profile';
 import { suggestionSchema } from '../../domain/records/suggestion';
 import { voteSchema } from '../../domain/records/vote';
@@ -35,6 +37,7 @@ import { decodeAll } from './decoding';
 import { exactTimestamp } from './exactTimestamp';
 
 const PAGE_SIZE = 20;
+const MAX_VOTED_GONE = 500;
 
 async function readPage<Entry>(
   schema: z.ZodType<Entry>,
@@ -78,6 +81,10 @@ export function createModerationReads(db: Firestore): ModerationReads {
     collection(db, 'checks'),
     where('flagReason', 'in', FLAG_REASONS),
   );
+  const corrections = query(
+    collection(db, 'corrections'),
+    where('status', '==', 'waiting'),
+  );
   const privateCopy = (id: string) =>
     readOne(checkSchema, doc(db, 'closedChecks', id));
 
@@ -98,6 +105,21 @@ export function createModerationReads(db: Firestore): ModerationReads {
         ...page,
         entries: await Promise.all(page.entries.map(withWords)),
       };
+    },
+
+    corrections: after =>
+      readPage(correctionSchema, corrections, 'createdAt', after),
+
+    async votedGoneCameras() {
+      const { docs } = await getDocsFromServer(
+        query(
+          collection(db, 'checks'),
+          where('type', 'in', CAMERA_TYPES),
+          where('status', '==', 'withdrawn'),
+          limit(MAX_VOTED_GONE),
+        ),
+      );
+      return decodeAll(checkSchema, docs);
     },
 
     users(group, after) {
@@ -132,14 +154,15 @@ export function createModerationReads(db: Firestore): ModerationReads {
     },
 
     async waiting() {
-      const [queue, accounts, inbox] = await Promise.all([
+      const [flagged, proposed, accounts, inbox] = await Promise.all([
         count(flaggedChecks),
+        count(corrections),
         count(flaggedUsers),
         count(
           query(collection(db, 'suggestions'), where('status', '==', 'new')),
         ),
       ]);
-      return { queue, users: accounts, inbox };
+      return { queue: flagged + proposed, users: accounts, inbox };
     },
 
     async check(checkId) {

@@ -9,9 +9,11 @@ import { usePalette } from '../contexts/PaletteContext';
 import { useStoreDispatch, useStoreValue } from '../hooks/useStore';
 import { AccountScreen } from '../screens/auth/AccountScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { CorrectCameraScreen } from '../screens/main/camera/CorrectCameraScreen';
 import { CheckDetailScreen } from '../screens/main/detail/CheckDetailScreen';
 import { AmendReportScreen } from '../screens/main/report/AmendReportScreen';
 import { ReportCheckScreen } from '../screens/main/report/ReportCheckScreen';
+import { EditCameraScreen } from '../screens/moderation/cameras/EditCameraScreen';
 import { ModerationScreen } from '../screens/moderation/ModerationScreen';
 import { ModeratedCheckScreen } from '../screens/moderation/queue/ModeratedCheckScreen';
 import { ModeratedUserScreen } from '../screens/moderation/users/ModeratedUserScreen';
@@ -90,12 +92,17 @@ export function RootNavigator() {
             <Stack.Screen name="CheckDetail" component={CheckDetailScreen} />
             <Stack.Screen name="ReportCheck" component={ReportCheckScreen} />
             <Stack.Screen name="AmendReport" component={AmendReportScreen} />
+            <Stack.Screen
+              name="CorrectCamera"
+              component={CorrectCameraScreen}
+            />
             <Stack.Screen name="Account" component={AccountScreen} />
             <Stack.Screen name="Suggestion" component={SuggestionScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             {isModerator && (
               <>
                 <Stack.Screen name="Moderation" component={ModerationScreen} />
+                <Stack.Screen name="EditCamera" component={EditCameraScreen} />
                 <Stack.Screen
                   name="ModeratedCheck"
                   component={ModeratedCheckScreen}

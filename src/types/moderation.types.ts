@@ -1,5 +1,6 @@
 import type { AuditEvent } from '../../domain/records/auditEvent';
 import type { Check } from '../../domain/records/check';
+import type { Correction } from '../../domain/records/correction';
 import type { Profile } from '../../domain/records/profile';
 import type { Suggestion } from '../../domain/records/suggestion';
 import type { Vote } from '../../domain/records/vote';
@@ -21,6 +22,9 @@ export type WaitingCounts = Record<'queue' | 'users' | 'inbox', number>;
 /** Each list is newest first. */
 export interface ModerationReads {
   flaggedChecks(after: Bookmark): Promise<ListPage<Check>>;
+  corrections(after: Bookmark): Promise<ListPage<Correction>>;
+  /** Phones drop these from their cache. In no order. */
+  votedGoneCameras(): Promise<Check[]>;
   users(group: UserGroup, after: Bookmark): Promise<ListPage<Profile>>;
   suggestions(
     filter: InboxFilter,

@@ -25,11 +25,13 @@ export type StackRoutes = {
     takenOver?: { side: Side };
   };
   AmendReport: { check: Check };
+  CorrectCamera: { camera: Check };
   /** With `thenReturn`, signing in leads back to the screen beneath. */
   Account: { thenReturn: boolean } | undefined;
   Suggestion: { subject: ComplaintSubject } | undefined;
   About: undefined;
   Moderation: undefined;
+  EditCamera: { camera: Check } | undefined;
   ModeratedCheck: { checkId: string };
   ModeratedUser: { userId: string };
 };

@@ -1,5 +1,6 @@
 import { AppText } from './AppText';
 import { Chip, ChipRow } from './Chip';
+import type { IconName } from './Icon';
 import { Column, layout } from './Layout';
 
 interface Props<Value> {
@@ -8,6 +9,7 @@ interface Props<Value> {
   options: readonly Value[];
   value: Value | null;
   labelOf: (option: Value) => string;
+  iconOf?: (option: Value) => IconName;
   onChange: (option: Value) => void;
 }
 
@@ -18,6 +20,7 @@ export function Choice<Value extends string | number>({
   options,
   value,
   labelOf,
+  iconOf,
   onChange,
 }: Props<Value>) {
   return (
@@ -29,6 +32,7 @@ export function Choice<Value extends string | number>({
             key={option}
             role="radio"
             label={labelOf(option)}
+            icon={iconOf?.(option)}
             selected={option === value}
             onPress={() => onChange(option)}
             style={layout.grow}

@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 import type { Point } from '../../../domain/geo/sphere';
 import {
   frameAround,
+  shorterSideM,
   WHOLE_COUNTRY,
   type Bounds,
 } from '../../../domain/maps/bounds';
@@ -13,6 +14,7 @@ import { space } from '../../theme/metrics';
 import { BaseMap, type MapHandle } from './BaseMap';
 import { toPoint } from './coordinates';
 import { DrawnMarker } from './DrawnMarker';
+import { HeadingArrows, type Arrows } from './HeadingArrows';
 import { OpenMapOverlay } from './OpenMapOverlay';
 import { Pin } from './Pin';
 import { SectionLine } from './SectionLine';
@@ -28,6 +30,8 @@ interface Props {
   onOpen?: (bounds: Bounds) => void;
   /** Lets the pins be dragged, or placed by a tap. */
   onPlace?: (pin: PinName, point: Point) => void;
+  /** For a pole: the ways that traffic can pass it. */
+  arrows?: Arrows;
   /** Where to look while there is no pin. */
   near?: Point | null;
   height?: DimensionValue;
@@ -35,7 +39,9 @@ interface Props {
   overlap?: number;
 }
 
-const MARGIN_M = { placing: 600, viewing: 1500, searching: 3000 };
+const MARGIN_M = { pole: 120, placing: 600, viewing: 1500, searching: 3000 };
+/** How far from their pin the arrows lie, as a share of the map. */
+const ARROWS_AT = 0.29;
 
 const placeKey = (point: Point | null) => point && `${point.lat},${point.lng}`;
 
@@ -46,6 +52,7 @@ export function PlaceMap({
   path,
   onOpen,
   onPlace,
+  arrows,
   near,
   height = 200,
   overlap = 0,
@@ -59,10 +66,10 @@ export function PlaceMap({
   const surroundings = near
     ? frameAround([near], MARGIN_M.searching)
     : WHOLE_COUNTRY;
-  const frame =
-    pins.length > 0
-      ? frameAround(line, MARGIN_M[onPlace ? 'placing' : 'viewing'])
-      : surroundings;
+  const usualView = onPlace ? 'placing' : 'viewing';
+  const marginM = MARGIN_M[arrows && !isSection ? 'pole' : usualView];
+  const frame = pins.length > 0 ? frameAround(line, marginM) : surroundings;
+  const [inView, setInView] = useState(frame);
 
   // The map follows a pin that is set from outside, never one set by a finger.
   const map = useRef<MapHandle>(null);
@@ -106,6 +113,7 @@ export function PlaceMap({
         opensOn={frame}
         covered={{ top: space.xl, bottom: overlap }}
         isStill={!onPlace}
+        onMoved={arrows && setInView}
         onTap={
           onPlace &&
           (point =>
@@ -113,6 +121,13 @@ export function PlaceMap({
         }
       >
         {start && end && <SectionLine points={line} />}
+        {start && arrows && (
+          <HeadingArrows
+            {...arrows}
+            around={start}
+            radiusM={shorterSideM(inView) * ARROWS_AT}
+          />
+        )}
         {start && marker('start', start)}
         {end && marker('end', end)}
       </BaseMap>

@@ -100,6 +100,7 @@ export const report = {
     outsideCountry: 'Kiekuit covers Dutch roads only.',
   },
   contribution: {
+    correction: 'Correction',
     report: 'Report',
     confirm: 'Confirm vote',
     gone: 'Gone vote',
@@ -108,6 +109,7 @@ export const report = {
     appeal: 'Appeal',
   },
   accepted: {
+    correction: 'Correction sent to the moderators',
     report: 'Report added',
     confirm: 'Check confirmed',
     gone: 'Gone vote counted',

@@ -104,6 +104,7 @@ export const report: typeof english = {
     outsideCountry: 'Kiekuit is er alleen voor Nederlandse wegen.',
   },
   contribution: {
+    correction: 'Correctie',
     report: 'Melding',
     confirm: 'Bevestiging',
     gone: 'Afmelding',
@@ -112,6 +113,7 @@ export const report: typeof english = {
     appeal: 'Bezwaar',
   },
   accepted: {
+    correction: 'Correctie naar de moderators gestuurd',
     report: 'Melding toegevoegd',
     confirm: 'Controle bevestigd',
     gone: 'Afmelding meegeteld',

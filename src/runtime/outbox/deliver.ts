@@ -32,6 +32,12 @@ export async function deliver(
         kind: action.kind,
       });
       return { checkId: action.payload.checkId, event: 'accepted' };
+    case 'correction':
+      await backend.call('submitCorrection', {
+        ...action.payload,
+        ...envelope,
+      });
+      return { checkId: null, event: 'accepted' };
     case 'suggestion':
       await backend.call('sendSuggestion', {
         ...action.payload,

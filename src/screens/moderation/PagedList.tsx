@@ -22,6 +22,23 @@ interface Props<Entry> extends Pick<
 export const entriesOf = <Entry,>({ currentData }: Pages<Entry>) =>
   currentData?.pages.flatMap(page => page.entries) ?? [];
 
+/** Two lists as one, which loads and fails as a whole. */
+export function joinPages<A, B>(
+  first: Pages<A>,
+  second: Pages<B>,
+): Pages<A | B> {
+  const both: Pages<A | B>[] = [first, second];
+  const unfinished = both.filter(list => list.hasNextPage);
+  return {
+    currentData: { pages: both.flatMap(list => list.currentData?.pages ?? []) },
+    isFetching: both.some(list => list.isFetching),
+    error: first.error ?? second.error,
+    hasNextPage: unfinished.length > 0,
+    fetchNextPage: () => unfinished.forEach(list => list.fetchNextPage()),
+    refetch: () => both.forEach(list => list.refetch()),
+  };
+}
+
 export function NextPage({ pages }: { pages: Pages<unknown> }) {
   const { t } = useTranslation();
   return (

@@ -1,15 +1,34 @@
 import type { FieldChange } from '../../../domain/records/auditEvent';
+import { CAMERA_TYPES } from '../../../domain/records/check';
 import { BANNED_FOR_GOOD } from '../../../domain/records/profile';
 import { i18n } from '../../content/i18n';
-import { dateTimeText } from '../../utils/formatting';
+import { dateText, dateTimeText } from '../../utils/formatting';
+import { headingText } from '../../utils/headingText';
+
+const degreesText = (deg: number) => deg.toFixed(5);
+
+const NUMBER_TEXTS: Partial<Record<string, (value: number) => string>> = {
+  bannedUntil: until =>
+    until >= BANNED_FOR_GOOD
+      ? i18n.t('moderation.ban.forGood')
+      : dateTimeText(until),
+  expiresAt: dateText,
+  heading: headingText,
+  lat: degreesText,
+  lng: degreesText,
+  endLat: degreesText,
+  endLng: degreesText,
+};
 
 function valueText(field: string, value: FieldChange['to']): string {
-  if (field === 'bannedUntil' && typeof value === 'number') {
-    return value >= BANNED_FOR_GOOD
-      ? i18n.t('moderation.ban.forGood')
-      : dateTimeText(value);
+  if (typeof value === 'number') {
+    return (NUMBER_TEXTS[field] ?? String)(value);
   }
-  return String(value ?? '') || '–';
+  if (field === 'heading') {
+    return i18n.t('camera.heading.both');
+  }
+  const type = field === 'type' && CAMERA_TYPES.find(each => each === value);
+  return type ? i18n.t(`common.typeShort.${type}`) : String(value ?? '') || '–';
 }
 
 /** "Name: Eva → Spotter NFYO", or "Reason: Spam" where there was none before. */

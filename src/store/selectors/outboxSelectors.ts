@@ -84,7 +84,7 @@ export const selectActionsOnCheck = createSelector(
   [selectOwnActions, (_state, checkId: string) => checkId],
   (actions, checkId) =>
     actions.filter(
-      action => isVote(action) && action.payload.checkId === checkId,
+      action => 'subject' in action && action.payload.checkId === checkId,
     ),
 );
 

@@ -1,6 +1,7 @@
 import type { FoundUser } from '../../../domain/contracts/moderatorCalls';
 import type { AuditEvent } from '../../../domain/records/auditEvent';
 import type { Check } from '../../../domain/records/check';
+import type { Correction } from '../../../domain/records/correction';
 import type { Profile } from '../../../domain/records/profile';
 import type { Suggestion } from '../../../domain/records/suggestion';
 import type { Vote } from '../../../domain/records/vote';
@@ -46,6 +47,13 @@ const moderationData = serverData
 
       return {
         flagged: paged<Check>((reads, after) => reads.flaggedChecks(after)),
+        corrections: paged<Correction>((reads, after) =>
+          reads.corrections(after),
+        ),
+        votedGoneCameras: build.query<Check[], void>({
+          providesTags,
+          query: () => backend => backend.moderation.votedGoneCameras(),
+        }),
         users: paged<Profile, UserGroup>((reads, after, group) =>
           reads.users(group, after),
         ),
@@ -83,6 +91,8 @@ const moderationData = serverData
 
 export const {
   useFlaggedInfiniteQuery,
+  useCorrectionsInfiniteQuery,
+  useVotedGoneCamerasQuery,
   useUsersInfiniteQuery,
   useInboxInfiniteQuery,
   useAuditInfiniteQuery,

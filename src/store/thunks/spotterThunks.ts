@@ -1,8 +1,12 @@
 import type { CallInput } from '../../../domain/contracts/callables';
 import type { Motion } from '../../../domain/drive/drive.types';
 import type { Obstacle } from '../../../domain/outbox/obstacles';
-import type { ReportDraft } from '../../../domain/outbox/pendingAction';
+import type {
+  CorrectionDraft,
+  ReportDraft,
+} from '../../../domain/outbox/pendingAction';
 import { provinceAt } from '../../../domain/places/provinceAt';
+import type { Check } from '../../../domain/records/check';
 import type { VoteKind } from '../../../domain/records/vote';
 import { selectMotion } from '../selectors/driveSelectors';
 import {
@@ -70,6 +74,17 @@ export const queueReport =
     dispatch(rememberRoad(draft.roadNumber));
     await dispatch(enqueue({ kind: 'report', payload }, timing));
     return null;
+  };
+
+export const queueCorrection =
+  (subject: Check, draft: CorrectionDraft): Tap =>
+  async dispatch => {
+    const { obstacle } = dispatch(beginReport());
+    if (!obstacle) {
+      const payload = { ...draft, checkId: subject.id };
+      await dispatch(enqueue({ kind: 'correction', payload, subject }));
+    }
+    return obstacle;
   };
 
 export const castVote =

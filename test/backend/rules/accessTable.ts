@@ -44,6 +44,7 @@ const READERS = {
   'users/owner': PRIVATE,
   'users/owner/reports/one': PRIVATE,
   'votes/one': PRIVATE,
+  'corrections/one': ['moderator'],
   'suggestions/one': ['moderator'],
   'auditEvents/one': ['moderator'],
   'users/owner/receipts/one': [],

@@ -71,6 +71,7 @@ describe('the table notices a loosened rule', () => {
     'match /users/{userId}': 'users/owner',
     'match /users/{reporterId}/reports/{reportId}': 'users/owner/reports/one',
     'match /votes/{voteId}': 'votes/one',
+    'match /corrections/{correctionId}': 'corrections/one',
     'match /suggestions/{suggestionId}': 'suggestions/one',
     'match /auditEvents/{eventId}': 'auditEvents/one',
   };

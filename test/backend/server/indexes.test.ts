@@ -4,6 +4,7 @@ import { expireChecks, tidyChecks } from '../../../server';
 import { goneVotesOn } from '../../../server/checks/checkQueries';
 import { migrate } from '../../../server/migrations/migrate';
 import { publishCheckPacks } from '../../../server/store/checkPacks';
+import { correctionsWaitingFor } from '../../../server/store/corrections';
 import { db } from '../../../server/store/firebase';
 import { createCheckFeed } from '../../../src/api/checkFeed';
 import { createModerationReads } from '../../../src/api/moderationReads';
@@ -52,6 +53,7 @@ const QUERIES = {
     await call(reporter, 'discardAction', { actionId: 'one' });
   },
   'server/store/checkPacks.ts': publishCheckPacks,
+  'server/store/corrections.ts': () => correctionsWaitingFor('one').get(),
   'server/upkeep/expireChecks.ts': () => expireChecks.run({}),
   'server/upkeep/tidyChecks.ts': () => tidyChecks.run({}),
   'src/api/checkFeed.ts': firestore =>
@@ -68,6 +70,8 @@ const QUERIES = {
   'src/api/moderationReads.ts': firestore =>
     callAll(createModerationReads(firestore), {
       flaggedChecks: [[]],
+      corrections: [[]],
+      votedGoneCameras: [[]],
       users: [['newest'], ['flagged'], ['banned']],
       suggestions: [null, 'idea'].flatMap(category =>
         [null, 'new'].map(status => [{ category, status }]),

@@ -1,7 +1,12 @@
-import { ON_THE_A2 } from '../../support/checks';
-import { expect, test } from '../fixtures';
-import { aModerator, confirm, openModeration } from '../support/moderator';
-import { field, storedChecks } from '../support/spotter';
+import { aCamera, ON_THE_A2 } from '../../support/checks';
+import { expect, storeChecks, test } from '../fixtures';
+import {
+  aModerator,
+  confirm,
+  openCamera,
+  openModeration,
+} from '../support/moderator';
+import { button, field, storedChecks } from '../support/spotter';
 
 test('a moderator adds a section with two pins, finds it and retires it', async ({
   openPhone,
@@ -15,15 +20,16 @@ test('a moderator adds a section with two pins, finds it and retires it', async 
   await field(phone, 'Day limit').fill('1000');
   await phone.tap('Save');
   await expect(phone.page.getByRole('alert')).toHaveText([
-    /Place both the start and the end/,
     'Enter 5 to 130.',
+    /Place both the start and the end/,
   ]);
+  await field(phone, 'Note').scrollIntoViewIfNeeded();
+  await expect(phone.text(/Place both/)).toBeInViewport();
   expect(await phone.accessProblems()).toEqual([]);
 
   await map.click({ position: { x: 250, y: 80 } });
   await field(phone, 'Day limit').fill('100');
   await field(phone, 'Night limit').fill('130');
-  await field(phone, 'Heading').fill('65');
   await field(phone, 'Road number').fill('a 2');
   await phone.tap('Save');
   await expect(phone.text('Camera saved')).toBeVisible();
@@ -34,7 +40,6 @@ test('a moderator adds a section with two pins, finds it and retires it', async 
     province: 'Utrecht',
     speedLimit: 100,
     nightSpeedLimit: 130,
-    heading: 65,
   });
   expect(saved.endLng).toBeGreaterThan(saved.lng);
 
@@ -46,4 +51,36 @@ test('a moderator adds a section with two pins, finds it and retires it', async 
   await confirm(phone, 'Retire');
   await expect(phone.text('No cameras found')).toBeVisible();
   expect(await storedChecks()).toMatchObject([{ status: 'removed' }]);
+});
+
+test("an edit from a camera's detail saves only what was changed, and the audit trail tells what", async ({
+  openPhone,
+}) => {
+  await storeChecks([aCamera({ speedLimit: 100, heading: null })]);
+  const phone = await openPhone(await aModerator());
+  await openCamera(phone);
+  await phone.tap('Edit');
+  await phone.tap('Northeast');
+  await storeChecks([aCamera({ speedLimit: 80, heading: null })]);
+  await phone.tap('Save');
+  await expect(phone.text('Camera saved')).toBeVisible();
+  expect(await storedChecks()).toMatchObject([{ speedLimit: 80, heading: 45 }]);
+
+  await phone.restart();
+  await openModeration(phone, 'Audit trail');
+  await expect(phone.text('Checked traffic: Northeast')).toBeVisible();
+});
+
+test('a camera that was voted gone is found, and brought back', async ({
+  openPhone,
+}) => {
+  const gone = { status: 'withdrawn', flagReason: 'goneVotes', goneCount: 3 };
+  await storeChecks([aCamera({ roadNumber: 'N201', ...gone })]);
+  const phone = await openPhone(await aModerator());
+  await openModeration(phone, 'Cameras');
+  await field(phone, 'Search cameras').fill('n201');
+  await expect(phone.text('Voted gone')).toBeVisible();
+  await phone.tap('Keep');
+  await expect(button(phone, 'Retire')).toBeVisible();
+  expect(await storedChecks()).toMatchObject([{ status: 'active' }]);
 });

@@ -16,3 +16,12 @@ export async function openModeration(phone: Phone, section: string) {
 
 export const confirm = ({ page }: Phone, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
+export const radio = ({ page }: Phone, name: string) =>
+  page.getByRole('radio', { name, exact: true });
+
+export async function openCamera(phone: Phone) {
+  await phone.openTab('List');
+  await phone.page.getByRole('tab', { name: /^Fixed/ }).click();
+  await phone.tap(/^Fixed camera/);
+}

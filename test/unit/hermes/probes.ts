@@ -10,7 +10,7 @@ import { boundsOf } from '../../../domain/maps/bounds';
 import { clustererOf } from '../../../domain/maps/clusterer';
 import { cameraLayerOf, mapScene } from '../../../domain/maps/mapScene';
 import { viewportOf } from '../../../domain/maps/viewport';
-import { banEnd } from '../../../domain/moderation/banEnd';
+import { endOfTypedDay } from '../../../domain/time/endOfTypedDay';
 import { searchCameras } from '../../../domain/moderation/searchCameras';
 import {
   draftFromForm,
@@ -139,7 +139,7 @@ export const PROBES = {
     ),
   moderation: ({ checks, now }) => [
     ids(searchCameras(checks, 'a2')),
-    banEnd('31-12-2027', now),
+    endOfTypedDay('31-12-2027', now),
   ],
   watch: ({ fixes }) => fixes.map(fix => hasDrivenOff(fixes[0], fix)),
 };

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { madeUpChecks } from '../../../dev/seed/madeUpChecks';
-import { banEnd } from '../../../domain/moderation/banEnd';
+import { endOfTypedDay } from '../../../domain/time/endOfTypedDay';
 import {
   cameraFormOf,
   cameraFormSchema,
-} from '../../../domain/moderation/cameraForm';
-import { cameraSchema } from '../../../domain/records/camera';
+} from '../../../domain/cameras/cameraForm';
+import { editedCameraSchema } from '../../../domain/records/camera';
 import { amsterdamDay, amsterdamTime } from '../../../domain/time/amsterdam';
 import { DAY_MS } from '../../../domain/time/durations';
 import { aCamera, MORNING } from '../../support/checks';
@@ -19,7 +19,7 @@ describe("a ban's last day", () => {
     '1 maart 2027',
     '1 Mar 2027',
   ])('%p is 1 March', typed => {
-    expect(banEnd(typed, MORNING)).toBe(Date.UTC(2027, 2, 1, 23) - 1);
+    expect(endOfTypedDay(typed, MORNING)).toBe(Date.UTC(2027, 2, 1, 23) - 1);
   });
 
   test.each([
@@ -31,14 +31,14 @@ describe("a ban's last day", () => {
     '1-3',
     '1-1-9999',
   ])('%p is refused', typed => {
-    expect(banEnd(typed, MORNING)).toBeNull();
+    expect(endOfTypedDay(typed, MORNING)).toBeNull();
   });
 
   test('lasts until that day ends in Amsterdam', () => {
     fc.assert(
       fc.property(fc.nat(800), days => {
         const day = amsterdamDay(MORNING + days * DAY_MS);
-        const end = banEnd(day.split('-').reverse().join('-'), MORNING);
+        const end = endOfTypedDay(day.split('-').reverse().join('-'), MORNING);
         expect([amsterdamDay(end), amsterdamTime(end)]).toEqual([day, '23:59']);
       }),
       { seed: 5, numRuns: 300 },
@@ -53,7 +53,7 @@ describe('the camera form', () => {
     );
     for (const camera of cameras) {
       expect(cameraFormSchema.parse(cameraFormOf(camera))).toEqual(
-        cameraSchema.parse(camera),
+        editedCameraSchema.parse(camera),
       );
     }
   });

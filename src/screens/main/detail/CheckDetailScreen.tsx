@@ -15,6 +15,7 @@ import { LiveCounts } from '../LiveCounts';
 import { OwnReportButtons } from '../report/OwnReportButtons';
 import { QueuedCard } from '../report/QueuedCard';
 import { SyncBanner } from '../SyncBanner';
+import { ChangeCameraLink } from './ChangeCameraLink';
 import { CheckButtons } from './CheckButtons';
 import { CheckFacts } from './CheckFacts';
 import { CheckSummary } from './CheckSummary';
@@ -71,6 +72,7 @@ export function CheckDetailScreen({
         ))}
         <OwnReportButtons check={check} />
         <CheckFacts check={shown} now={now} />
+        <ChangeCameraLink check={check} />
         <ReporterControls check={check} />
         <VotersLink checkId={checkId} />
       </Column>

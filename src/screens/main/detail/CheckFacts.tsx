@@ -39,6 +39,9 @@ function PlaceFacts({ check }: Pick<Props, 'check'>) {
       />
       <Fact label={t('detail.place.direction')} value={direction} />
       <Fact label={t('detail.place.town')} value={nearestTown(check).name} />
+      {check.type !== 'mobile' && check.expiresAt !== null && (
+        <Fact label={t('camera.lastDay')} value={dateText(check.expiresAt)} />
+      )}
       <Fact label={t('detail.place.province')} value={check.province} />
       {line && (
         <Fact

@@ -1,4 +1,3 @@
-import { useEffect, useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,7 +14,9 @@ import { useStoreDispatch } from '../../../hooks/useStore';
 import { queueReport } from '../../../store/thunks/spotterThunks';
 import type { ScreenProps } from '../../../types/routes.types';
 import { LeaveGuard } from '../../LeaveGuard';
+import { useSubmitOnce } from '../../useSubmitOnce';
 import { PinCaption } from './PinCaption';
+import { PoleChoice } from './PoleChoice';
 import { ProvinceField } from './ProvinceField';
 import { ReportFooter } from './ReportFooter';
 import { RoadFields } from './RoadFields';
@@ -35,35 +36,24 @@ export function ReportCheckScreen({
   const { form, pin, side, placePin } = useReportForm(heldAt, takenOver?.side);
   const address = useAddressFields(form, heldAt);
   const course = courseAtPin(pin, heldAt);
-  const isTaken = useRef(false);
-  const [isQueued, setQueued] = useState(false);
+  const { once, isSubmitted } = useSubmitOnce(() =>
+    navigation.popTo('Tabs', { screen: 'Drive' }),
+  );
 
-  // Leaving waits a render, for the guard to stand down.
-  useEffect(() => {
-    if (isQueued) {
-      navigation.popTo('Tabs', { screen: 'Drive' });
-    }
-  }, [isQueued, navigation]);
-
-  const submit = form.handleSubmit(async values => {
-    // The screen still takes taps while it slides away.
-    if (isTaken.current) {
-      return;
-    }
-    isTaken.current = true;
-    const obstacle = await dispatch(
-      queueReport(
-        { ...address, ...draftFromForm(values, heldAt) },
-        { tappedAt },
-      ),
-    );
-    if (obstacle) {
-      isTaken.current = false;
-      toastObstacle(obstacle);
-    } else {
-      setQueued(true);
-    }
-  });
+  const submit = form.handleSubmit(values =>
+    once(async () => {
+      const obstacle = await dispatch(
+        queueReport(
+          { ...address, ...draftFromForm(values, heldAt) },
+          { tappedAt },
+        ),
+      );
+      if (obstacle) {
+        toastObstacle(obstacle);
+      }
+      return !obstacle;
+    }),
+  );
 
   return (
     <FormProvider {...form}>
@@ -95,6 +85,7 @@ export function ReportCheckScreen({
             />
           )}
         </RoadFields>
+        <PoleChoice />
         <ProvinceField />
         <FormField
           control={form.control}
@@ -108,7 +99,7 @@ export function ReportCheckScreen({
         />
         <LeaveGuard
           hasUnsavedInput={
-            (form.formState.isDirty || Boolean(takenOver)) && !isQueued
+            (form.formState.isDirty || Boolean(takenOver)) && !isSubmitted
           }
         />
       </MapPage>

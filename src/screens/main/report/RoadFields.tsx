@@ -38,19 +38,44 @@ interface Props {
   place: Point | null;
   /** The way in which to look for towns. */
   towardsDeg: number | null;
-  /** Goes between the road and the direction. */
-  children?: ReactNode;
 }
 
-/** Road, direction and hectometre post, inside a `FormProvider`. */
-export function RoadFields({ place, towardsDeg, children }: Props) {
+export function DirectionField({ place, towardsDeg }: Props) {
   const { t } = useTranslation();
   const { control } = useFormContext<RoadDetailsInput>();
-  const recentRoads = useStoreValue(state => state.preferences.recentRoads);
   const towns = useMemo(
     () => (place ? townsAhead(place, towardsDeg).map(({ name }) => name) : []),
     [place, towardsDeg],
   );
+  return (
+    <Column>
+      <FormField
+        control={control}
+        name="direction"
+        label={t('report.direction.label')}
+        placeholder={t('report.direction.example')}
+        invalidText={t('report.tooLong', TEXT_LIMITS.direction)}
+        countUpTo={TEXT_LIMITS.direction.max}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <Offers
+        name="direction"
+        label={t('report.direction.towns')}
+        offers={towns}
+      />
+    </Column>
+  );
+}
+
+/** Road, direction and hectometre post, inside a `FormProvider`. Children follow the road. */
+export function RoadFields({
+  children,
+  ...direction
+}: Props & { children?: ReactNode }) {
+  const { t } = useTranslation();
+  const { control } = useFormContext<RoadDetailsInput>();
+  const recentRoads = useStoreValue(state => state.preferences.recentRoads);
   return (
     <>
       <Column gap="xs">
@@ -70,23 +95,7 @@ export function RoadFields({ place, towardsDeg, children }: Props) {
         />
       </Column>
       {children}
-      <Column>
-        <FormField
-          control={control}
-          name="direction"
-          label={t('report.direction.label')}
-          placeholder={t('report.direction.example')}
-          invalidText={t('report.tooLong', TEXT_LIMITS.direction)}
-          countUpTo={TEXT_LIMITS.direction.max}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <Offers
-          name="direction"
-          label={t('report.direction.towns')}
-          offers={towns}
-        />
-      </Column>
+      <DirectionField {...direction} />
       <FormField
         control={control}
         name="hectometre"

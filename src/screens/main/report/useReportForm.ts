@@ -23,6 +23,7 @@ export function useReportForm(heldAt: Motion | null, firstSide: Side = 'both') {
       direction: '',
       hectometre: '',
       note: '',
+      pole: null,
     },
   });
   const { control, getValues, setValue, clearErrors } = form;

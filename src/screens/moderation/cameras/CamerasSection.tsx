@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sortByRanks } from '../../../../domain/lists/sortByRanks';
-import type { Check } from '../../../../domain/records/check';
 import { BlankState } from '../../../components/common/BlankState';
 import { Button } from '../../../components/common/Button';
 import { Column } from '../../../components/common/Layout';
@@ -9,21 +9,24 @@ import { SearchField } from '../../../components/common/SearchField';
 import { useCheckSearch } from '../../../hooks/useCheckSearch';
 import { useStoreValue } from '../../../hooks/useStore';
 import { selectCameras } from '../../../store/selectors/checkSelectors';
+import { useVotedGoneCamerasQuery } from '../../../store/slices/moderationData';
 import { SyncBanner } from '../../main/SyncBanner';
 import { CardList } from '../CardList';
 import { CameraCard } from './CameraCard';
-import { CameraSheet } from './CameraSheet';
 
-/** Searches the catalogue that the phone already holds, so it costs no reads. */
+/** Searches the catalogue that the phone already holds, and what was voted out of it. */
 export function CamerasSection() {
   const { t } = useTranslation();
   const cameras = useStoreValue(selectCameras);
   const [typed, setTyped] = useState('');
-  const [form, setForm] = useState<{ editing?: Check } | null>(null);
-  const newestFirst = useMemo(
-    () => sortByRanks(cameras, [camera => -camera.number]),
-    [cameras],
-  );
+  const navigation = useNavigation();
+  const { data: votedGone } = useVotedGoneCamerasQuery();
+  const newestFirst = useMemo(() => {
+    const byId = new Map(
+      [...(votedGone ?? []), ...cameras].map(camera => [camera.id, camera]),
+    );
+    return sortByRanks([...byId.values()], [camera => -camera.number]);
+  }, [cameras, votedGone]);
   const found = useCheckSearch(newestFirst, useDeferredValue(typed));
   const controls = (
     <Column gap="md">
@@ -31,7 +34,7 @@ export function CamerasSection() {
       <Button
         icon="add"
         label={t('moderation.cameras.add')}
-        onPress={() => setForm({})}
+        onPress={() => navigation.navigate('EditCamera')}
       />
       <SearchField
         label={t('moderation.cameras.search')}
@@ -42,24 +45,16 @@ export function CamerasSection() {
     </Column>
   );
   return (
-    <>
-      <CardList
-        entries={found}
-        header={controls}
-        renderEntry={camera => (
-          <CameraCard
-            camera={camera}
-            onEdit={() => setForm({ editing: camera })}
-          />
-        )}
-        blank={
-          <BlankState
-            icon="no-photography"
-            {...t('moderation.cameras.empty', { returnObjects: true })}
-          />
-        }
-      />
-      {form && <CameraSheet {...form} onClose={() => setForm(null)} />}
-    </>
+    <CardList
+      entries={found}
+      header={controls}
+      renderEntry={camera => <CameraCard camera={camera} />}
+      blank={
+        <BlankState
+          icon="no-photography"
+          {...t('moderation.cameras.empty', { returnObjects: true })}
+        />
+      }
+    />
   );
 }

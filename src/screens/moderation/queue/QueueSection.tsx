@@ -1,21 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { BlankState } from '../../../components/common/BlankState';
-import { useFlaggedInfiniteQuery } from '../../../store/slices/moderationData';
-import { PagedList } from '../PagedList';
+import {
+  useCorrectionsInfiniteQuery,
+  useFlaggedInfiniteQuery,
+} from '../../../store/slices/moderationData';
+import { joinPages, PagedList } from '../PagedList';
 import { VotesRow } from '../VotesRow';
+import { CorrectionCard } from './CorrectionCard';
 import { ReviewCard } from './ReviewCard';
 
 export function QueueSection() {
   const { t } = useTranslation();
-  const pages = useFlaggedInfiniteQuery();
+  const pages = joinPages(
+    useFlaggedInfiniteQuery(),
+    useCorrectionsInfiniteQuery(),
+  );
   return (
     <PagedList
       pages={pages}
-      renderEntry={check => (
-        <ReviewCard check={check}>
-          <VotesRow check={check} />
-        </ReviewCard>
-      )}
+      renderEntry={entry =>
+        'camera' in entry ? (
+          <CorrectionCard correction={entry} />
+        ) : (
+          <ReviewCard check={entry}>
+            <VotesRow check={entry} />
+          </ReviewCard>
+        )
+      }
       blank={
         <BlankState
           icon="task-alt"

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { banEnd } from '../../../../domain/moderation/banEnd';
+import { endOfTypedDay, typedDay } from '../../../../domain/time/endOfTypedDay';
 import { banReasonField, TEXT_LIMITS } from '../../../../domain/records/fields';
 import type { Profile } from '../../../../domain/records/profile';
 import { DAY_MS } from '../../../../domain/time/durations';
@@ -15,7 +15,7 @@ import { toast } from '../../../components/common/Toasts';
 import { Sheet } from '../../../components/modals/Sheet';
 import { useRequest } from '../../../hooks/useRequest';
 import { moderate } from '../../../store/thunks/moderationThunks';
-import { dateText, dateTimeText } from '../../../utils/formatting';
+import { dateTimeText } from '../../../utils/formatting';
 
 const PRESETS = [
   ['day', 1],
@@ -28,12 +28,11 @@ const banFormSchema = z
     reason: banReasonField,
     isForGood: z.boolean(),
     takeBack: z.boolean(),
-    lastDay: z.string().transform(day => banEnd(day, Date.now())),
+    lastDay: z.string().transform(day => endOfTypedDay(day, Date.now())),
   })
   .refine(ban => ban.isForGood || ban.lastDay !== null, { path: ['lastDay'] });
 
-const dayAfter = (days: number) =>
-  dateText(Date.now() + days * DAY_MS, 'dd-MM-yyyy');
+const dayAfter = (days: number) => typedDay(Date.now() + days * DAY_MS);
 
 export function BanSheet({
   user,
@@ -55,8 +54,8 @@ export function BanSheet({
   });
   const { field: forGood } = useController({ control, name: 'isForGood' });
   const { field: takeBack } = useController({ control, name: 'takeBack' });
-  const typedDay = useWatch({ control, name: 'lastDay' });
-  const end = banEnd(typedDay, Date.now());
+  const typed = useWatch({ control, name: 'lastDay' });
+  const end = endOfTypedDay(typed, Date.now());
 
   const ban = handleSubmit(async ({ isForGood, lastDay, ...order }) => {
     const until = isForGood ? null : lastDay;
@@ -118,7 +117,7 @@ export function BanSheet({
               <Chip
                 key={name}
                 label={t(`moderation.ban.presets.${name}`)}
-                selected={typedDay === dayAfter(days)}
+                selected={typed === dayAfter(days)}
                 onPress={() =>
                   setValue('lastDay', dayAfter(days), { shouldValidate: true })
                 }

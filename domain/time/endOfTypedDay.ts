@@ -4,7 +4,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { nl } from 'date-fns/locale/nl';
 import { parse } from 'date-fns/parse';
 import { toDate } from 'date-fns/toDate';
-import { amsterdamMidnight } from '../time/amsterdam';
+import { amsterdamDay, amsterdamMidnight } from './amsterdam';
 
 // Day first, as in the Netherlands. Two-digit years go first: `yyyy` takes 27 too.
 const SPELLINGS = [
@@ -16,9 +16,13 @@ const SPELLINGS = [
 ];
 const LAST_YEAR = 2999;
 
+/** The day of a moment as it would be typed: "31-12-2027". */
+export const typedDay = (at: number) =>
+  amsterdamDay(at).split('-').reverse().join('-');
+
 /** The last moment, in Amsterdam, of a typed day; null if it is no day or is over. */
-export function banEnd(typedDay: string, now: number): number | null {
-  const spaced = typedDay.trim().replace(/[\s./-]+/g, ' ');
+export function endOfTypedDay(typed: string, now: number): number | null {
+  const spaced = typed.trim().replace(/[\s./-]+/g, ' ');
   const day = SPELLINGS.flatMap(spelling =>
     // Without `in`, Hermes is asked to construct an arrow function, and throws.
     [nl, enGB].map(locale =>
