@@ -67,6 +67,7 @@ export const poleOnRoad = (pole: Camera, roads: RoadNetwork | null) =>
 
 /** Whether accepting one correction of a check also grants another. */
 export const grants = (accepted: Correction, other: Correction) =>
+  other.status === 'waiting' &&
   other.fields.every(
     field =>
       accepted.fields.includes(field) &&

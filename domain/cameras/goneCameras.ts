@@ -1,4 +1,5 @@
 import type { Point } from '../geo/sphere';
+import { provinceAt } from '../places/provinceAt';
 import { sourcesOf } from './cameraSources';
 import { RETIRED } from './moderatorEdits';
 import type { CameraUpdate, StoredCamera } from './storedCamera';
@@ -22,14 +23,25 @@ const ALWAYS_FEW = 2;
 export const isTooManyToRetire = (gone: number, catalogueSize: number) =>
   gone > ALWAYS_FEW + MAX_RETIRED_SHARE * catalogueSize;
 
-/** A typo spoils one cell, so the id or either coordinate still tells the row. */
-function unreadRowFinder(rows: UnreadRow[]) {
-  const traces = new Set<unknown>(
-    rows.flatMap(({ id, lat, lng }) => [id, lat, lng]),
+/**
+ * A typo spoils one cell, so a row is still told by its id, or else by its
+ * place, or else by the one coordinate that is right.
+ */
+function unreadRowFinder(rows: UnreadRow[], unlisted: StoredCamera[]) {
+  const namesOf = (stored: StoredCamera) => [stored, ...sourcesOf(stored)];
+  const ids = new Set<unknown>(unlisted.flatMap(namesOf).map(({ id }) => id));
+  const traces = new Set(
+    rows.flatMap(({ id, lat = NaN, lng = NaN }): unknown[] => {
+      if (ids.has(id)) {
+        return [id];
+      }
+      const isPlace = lat && lng && provinceAt({ lat, lng });
+      return isPlace ? [`${lat} ${lng}`] : [lat, lng];
+    }),
   );
   return (stored: StoredCamera) =>
-    [stored, ...sourcesOf(stored)].some(({ id, lat, lng }) =>
-      [id, lat, lng].some(trace => traces.has(trace)),
+    namesOf(stored).some(({ id, lat, lng }) =>
+      [id, `${lat} ${lng}`, lat, lng].some(trace => traces.has(trace)),
     );
 }
 
@@ -55,7 +67,7 @@ export function goneCameras(
   unlisted: StoredCamera[],
   { lists, exportedAt = -Infinity, unreadRows }: FileScope,
 ) {
-  const mayBeUnread = unreadRowFinder(unreadRows);
+  const mayBeUnread = unreadRowFinder(unreadRows, unlisted);
   const gone: CameraUpdate[] = [];
   const listedElsewhere: CameraUpdate[] = [];
   for (const stored of unlisted) {

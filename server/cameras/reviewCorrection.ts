@@ -13,7 +13,7 @@ import { moderatorCallable } from '../calls/callable';
 import { findCheck, saveCheck } from '../checks/storedCheck';
 import { audit } from '../moderation/audit';
 import { commit, type Writes } from '../store/commit';
-import { corrections, correctionsWaitingFor } from '../store/corrections';
+import { corrections, correctionsOfCheck } from '../store/corrections';
 import { addCameras, readNumbering } from './catalogue';
 import { auditEntry, changeCamera } from './editCameras';
 import { readPublishedRoads } from './publishedRoads';
@@ -78,7 +78,7 @@ export const reviewCorrection = moderatorCallable(
         return null;
       }
 
-      const { docs } = await correctionsWaitingFor(correction.checkId).get();
+      const { docs } = await correctionsOfCheck(correction.checkId).get();
       const alike = docs.filter(
         other => other.id !== read.id && grants(correction, other.data()),
       );

@@ -31,8 +31,8 @@ export const newCorrection = (
   createdAt,
 });
 
-export const correctionsWaitingFor = (checkId: string) =>
-  corrections.where('checkId', '==', checkId).where('status', '==', 'waiting');
+export const correctionsOfCheck = (checkId: string) =>
+  corrections.where('checkId', '==', checkId);
 
 /** What a moderator has accepted stays on its camera. */
 export const deleteCorrectionsBy = (userId: string) =>

@@ -5,6 +5,7 @@ import { readCatalogue } from '../../server/cameras/catalogue';
 import { runImport, surveyImport } from '../../server/cameras/importCameras';
 import { readPublishedRoads } from '../../server/cameras/publishedRoads';
 import { OPERATOR } from '../../server/moderation/audit';
+import { publishAfterImport } from '../../server/store/checkPacks';
 import { targetProject } from '../targetProject';
 import { cameraCsv } from './cameraCsv';
 import { withRoads, type CameraFile } from './readCameraFile';
@@ -55,6 +56,7 @@ export async function importFile(
     onPlan,
     onProgress: (written, total) => console.log(`Wrote ${written} of ${total}`),
   });
+  await publishAfterImport(added + changed + retired);
   console.log(
     `Done: ${added} added, ${changed} changed, ${unchanged} unchanged, ${retired} retired, ${skipped.length} skipped.`,
   );

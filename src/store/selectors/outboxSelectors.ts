@@ -11,7 +11,6 @@ import {
 } from '../../../domain/outbox/obstacles';
 import {
   isUnsent,
-  isVote,
   isWaiting,
   type Contribution,
   type PendingAction,

@@ -109,7 +109,7 @@ test('refused calls write nothing', async () => {
 });
 
 test('saves and imports at once give each camera one number, without gaps', async () => {
-  await store(aCamera());
+  await store(aCamera({ lat: 52.2 }));
   await Promise.all([
     ...times(5, () => save({ lat: 52.1 })),
     ...times(3, () => bulk(...times(4, listed))),

@@ -118,7 +118,7 @@ test('refused calls write nothing', async () => {
   const before = await everything();
   const LIMIT = { speedLimit: 80 };
   for (const [attempt, reason] of [
-    [() => correct(null, LIMIT), 'signInRequired'],
+    [() => correct({}, LIMIT), 'signInRequired'],
     [() => correct(spotter, {}), 'invalidInput'],
     [() => correct(spotter, { type: 'local' }), 'invalidInput'],
     [() => correct(spotter, { lat: 48.85 }), 'outsideCountry'],

@@ -4,7 +4,7 @@ import { expireChecks, tidyChecks } from '../../../server';
 import { goneVotesOn } from '../../../server/checks/checkQueries';
 import { migrate } from '../../../server/migrations/migrate';
 import { publishCheckPacks } from '../../../server/store/checkPacks';
-import { correctionsWaitingFor } from '../../../server/store/corrections';
+import { correctionsOfCheck } from '../../../server/store/corrections';
 import { db } from '../../../server/store/firebase';
 import { createCheckFeed } from '../../../src/api/checkFeed';
 import { createModerationReads } from '../../../src/api/moderationReads';
@@ -53,7 +53,7 @@ const QUERIES = {
     await call(reporter, 'discardAction', { actionId: 'one' });
   },
   'server/store/checkPacks.ts': publishCheckPacks,
-  'server/store/corrections.ts': () => correctionsWaitingFor('one').get(),
+  'server/store/corrections.ts': () => correctionsOfCheck('one').get(),
   'server/upkeep/expireChecks.ts': () => expireChecks.run({}),
   'server/upkeep/tidyChecks.ts': () => tidyChecks.run({}),
   'src/api/checkFeed.ts': firestore =>
