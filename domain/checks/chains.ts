@@ -1,7 +1,6 @@
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
 import { flatMetres } from '../geo/flatMetres';
 import { nearestOnLine } from '../geo/line';
+import { indexPoints, positionsAround } from '../geo/pointIndex';
 import { angleBetweenDeg, type Point } from '../geo/sphere';
 import type { Check } from '../records/check';
 import { endOf } from './placement';
@@ -13,7 +12,7 @@ export const SAME_GANTRY_M = 150;
 const SAME_SPOT_M = 8;
 const SHARPEST_JOIN_DEG = 75;
 /** More than any gantry has; it keeps a pile of copies cheap. */
-const MOST_AT_GANTRY = 12;
+const MOST_AT_GANTRY = 24;
 
 /** Adjoining sections. Each is measured by itself, and the fine is for the worst. */
 export interface Chain {
@@ -52,19 +51,17 @@ export function partNumber({ parts }: Chain, section: Check): number {
 
 /** Finds the sections whose start, or end, meets a spot of another, going its way. */
 function meetingFinder(sections: readonly Check[], spotOf: typeof startOf) {
-  const tree = new KDBush(sections.length);
-  for (const { lng, lat } of sections.map(spotOf)) {
-    tree.add(lng, lat);
-  }
-  tree.finish();
+  const tree = indexPoints(sections.map(spotOf));
   const headingDeg = (section: Check, spot: Point) =>
     nearestOnLine(lineOf(section), spot).headingDeg;
   return (section: Check, spot: Point, reachM: number) =>
-    around(tree, spot.lng, spot.lat, MOST_AT_GANTRY, reachM / 1000)
+    positionsAround(tree, spot, reachM)
+      .slice(0, MOST_AT_GANTRY)
       .map(position => sections[position] as Check)
       .filter(
         other =>
           other !== section &&
+          flatMetres(spot, spotOf(other)) <= reachM &&
           angleBetweenDeg(
             headingDeg(section, spot),
             headingDeg(other, spotOf(other)),
@@ -91,10 +88,11 @@ function linkUp(sections: readonly Check[]): Node[] {
   nodes.forEach((node, check) => {
     const end = endOf(check);
     // A gantry may span two carriageways: the nearest start is this one's.
-    const [nearest] = starting(check, end, SAME_GANTRY_M);
-    node.after = nearest
-      ? starting(check, end, flatMetres(end, nearest) + SAME_SPOT_M).map(nodeOf)
-      : [];
+    const starts = starting(check, end, SAME_GANTRY_M);
+    const nearestM = Math.min(...starts.map(start => flatMetres(end, start)));
+    node.after = starts
+      .filter(start => flatMetres(end, start) <= nearestM + SAME_SPOT_M)
+      .map(nodeOf);
     node.after.forEach(next => next.before.push(check));
     const variants = starting(check, check, SAME_SPOT_M)
       .concat(ending(check, end, SAME_SPOT_M))

@@ -1,15 +1,24 @@
+import type { Chain } from '../../domain/checks/chains';
 import type {
   SectionProgress,
   SectionResult,
 } from '../../domain/drive/drive.types';
 import { amsterdamTime } from '../../domain/time/amsterdam';
 import { i18n } from '../content/i18n';
+import { distanceText } from './formatting';
 import {
   limitSentence,
   limitsText,
   sentences,
   spokenLength,
 } from './warningWording';
+
+/** "15 km in 5 parts", or only the length of a section that stands alone. */
+export const chainText = ({ lengthM, parts }: Chain) =>
+  i18n.t('checks.chain.length', {
+    length: distanceText(lengthM),
+    count: parts.length,
+  });
 
 export const averageText = (averageKmh: number | null) =>
   averageKmh === null ? '–' : String(Math.round(averageKmh));

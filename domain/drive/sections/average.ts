@@ -8,10 +8,10 @@ import type { Timing } from './passingTime';
 /** An average that a gap in the fixes may put further off than this is not given. */
 const TOLERANCE_KMH = 1;
 /** How far off two fixes put the distance between them. */
-export const POSITION_ERROR_M = { usual: 7, most: 20 };
+export const POSITION_ERROR_M = { usual: 10, large: 20, most: 40 };
 /** And how far off the speeds between them put it. */
 const SPEED_ERROR = { noiseMps: 0.4, biasShare: 0.004 };
-const SPEED_HOLDS_MS = 3 * SECOND_MS;
+const SPEED_HOLDS_MS = 5 * SECOND_MS;
 /** In a shorter leg, no bend can hide. */
 const BLIND_LEG_M = 300;
 

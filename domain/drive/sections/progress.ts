@@ -55,7 +55,7 @@ export function progressOf(
   const limitsKmh = limitsOfRun(run, visit, scene.now, beside);
   const marginKmh = Math.max(
     scene.settings.speedMarginKmh,
-    Math.floor(kmhOf(POSITION_ERROR_M.most, elapsedMs)),
+    Math.floor(kmhOf(POSITION_ERROR_M.large, elapsedMs)),
   );
   const overKmh =
     isSure && hasSettled ? kmhOver(averageKmh, limitsKmh, marginKmh) : 0;

@@ -22,24 +22,19 @@ export const follows = (later: Part, earlier: Part) =>
 export const areRivals = (a: Part, b: Part) =>
   !isSamePart(a, b) && !follows(a, b) && !follows(b, a);
 
-/** Two ways in to one end, such as from a slip road and from further back. */
-export const areTwins = (a: Part, b: Part) =>
-  a.chain.members.has(b.check.id) &&
-  a.check.speedLimit === b.check.speedLimit &&
-  endTogether(a.check, b.check);
+const lastDoubtAt = ({ entry, misfitAt }: Run) => (entry ? misfitAt : Infinity);
+
+/** Of two ways in to one end, such as by a slip road, the car took the other. */
+const cameOtherWay = (run: Run, other: Run) =>
+  lastDoubtAt(other) < lastDoubtAt(run) &&
+  run.part.chain.members.has(other.part.check.id) &&
+  endTogether(run.part.check, other.part.check);
 
 /** The runs that the car may really be in: the most trusted, then the oldest, first. */
 export const likelyRuns = memoise((runs: readonly Run[]): readonly Run[] => {
   const trusted = runs.filter(({ trust }) => trust > 0);
-  const bestEntered = trusted
-    .slice()
-    .sort(
-      (a, b) => Number(!a.entry) - Number(!b.entry) || a.misfitAt - b.misfitAt,
-    );
   return trusted
-    .filter(
-      run => bestEntered.find(({ part }) => areTwins(run.part, part)) === run,
-    )
+    .filter(run => !trusted.some(other => cameOtherWay(run, other)))
     .sort((a, b) => b.trust - a.trust);
 });
 

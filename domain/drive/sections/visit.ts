@@ -8,13 +8,7 @@ import { FIT } from './fit';
 import { newRuns } from './newRuns';
 import type { PartResult } from './results';
 import { continueRun, exitOf, isAbandoned, type Run } from './run';
-import {
-  areRivals,
-  areTwins,
-  follows,
-  isSamePart,
-  likelyRuns,
-} from './sideBySide';
+import { areRivals, follows, isSamePart, likelyRuns } from './sideBySide';
 
 /** By then, a slip road has clearly parted from the carriageway. */
 const CONTEST_M = 500;
@@ -63,6 +57,16 @@ function withNewRuns(runs: readonly Run[], leg: Leg, scene: Scene): Run[] {
     .concat(newRuns(idle, leg, scene));
 }
 
+const endsWith = (other: Run, run: Run) =>
+  other.remainingM - run.remainingM <= SAME_GANTRY_M;
+
+/** Most cars pass a slip road by, so its section needs the map's word. */
+const isOutdone = (run: Run, rival: Run) =>
+  rival.trust > run.trust ||
+  (run.trust < FIT.best &&
+    run.part.chain.members.has(rival.part.check.id) &&
+    !endsWith(rival, run));
+
 /** Closes a run whose end the car passed, with a result if it was in that section. */
 function passEnd(visit: Visit, run: Run, leg: Leg, now: number): Visit {
   const exit = visit.runs.includes(run) && exitOf(run, leg);
@@ -82,7 +86,7 @@ function passEnd(visit: Visit, run: Run, leg: Leg, now: number): Visit {
     toM: exit.odometerM,
   };
   const rival = likely.find(other => areRivals(run.part, other.part));
-  if (rival && rival.trust > run.trust) {
+  if (rival && isOutdone(run, rival)) {
     return {
       ...visit,
       runs,
@@ -91,8 +95,8 @@ function passEnd(visit: Visit, run: Run, leg: Leg, now: number): Visit {
   }
   const isRuledOut = (other: Run) =>
     areRivals(run.part, other.part) &&
-    other.remainingM - run.remainingM <= SAME_GANTRY_M &&
-    (other.trust < run.trust || areTwins(run.part, other.part));
+    endsWith(other, run) &&
+    (other.trust < run.trust || !likely.includes(other));
   return {
     runs: runs.filter(other => !isRuledOut(other)),
     results: [...visit.results, result].sort((a, b) => a.toM - b.toM),

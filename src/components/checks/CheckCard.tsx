@@ -1,12 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Chain } from '../../../domain/checks/chains';
 import { hasKnownAge } from '../../../domain/checks/liveness';
 import type { Check } from '../../../domain/records/check';
 import { usePalette } from '../../contexts/PaletteContext';
 import { size, space } from '../../theme/metrics';
 import { ageText } from '../../utils/checkWording';
 import { distanceText } from '../../utils/formatting';
+import { chainText } from '../../utils/sectionWording';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card, Divider } from '../common/Card';
@@ -17,6 +19,8 @@ import { CHECK_ICONS } from './checkIcons';
 
 interface Props {
   check: Check;
+  /** The whole control, where the card stands for that. */
+  chain?: Chain;
   now: number;
   distanceM?: number;
   /** Makes the card a button; its children must then hold no controls. */
@@ -42,7 +46,7 @@ const Fact = ({ icon, text, color, spoken }: FactProps) => (
 );
 
 export const CheckCard = memo(
-  ({ check, now, distanceM, onOpen, children }: Props) => {
+  ({ check, chain, now, distanceM, onOpen, children }: Props) => {
     const { t } = useTranslation();
     const { accents, primary } = usePalette();
     const { type, number, confirmCount } = check;
@@ -61,6 +65,7 @@ export const CheckCard = memo(
         <CheckHeadline check={check} now={now} />
         <Row wrap style={styles.facts}>
           <Badge accent={type} icon={CHECK_ICONS[type]} label={`#${number}`} />
+          {chain && <Fact icon="straighten" text={chainText(chain)} />}
           {hasKnownAge(check) && (
             <Fact icon="schedule" text={ageText(check.reportedAt, now)} />
           )}

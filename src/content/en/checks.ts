@@ -16,6 +16,15 @@ export const checks = {
   unconfirmed: 'Unconfirmed',
   confirms_one: '{{count}} confirmation',
   confirms_other: '{{count}} confirmations',
+  chain: {
+    length_one: '{{length}} long',
+    length_other: '{{length}} in {{count}} parts',
+    explained:
+      'Your average is measured in each part, and a fine is for the worst.',
+    part: 'Part {{number}}',
+    thisPart: 'Part {{number}} (this one)',
+    stretch: '{{length}}, from near {{town}}',
+  },
   age: {
     now: 'now',
     minutes: '{{minutes}} min',

@@ -18,6 +18,15 @@ export const checks: typeof english = {
   unconfirmed: 'Onbevestigd',
   confirms_one: '{{count}} bevestiging',
   confirms_other: '{{count}} bevestigingen',
+  chain: {
+    length_one: '{{length}} lang',
+    length_other: '{{length}} in {{count}} delen',
+    explained:
+      'Je gemiddelde wordt per deel gemeten. Een boete geldt voor het slechtste deel.',
+    part: 'Deel {{number}}',
+    thisPart: 'Deel {{number}} (dit deel)',
+    stretch: '{{length}}, begint bij {{town}}',
+  },
   age: {
     now: 'zojuist',
     minutes: '{{minutes}} min',

@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { chainsOf } from '../../../domain/checks/chains';
 import { isLive } from '../../../domain/checks/liveness';
 import { hidingTextBy } from '../../../domain/checks/words';
 import { inProvinces } from '../../../domain/lists/filters';
@@ -9,6 +10,11 @@ import { selectNow } from './timeSelectors';
 
 /** Fixed, section and local. Changes identity only when a camera changes. */
 export const selectCameras = (state: StoreState) => state.checks.cameras;
+
+/** Each section's chain, by the section's id. */
+export const selectChains = createSelector([selectCameras], cameras =>
+  chainsOf(cameras.filter(({ type }) => type === 'section')),
+);
 
 const selectCachedMobile = (state: StoreState) => state.checks.mobile;
 

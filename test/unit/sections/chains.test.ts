@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { chainsOf, partNumber } from '../../../domain/checks/chains';
+import { onePerChain } from '../../../domain/lists/chainRows';
 import { aSection, aTracedSection, north } from '../../support/road';
 
 const part = (id, fromM, toM, fields = {}) =>
@@ -64,4 +65,17 @@ test('a ring road is driven once round', () => {
     aTracedSection([corner(step), corner(step + 1)], { id }),
   );
   expect(ways(ring)).toEqual(['ABCDEFGH']);
+});
+
+test('in the List a chain is one row: its first part, or else the nearest', () => {
+  const sections = [
+    part('B', 3000, 6000),
+    part('A', 0, 3000),
+    part('C', 7000, 9000),
+  ];
+  const rows = (found, from) =>
+    onePerChain(found, chainsOf(sections), from).map(({ id }) => id);
+  expect(rows(sections, null)).toEqual(['A', 'C']);
+  expect(rows(sections, north(5000))).toEqual(['B', 'C']);
+  expect(rows(sections.slice(0, 1), null)).toEqual(['B']);
 });

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { sectionEnd } from '../../../../domain/checks/placement';
 import { hidingTextBy } from '../../../../domain/checks/words';
-import { sectionLine } from '../../../../domain/checks/sectionLine';
+import { lineOf } from '../../../../domain/checks/sectionLine';
 import { BlankState } from '../../../components/common/BlankState';
 import { Column } from '../../../components/common/Layout';
 import { Page } from '../../../components/common/Page';
 import { MapPage } from '../../../components/maps/MapPage';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectCheck } from '../../../store/selectors/checkSelectors';
+import {
+  selectChains,
+  selectCheck,
+} from '../../../store/selectors/checkSelectors';
 import { selectActionsOnCheck } from '../../../store/selectors/outboxSelectors';
 import { selectNow } from '../../../store/selectors/timeSelectors';
 import type { ScreenProps } from '../../../types/routes.types';
@@ -29,6 +32,7 @@ export function CheckDetailScreen({
   const { t } = useTranslation();
   const { checkId } = route.params;
   const check = useStoreValue(state => selectCheck(state, checkId));
+  const chain = useStoreValue(state => selectChains(state).get(checkId));
   const actions = useStoreValue(state => selectActionsOnCheck(state, checkId));
   const hiddenIds = useStoreValue(state => state.preferences.hiddenReporterIds);
   const now = useStoreValue(selectNow);
@@ -50,14 +54,18 @@ export function CheckDetailScreen({
   const shown = hiddenIds.some(id => id === check.reporterId)
     ? { ...visible, reporterName: t('detail.origin.hidden') }
     : visible;
+  const parts = chain?.parts ?? [check];
   return (
     <MapPage
       {...frame}
       map={{
         type: check.type,
-        start: check,
-        end: sectionEnd(check),
-        path: sectionLine(check)?.points,
+        start: parts[0] ?? check,
+        end: sectionEnd(parts[parts.length - 1] ?? check),
+        path:
+          check.type === 'section'
+            ? parts.flatMap(part => lineOf(part).points)
+            : undefined,
         onOpen: bounds =>
           navigation.popTo('Tabs', { screen: 'CheckMap', params: { bounds } }),
       }}
@@ -71,7 +79,7 @@ export function CheckDetailScreen({
           <QueuedCard key={action.id} action={action} />
         ))}
         <OwnReportButtons check={check} />
-        <CheckFacts check={shown} now={now} />
+        <CheckFacts check={shown} chain={chain} now={now} />
         <ChangeCameraLink check={check} />
         <ReporterControls check={check} />
         <VotersLink checkId={checkId} />

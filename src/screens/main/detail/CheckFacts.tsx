@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isOsmId } from '../../../../domain/cameras/sourceIds';
+import type { Chain } from '../../../../domain/checks/chains';
 import { hasKnownAge, isLive } from '../../../../domain/checks/liveness';
-import { sectionLine } from '../../../../domain/checks/sectionLine';
 import { nearestTown } from '../../../../domain/places/towns';
 import type { Check } from '../../../../domain/records/check';
 import { LimitSign } from '../../../components/checks/LimitSign';
@@ -17,16 +17,18 @@ import {
   distanceText,
   momentText,
 } from '../../../utils/formatting';
+import { ChainParts } from './ChainParts';
 import { Fact, FactCard } from './FactCard';
 
 interface Props {
   check: Check;
+  /** Only a section has one. */
+  chain?: Chain;
   now: number;
 }
 
-function PlaceFacts({ check }: Pick<Props, 'check'>) {
+function PlaceFacts({ check, chain }: Omit<Props, 'now'>) {
   const { t } = useTranslation();
-  const line = sectionLine(check);
   const direction =
     destinationText(check) ?? capitalised(directionText(check) ?? '');
   return (
@@ -43,10 +45,10 @@ function PlaceFacts({ check }: Pick<Props, 'check'>) {
         <Fact label={t('camera.lastDay')} value={dateText(check.expiresAt)} />
       )}
       <Fact label={t('detail.place.province')} value={check.province} />
-      {line && (
+      {chain && (
         <Fact
           label={t('detail.place.length')}
-          value={distanceText(line.lengthM)}
+          value={distanceText(chain.lengthM)}
         />
       )}
     </FactCard>
@@ -126,18 +128,21 @@ function SourceFacts({ check, now }: Props) {
   ) : null;
 }
 
-export function CheckFacts({ check, now }: Props) {
+export function CheckFacts({ check, chain, now }: Props) {
   const { t } = useTranslation();
   const OriginFacts = check.type === 'mobile' ? ReportFacts : SourceFacts;
   return (
     <>
+      {chain && chain.parts.length > 1 && (
+        <ChainParts chain={chain} check={check} now={now} />
+      )}
       {check.note ? (
         <FactCard icon="notes" title={t('detail.description')}>
           <AppText>{check.note}</AppText>
         </FactCard>
       ) : null}
       <LimitFacts check={check} />
-      <PlaceFacts check={check} />
+      <PlaceFacts check={check} chain={chain} />
       <OriginFacts check={check} now={now} />
     </>
   );

@@ -15,6 +15,7 @@ import { usePalette } from '../../../contexts/PaletteContext';
 import { useOpenCheck } from '../../../hooks/useOpenCheck';
 import { useStoreDispatch } from '../../../hooks/useStore';
 import { useValueInView } from '../../../hooks/useValueInView';
+import { selectChains } from '../../../store/selectors/checkSelectors';
 import { selectNow } from '../../../store/selectors/timeSelectors';
 import { refreshChecks } from '../../../store/thunks/syncThunks';
 import { size, space } from '../../../theme/metrics';
@@ -42,6 +43,7 @@ export function CheckRows({ rows, from, header, blank }: Props) {
   const palette = usePalette();
   const dispatch = useStoreDispatch();
   const now = useValueInView(selectNow);
+  const chains = useValueInView(selectChains);
   const open = useOpenCheck();
   const { shown, handlers } = useHeldUnderFinger(rows);
   const [isPulled, setPulled] = useState(false);
@@ -60,13 +62,14 @@ export function CheckRows({ rows, from, header, blank }: Props) {
       <View style={styles.row}>
         <CheckCard
           check={item}
+          chain={chains.get(item.id)}
           now={now}
           distanceM={from ? metresToCheck(from, item) : undefined}
           onOpen={open}
         />
       </View>
     ),
-    [now, from, open],
+    [chains, now, from, open],
   );
 
   return (

@@ -2,6 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { metresBetween, type Point } from '../../../../domain/geo/sphere';
 import { camerasByType } from '../../../../domain/lists/camerasByType';
+import { onePerChain } from '../../../../domain/lists/chainRows';
 import { filterChecks } from '../../../../domain/lists/filters';
 import { orderOf, sortChecks } from '../../../../domain/lists/sorting';
 import type { Check, CheckType } from '../../../../domain/records/check';
@@ -9,6 +10,7 @@ import { useCheckSearch } from '../../../hooks/useCheckSearch';
 import { useValueInView } from '../../../hooks/useValueInView';
 import {
   selectCameras,
+  selectChains,
   selectShownMobile,
 } from '../../../store/selectors/checkSelectors';
 import {
@@ -36,14 +38,32 @@ function useFiltered(checks: readonly Check[], type: CheckType) {
   );
 }
 
+function useChainRows(sections: readonly Check[], from: Point | null) {
+  const chains = useValueInView(selectChains);
+  return useMemo(
+    () => onePerChain(sections, chains, from),
+    [sections, chains, from],
+  );
+}
+
 /** The rows of one segment that match `query`, and the counts of all four. */
 export function useSegmentRows(type: CheckType, query: string) {
+  const chosen = useValueInView(state => state.preferences.listSort);
+  const order = orderOf(type, chosen, useValueInView(selectHasPosition));
+  const from = useValueInView(
+    state => (order === 'nearest' ? selectMotion(state) : null),
+    isSamePlace,
+  );
+
   const cameras = useValueInView(selectCameras);
   const byType = useMemo(() => camerasByType(cameras), [cameras]);
   const found = {
     mobile: useCheckSearch(useValueInView(selectShownMobile), query),
     fixed: useCheckSearch(byType.fixed, query),
-    section: useCheckSearch(byType.section, query),
+    section: useChainRows(
+      useCheckSearch(byType.section, query),
+      type === 'section' ? from : null,
+    ),
     local: useCheckSearch(byType.local, query),
   };
   const counts = {
@@ -53,12 +73,6 @@ export function useSegmentRows(type: CheckType, query: string) {
     local: found.local.length,
   };
 
-  const chosen = useValueInView(state => state.preferences.listSort);
-  const order = orderOf(type, chosen, useValueInView(selectHasPosition));
-  const from = useValueInView(
-    state => (order === 'nearest' ? selectMotion(state) : null),
-    isSamePlace,
-  );
   const checks = found[type];
   const sorted = useMemo(
     () => (from ? sortChecks(checks, order, from) : sortedOnce(checks, order)),
