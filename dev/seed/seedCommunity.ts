@@ -2,8 +2,15 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { Check } from '../../domain/records/check';
 import type { Suggestion } from '../../domain/records/suggestion';
 import { HOUR_MS } from '../../domain/time/durations';
+import { newVote } from '../../domain/votes/newVote';
 import { version } from '../../package.json';
-import { reportsOf, suggestions, users } from '../../server/store/collections';
+import { changeCheck } from '../../server/checks/changeChecks';
+import {
+  reportsOf,
+  suggestions,
+  users,
+  votes,
+} from '../../server/store/collections';
 import { db } from '../../server/store/firebase';
 import { madeUpChecks } from './madeUpChecks';
 import { storeChecks } from './storeChecks';
@@ -77,6 +84,24 @@ async function storeHistories(reports: Check[]) {
   await batch.commit();
 }
 
+/** Gives a report that was voted gone its voters and its private copy. */
+async function storeWithdrawal(
+  check: Check,
+  voters: TestLogin[],
+  tappedAt: number,
+) {
+  for (const { uid: userId } of voters.slice(-check.goneCount)) {
+    const vote = newVote(check, {
+      userId,
+      kind: 'gone',
+      position: check,
+      tappedAt,
+    });
+    await votes.doc(vote.id).set(vote);
+  }
+  await changeCheck(check.id, () => ({ votedGoneAt: tappedAt, trustTaken: 5 }));
+}
+
 const storeSuggestions = (senders: TestLogin[], now: number) =>
   Promise.all(
     SUGGESTIONS.map((suggestion, index) => {
@@ -104,4 +129,8 @@ export async function seedCommunity(logins: TestLogins, now: number) {
     storeHistories(reports),
     storeSuggestions(logins.spotters, now),
   ]);
+  const voters = [...logins.spotters, logins.newcomer, logins.distrusted];
+  for (const report of reports.filter(({ status }) => status === 'withdrawn')) {
+    await storeWithdrawal(report, voters, now);
+  }
 }

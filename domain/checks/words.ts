@@ -59,13 +59,16 @@ export const authorsOf = (check: Check) =>
       all.findIndex(words => words.authorId === authorId) === index,
   );
 
-/** All that one author wrote on a check, a line for each text. */
-export const textBy = (check: Check, authorId: string | null) =>
-  wordsOn(check)
-    .filter(words => words.authorId === authorId)
+const asLines = (words: Words[]) =>
+  words
     .flatMap(({ direction, note }) => [direction, note])
     .filter(Boolean)
     .join('\n');
+
+export const textOn = (check: Check) => asLines(wordsOn(check));
+
+export const textBy = (check: Check, authorId: string | null) =>
+  asLines(wordsOn(check).filter(words => words.authorId === authorId));
 
 /** The changes that take these users' texts off a check. */
 export function withoutTextBy(

@@ -17,6 +17,8 @@ export const moderatorPayloads = {
     decision: z.enum(['keep', 'remove']),
     /** The flag on the moderator's screen, which may be out of date. */
     seenFlag: checkSchema.shape.flagReason,
+    /** Likewise its texts, so that Keep approves none unread. */
+    seenText: z.string().max(5000).optional(),
   }),
   /** Takes one author's words off a report, which stays. */
   removeText: z.object({ checkId: idField, authorId: idField }),

@@ -20,6 +20,7 @@ export const REFUSALS = {
   checkClosed: ['failed-precondition', 'This check is no longer active'],
   alreadyHandled: ['failed-precondition', 'Another moderator handled this'],
   votedGone: ['failed-precondition', 'This check has been voted gone since'],
+  textChanged: ['failed-precondition', 'The text has changed. Read it again'],
   outsideCountry: ['invalid-argument', 'This place is outside the Netherlands'],
   invalidInput: ['invalid-argument', 'Invalid input'],
   alreadyVoted: ['already-exists', 'You have already cast this vote'],

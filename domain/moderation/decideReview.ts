@@ -1,5 +1,6 @@
 import { TRUST_FOR_WITHDRAWN } from '../accounts/trust';
 import { isLive, statusAt } from '../checks/liveness';
+import { textOn } from '../checks/words';
 import type { CallPayload } from '../contracts/callables';
 import { RefusalError } from '../contracts/refusal';
 import type { JudgedCheck, Verdict } from './judgedCheck';
@@ -7,12 +8,12 @@ import { restoration } from './restoration';
 
 const REVIEWED = { flagReason: null, isReviewed: true };
 
-type Review = Pick<CallPayload<'reviewReport'>, 'decision' | 'seenFlag'>;
+type Review = Omit<CallPayload<'reviewReport'>, 'checkId'>;
 
 /** Besides the queue, any live report can be. */
 function requireReviewable(
   check: JudgedCheck,
-  { decision, seenFlag }: Review,
+  { decision, seenFlag, seenText = textOn(check) }: Review,
   now: number,
 ): void {
   if (
@@ -21,6 +22,9 @@ function requireReviewable(
     seenFlag !== 'goneVotes'
   ) {
     throw new RefusalError({ reason: 'votedGone' });
+  }
+  if (decision === 'keep' && seenText !== textOn(check)) {
+    throw new RefusalError({ reason: 'textChanged' });
   }
   if (check.flagReason !== null) {
     return;

@@ -49,9 +49,9 @@ export const account = {
     action: 'Sign out',
     title: 'Sign out anyway?',
     unsent_one:
-      '1 report or vote has not been sent. It waits on this phone until you sign in again, and lapses after 3 hours.',
+      '1 report, vote or message has not been sent. It waits on this phone until you sign in again. A report or vote lapses after 3 hours.',
     unsent_other:
-      '{{count}} reports or votes have not been sent. They wait on this phone until you sign in again, and lapse after 3 hours.',
+      '{{count}} reports, votes or messages have not been sent. They wait on this phone until you sign in again. Reports and votes lapse after 3 hours.',
   },
   delete: {
     action: 'Delete account',

@@ -105,6 +105,7 @@ export const moderation = {
       title: 'No users found',
       text: 'Look up the start of a name, or a whole e-mail address.',
     },
+    nobody: 'Nobody at present',
     shownAs: 'Shown as “{{name}}”',
     standing_one: 'Trust {{trust}} · 1 report',
     standing_other: 'Trust {{trust}} · {{count}} reports',
@@ -145,7 +146,7 @@ export const moderation = {
     presets: { day: 'Tomorrow', week: 'A week', month: '30 days' },
     done: 'User banned',
     takeBack: {
-      action: 'Take back',
+      action: 'Undo reports and votes',
       title: 'Take back reports and votes',
       text: 'Undoes 30 days of votes and removes live reports that nobody confirmed. Others get their checks and trust back.',
       done: 'Reports and votes taken back',

@@ -51,9 +51,9 @@ export const account: typeof english = {
     action: 'Uitloggen',
     title: 'Toch uitloggen?',
     unsent_one:
-      '1 melding of stem is nog niet verstuurd. Die wacht op deze telefoon tot je weer inlogt en vervalt na 3 uur.',
+      '1 melding, stem of bericht is nog niet verstuurd en wacht op deze telefoon tot je weer inlogt. Een melding of stem vervalt na 3 uur.',
     unsent_other:
-      '{{count}} meldingen of stemmen zijn nog niet verstuurd. Die wachten op deze telefoon tot je weer inlogt en vervallen na 3 uur.',
+      '{{count}} meldingen, stemmen of berichten zijn nog niet verstuurd en wachten op deze telefoon tot je weer inlogt. Meldingen en stemmen vervallen na 3 uur.',
   },
   delete: {
     action: 'Account verwijderen',

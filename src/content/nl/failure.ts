@@ -20,6 +20,7 @@ export const failure: typeof english = {
     checkClosed: 'Deze controle is niet meer actief',
     alreadyHandled: 'Een andere moderator heeft dit al afgehandeld',
     votedGone: 'Deze controle is intussen als weg gemeld',
+    textChanged: 'De tekst is gewijzigd. Lees hem opnieuw',
     outsideCountry: 'Deze plek ligt buiten Nederland',
     invalidInput: 'Ongeldige invoer',
     alreadyVoted: 'Je hebt deze stem al uitgebracht',

@@ -107,6 +107,7 @@ export const moderation: typeof english = {
       title: 'Geen gebruikers gevonden',
       text: 'Zoek op het begin van een naam of op een heel e-mailadres.',
     },
+    nobody: 'Op dit moment niemand',
     shownAs: 'Getoond als ‘{{name}}’',
     standing_one: 'Reputatie {{trust}} · 1 melding',
     standing_other: 'Reputatie {{trust}} · {{count}} meldingen',
@@ -147,7 +148,7 @@ export const moderation: typeof english = {
     presets: { day: 'Morgen', week: 'Een week', month: '30 dagen' },
     done: 'Gebruiker geblokkeerd',
     takeBack: {
-      action: 'Terugdraaien',
+      action: 'Bijdragen terugdraaien',
       title: 'Meldingen en stemmen terugdraaien',
       text: 'Wist 30 dagen aan stemmen en actieve meldingen die niemand heeft bevestigd. Anderen krijgen hun controles en reputatie terug.',
       done: 'Meldingen en stemmen teruggedraaid',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isLive } from '../../../domain/checks/liveness';
+import { textOn } from '../../../domain/checks/words';
 import type { Check } from '../../../domain/records/check';
 import { Button } from '../../components/common/Button';
 import { layout, Row } from '../../components/common/Layout';
@@ -39,6 +40,7 @@ export function ReviewButtons({ check }: { check: Check }) {
         checkId: check.id,
         decision,
         seenFlag: check.flagReason,
+        seenText: textOn(check),
       }),
       tell,
     );

@@ -98,6 +98,22 @@ describe('Keep', () => {
     expect(await outcome(reviewAsSeen(card, 'keep'))).toBe('votedGone');
   });
 
+  test('approves no text that the moderator has not seen', async () => {
+    const { checkId } = await aReport({ createdAt: MORNING });
+    await aReport({ createdAt: MORNING }, { note: 'Rude' });
+    const keep = seenText =>
+      outcome(
+        call(moderator, 'reviewReport', {
+          checkId,
+          decision: 'keep',
+          seenFlag: 'newAccount',
+          seenText,
+        }),
+      );
+    expect(await keep('Eindhoven')).toBe('textChanged');
+    expect(await keep('Eindhoven\nRude')).toBe('accepted');
+  });
+
   test('leaves a report open to Remove later', async () => {
     const { checkId } = await aReport({ createdAt: MORNING });
     await review(checkId, 'keep');

@@ -62,7 +62,9 @@ test('signing out warns of unsent reports', async ({ openPhone }) => {
   await openAccount(phone);
 
   await phone.tap('Sign out');
-  await expect(phone.text('1 report or vote has not been sent')).toBeVisible();
+  await expect(
+    phone.text('1 report, vote or message has not been sent'),
+  ).toBeVisible();
 });
 
 test('deleting the account asks first, and leaves nothing to sign in to', async ({

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { roadDetailsSchema } from '../../../../domain/outbox/reportForm';
@@ -13,6 +12,7 @@ import { amendReport, rememberRoad } from '../../../store/thunks/spotterThunks';
 import type { ScreenProps } from '../../../types/routes.types';
 import { decimalText } from '../../../utils/formatting';
 import { LeaveGuard } from '../../LeaveGuard';
+import { useSubmitOnce } from '../../useSubmitOnce';
 import { RoadFields } from './RoadFields';
 
 export function AmendReportScreen({
@@ -23,7 +23,7 @@ export function AmendReportScreen({
   const dispatch = useStoreDispatch();
   const { check } = route.params;
   const { send, ...request } = useRequest();
-  const [isSaved, setSaved] = useState(false);
+  const { once, isSubmitted } = useSubmitOnce(navigation.goBack);
   const form = useForm({
     resolver: zodResolver(roadDetailsSchema),
     defaultValues: {
@@ -34,20 +34,17 @@ export function AmendReportScreen({
     },
   });
 
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
-
-  const save = form.handleSubmit(async details => {
-    const edited = editedDetails(check, details);
-    if (await send(amendReport({ ...edited, checkId: check.id }))) {
-      dispatch(rememberRoad(details.roadNumber));
-      toast('good', t('report.amend.saved'));
-      setSaved(true);
-    }
-  });
+  const save = form.handleSubmit(details =>
+    once(async () => {
+      const edited = editedDetails(check, details);
+      const isSaved = await send(amendReport({ ...edited, checkId: check.id }));
+      if (isSaved) {
+        dispatch(rememberRoad(details.roadNumber));
+        toast('good', t('report.amend.saved'));
+      }
+      return isSaved;
+    }),
+  );
 
   return (
     <MapPage
@@ -61,7 +58,7 @@ export function AmendReportScreen({
       <FormProvider {...form}>
         <RoadFields place={check} towardsDeg={check.heading ?? check.course} />
       </FormProvider>
-      <LeaveGuard hasUnsavedInput={form.formState.isDirty && !isSaved} />
+      <LeaveGuard hasUnsavedInput={form.formState.isDirty && !isSubmitted} />
     </MapPage>
   );
 }

@@ -57,7 +57,13 @@ function ListedUsers() {
     <PagedList
       pages={useUsersInfiniteQuery(group)}
       renderEntry={userCard}
-      blank={<NoUsers />}
+      blank={
+        <BlankState
+          icon="task-alt"
+          accent="good"
+          title={t('moderation.users.nobody')}
+        />
+      }
       header={
         <Choice<UserGroup>
           label={t('moderation.users.show')}
