@@ -20,6 +20,8 @@ const ACROSS_M = 80;
 const UNNAMED_WITHIN_M = 15;
 const ABREAST_M = 5;
 const TOLERANCE_M = 20;
+/** A link whose numbers span less than this keeps only its first. */
+const SHORT_SPAN_KM = 0.35;
 
 const isAbreast = ({ distanceM, rightM }: NearPosition) =>
   distanceM - Math.abs(rightM) < ABREAST_M;
@@ -37,14 +39,22 @@ function positionsOf(network: RoadNetwork, post: ListedPost): NearPosition[] {
   );
 }
 
-/** Leaves out the posts that follow from their neighbours. */
-const thinned = (posts: HectometrePost[]): HectometrePost[] =>
-  simplify(
+/** Leaves out the posts that follow from their neighbours, to keep the pack small. */
+function thinned(posts: HectometrePost[]): HectometrePost[] {
+  const kept = simplify(
     posts
       .map(post => ({ x: post.alongM, y: post.hectometre * 1000 }))
       .sort((a, b) => a.x - b.x),
     TOLERANCE_M,
   ).map(({ x, y }) => ({ alongM: x, hectometre: y / 1000 }));
+  const [first, last] = kept;
+  const oneWillDo =
+    first &&
+    last &&
+    kept.length === 2 &&
+    Math.abs(last.hectometre - first.hectometre) <= SHORT_SPAN_KM;
+  return oneWillDo ? [first] : kept;
+}
 
 /** The network with these posts on its roads, and how many of them found none. */
 export function snapPosts(network: RoadNetwork, posts: readonly ListedPost[]) {

@@ -20,6 +20,7 @@ export function describeCamera(camera: ImportedCamera | StoredCamera): string {
     camera.type,
     camera.roadNumber,
     street && shown(street),
+    camera.direction && `direction ${shown(camera.direction)}`,
     hectometre !== null && `hm ${hectometre.toFixed(1)}`,
     speedLimit && `${speedLimit} km/h`,
     nightSpeedLimit && `${nightSpeedLimit} at night`,

@@ -14,7 +14,7 @@ export const detail = {
     street: 'Street',
     hectometre: 'Hectometre post',
     direction: 'Direction',
-    town: 'Town',
+    town: 'In or near',
     province: 'Province',
     length: 'Length',
   },

@@ -16,7 +16,7 @@ export const detail: typeof english = {
     street: 'Straat',
     hectometre: 'Hectometerpaal',
     direction: 'Richting',
-    town: 'Plaats',
+    town: 'In of bij',
     province: 'Provincie',
     length: 'Lengte',
   },

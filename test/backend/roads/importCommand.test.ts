@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { at } from '../../../dev/roads/sketch';
+import { addressAt } from '../../../domain/addresses/addressAt';
 import { openRoadPack } from '../../../domain/roads/openRoadPack';
 import { db } from '../../../server/store/firebase';
 import { readPack } from '../../../server/store/packs';
@@ -55,4 +56,19 @@ test('an import publishes the roads, and a cut-off or far smaller file leaves th
 
   importRoads(extractOf('N203', 2000), '--allow-smaller');
   expect(await publishedRoad()).toBe('N203');
+});
+
+test('hectometres are published with the roads, and not dropped by mistake', async () => {
+  const rows = [0, 1000].map(northM => {
+    const { lat, lng } = at(0, northM);
+    return `N201,${12 + northM / 1000},${lat},${lng}`;
+  });
+  const table = aFile('posts.csv', ['road,hm,lat,lng', ...rows].join('\n'));
+  importRoads(extractOf('N201', 10_000), '--hectometres', table);
+  expect(importRoads(extractOf('N201', 10_000))).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('Add --hectometres'),
+  });
+  const roads = openRoadPack(await readPack('roads'));
+  expect(addressAt(roads, at(0, 400)).hectometre).toBe(12.4);
 });

@@ -98,7 +98,9 @@ test('a search reaches into every segment, and cameras come nearest first', asyn
   );
   await shownChecks(phone).click();
   await expect(
-    phone.text(/^.?LocationStreetPlesmanlaanTownLeidenProvinceZuid-Holland$/u),
+    phone.text(
+      /^.?LocationStreetPlesmanlaanIn or nearLeidenProvinceZuid-Holland$/u,
+    ),
   ).toBeVisible();
   await expect(phone.text('Added')).toBeHidden();
   await phone.tap('Back');

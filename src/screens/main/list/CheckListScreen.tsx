@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { Column, layout, Row } from '../../../components/common/Layout';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { SearchField } from '../../../components/common/SearchField';
+import { useIsLandscape } from '../../../components/common/windowShape';
 import { usePalette } from '../../../contexts/PaletteContext';
 import { size, space } from '../../../theme/metrics';
 import { SyncBanner } from '../SyncBanner';
@@ -29,6 +30,7 @@ export function CheckListScreen() {
   const { t } = useTranslation();
   const { text, accents } = usePalette();
   const { width, fontScale } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const [type, setType] = useState<CheckType>('mobile');
   const [sheet, setSheet] = useState<'sort' | 'filter' | null>(null);
   const [typed, setTyped] = useState('');
@@ -95,15 +97,19 @@ export function CheckListScreen() {
         actions={actions}
       />
       <SafeAreaView edges={['left', 'right']} style={layout.fill}>
-        <View style={styles.search}>
-          <SearchField
-            label={t('list.search.label')}
-            placeholder={t('list.search.placeholder')}
-            value={typed}
-            onChangeText={setTyped}
-          />
-        </View>
-        <Segments counts={counts} value={type} onChange={setType} />
+        <Column gap="md" style={[styles.controls, isLandscape && layout.row]}>
+          <Column fill={isLandscape}>
+            <SearchField
+              label={t('list.search.label')}
+              placeholder={t('list.search.placeholder')}
+              value={typed}
+              onChangeText={setTyped}
+            />
+          </Column>
+          <Column fill={isLandscape}>
+            <Segments counts={counts} value={type} onChange={setType} />
+          </Column>
+        </Column>
         <CheckRows
           // Another segment, order, filter or search shows at once, from the top.
           key={`${type}:${order}:${count}:${query}`}
@@ -136,12 +142,13 @@ export function CheckListScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: {
+  controls: {
     width: '100%',
     maxWidth: size.column,
     alignSelf: 'center',
     paddingHorizontal: space.lg,
     paddingTop: space.md,
+    paddingBottom: space.sm,
   },
   notice: { paddingBottom: space.md },
   chips: { marginTop: -space.xs, paddingBottom: space.sm },

@@ -23,7 +23,7 @@ export function Segments({ counts, value, onChange }: Props) {
   const styles = useStyles();
   const { accents, onPrimary, text } = usePalette();
   return (
-    <Row role="tablist" aria-label={t('list.segments')} style={styles.bar}>
+    <Row role="tablist" aria-label={t('list.segments')}>
       {CHECK_TYPES.map(type => {
         const isChosen = type === value;
         const { ink } = accents[type];
@@ -60,14 +60,6 @@ export function Segments({ counts, value, onChange }: Props) {
 }
 
 const useStyles = themedStyles(palette => ({
-  bar: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    paddingBottom: space.sm,
-  },
   segment: {
     flex: 1,
     alignItems: 'center',
