@@ -10,6 +10,7 @@ import { madeUpChecks } from '../../../dev/seed/madeUpChecks';
 import { buildNetwork } from '../../../domain/roads/buildNetwork';
 import { HOUR_MS } from '../../../domain/time/durations';
 import { MORNING } from '../../support/checks';
+import { motorway } from '../../support/motorway';
 import { outcomeOf, PROBES } from './probes';
 
 const BINARY_FOLDER =
@@ -44,6 +45,7 @@ function makeInput() {
       random,
     ),
     onTheWay,
+    motorwayPack: [...motorway().bytes],
     roadPack: [
       ...buildNetwork([
         { name: 'Súdwesthoekerdyk', speedLimit: 80, points: route.vertices },

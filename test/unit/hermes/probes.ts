@@ -11,7 +11,9 @@ import { clustererOf } from '../../../domain/maps/clusterer';
 import { cameraLayerOf, mapScene } from '../../../domain/maps/mapScene';
 import { viewportOf } from '../../../domain/maps/viewport';
 import { endOfTypedDay } from '../../../domain/time/endOfTypedDay';
-import { searchCameras } from '../../../domain/moderation/searchCameras';
+import { checkSearch } from '../../../domain/lists/search';
+import { addressAt } from '../../../domain/addresses/addressAt';
+import { at as sketchedAt } from '../../../dev/roads/sketch';
 import {
   draftFromForm,
   reportFormSchema,
@@ -30,7 +32,7 @@ import {
   amsterdamMidnight,
   amsterdamTime,
 } from '../../../domain/time/amsterdam';
-import { hasDrivenOff } from '../../../domain/tracking/parking';
+import { hasMoved } from '../../../domain/tracking/parking';
 import { voteRefusal } from '../../../domain/votes/voteRefusal';
 
 const ids = checks => checks.map(({ id }) => id);
@@ -137,11 +139,19 @@ export const PROBES = {
         now,
       }),
     ),
-  moderation: ({ checks, now }) => [
-    ids(searchCameras(checks, 'a2')),
-    endOfTypedDay('31-12-2027', now),
-  ],
-  watch: ({ fixes }) => fixes.map(fix => hasDrivenOff(fixes[0], fix)),
+  moderation: ({ now }) =>
+    ['31-12-2027', '1 maart 2027'].map(day => endOfTypedDay(day, now)),
+  search: ({ checks }) =>
+    ['Útrecht', 'a 2', '#7'].map(checkSearch(checks)).map(ids),
+  addresses: ({ motorwayPack }) =>
+    [0, 180].map(heading =>
+      addressAt(openRoadPack(Uint8Array.from(motorwayPack)), {
+        ...sketchedAt(12, 300),
+        course: 0,
+        heading,
+      }),
+    ),
+  watch: ({ fixes }) => fixes.map(fix => hasMoved(fixes[0], fix, false)),
 };
 
 /** Rounded, since two engines may differ in the last digit of a sine. */
