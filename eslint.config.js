@@ -99,6 +99,7 @@ module.exports = [
               ...new Set([folder, 'domain']),
               'node_modules',
               'app.json',
+              'firestore.indexes.json',
               'package.json',
               ...allowed,
             ],

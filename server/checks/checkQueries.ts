@@ -34,6 +34,11 @@ export async function readReportsAround({
   return Promise.all(docs.map(withPrivateCopy));
 }
 
+export const overdueAt = (now: number) =>
+  checks
+    .where('status', 'in', OPEN_STATUSES)
+    .where('expiresAt', '<=', new Date(now));
+
 export const closedInPublic = checks
   .where('type', '==', 'mobile')
   .where('status', 'in', checkStatusField.exclude(OPEN_STATUSES).options);

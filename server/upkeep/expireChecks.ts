@@ -1,6 +1,5 @@
-import { OPEN_STATUSES } from '../../domain/records/check';
+import { overdueAt } from '../checks/checkQueries';
 import { saveCheck, withPrivateCopy } from '../checks/storedCheck';
-import { checks } from '../store/collections';
 import { revise } from '../store/revise';
 import { scheduled } from './scheduled';
 
@@ -9,15 +8,10 @@ import { scheduled } from './scheduled';
  * that lands in between makes the page conflict and be read again.
  */
 export const expireChecks = scheduled('every 1 minutes', async now => {
-  await revise(
-    checks
-      .where('status', 'in', OPEN_STATUSES)
-      .where('expiresAt', '<=', new Date(now)),
-    async (writes, overdue) => {
-      const stored = await withPrivateCopy(overdue);
-      // Phones keep a camera until they hear that it is retired.
-      const status = stored.check.type === 'mobile' ? 'expired' : 'removed';
-      saveCheck(writes, stored, { status, flagReason: null });
-    },
-  );
+  await revise(overdueAt(now), async (writes, overdue) => {
+    const stored = await withPrivateCopy(overdue);
+    // Phones keep a camera until they hear that it is retired.
+    const status = stored.check.type === 'mobile' ? 'expired' : 'removed';
+    saveCheck(writes, stored, { status, flagReason: null });
+  });
 });

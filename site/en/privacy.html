@@ -52,7 +52,8 @@
           <dd>
             Which check, when and what you said; for a vote, your distance to
             it. Only you and the moderators see that they are yours, until you
-            delete the account.
+            delete the account. A correction goes 7 days after a moderator has
+            answered it.
           </dd>
         </div>
         <div>

@@ -52,7 +52,8 @@
           <dd>
             Welke controle, wanneer en wat je aangaf; bij een stem ook je
             afstand ertoe. Alleen jij en de moderators zien dat ze van jou zijn,
-            tot je het account verwijdert.
+            tot je het account verwijdert. Een correctie verdwijnt 7 dagen nadat
+            een moderator erover heeft beslist.
           </dd>
         </div>
         <div>
