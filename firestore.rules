@@ -33,6 +33,10 @@ service cloud.firestore {
       allow read: if true;
     }
 
+    match /mobileUpdates/{checkId} {
+      allow read: if true;
+    }
+
     // Each is found by name, so nobody needs to list them.
     match /packs/{name} {
       allow get: if true;

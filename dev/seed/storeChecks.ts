@@ -1,5 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import type { Check } from '../../domain/records/check';
+import { hasUpdateCopy } from '../../domain/sync/checkChanges';
 import { mobileCounter } from '../../server/store/collections';
 import { toDocument } from '../../server/store/documents';
 import { db } from '../../server/store/firebase';
@@ -25,6 +26,9 @@ async function write(seeded: Check[], documentOf: (check: Check) => object) {
     const batch = db.batch();
     for (const check of seeded.slice(first, first + BATCH_SIZE)) {
       batch.set(db.doc(`checks/${check.id}`), documentOf(check));
+      if (hasUpdateCopy(check)) {
+        batch.set(db.doc(`mobileUpdates/${check.id}`), documentOf(check));
+      }
     }
     await batch.commit();
   }

@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { countField } from '../records/fields';
 import { amsterdamDay } from '../time/amsterdam';
 
+/** What a new report holds for a moment, until it gets the day's next number. */
+export const UNNUMBERED = 0;
+
 /** The number that the newest mobile check got, and on which day. */
 export const dayCounterSchema = z.object({
   day: z.iso.date(),

@@ -8,14 +8,12 @@ import type { Check } from '../records/check';
 import type { Vote } from '../records/vote';
 import { newVote } from '../votes/newVote';
 import { confirmVerdict, prolonged, seenAgain } from '../votes/verdicts';
-import { nextNumber, type DayCounter } from './dayCounter';
 import { mergedPlace, mergedWords } from './merging';
 import { newMobileCheck, type Report } from './newMobileCheck';
 import { isVotedGoneSince } from './sameCheck';
 
 interface Situation extends Timing {
   reporter: Account;
-  counter: DayCounter | undefined;
   /** Mobile checks around the report, closed ones too. */
   nearby: readonly JudgedCheck[];
   /** As `mergeTarget` found it. */
@@ -27,7 +25,6 @@ interface Situation extends Timing {
 interface Added {
   merged: false;
   check: Check;
-  counter: DayCounter;
 }
 
 interface Merged {
@@ -99,8 +96,7 @@ export function decideReport(
   ) {
     throw new RefusalError({ reason: 'votedGone' });
   }
-  const counter = nextNumber(situation.counter, now);
   const province = report.province ?? provinceThere;
-  const check = newMobileCheck(report, { ...situation, id, counter, province });
-  return { merged: false, check, counter, reporterChanges };
+  const check = newMobileCheck(report, { ...situation, id, province });
+  return { merged: false, check, reporterChanges };
 }

@@ -4,13 +4,12 @@ import type { CallPayload } from '../contracts/callables';
 import type { Province } from '../places/provinces';
 import type { Check } from '../records/check';
 import type { Profile } from '../records/profile';
-import type { DayCounter } from './dayCounter';
+import { UNNUMBERED } from './dayCounter';
 
 export type Report = CallPayload<'submitReport'>;
 
 interface Registration extends Timing {
   id: string;
-  counter: DayCounter;
   province: Province;
   reporter: Profile;
 }
@@ -28,12 +27,12 @@ function startingState(
 
 export const newMobileCheck = (
   report: Report,
-  { id, counter, province, reporter, tappedAt, now }: Registration,
+  { id, province, reporter, tappedAt, now }: Registration,
 ): Check => ({
   id,
   type: 'mobile',
-  number: counter.last,
-  numberDay: counter.day,
+  number: UNNUMBERED,
+  numberDay: null,
   lat: report.lat,
   lng: report.lng,
   endLat: null,

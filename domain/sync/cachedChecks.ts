@@ -43,7 +43,11 @@ export const newestUpdateOf = (checks: readonly Check[]) =>
   checks.reduce((newest, check) => Math.max(newest, check.updatedAt), 0);
 
 function newsAmong(changes: readonly Check[], cached: CachedChecks) {
-  const news = new Map(changes.map(change => [change.id, change]));
+  const news = new Map(
+    [...changes]
+      .sort((a, b) => a.updatedAt - b.updatedAt)
+      .map(change => [change.id, change]),
+  );
   for (const group of news.size > 0
     ? [cached.mobile, cached.cameras, cached.closed]
     : []) {

@@ -36,6 +36,10 @@ export function isUrgentChange(before: Check, after: Check, now: number) {
   );
 }
 
+/** Whether `mobileUpdates` holds a copy. A phone expires checks by itself. */
+export const hasUpdateCopy = ({ type, status }: Check) =>
+  type === 'mobile' && status !== 'expired';
+
 /** Whether the digest would go on showing a status or words that the check has lost. */
 export const outdatesDigest = (before: Check, after: Check) =>
   before.type === 'mobile' &&

@@ -4,32 +4,37 @@ import { timingOf } from '../../domain/checks/lifetime';
 import { sightingOf } from '../../domain/checks/words';
 import { voteId } from '../../domain/records/vote';
 import { decideReport } from '../../domain/reports/decideReport';
+import { mergeCellsOf } from '../../domain/reports/mergeCells';
 import type { Report } from '../../domain/reports/newMobileCheck';
 import { mergeTarget } from '../../domain/reports/sameCheck';
+import { HOUR_MS } from '../../domain/time/durations';
 import { readAccount } from '../accounts/readAccount';
 import { spotterCallable } from '../calls/callable';
 import { requireMaker } from '../calls/callers';
 import { applyVerdict } from '../checks/applyVerdict';
 import { readReportsAround } from '../checks/checkQueries';
-import { checks, mobileCounter, reportsOf, votes } from '../store/collections';
+import { numberReports } from '../checks/numberReports';
+import { checks, mergeLocks, reportsOf, votes } from '../store/collections';
 import type { Writes } from '../store/commit';
 import { commitOnce } from '../store/commitOnce';
 import { correctionOf, newCorrection } from '../store/corrections';
 import { existing } from '../store/documents';
 
 /**
- * The counter is read first. Every new check changes it, so one that the search
- * then misses makes this commit conflict, and the next attempt merges into it.
+ * The locks are read first. Every new check nearby changes one, so a check that
+ * the search misses makes this commit conflict, and the next attempt merges.
  */
 async function readSurroundings(report: Report, userId: string, now: number) {
-  const counter = await mobileCounter.get();
+  const locks = await Promise.all(
+    mergeCellsOf(report).map(cell => mergeLocks.doc(cell).get()),
+  );
   const around = await readReportsAround(report);
   const nearby = around.map(({ check }) => check);
   const same = mergeTarget({ ...report, reporterId: userId }, nearby, now);
   const earlierConfirm =
     same && (await votes.doc(voteId(same.id, userId, 'confirm')).get());
   return {
-    counter,
+    locks,
     nearby,
     target: around.find(({ check }) => check === same),
     hasConfirmedTarget: !!earlierConfirm?.exists,
@@ -43,7 +48,7 @@ async function planReport(
   now: number,
 ) {
   const timing = timingOf(report.ageMs, now);
-  const [reporter, { counter, target, ...surroundings }] = await Promise.all([
+  const [reporter, { locks, target, ...surroundings }] = await Promise.all([
     readAccount(userId, report.displayName),
     readSurroundings(report, userId, now),
   ]);
@@ -51,7 +56,6 @@ async function planReport(
     ...timing,
     ...surroundings,
     reporter: existing(reporter),
-    counter: counter.data(),
     target: target?.check,
     newCheckId: randomUUID(),
   });
@@ -59,8 +63,9 @@ async function planReport(
   const vote = decision.merged && decision.vote;
 
   if (!decision.merged) {
-    writes.put(counter, decision.counter);
-    writes.create(checks.doc(check.id), check);
+    const lock = { checkId: check.id, deleteAt: now + HOUR_MS };
+    locks.forEach(read => writes.put(read, lock));
+    writes.createUnnoticed(checks.doc(check.id), check);
   } else if (target) {
     await applyVerdict(writes, target, decision.verdict, now);
   }
@@ -94,6 +99,9 @@ export const submitReport = spotterCallable(
       reportsOf(caller.userId).doc(report.actionId),
       (writes, now) => planReport(writes, report, caller.userId, now),
     );
+    if (!merged) {
+      await numberReports();
+    }
     return { checkId, status, merged };
   },
 );

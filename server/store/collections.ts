@@ -14,6 +14,11 @@ import { collectionOf } from './documents';
 export const checks = collectionOf('checks', judgedCheckSchema);
 /** Closed reports, whole, for their reporter and the moderators. */
 export const closedChecks = collectionOf('closedChecks', judgedCheckSchema);
+/**
+ * Each mobile check as it was when its `updatedAt` last moved. Phones listen
+ * here, since a listener pays for every write to a document that it has found.
+ */
+export const mobileUpdates = collectionOf('mobileUpdates', checkSchema);
 export const votes = collectionOf('votes', voteSchema);
 export const users = collectionOf('users', accountSchema);
 export const suggestions = collectionOf('suggestions', suggestionSchema);
@@ -47,6 +52,12 @@ export const addressKey = collectionOf(
 
 // Firestore deletes the documents of those below by the time-to-live policies
 // in firestore.indexes.json.
+
+/** The latest new report in each cell of a grid; see `submitReport`. */
+export const mergeLocks = collectionOf(
+  'mergeLocks',
+  z.object({ checkId: z.string(), deleteAt: instantField }),
+);
 
 const voteAnswerSchema = z.object({
   ...castVote,

@@ -4,9 +4,14 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
 } from 'firebase-admin/firestore';
-import type { Check } from '../../domain/records/check';
-import { isUrgentChange, outdatesDigest } from '../../domain/sync/checkChanges';
+import { checkSchema, type Check } from '../../domain/records/check';
+import {
+  hasUpdateCopy,
+  isUrgentChange,
+  outdatesDigest,
+} from '../../domain/sync/checkChanges';
 import { correctDigest } from './checkPacks';
+import { mobileUpdates } from './collections';
 import { toDocument } from './documents';
 import { db } from './firebase';
 
@@ -16,6 +21,9 @@ const CONFLICT_CODES: unknown[] = [
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.NOT_FOUND,
 ];
+
+const isCheck = <Shape>({ ref }: DocumentSnapshot<Shape>) =>
+  ref.parent.id === 'checks';
 
 /** Someone else changed a document between our read and our write. */
 export class WriteConflict extends Error {}
@@ -31,17 +39,36 @@ export class Writes {
     this.isEmpty = false;
   }
 
+  /** For a check that no phone should fetch until it is next updated. */
+  createUnnoticed(ref: DocumentReference<Check>, check: Check): void {
+    this.create(ref.withConverter(null), {
+      ...toDocument(check),
+      updatedAt: new Date(0),
+    });
+  }
+
   /** On a check, also moves `updatedAt` if every phone must hear of the change. */
   update<Shape>(read: DocumentSnapshot<Shape>, changes: Partial<Shape>): void {
-    if (read.ref.parent.id === 'checks') {
-      const before = read.data() as Check;
-      const after = { ...before, ...changes };
-      this.isDigestOutdated ||= outdatesDigest(before, after);
-      if (isUrgentChange(before, after, Date.now())) {
-        changes = { ...changes, updatedAt: Date.now() };
-      }
+    const isAnnounced =
+      isCheck(read) && this.announce(read.data() as Check, changes);
+    this.updateUnnoticed(
+      read,
+      isAnnounced ? { ...changes, updatedAt: Date.now() } : changes,
+    );
+  }
+
+  private announce(before: Check, changes: object): boolean {
+    const after = { ...before, ...changes };
+    if (!isUrgentChange(before, after, Date.now())) {
+      return false;
     }
-    this.updateUnnoticed(read, changes);
+    this.isDigestOutdated ||= outdatesDigest(before, after);
+    if (hasUpdateCopy(after)) {
+      this.batch.set(mobileUpdates.doc(after.id), checkSchema.parse(after));
+    } else if (hasUpdateCopy(before)) {
+      this.batch.delete(mobileUpdates.doc(after.id));
+    }
+    return true;
   }
 
   /** For a change that no phone needs to fetch. */
@@ -66,6 +93,9 @@ export class Writes {
 
   delete<Shape>(read: DocumentSnapshot<Shape>): void {
     this.batch.delete(read.ref, { lastUpdateTime: read.updateTime });
+    if (isCheck(read)) {
+      this.batch.delete(mobileUpdates.doc(read.id));
+    }
     this.isEmpty = false;
   }
 

@@ -12,6 +12,7 @@ import {
   type Firestore,
   type Query,
   type QueryDocumentSnapshot,
+  type QuerySnapshot,
   type Timestamp,
 } from 'firebase/firestore';
 import { assemblePack } from '../../domain/packs/pack';
@@ -40,6 +41,19 @@ const NOT_EXPIRED = where(
   checkStatusField.exclude(['expired']).options,
 );
 
+const IS_CAMERA = where('type', 'in', CAMERA_TYPES);
+
+const updatedAfter = (
+  among: Query,
+  ms: number,
+  order: 'asc' | 'desc' = 'asc',
+) =>
+  query(
+    among,
+    where('updatedAt', '>', exactTimestamp(ms)),
+    orderBy('updatedAt', order),
+  );
+
 const readPage = async (rest: Query, size: number) =>
   (await withDeadline(getDocsFromServer(query(rest, limit(size))))).docs;
 
@@ -59,13 +73,6 @@ async function readAll(rest: Query): Promise<Check[]> {
 export function createCheckFeed(db: Firestore): CheckFeed {
   const checks = collection(db, 'checks');
   const packs = createPackSource(db);
-  const updatedAfter = (ms: number, order: 'asc' | 'desc' = 'asc') =>
-    query(
-      checks,
-      where('updatedAt', '>', exactTimestamp(ms)),
-      orderBy('updatedAt', order),
-    );
-  const delta = (ms: number) => query(updatedAfter(ms), NOT_EXPIRED);
 
   return {
     async pack(group) {
@@ -84,7 +91,7 @@ export function createCheckFeed(db: Firestore): CheckFeed {
     },
 
     async newestUpdate() {
-      const [newest] = await readPage(updatedAfter(0, 'desc'), 1);
+      const [newest] = await readPage(updatedAfter(checks, 0, 'desc'), 1);
       const stamp: Timestamp | undefined = newest?.get('updatedAt');
       return stamp?.toMillis() ?? 0;
     },
@@ -100,9 +107,9 @@ export function createCheckFeed(db: Firestore): CheckFeed {
 
     async camerasChanged({ after, until, tooMany }) {
       const changed = query(
-        updatedAfter(after),
+        updatedAfter(checks, after),
         where('updatedAt', '<=', exactTimestamp(until)),
-        where('type', 'in', CAMERA_TYPES),
+        IS_CAMERA,
       );
       if (tooMany === undefined) {
         return readAll(changed);
@@ -111,29 +118,47 @@ export function createCheckFeed(db: Firestore): CheckFeed {
       return docs.length < tooMany ? decodeAll(checkSchema, docs) : null;
     },
 
-    changedAfter: ms => readAll(delta(ms)),
+    changedAfter: ms => readAll(query(updatedAfter(checks, ms), NOT_EXPIRED)),
 
     observeAfter(ms, onChanges, onLost) {
       const endDeadline = startDeadline(onLost);
+      const queries = [
+        query(updatedAfter(checks, ms), IS_CAMERA),
+        updatedAfter(collection(db, 'mobileUpdates'), ms),
+      ];
       // A snapshot from the cache may be partial: hold it until the server confirms.
+      const waiting = new Set(queries);
       const unconfirmed: QueryDocumentSnapshot[] = [];
-      const stop = onSnapshot(
-        delta(ms),
-        { includeMetadataChanges: true },
-        snapshot => {
-          for (const change of snapshot.docChanges()) {
-            if (change.type !== 'removed') {
-              unconfirmed.push(change.doc);
-            }
+      let delivery: ReturnType<typeof setTimeout> | undefined;
+
+      function hear(source: Query, snapshot: QuerySnapshot) {
+        for (const change of snapshot.docChanges()) {
+          if (change.type !== 'removed') {
+            unconfirmed.push(change.doc);
           }
-          if (!snapshot.metadata.fromCache) {
-            endDeadline();
-            onChanges(decodeAll(checkSchema, unconfirmed.splice(0)));
-          }
-        },
-        onLost,
+        }
+        waiting[snapshot.metadata.fromCache ? 'add' : 'delete'](source);
+        // One answer can be for both queries, and the cursor must not pass half of it.
+        clearTimeout(delivery);
+        delivery = setTimeout(deliver);
+      }
+
+      function deliver() {
+        if (waiting.size === 0) {
+          endDeadline();
+          onChanges(decodeAll(checkSchema, unconfirmed.splice(0)));
+        }
+      }
+
+      const stops = queries.map(source =>
+        onSnapshot(
+          source,
+          { includeMetadataChanges: true },
+          snapshot => hear(source, snapshot),
+          onLost,
+        ),
       );
-      return together(stop, endDeadline);
+      return together(...stops, endDeadline, () => clearTimeout(delivery));
     },
 
     observeOne: (id, onChange) =>

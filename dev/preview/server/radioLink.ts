@@ -6,7 +6,7 @@ import {
   type Server,
   type Socket,
 } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 import { emulatorVariable } from '../../../test/emulator/environment';
 import { LOOPBACK } from '../../../test/emulator/ports';
 import type { EmulatorAddresses } from '../emulatedFirebase';
@@ -16,7 +16,8 @@ export async function openRadioLink() {
   const relays: Server[] = [];
   const sockets = new Set<Socket>();
   let isConnected = true;
-  let isStalled = false;
+  let flowing = Promise.resolve();
+  let resume = () => {};
 
   function carry(socket: Socket, port: number) {
     if (!isConnected) {
@@ -24,12 +25,12 @@ export async function openRadioLink() {
       return;
     }
     sockets.add(socket);
-    if (isStalled) {
-      socket.cork();
-    }
     pipeline(
       socket,
       connect({ host: LOOPBACK, port, noDelay: true }),
+      new Transform({
+        transform: (chunk, _, pass) => flowing.then(() => pass(null, chunk)),
+      }),
       socket,
       () => sockets.delete(socket),
     );
@@ -67,8 +68,10 @@ export async function openRadioLink() {
     setConnected,
     /** Holds back every answer, and tells the phone nothing. */
     setStalled(stalled: boolean) {
-      isStalled = stalled;
-      sockets.forEach(socket => (stalled ? socket.cork() : socket.uncork()));
+      resume();
+      if (stalled) {
+        flowing = new Promise(resolve => (resume = resolve));
+      }
     },
     close() {
       setConnected(false);

@@ -38,6 +38,7 @@ const PRIVATE = ['owner', 'moderator'];
 /** A document of each collection, and who may read it. */
 const READERS = {
   'checks/one': EVERYONE,
+  'mobileUpdates/one': EVERYONE,
   'packs/roads': EVERYONE,
   'packs/roads/parts/one': EVERYONE,
   'closedChecks/one': PRIVATE,
@@ -49,6 +50,7 @@ const READERS = {
   'auditEvents/one': ['moderator'],
   'users/owner/receipts/one': [],
   'counters/mobile': [],
+  'mergeLocks/one': [],
   'addressLimits/one': [],
   'formerAccounts/one': [],
   'secrets/addressKey': [],

@@ -64,7 +64,11 @@ describe('the table notices a loosened rule', () => {
     'match /packs/{name}': 'packs/roads',
     'match /packs/{name}/parts/{partId}': 'packs/roads/parts/one',
   };
-  const PUBLIC = { 'match /checks/{checkId}': 'checks/one', ...PACKS };
+  const PUBLIC = {
+    'match /checks/{checkId}': 'checks/one',
+    'match /mobileUpdates/{checkId}': 'mobileUpdates/one',
+    ...PACKS,
+  };
   const MATCHES = {
     ...PUBLIC,
     'match /closedChecks/{checkId}': 'closedChecks/one',

@@ -4,6 +4,8 @@ import {
   users,
   votes,
 } from '../../../server/store/collections';
+import { Writes } from '../../../server/store/commit';
+import { runScheduled } from '../../emulator/schedule';
 import { createSignIn } from '../../emulator/testUsers';
 import {
   allIn,
@@ -35,6 +37,39 @@ test('50 reports at once get 50 numbers with no gap', async () => {
   const numbers = (await allIn(checks)).map(check => check.number);
   expect(numbers.sort((a, b) => a - b)).toEqual(times(50, index => index + 1));
 });
+
+test('reports far apart do not make each other start again', async () => {
+  const crowd = await spotters(12);
+  const attempts = jest.spyOn(Writes.prototype, 'createUnnoticed');
+  await atOnce(12, index => report(crowd[index], north(index * -3000)));
+
+  expect(attempts).toHaveBeenCalledTimes(12);
+  attempts.mockRestore();
+});
+
+test.each([
+  ['it is sent again', user => report(user, { actionId: 'once' })],
+  ['the schedule runs', runScheduled],
+])(
+  'a report whose call died halfway gets its number when %s',
+  async (_, goOn) => {
+    const user = await aSpotter();
+    const { send } = Writes.prototype;
+    const dying = jest
+      .spyOn(Writes.prototype, 'send')
+      .mockImplementationOnce(send)
+      .mockRejectedValueOnce(new Error('Instance stopped'));
+    await expect(report(user, { actionId: 'once' })).rejects.toThrow('stopped');
+    dying.mockRestore();
+    expect(await allIn(checks)).toMatchObject([{ number: 0, updatedAt: 0 }]);
+
+    await goOn(user);
+
+    const stored = await allIn(checks);
+    expect(stored).toMatchObject([{ number: 1, numberDay: '2027-01-11' }]);
+    expect(stored[0].updatedAt).toBeGreaterThan(0);
+  },
+);
 
 test('20 people reporting one spot at once make one check with 19 confirms', async () => {
   const crowd = await spotters(20);

@@ -17,11 +17,12 @@ import {
 
 withEmptyBackend();
 
-test('only a suggestion can be sent without signing in', async () => {
+test('only a suggestion and the time need no sign-in', async () => {
   for (const name of Object.keys(payloadSchemas)) {
     expect([name, await outcome(call({}, name, {}))]).toEqual([
       name,
-      name === 'sendSuggestion' ? 'invalidInput' : 'signInRequired',
+      { sendSuggestion: 'invalidInput', serverTime: 'accepted' }[name] ??
+        'signInRequired',
     ]);
   }
 });

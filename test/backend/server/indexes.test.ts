@@ -42,6 +42,7 @@ const QUERIES = {
     }),
   'server/checks/checkQueries.ts': () =>
     Promise.all([aReport(), goneVotesOn('one').get()]),
+  'server/checks/numberReports.ts': () => aReport(),
   'server/checks/takeBackVotes.ts': () =>
     call({ uid: 'leaver' }, 'deleteAccount', {}),
   'server/migrations/histories.ts': () => migrate(),

@@ -1,8 +1,8 @@
 import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
+import { storeChecks } from '../../../dev/seed/storeChecks';
 import { decodeCheckPack } from '../../../domain/sync/checkPack';
 import { MINUTE_MS } from '../../../domain/time/durations';
 import { publishCheckPacks } from '../../../server/store/checkPacks';
-import { checks } from '../../../server/store/collections';
 import { readPack } from '../../../server/store/packs';
 import { selectLiveMobile } from '../../../src/store/selectors/checkSelectors';
 import { clockTicked } from '../../../src/store/slices/phoneSlice';
@@ -27,16 +27,18 @@ async function aPublishedReport(fields = {}) {
   return checkId;
 }
 
-test('votes cost a phone nothing, until it shows their check', async () => {
-  const checkId = await aPublishedReport();
+test('a report costs a phone one read, and its votes none until they are shown', async () => {
   const phone = await aPhone();
   const used = phone.link.startCounting();
+  const { checkId } = await aReport();
+  await phone.until(state => state.checks.mobile.length === 1);
 
   await confirm(await aSpotter(), checkId);
   await gone(await aSpotter(), checkId);
   await phone.refresh();
   expect(phone.held()).toMatchObject([{ confirmCount: 0, goneCount: 0 }]);
-  expect(used().reads).toBe(1);
+  // The other read is the refresh.
+  expect(used().reads).toBe(2);
 
   phone.store.dispatch(watchCheck(checkId));
   await phone.until(state => state.checks.mobile[0].goneCount === 1);
@@ -105,7 +107,7 @@ test('an older digest reopens nothing, not even after a restart', async () => {
   skip(10 * MINUTE_MS);
   await publishCheckPacks();
   const stored = await checkOf(checkId);
-  await checks.doc(checkId).set({ ...stored, status: 'removed' });
+  await storeChecks([{ ...stored, status: 'removed' }]);
   await phone.until(state => state.checks.mobile.length === 0);
   skip(MINUTE_MS);
   await phone.refresh();

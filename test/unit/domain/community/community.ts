@@ -5,6 +5,7 @@ import { decideBan } from '../../../../domain/moderation/decideBan';
 import { decideReview } from '../../../../domain/moderation/decideReview';
 import { settleVerdict } from '../../../../domain/moderation/settleVerdict';
 import { voteId } from '../../../../domain/records/vote';
+import { nextNumber } from '../../../../domain/reports/dayCounter';
 import { decideReport } from '../../../../domain/reports/decideReport';
 import { mergeTarget } from '../../../../domain/reports/sameCheck';
 import { decideVote } from '../../../../domain/votes/decideVote';
@@ -40,7 +41,6 @@ export class Community {
     const decision = decideReport(report, {
       ...timingOf(ageMs, this.now),
       reporter,
-      counter: this.counter,
       nearby: this.checks,
       target,
       hasConfirmedTarget:
@@ -51,8 +51,12 @@ export class Community {
     if (decision.merged) {
       this.apply(target, decision);
     } else {
-      this.counter = decision.counter;
-      this.checks.push(decision.check);
+      this.counter = nextNumber(this.counter, this.now);
+      this.checks.push({
+        ...decision.check,
+        number: this.counter.last,
+        numberDay: this.counter.day,
+      });
     }
   }
 
