@@ -39,6 +39,8 @@ async function runDemo(files: Files) {
   );
   const { seedDemo } = await import('../seed/seedDemo');
   const { checks, logins } = await seedDemo(roads, cameras);
+  const { keepSchedule } = await import('../../test/emulator/schedule');
+  void keepSchedule();
   const link = await openRadioLink();
   const dataLabel = files.cameras
     ? `${checks.length} cameras from ${path.basename(files.cameras)}`

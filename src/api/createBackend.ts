@@ -12,7 +12,9 @@ export function createBackend(clients: FirebaseClients): Backend {
   const { db, functions } = clients;
   return {
     call: (name, input) => callServer(functions, name, input),
-    setOnline: online => (online ? enableNetwork(db) : disableNetwork(db)),
+    // Async, so that a fault in the SDK cannot break the fix that led here.
+    setOnline: async online =>
+      online ? enableNetwork(db) : disableNetwork(db),
     checks: createCheckFeed(db),
     packs: createPackSource(db),
     accounts: createAccounts(clients),

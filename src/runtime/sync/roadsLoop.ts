@@ -1,6 +1,11 @@
 import { openRoadPack } from '../../../domain/roads/openRoadPack';
 import type { RoadNetwork } from '../../../domain/roads/roads.types';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../domain/time/durations';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from '../../../domain/time/durations';
 import { listen } from '../../store/listen';
 import { deltaReceived } from '../../store/slices/checksSlice';
 import { roadsLoaded } from '../../store/slices/roadsSlice';
@@ -16,6 +21,7 @@ const LOAD_AFTER_MS = SECOND_MS / 2;
 export const roadsLoop: Loop = (store, adapters) => {
   const cache = openPackCache('roads', openRoadPack, adapters);
   let isDue = () => true;
+  let failures = 0;
   let timer: ReturnType<typeof setTimeout>;
 
   const show = (network: RoadNetwork | null) =>
@@ -39,9 +45,10 @@ export const roadsLoop: Loop = (store, adapters) => {
     try {
       await loaded;
       show(await cache.update());
+      failures = 0;
     } catch (error) {
       console.warn('The roads could not be updated', error);
-      lookAgainAfter(MINUTE_MS);
+      lookAgainAfter(Math.min(2 ** failures++ * MINUTE_MS, HOUR_MS));
     }
   }
 

@@ -1,14 +1,16 @@
 import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
 import { storeChecks } from '../../../dev/seed/storeChecks';
 import { decodeCheckPack } from '../../../domain/sync/checkPack';
-import { MINUTE_MS } from '../../../domain/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
 import { publishCheckPacks } from '../../../server/store/checkPacks';
+import { mobileUpdates } from '../../../server/store/collections';
 import { readPack } from '../../../server/store/packs';
 import { selectLiveMobile } from '../../../src/store/selectors/checkSelectors';
 import { clockTicked } from '../../../src/store/slices/phoneSlice';
 import { watchCheck } from '../../../src/store/thunks/syncThunks';
 import { runScheduled } from '../../emulator/schedule';
 import {
+  allIn,
   aReport,
   aSpotter,
   checkOf,
@@ -98,6 +100,22 @@ test('a withdrawn check leaves the phone, and its words the digest, at once', as
 
   expect(await inDigest()).toEqual([]);
   await phone.until(state => state.checks.mobile.length === 0);
+});
+
+test('the copy that phones listen to leaves with an expired or deleted check', async () => {
+  await outvote((await aReport()).checkId);
+  await aReport();
+  expect(await allIn(mobileUpdates)).toHaveLength(2);
+
+  skip(4 * HOUR_MS);
+  await runScheduled();
+  expect(await allIn(mobileUpdates)).toMatchObject([
+    { status: 'withdrawn', direction: '', reporterId: null },
+  ]);
+
+  skip(4 * DAY_MS);
+  await runScheduled();
+  expect(await allIn(mobileUpdates)).toEqual([]);
 });
 
 test('an older digest reopens nothing, not even after a restart', async () => {

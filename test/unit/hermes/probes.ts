@@ -28,6 +28,10 @@ import { checkSchema } from '../../../domain/records/check';
 import { isSameDirection } from '../../../domain/reports/sameCheck';
 import { openRoadPack } from '../../../domain/roads/openRoadPack';
 import {
+  decodeCheckPack,
+  encodeCheckPack,
+} from '../../../domain/sync/checkPack';
+import {
   amsterdamDay,
   amsterdamMidnight,
   amsterdamTime,
@@ -151,6 +155,10 @@ export const PROBES = {
         heading,
       }),
     ),
+  checkPack: ({ checks: [check] }) =>
+    decodeCheckPack(
+      encodeCheckPack([...DIRECTIONS, '🚓'].map(note => ({ ...check, note }))),
+    ).map(row => row.data()),
   watch: ({ fixes }) => fixes.map(fix => hasMoved(fixes[0], fix, false)),
 };
 
