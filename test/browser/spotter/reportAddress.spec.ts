@@ -65,3 +65,18 @@ test('one tap, offline, reaches a phone that filters on the road', async ({
     /^Mobile check A2 Both directions seen towards Utrecht · hm 45\.3/,
   );
 });
+
+test('"Other side" names where the other carriageway goes', async ({
+  openPhone,
+}) => {
+  const phone = await inTheForm(openPhone);
+  await phone.tap('Back');
+  await phone.drive([at(12, 0), at(12, 310)], 100);
+  await phone.tap(/^Report/);
+  await phone.text('Other side').click();
+  await expect
+    .poll(storedChecks)
+    .toMatchObject([
+      { direction: 'Tilburg', carriageway: 'Li', hectometre: 45.3 },
+    ]);
+});

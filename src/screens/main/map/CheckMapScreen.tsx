@@ -21,7 +21,10 @@ import { BaseMap, type MapHandle } from '../../../components/maps/BaseMap';
 import { themedStyles } from '../../../contexts/PaletteContext';
 import { useOpenCheck } from '../../../hooks/useOpenCheck';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectMotion } from '../../../store/selectors/driveSelectors';
+import {
+  selectHasPosition,
+  selectMotion,
+} from '../../../store/selectors/driveSelectors';
 import { space } from '../../../theme/metrics';
 import type { TabRoutes } from '../../../types/routes.types';
 import { SectionCard } from '../drive/cruise/SectionCard';
@@ -55,6 +58,7 @@ export function CheckMapScreen({
   const [view, tell] = useReducer(stepMapView, { bounds: opening });
   const { bounds, followMarginM } = view;
   const isFollowing = followMarginM !== undefined;
+  const hasPosition = useStoreValue(selectHasPosition);
   const [idsAtSpot, setIdsAtSpot] = useState<string[] | null>(null);
   const letGo = () => tell({ type: 'released' });
 
@@ -114,7 +118,7 @@ export function CheckMapScreen({
           <SectionCard />
           <Row gap="md" style={styles.top}>
             <Column fill gap="sm" style={styles.seeThrough}>
-              {isFollowing ? <LocatingNotice /> : <MapNotice />}
+              {isFollowing && !hasPosition ? <LocatingNotice /> : <MapNotice />}
             </Column>
             <MapButton
               icon="my-location"

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/common/Banner';
 import { useStoreValue } from '../../../hooks/useStore';
-import { selectHasPosition } from '../../../store/selectors/driveSelectors';
 import { selectMayLocate } from '../../../store/slices/phoneSlice';
 import { AllowLocationButton } from '../AllowLocationButton';
 
@@ -9,9 +8,6 @@ import { AllowLocationButton } from '../AllowLocationButton';
 export function LocatingNotice() {
   const { t } = useTranslation();
   const mayLocate = useStoreValue(selectMayLocate);
-  if (useStoreValue(selectHasPosition)) {
-    return null;
-  }
   return mayLocate ? (
     <Banner accent="info" icon="location-searching" text={t('map.locating')} />
   ) : (
