@@ -1,7 +1,9 @@
 import type { Warning } from '../../../domain/drive/drive.types';
 import { carKmhOver } from '../../../domain/drive/speeding';
-import { expectsService } from '../../../domain/tracking/driveMachine';
-import { isDrivingSpeed } from '../../../domain/tracking/parking';
+import {
+  expectsService,
+  isOnTheMove,
+} from '../../../domain/tracking/driveMachine';
 import { selectMayLocate } from '../slices/phoneSlice';
 import type { StoreState } from '../store.types';
 
@@ -22,8 +24,9 @@ export function selectSpeedKmh(state: StoreState): number | null {
   return speedKmh === null ? null : Math.round(speedKmh);
 }
 
+/** Also in a tunnel, where no speed is known. */
 export const selectIsAtSpeed = (state: StoreState) =>
-  isDrivingSpeed(selectMotion(state)?.speedKmh ?? null);
+  selectPhase(state) !== 'parked' && isOnTheMove(state.drive.status);
 
 export const selectNextCheck = ({ drive }: StoreState) => drive.view.next;
 

@@ -38,24 +38,24 @@ export function notifyWhenStopped(
   store: AppStore,
   notifier: Notifier,
 ): Unsubscribe {
-  // Android also starts the app unseen, only to deliver a notification.
-  let hasBeenSeen = false;
-  return follow(
-    store,
-    state => state.phone.foreground,
-    foreground => {
-      if (foreground && !hasBeenSeen) {
-        hasBeenSeen = true;
-        // An earlier run may have left these behind.
-        [REMINDER_ID, STOPPED_ID].forEach(id =>
-          notifier.dismiss(id).catch(console.warn),
-        );
-      } else if (!foreground && hasBeenSeen) {
-        return together(
-          notifyStopReason(store, notifier),
-          scheduleReminder(store, notifier),
-        );
-      }
-    },
+  // Unset until the app is seen: Android also starts it only to deliver a notification.
+  let stopReminding: Unsubscribe | undefined;
+
+  function onVisibility(foreground: boolean) {
+    if (!foreground) {
+      return stopReminding && notifyStopReason(store, notifier);
+    }
+    stopReminding?.();
+    // An earlier run may have left these behind.
+    [REMINDER_ID, STOPPED_ID].forEach(id =>
+      notifier.dismiss(id).catch(console.warn),
+    );
+    // Already now: an app that is swiped away gets no time to do so.
+    stopReminding = scheduleReminder(store, notifier);
+  }
+
+  return together(
+    follow(store, state => state.phone.foreground, onVisibility),
+    () => stopReminding?.(),
   );
 }

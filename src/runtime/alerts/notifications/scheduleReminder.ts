@@ -34,7 +34,15 @@ export function scheduleReminder(
   store: AppStore,
   notifier: Notifier,
 ): Unsubscribe {
+  let dueAt = Infinity;
+  const withdraw = () => notifier.dismiss(REMINDER_ID).catch(console.warn);
+
   function schedule(cause: 'killed' | 'closed' | 'paused', at: number) {
+    // The phone overslept, so the notice has shown although the app lives.
+    if (Date.now() >= dueAt) {
+      void withdraw();
+    }
+    dueAt = at;
     const notice = {
       id: REMINDER_ID,
       channel: channelOf('status'),
@@ -52,7 +60,8 @@ export function scheduleReminder(
       const everyMs =
         POSTPONE_EVERY_MS[isMoving || last.isMoving ? 'moving' : 'standing'];
       const at = Date.now();
-      if (Math.abs(at - last.at) < everyMs) {
+      const drivesOff = isMoving && !last.isMoving;
+      if (!drivesOff && Math.abs(at - last.at) < everyMs) {
         return;
       }
       last = { at, isMoving };
@@ -66,8 +75,6 @@ export function scheduleReminder(
     // By the clock, because a timer does not count the time that a phone sleeps.
     return afterEachAction(store, postponeIfDue);
   }
-
-  const withdraw = () => notifier.dismiss(REMINDER_ID).catch(console.warn);
 
   return follow(store, selectNeed, need => {
     if (need === 'paused') {
