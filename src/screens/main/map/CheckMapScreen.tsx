@@ -49,6 +49,8 @@ export function CheckMapScreen({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const open = useOpenCheck();
+  const isInSection = useStoreValue(selectIsInSection);
+  const [footHeight, setFootHeight] = useState(LEGEND_HEIGHT);
   const map = useRef<MapHandle>(null);
   const asked = route.params?.bounds;
   const openedAt = useStoreValue(selectMotion, keepFirst);
@@ -100,7 +102,7 @@ export function CheckMapScreen({
         ref={map}
         label={t('map.label')}
         opensOn={opening}
-        covered={{ top, bottom: LEGEND_HEIGHT + space.lg }}
+        covered={{ top, bottom: footHeight + space.lg }}
         onMoved={moved => tell({ type: 'moved', bounds: moved })}
         onGesture={() => tell({ type: 'touched' })}
         onMarkerPress={letGo}
@@ -114,20 +116,17 @@ export function CheckMapScreen({
       </BaseMap>
       <View style={[styles.behindStatusBar, { height: top }]} />
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.overlay}>
-        <Column gap="md" style={styles.seeThrough}>
-          <SectionCard />
-          <Row gap="md" style={styles.top}>
-            <Column fill gap="sm" style={styles.seeThrough}>
-              {isFollowing && !hasPosition ? <LocatingNotice /> : <MapNotice />}
-            </Column>
-            <MapButton
-              icon="my-location"
-              label={t(isFollowing ? 'map.stopFollowing' : 'map.locate')}
-              isOn={isFollowing}
-              onPress={isFollowing ? letGo : () => tell({ type: 'located' })}
-            />
-          </Row>
-        </Column>
+        <Row gap="md" style={styles.top}>
+          <Column fill gap="sm" style={styles.seeThrough}>
+            {isFollowing && !hasPosition ? <LocatingNotice /> : <MapNotice />}
+          </Column>
+          <MapButton
+            icon="my-location"
+            label={t(isFollowing ? 'map.stopFollowing' : 'map.locate')}
+            isOn={isFollowing}
+            onPress={isFollowing ? letGo : () => tell({ type: 'located' })}
+          />
+        </Row>
         <Column gap="md" style={styles.seeThrough}>
           <MapButton
             icon="zoom-out-map"
@@ -135,7 +134,14 @@ export function CheckMapScreen({
             onPress={() => map.current?.show(WHOLE_COUNTRY)}
             style={styles.right}
           />
-          <Legend />
+          <View
+            onLayout={({ nativeEvent }) =>
+              setFootHeight(nativeEvent.layout.height)
+            }
+            style={styles.seeThrough}
+          >
+            {isInSection ? <SectionCard /> : <Legend />}
+          </View>
         </Column>
       </SafeAreaView>
       {idsAtSpot && (
