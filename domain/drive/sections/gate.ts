@@ -25,6 +25,8 @@ export interface Gate extends Point {
 /** When, and at what odometer reading, the car went through a gate. */
 export interface Passage extends Timing {
   odometerM: number;
+  /** Only a bend that no fix shows would have taken it there. */
+  isSupposed: boolean;
 }
 
 function offsetFrom(gate: Gate, car: Point) {
@@ -53,11 +55,13 @@ export function passageThrough(gate: Gate, leg: Leg): Passage | null {
   const share = Math.min(1, Math.max(0, -before.pastM / advanceM));
   const atGate = (from: number, to: number) => from + share * (to - from);
   const strayM = STRAY_PER_M * advanceM * Math.min(share, 1 - share);
-  if (Math.abs(atGate(before.asideM, after.asideM)) > HALF_WIDTH_M + strayM) {
+  const asideM = Math.abs(atGate(before.asideM, after.asideM));
+  if (asideM > HALF_WIDTH_M + strayM) {
     return null;
   }
   return {
     ...passingTime(leg, share),
+    isSupposed: asideM > HALF_WIDTH_M,
     odometerM: atGate(leg.from.odometer.totalM, leg.to.odometer.totalM),
   };
 }

@@ -36,7 +36,7 @@ function runFrom(
     leastRemainingM: Infinity,
     asideM: 0,
     trust: Number.MIN_VALUE,
-    standing: 'entered',
+    standing: passage.isSupposed ? 'found' : 'entered',
     misfitAt: 0,
   };
 }
@@ -69,7 +69,12 @@ function enter(part: Part, leg: Leg, legM: number, scene: Scene): Run | null {
 function join(part: Part, { to }: Leg, scene: Scene): Run | null {
   const stretch = stretchOf(part.check, scene.roads);
   const found = { part, stretch, entry: null, standing: 'found' } as const;
-  const here = { at: to.motion.at, errorMs: 0, odometerM: to.odometer.totalM };
+  const here = {
+    at: to.motion.at,
+    errorMs: 0,
+    odometerM: to.odometer.totalM,
+    isSupposed: true,
+  };
   return fitOf(found, nearestOnLine(stretch.line, to.motion), scene) > FIT.off
     ? { ...runFrom(part, stretch, here, scene.now), ...found }
     : null;

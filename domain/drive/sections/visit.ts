@@ -67,6 +67,13 @@ const isOutdone = (run: Run, rival: Run) =>
     run.part.chain.members.has(rival.part.check.id) &&
     !endsWith(rival, run));
 
+const continuesChain = (run: Run, { results }: Visit) =>
+  run.entry !== null && results.some(({ part }) => follows(run.part, part));
+
+/** A section that lies wholly beside a gap in the fixes. */
+const isOnlySupposed = (run: Run, visit: Visit) =>
+  run.standing === 'found' && !run.followedFrom && !continuesChain(run, visit);
+
 /** Closes a run whose end the car passed, with a result if it was in that section. */
 function passEnd(visit: Visit, run: Run, leg: Leg, now: number): Visit {
   const exit = visit.runs.includes(run) && exitOf(run, leg);
@@ -75,7 +82,7 @@ function passEnd(visit: Visit, run: Run, leg: Leg, now: number): Visit {
   }
   const runs = visit.runs.filter(other => other !== run);
   const likely = likelyRuns(visit.runs);
-  if (!likely.includes(run)) {
+  if (!likely.includes(run) || isOnlySupposed(run, visit)) {
     return { ...visit, runs };
   }
   const result = {
@@ -134,9 +141,7 @@ export function driveLeg(before: Visit, leg: Leg, scene: Scene): Visit {
     { ...before, runs: open },
   );
   const provenByResult = (run: Run): Run =>
-    run.entry && visit.results.some(({ part }) => follows(run.part, part))
-      ? { ...run, standing: 'proven' }
-      : run;
+    continuesChain(run, visit) ? { ...run, standing: 'proven' } : run;
   const runs = visit.runs
     .map(run => continueRun(provenByResult(run), leg, scene))
     .filter(run => !isAbandoned(run, leg, scene.now));

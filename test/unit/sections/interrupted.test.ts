@@ -45,6 +45,15 @@ describe('with the phone locked', () => {
     expect(drive(fixes, EIGHTY).results[0].averageKmh).toBeCloseTo(67.5, 0);
   });
 
+  test('beside a section on another road, there is no result', () => {
+    const beside = aSection(0, 3000, { eastM: 200, speedLimit: 80 });
+    const fixes = locked(along([-1000, 4000]), -500, 3500);
+    expect(drive(fixes, [beside])).toMatchObject({
+      results: [],
+      chainEnds: [],
+    });
+  });
+
   test('anywhere, an average that is given is right', () => {
     const speed = fc.integer({ min: 30, max: 130 });
     const metres = fc.integer({ min: -900, max: 4500 });

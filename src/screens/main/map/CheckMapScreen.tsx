@@ -22,6 +22,7 @@ import { themedStyles } from '../../../contexts/PaletteContext';
 import { useOpenCheck } from '../../../hooks/useOpenCheck';
 import { useStoreValue } from '../../../hooks/useStore';
 import {
+  selectIsInSection,
   selectHasPosition,
   selectMotion,
 } from '../../../store/selectors/driveSelectors';
