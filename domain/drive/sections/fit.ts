@@ -15,6 +15,8 @@ export const FIT = { off: -100, vague: 50, possible: 150, best: 300 };
 const SURE_TRUST = 100;
 const MOST_TRUST_PER_FIX = 60;
 
+/** Nearly all that lies between two carriageways. */
+const CLEARLY_NEARER_M = 14;
 /** Where a car that missed the start counts as being in the section. */
 const ON_LINE = { insideM: 30, asideM: 30, askewDeg: 30 };
 /** Where a through road may run between two ends: wider toward the middle. */
@@ -43,6 +45,9 @@ export function trustAfter(trust: number, fit: number, metres: number) {
 export function standingAt(trust: number, before: Standing): Standing {
   if (trust >= FIT.best) {
     return 'proven';
+  }
+  if (trust <= 0 && before === 'proven') {
+    return 'entered';
   }
   return before === 'found' && trust >= SURE_TRUST ? 'entered' : before;
 }
@@ -104,6 +109,8 @@ export function fitOf(
     return FIT.off;
   }
   // A match can go astray, so it alone does not take a car out of its section.
-  const stays = standing === 'proven' && spot.distanceM <= ON_LINE.asideM;
+  const stays =
+    standing === 'proven' &&
+    spot.distanceM <= (scene.match?.best.distanceM ?? 0) + CLEARLY_NEARER_M;
   return Math.max(fitOnMap(part, scene), stays ? FIT.vague : FIT.off);
 }

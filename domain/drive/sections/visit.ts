@@ -94,11 +94,8 @@ function passEnd(visit: Visit, run: Run, leg: Leg, now: number): Visit {
   };
   const rival = likely.find(other => areRivals(run.part, other.part));
   if (rival && isOutdone(run, rival)) {
-    return {
-      ...visit,
-      runs,
-      contested: [...visit.contested, { result, rival }],
-    };
+    const contest = run.trust > FIT.vague ? [{ result, rival }] : [];
+    return { ...visit, runs, contested: visit.contested.concat(contest) };
   }
   const isRuledOut = (other: Run) =>
     areRivals(run.part, other.part) &&
@@ -141,7 +138,9 @@ export function driveLeg(before: Visit, leg: Leg, scene: Scene): Visit {
     { ...before, runs: open },
   );
   const provenByResult = (run: Run): Run =>
-    continuesChain(run, visit) ? { ...run, standing: 'proven' } : run;
+    !run.followedFrom && continuesChain(run, visit)
+      ? { ...run, standing: 'proven' }
+      : run;
   const runs = visit.runs
     .map(run => continueRun(provenByResult(run), leg, scene))
     .filter(run => !isAbandoned(run, leg, scene.now));
