@@ -40,6 +40,10 @@ const pathsAhead = memoise(({ roads, match }: Scene) =>
     : [],
 );
 
+/** Does the map know no way straight on for that far? It may have a gap. */
+export const roadEndsWithin = (metres: number, scene: Scene) =>
+  pathsAhead(scene).some(({ lengthM }) => lengthM < metres);
+
 /** A nearby check, if driving straight on takes the car past it. */
 export function sightAlongRoad(
   check: Check,

@@ -2,7 +2,12 @@ import { chordDeg } from '../checks/placement';
 import { KMH_PER_MPS } from '../geo/fix';
 import { angleBetweenDeg, RAD_PER_DEG, turnDeg } from '../geo/sphere';
 import type { Check } from '../records/check';
-import { areOnMap, isJustBeyondTurn, sightAlongRoad } from './alongRoad';
+import {
+  areOnMap,
+  isJustBeyondTurn,
+  roadEndsWithin,
+  sightAlongRoad,
+} from './alongRoad';
 import { turningDeg, type Scene } from './scene';
 import { sightAhead, type Sighting } from './sightings';
 
@@ -10,8 +15,7 @@ import { sightAhead, type Sighting } from './sightings';
 // the map, each rule asks whether some ordinary piece of road could bring the
 // car to the check, facing the way that the check faces.
 
-/** Whatever the map says, a check sounds that is dead ahead and faces the car. */
-const DEAD_AHEAD = { seconds: 10, asideM: 12, arriveDeg: 25 };
+const DEAD_AHEAD = { seconds: 10, asideM: 12, asideOfGapM: 40, arriveDeg: 25 };
 /** Wide, as a winding road can set off well away from the line to its end. */
 const OFF_ENTRY_DEG = 75;
 const BEND = { missM: 90, totalDeg: 65, arriveDeg: 28 };
@@ -103,10 +107,19 @@ const mayEnterSection = (check: Check, arc: Arc, { car }: Scene) =>
   leadsInto(check, car.courseDeg ?? entryDeg(check)) &&
   asideM(arc) <= SECTION_ASIDE_M;
 
-const isDeadAhead = (arc: Arc) =>
-  arc.seconds <= DEAD_AHEAD.seconds &&
-  Math.abs(arc.arriveDeg) <= DEAD_AHEAD.arriveDeg &&
-  asideM(arc) <= DEAD_AHEAD.asideM;
+/** Whatever the map says, a check sounds that the car is driving straight at. */
+function isDeadAhead(check: Check, arc: Arc, scene: Scene): boolean {
+  if (
+    check.type === 'section' ||
+    arc.seconds > DEAD_AHEAD.seconds ||
+    Math.abs(arc.arriveDeg) > DEAD_AHEAD.arriveDeg
+  ) {
+    return false;
+  }
+  return roadEndsWithin(arc.distanceM, scene)
+    ? asideM(arc) <= DEAD_AHEAD.asideOfGapM
+    : asideM(arc) <= DEAD_AHEAD.asideM && check.heading !== null;
+}
 
 /** Could a check ahead be meant for this car? When in doubt, it is. */
 export function mayBeForCar(sighting: Sighting, scene: Scene): boolean {
@@ -116,9 +129,7 @@ export function mayBeForCar(sighting: Sighting, scene: Scene): boolean {
   }
   const arc = arcTo(sighting, scene);
   if (areOnMap(check, scene)) {
-    return (
-      check.type !== 'section' && check.heading !== null && isDeadAhead(arc)
-    );
+    return isDeadAhead(check, arc, scene);
   }
   return (
     headingOf(check) === null ||

@@ -8,8 +8,7 @@ const LARGEST_JUNCTION_LINKS = 40;
 /** Of two ways across a junction that are otherwise alike, the shorter wins. */
 const DEG_PER_CROSSED_LINK = 2;
 
-/** Unless it plainly goes on, a way is straight on only if it stands out. */
-const CLEAR = { surelyDeg: 35, mostDeg: 65, aheadByDeg: 30 };
+const CLEAR = { surelyDeg: 35, onlyWayDeg: 100, mostDeg: 65, aheadByDeg: 30 };
 
 /** The links across a junction or roundabout, and the one that leaves it. */
 interface Exit {
@@ -19,6 +18,13 @@ interface Exit {
 
 const isInJunction = ({ road, lengthM }: Link) =>
   road.isRoundabout || lengthM < JUNCTION_M;
+
+/** Unless it plainly goes on, a way is straight on only if it has no near rival. */
+const standsOut = (deg: number, rivalDeg: number | undefined) =>
+  rivalDeg === undefined
+    ? deg <= CLEAR.onlyWayDeg
+    : deg <= CLEAR.surelyDeg ||
+      (deg <= CLEAR.mostDeg && rivalDeg - deg >= CLEAR.aheadByDeg);
 
 export function exitsFrom(
   from: Link,
@@ -60,12 +66,9 @@ function crossJunction(
     }))
     .filter(({ deg }) => deg < Infinity)
     .sort((a, b) => a.deg - b.deg);
-  const isClear =
-    best &&
-    (!rival ||
-      best.deg <= CLEAR.surelyDeg ||
-      (best.deg <= CLEAR.mostDeg && rival.deg - best.deg >= CLEAR.aheadByDeg));
-  return isClear ? best.exit.crossed.concat(best.exit.link) : [];
+  return best && standsOut(best.deg, rival?.deg)
+    ? best.exit.crossed.concat(best.exit.link)
+    : [];
 }
 
 const straightOnIn = memoise((network: RoadNetwork) =>

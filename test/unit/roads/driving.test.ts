@@ -232,13 +232,17 @@ describe('where the map is wrong', () => {
     expect(views.filter(({ road }) => road)).toEqual([]);
   });
 
-  test('a check dead ahead that faces the car sounds across a gap', () => {
-    const broken = buildNetwork([
-      way('0,0 0,1990', N201),
-      way('0,2000 0,3000', N201),
-    ]);
-    const { warnings } = drive(broken, fixesOn('0,1000 0,2500', 80), [
-      camera(4, 2050, { heading: 0 }),
+  test.each([
+    ['beyond a gap in the road', '0,0 0,1990', null],
+    [
+      'that faces the car, where the map’s road bends away',
+      '0,0 0,1990 -1000,3000',
+      0,
+    ],
+  ])('a camera dead ahead %s sounds 8 s ahead', (_, pairs, heading) => {
+    const wrong = buildNetwork([way(pairs, N201), way('0,2020 0,3000', N201)]);
+    const { warnings } = drive(wrong, fixesOn('0,1000 0,2500', 80), [
+      camera(4, 2080, { heading }),
     ]);
     expect(warnings.at(-1).level).toBe('full');
     expect(warnings.at(-1).distanceM).toBeGreaterThan(190);
