@@ -17,7 +17,7 @@ import { listenToDrive } from './listenToDrive';
 import { parseTrack } from './parseTrack';
 
 const TRACK_FORMATS =
-  'A track is GPX, or CSV with the columns time,lat,lng,speed,heading,accuracy.';
+  'A track is GPX, KML, or CSV with the columns time,lat,lng,speed,heading,accuracy.';
 
 interface Options extends MapFiles {
   checks: string;
@@ -86,7 +86,7 @@ program
     '--checks <file>',
     'a camera file, which may hold mobile checks',
   )
-  .requiredOption('--track <file>', 'a GPX or CSV track')
+  .requiredOption('--track <file>', 'a GPX, KML or CSV track')
   .addOption(ROADS_OPTION)
   .addOption(HECTOMETRES_OPTION)
   .addOption(

@@ -1,5 +1,7 @@
 import { addressAt } from '../addresses/addressAt';
+import { sectionEnd } from '../checks/placement';
 import { encodeSectionPath } from '../checks/sectionLine';
+import { bearingDeg } from '../geo/sphere';
 import type { Camera } from '../records/camera';
 import { pointOn } from '../roads/links';
 import { pointsOfPath, positionOnPath } from '../roads/paths';
@@ -19,9 +21,22 @@ const FASTER_ROAD_WITHIN_M = 60;
 /** A section's ends may lie just past the sign, or on a slip road. */
 const SAMPLE_SHARES = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
 
+/** It says no more than the section's ends do, and a winding road sets off otherwise. */
+function hasStraightHeading(camera: Camera): boolean {
+  const end = sectionEnd(camera);
+  return (
+    end !== null &&
+    camera.path === null &&
+    camera.heading === Math.round(bearingDeg(camera, end)) % 360
+  );
+}
+
 const isOpen = (camera: Listed, field: CameraField) =>
-  isEmpty(camera[field]) &&
-  ['empty', 'absent'].includes(basisOf(camera, field));
+  isEmpty(camera[field])
+    ? ['empty', 'absent'].includes(basisOf(camera, field))
+    : field === 'heading' &&
+      basisOf(camera, field) === 'given' &&
+      hasStraightHeading(camera);
 
 /** What all of these roads have in common. */
 function agreed(roads: Road[]) {
@@ -37,10 +52,9 @@ function agreed(roads: Road[]) {
 }
 
 function alongSection(network: RoadNetwork, section: Camera) {
-  // Its heading may be that of the straight line, which a winding road leaves.
   const path = sectionPath(network, { ...section, heading: null });
   if (!path) {
-    return { ...agreed([]), heading: null, path };
+    return { ...agreed([]), heading: section.heading, path };
   }
   const roads = SAMPLE_SHARES.map(
     share => positionOnPath(path, share * path.lengthM).link.road,

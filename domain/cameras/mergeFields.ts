@@ -31,7 +31,6 @@ interface Claim {
 const DEPENDS_ON: Partial<Record<CameraField, CameraField>> = {
   nightSpeedLimit: 'speedLimit',
   hectometre: 'roadNumber',
-  inferredDirection: 'direction',
   path: 'endLat',
 };
 
@@ -62,7 +61,10 @@ function holderOf({ stored, camera }: Claim, field: CameraField) {
 function outranks({ stored, camera, list }: Claim, field: CameraField) {
   const basis = basisOf(camera, field);
   const held = originOf(stored, field);
-  const hasOpinion = basis === 'given' || isInferred(camera, field);
+  // Roads that came without their posts know nothing of hectometres.
+  const isUntold = field === 'hectometre' && camera.hectometre === null;
+  const hasOpinion =
+    basis === 'given' || (isInferred(camera, field) && !isUntold);
   if (basis === 'corrected' || !held) {
     return basis === 'corrected' || hasOpinion;
   }
@@ -149,7 +151,9 @@ export function originsAfter(
 export function mergeFields(claim: Claim) {
   const { stored, camera } = claim;
   const isTypeImplied = isInferred(camera, 'type');
-  const differing = differingFields(stored, camera);
+  const differing = differingFields(stored, camera).filter(
+    field => field !== 'inferredDirection',
+  );
   const winning = differing.filter(
     field =>
       !(field === 'type' && isTypeImplied) &&
@@ -166,6 +170,9 @@ export function mergeFields(claim: Claim) {
     field => accepted.includes(field) || isOrphaned(field),
   );
   const changes: Partial<StoredCamera> = valuesOf(camera, fields);
+  if (fields.includes('direction')) {
+    changes.inferredDirection = camera.inferredDirection;
+  }
 
   const type = typeFor({ ...stored, ...changes }, claim);
   if (isTypeImplied && type !== stored.type) {

@@ -67,7 +67,7 @@ const label = ({ number, sourceId }: StoredCamera) =>
 
 function describeUpdate({ stored, changes }: CameraUpdate): string {
   const differences = ([...CAMERA_FIELDS, 'status', 'sourceId'] as const)
-    .filter(field => field in changes)
+    .filter(field => field in changes && field !== 'inferredDirection')
     .map(field => {
       const values = [stored, changes].map(each => JSON.stringify(each[field]));
       return field === 'path' ? field : `${field} ${values.join(' → ')}`;

@@ -1,3 +1,4 @@
+import { nearestTown } from '../../../domain/places/towns';
 import { aCamera, ON_THE_A2 } from '../../support/checks';
 import { expect, storeChecks, test } from '../fixtures';
 import {
@@ -45,7 +46,7 @@ test('a moderator adds a section with two pins, finds it and retires it', async 
 
   await field(phone, 'Search cameras').fill('A12');
   await expect(phone.text('No cameras found')).toBeVisible();
-  await field(phone, 'Search cameras').fill('vianen');
+  await field(phone, 'Search cameras').fill(nearestTown(saved).name);
   expect(await phone.accessProblems()).toEqual([]);
   await phone.tap('Retire');
   await confirm(phone, 'Retire');

@@ -2,6 +2,7 @@ import { at, dualCarriageway } from '../../../dev/roads/sketch';
 import { planImport } from '../../../domain/cameras/planImport';
 import { sectionLine } from '../../../domain/checks/sectionLine';
 import { buildNetwork } from '../../../domain/roads/buildNetwork';
+import { cameraCsv } from '../../../tools/cameras/cameraCsv';
 import {
   parseCameras,
   readCameraFile,
@@ -81,6 +82,22 @@ describe('what came from the roads', () => {
     expect(planFor(table(20), catalogue)).toMatchObject(NOTHING_TO_DO);
   });
 
+  test('stays through its own export, and through roads that lack the posts', () => {
+    const origin = { list: 'a', isInferred: true };
+    const addressed = catalogue.map(camera => ({
+      ...camera,
+      hectometre: 45.3,
+      origins: { ...camera.origins, hectometre: origin },
+    }));
+    expect(addressed[0].inferredDirection).toEqual(expect.any(String));
+    for (const text of [cameraCsv(addressed).csv.trim(), table(20)]) {
+      expect(planImport(completed(text), addressed, 'b')).toMatchObject({
+        ...NOTHING_TO_DO,
+        overruled: [],
+      });
+    }
+  });
+
   test('gives way to the file, and goes when the camera moves', () => {
     expect(imported(table(20, '80'), catalogue)).toMatchObject([
       { speedLimit: 80, nightSpeedLimit: null, heading: 0 },
@@ -106,7 +123,9 @@ describe('what came from the roads', () => {
 });
 
 test('a section takes its path and length, and keeps them', () => {
-  const text = `id,lat,lng,endLat,endLng\n1,${cellsOf(10, 500)},${cellsOf(1005, 2490)}`;
+  const text = `id,lat,lng,endLat,endLng,heading\n1,${cellsOf(10, 500)},${cellsOf(1005, 2490)}`;
+  const STRAIGHT_DEG = 27;
+  expect(completed(`${text},${STRAIGHT_DEG}`).cameras[0].heading).toBe(0);
   const [section] = numbered(planImport(completed(text), [], 'a').additions);
   expect(section).toMatchObject({ ...ON_A2, type: 'section', heading: 0 });
   expect(sectionLine(section).lengthM).toBeCloseTo(2610, -2);

@@ -88,7 +88,10 @@ export function CorrectionCard({ correction }: { correction: Correction }) {
     : newCamera(camera, { id: checkId, number, now });
   const lines = current
     ? changeLines(current, proposed)
-    : [changeText({ field: 'heading', from: null, to: camera.heading })];
+    : // A new pole, or a camera that has been voted gone since.
+      cameraChanges({}, valuesOf(camera, pole ? ['heading'] : fields)).map(
+        changeText,
+      );
   return (
     <Card role="article" edge={camera.type}>
       <Row wrap>
@@ -105,14 +108,16 @@ export function CorrectionCard({ correction }: { correction: Correction }) {
       </Row>
       <CheckHeadline check={proposed} now={now} />
       <Divider />
-      <Column gap="xs">
-        {lines.map(line => (
-          <AppText key={line} variant="label">
-            {line}
-          </AppText>
-        ))}
-        {note ? <AppText>{note}</AppText> : null}
-      </Column>
+      {(lines.length > 0 || note !== null) && (
+        <Column gap="xs">
+          {lines.map(line => (
+            <AppText key={line} variant="label">
+              {line}
+            </AppText>
+          ))}
+          {note ? <AppText>{note}</AppText> : null}
+        </Column>
+      )}
       {known && (
         <Banner
           accent="caution"
