@@ -96,6 +96,24 @@ function planKnown(stored: StoredCamera, match: Match, plan: ImportPlan): void {
 const hasMovedOn = ({ status, expiresAt }: StoredCamera) =>
   status === 'removed' && expiresAt !== null;
 
+/**
+ * Another catalogue's export is a list like any other. In this one's, a row
+ * that nobody touched changes nothing, not even by way of the roads.
+ */
+function asExportRow(
+  camera: ListedCamera,
+  checkIds: Set<string>,
+): ListedCamera {
+  if (!camera.exported) {
+    return camera;
+  }
+  if (!checkIds.has(camera.exported.checkId)) {
+    return withoutFileFacts(camera);
+  }
+  const isTouched = Object.values(camera.bases ?? {}).includes('corrected');
+  return isTouched ? camera : { ...camera, inferredFields: [] };
+}
+
 /** `newList` names the file's cameras if it continues no earlier table. */
 export function planImport(
   { cameras, unreadRows = [] }: ImportSource,
@@ -103,11 +121,7 @@ export function planImport(
   newList: string,
 ): ImportPlan {
   const checkIds = new Set(catalogue.map(({ id }) => id));
-  // Another catalogue's export is a list like any other.
-  const rows = cameras.map((camera): ListedCamera => {
-    const isForeign = camera.exported && !checkIds.has(camera.exported.checkId);
-    return isForeign ? withoutFileFacts(camera) : camera;
-  });
+  const rows = cameras.map(camera => asExportRow(camera, checkIds));
   const exportIds = new Set(rows.map(({ exported }) => exported?.checkId));
   const { matches, additions, lists } = matchCameras(
     rows,

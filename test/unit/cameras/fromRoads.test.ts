@@ -98,6 +98,13 @@ describe('what came from the roads', () => {
     }
   });
 
+  test('is not added by an export that nobody touched', () => {
+    const bare = imported(table(20));
+    expect(
+      planImport(completed(cameraCsv(bare).csv.trim()), bare, 'b'),
+    ).toMatchObject(NOTHING_TO_DO);
+  });
+
   test('gives way to the file, and goes when the camera moves', () => {
     expect(imported(table(20, '80'), catalogue)).toMatchObject([
       { speedLimit: 80, nightSpeedLimit: null, heading: 0 },
