@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../../../domain/time/durations';
 import type { KeyValueStorage } from '../../types/device.types';
 
 /** The version of everything that the app keeps on the phone. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 const FIRST_REREAD_MS = 100;
 

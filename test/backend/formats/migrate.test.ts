@@ -7,6 +7,7 @@ import {
   reportsOf,
   votes,
 } from '../../../server/store/collections';
+import firestore from '../../formats/1/firestore.json';
 import { aCamera, aMobileCheck, MORNING } from '../../support/checks';
 import {
   allIn,
@@ -21,7 +22,7 @@ import {
   times,
   withEmptyBackend,
 } from '../server/harness';
-import { storeDocuments } from './format1';
+import { storeDocuments } from './sample';
 
 withEmptyBackend();
 
@@ -32,7 +33,7 @@ const closedReports = async () =>
   );
 
 test('the command makes closed reports private, unnoticed by phones, and a second run changes nothing', async () => {
-  await storeDocuments();
+  await storeDocuments(firestore);
   const before = await closedReports();
   const { stdout } = await promisify(execFile)('npm', ['run', '-s', 'migrate']);
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { startHeadlessApp } from '../../../dev/automation/headlessApp';
 import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
 import { isClosedReport } from '../../../domain/checks/words';
@@ -6,7 +5,7 @@ import { storedCameras } from '../../../server/cameras/catalogue';
 import { readCheck } from '../../../server/checks/storedCheck';
 import { migrate } from '../../../server/migrations/migrate';
 import * as collections from '../../../server/store/collections';
-import { auth, db } from '../../../server/store/firebase';
+import { db } from '../../../server/store/firebase';
 import { withKey } from '../../../server/store/hashedId';
 import { sessionLoop } from '../../../src/runtime/sessionLoop';
 import { selectUnsentCount } from '../../../src/store/selectors/outboxSelectors';
@@ -17,13 +16,13 @@ import { createSignIn } from '../../emulator/testUsers';
 import firestore from '../../formats/1/firestore.json';
 import phone from '../../formats/1/phone.json';
 import { aCamera } from '../../support/checks';
-import { mapValues, storeDocuments, withTimes } from './format1';
+import { decoded, signInFor, sliceIn, storeDocuments } from './sample';
 
 const byId = records => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
 
 const recordAt = path => ({
   id: db.doc(path).id,
-  ...withTimes(firestore[path], Date.parse),
+  ...decoded(firestore[path], Date.parse),
 });
 
 const recordsIn = collection =>
@@ -33,21 +32,13 @@ const recordsIn = collection =>
       .map(recordAt),
   );
 
-const slice = name =>
-  mapValues(JSON.parse(phone[`persist:${name}`]), JSON.parse);
+const slice = name => sliceIn(phone, name);
 
 const OWNER_ID = slice('session').profile.id;
 const MODERATOR = {
   uid: recordsIn('users').find(({ role }) => role === 'moderator').id,
   moderator: true,
 };
-
-async function signInFor({ uid, ...claims }) {
-  const user = { email: `${uid}@example.com`, password: randomUUID() };
-  await auth.createUser({ uid, ...user });
-  await auth.setCustomUserClaims(uid, claims);
-  return user;
-}
 
 let app;
 
@@ -60,7 +51,7 @@ async function startFromStorage(options) {
   return disk;
 }
 
-beforeEach(() => resetEmulators(storeDocuments));
+beforeEach(() => resetEmulators(() => storeDocuments(firestore)));
 afterEach(async () => {
   jest.restoreAllMocks();
   app?.stop();
@@ -127,7 +118,7 @@ describe('Firestore at format version 1, once migrated,', () => {
       const read = isClosedReport(fields)
         ? (await readCheck(fields.id)).check
         : (await (await asTheServerReads(path)).get()).data();
-      expect(read).toMatchObject(withTimes(fields, Date.parse));
+      expect(read).toMatchObject(decoded(fields, Date.parse));
     }
   });
 

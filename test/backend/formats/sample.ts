@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { auth, db } from '../../../server/store/firebase';
+
+const mapValues = (object, change) =>
+  Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, change(value)]),
+  );
+
+/** A sample spells out what JSON has no type for. */
+export const decoded = (fields, readTime) =>
+  JSON.parse(JSON.stringify(fields), (_key, value) => {
+    if (value?.timestamp) {
+      return readTime(value.timestamp);
+    }
+    return value?.base64 === undefined
+      ? value
+      : Buffer.from(value.base64, 'base64');
+  });
+
+export const storeDocuments = firestore =>
+  Promise.all(
+    Object.entries(firestore).map(([path, fields]) =>
+      db.doc(path).set(decoded(fields, time => new Date(time))),
+    ),
+  );
+
+export const sliceIn = (phone, name) =>
+  mapValues(JSON.parse(phone[`persist:${name}`]), JSON.parse);
+
+export async function signInFor({ uid, ...claims }) {
+  const user = { email: `${uid}@example.com`, password: randomUUID() };
+  await auth.createUser({ uid, ...user });
+  await auth.setCustomUserClaims(uid, claims);
+  return user;
+}
