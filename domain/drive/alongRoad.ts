@@ -44,6 +44,14 @@ const pathsAhead = memoise(({ roads, match }: Scene) =>
 export const roadEndsWithin = (metres: number, scene: Scene) =>
   pathsAhead(scene).some(({ lengthM }) => lengthM < metres);
 
+/** Does some road that the car may be on miss a nearby check? */
+export function mayBeOffRoad(check: Check, scene: Scene): boolean {
+  const positions = scene.roads ? checkPositions(scene.roads, check) : [];
+  return pathsAhead(scene).some(path =>
+    positions.every(position => metresAlongPath(path, position) === null),
+  );
+}
+
 /** A nearby check, if driving straight on takes the car past it. */
 export function sightAlongRoad(
   check: Check,

@@ -1,7 +1,16 @@
-import { sightAlongRoad, type RoadSighting } from './alongRoad';
+import type { Check } from '../records/check';
+import { mayBeOffRoad, sightAlongRoad, type RoadSighting } from './alongRoad';
+import { currentRoad } from './currentRoad';
 import type { Approach } from './drive.types';
 import { limitsOf } from './limits';
 import type { Scene } from './scene';
+
+/** A driver who passes an exit by is not too fast for the camera on it. */
+function withFasterRoad(check: Check, limitsKmh: number[], scene: Scene) {
+  const isInDoubt = check.type !== 'section' && mayBeOffRoad(check, scene);
+  const roadKmh = (isInDoubt && currentRoad(scene)?.limitsKmh) || [];
+  return limitsKmh.concat(roadKmh.filter(kmh => kmh > Math.max(...limitsKmh)));
+}
 
 /** On the car's road, a check is as far as the road is long, and has its limit. */
 export function approachTo(
@@ -9,13 +18,18 @@ export function approachTo(
   ownLimitsKmh: number[],
   scene: Scene,
 ): Approach {
-  const onRoad = 'road' in seen ? seen : sightAlongRoad(seen.check, scene);
+  const { check } = seen;
+  const onRoad = 'road' in seen ? seen : sightAlongRoad(check, scene);
+  const limitsKmh =
+    onRoad && ownLimitsKmh.length === 0
+      ? limitsOf([onRoad.road], scene.now)
+      : ownLimitsKmh;
   return {
-    check: seen.check,
+    check,
     distanceM: (onRoad ?? seen).distanceM,
     limitsKmh:
-      onRoad && ownLimitsKmh.length === 0
-        ? limitsOf([onRoad.road], scene.now)
-        : ownLimitsKmh,
+      'road' in seen || limitsKmh.length === 0
+        ? limitsKmh
+        : withFasterRoad(check, limitsKmh, scene),
   };
 }

@@ -223,6 +223,33 @@ test('a camera just round a corner sounds 8 s ahead', () => {
   expect(passed.at - warnings.at(-1).at).toBeGreaterThanOrEqual(8000);
 });
 
+describe('a 50 camera just down an exit', () => {
+  const roads = buildNetwork([
+    way('0,0 0,2000 0,4000', A12),
+    way('0,2000 30,2100 100,2300', {
+      ...A12,
+      isSlipRoad: true,
+      speedLimit: 50,
+    }),
+  ]);
+  const driveBy = pairs =>
+    drive(roads, fixesOn(pairs, 95), [camera(58, 2170, { speedLimit: 50 })]);
+
+  test('does not accuse a lawful driver who stays on the motorway', () => {
+    const { warnings, events } = driveBy('0,1000 0,3000');
+    expect(warnings.at(-1)).toMatchObject({
+      level: 'full',
+      limitsKmh: [50, 100],
+    });
+    expect(events.filter(({ kind }) => kind === 'speeding')).toEqual([]);
+  });
+
+  test('has only its own limit for one who takes the exit', () => {
+    const { views } = driveBy('0,1000 0,2000 30,2100 50,2160');
+    expect(views.at(-1).warnings[0].limitsKmh).toEqual([50]);
+  });
+});
+
 describe('where the map is wrong', () => {
   test('a car off it hears what it would without a map, and sees no road', () => {
     const { levels, views } = drive(motorway, fixesOn('-120,9500 -120,11000'), [
