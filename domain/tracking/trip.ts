@@ -104,10 +104,11 @@ export function stepTrip(
 
 /** Lets the clock run between fixes. */
 export function tickTrip(trip: Trip, context: TripContext): TripStep {
-  const { lastFix, isAbroad } = context.status;
+  const { phase, isHalted, isAbroad, lastFix } = context.status;
+  const isUnderWay = phase === 'driving' && !isHalted && !isAbroad;
   const step =
+    isUnderWay &&
     lastFix &&
-    !isAbroad &&
     stepEstimate(
       trip.drive,
       trip.estimate,

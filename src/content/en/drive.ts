@@ -44,7 +44,7 @@ export const drive = {
     label: 'Warning',
     otherTraffic: 'For other traffic',
     then: 'Then: {{type}}',
-    estimate: 'No GPS signal. Distance estimated.',
+    estimate: 'No GPS: an estimate',
     hide: 'Hide this warning',
   },
   section: {

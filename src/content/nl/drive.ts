@@ -46,7 +46,7 @@ export const drive: typeof english = {
     label: 'Waarschuwing',
     otherTraffic: 'Voor ander verkeer',
     then: 'Daarna: {{type}}',
-    estimate: 'Geen gps. Afstand geschat.',
+    estimate: 'Geen gps: geschat',
     hide: 'Verberg deze waarschuwing',
   },
   section: {
@@ -197,8 +197,8 @@ export const drive: typeof english = {
     sectionEnd: 'Einde trajectcontrole.',
     average: {
       only: 'Gemiddeld {{kmh}}',
-      worst: 'Slechtste gemiddelde {{kmh}} in deel {{part}}',
-      worstKnown: 'Slechtste gemeten gemiddelde {{kmh}} in deel {{part}}',
+      worst: 'Hoogste gemiddelde {{kmh}} in deel {{part}}',
+      worstKnown: 'Hoogste gemeten gemiddelde {{kmh}} in deel {{part}}',
     },
     averageOver: '{{average}}, waar je {{limit}} mag.',
     kept: 'Plek bewaard. Log in zodra je stilstaat.',

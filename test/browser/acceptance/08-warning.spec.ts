@@ -26,7 +26,7 @@ test('Acceptance 8: one warning at about 500 m, and none for a local camera', as
     phone.page.getByRole('button', {
       name: /^Fixed camera 510 m .* Limit 80 km\/h$/,
     }),
-    phone.page.getByRole('button', { name: 'Report', exact: true }),
+    phone.page.getByRole('button', { name: 'Report here' }),
   ];
   for (const part of atAGlance) {
     await expect(part).toBeInViewport({ ratio: 1 });

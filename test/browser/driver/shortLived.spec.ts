@@ -66,12 +66,12 @@ test('a warning is legible in each of its states, and can be closed', async ({
   await expect(phone.text('For other traffic')).toBeVisible();
   await expectLegible(phone);
 
-  await driveNorth(phone, 720, 1550, 40);
+  await driveNorth(phone, 720, 1520, 45);
   await phone.loseSignal();
   await expectLegible(
     phone,
     phone.text(/^~\d+ m$/),
-    phone.text('No GPS signal. Distance estimated.'),
+    phone.text('No GPS: an estimate'),
     limit,
   );
 });

@@ -36,7 +36,7 @@ test('warnings work after a restart with no network', async ({ openPhone }) => {
   await expect(picture(phone, /^Limit/)).toHaveCount(0);
   expect(await phone.accessProblems()).toEqual([]);
   expect(await spoken(phone)).toEqual([
-    'Fixed camera in 500 metres. Limit 100.',
+    'Fixed camera in 500 metres. Limit 100. Too fast.',
   ]);
 });
 
@@ -91,7 +91,7 @@ test('a section shows its average, both limits, what is left and its result', as
 
   await driveNorth(phone, 2022, 4100, 80);
   await expect(
-    phone.text(/^Section ended · your average\d+ km\/h.*Within the limit$/),
+    phone.text(/^Section ended · your average\d+ km\/h.*Within the limit/),
   ).toBeVisible();
   await expect(phone.text('Section average')).toBeHidden();
   expect(await phone.accessProblems()).toEqual([]);

@@ -70,8 +70,8 @@ test('chips fill in a report without typing', async ({ openPhone }) => {
     }),
   );
   await cruise(phone);
-  await expect(button(phone, 'Report here')).toBeVisible();
-  await phone.tap('Report');
+  await phone.tap('Report here');
+  await phone.tap('Details');
   await chip(phone, 'A2').click();
   await expect(chip(phone, 'Utrecht')).toBeVisible();
   await option(phone, 'Other side').click();

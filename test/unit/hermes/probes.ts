@@ -36,6 +36,7 @@ import {
   amsterdamMidnight,
   amsterdamTime,
 } from '../../../domain/time/amsterdam';
+import { areaAround } from '../../../domain/tracking/border';
 import { hasMoved } from '../../../domain/tracking/parking';
 import { voteRefusal } from '../../../domain/votes/voteRefusal';
 
@@ -159,6 +160,7 @@ export const PROBES = {
     decodeCheckPack(
       encodeCheckPack([...DIRECTIONS, '🚓'].map(note => ({ ...check, note }))),
     ).map(row => row.data()),
+  border: ({ fixes }) => [fixes[0], { lat: 51.7, lng: 6.6 }].map(areaAround),
   watch: ({ fixes }) => fixes.map(fix => hasMoved(fixes[0], fix, false)),
 };
 

@@ -102,11 +102,13 @@ test('the Belgian enclaves of Baarle count as home', async () => {
   expect(car.spoken()).toEqual(['Fixed camera in 500 metres. Limit 100.']);
 });
 
-test('a phone that is opened abroad shows so without a word', async () => {
+test('a phone that is opened abroad shows so, and says so only on driving off', async () => {
   const car = await traveller();
   car.emitFix(east(50_000));
   await wait(1);
   expect([car.see(selectWarningStatus), car.spoken()]).toEqual(['abroad', []]);
+  await car.driveBy(east(50_000), east(50_200));
+  expect(car.spoken()).toEqual([LEAVING]);
 });
 
 test('the remembered area gives the same zone as a fresh search', () => {

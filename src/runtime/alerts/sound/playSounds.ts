@@ -27,6 +27,10 @@ import { createSoundQueue } from './createSoundQueue';
 const selectIsSilenced = (state: StoreState) =>
   selectIsMuted(state) || selectIsPaused(state);
 
+/** Null while standing: a phone that wakes up in a hotel has no driver to tell. */
+const selectIsDrivingAbroad = ({ drive: { status } }: StoreState) =>
+  isOnTheMove(status) ? status.isAbroad : null;
+
 const unlessSilenced =
   (announcement: Announcement): Announcement =>
   state =>
@@ -39,6 +43,7 @@ export function playSounds(
   const enqueue = createSoundQueue(store, loudspeaker);
   const announce = (...announcements: Announcement[]) =>
     enqueue(announcements.map(unlessSilenced));
+  let wasAbroad = false;
   return together(
     follow(store, selectIsSilenced, isSilenced => {
       if (isSilenced) {
@@ -48,16 +53,12 @@ export function playSounds(
     listen(store, driveStepped, ({ payload }) =>
       announce(...payload.events.flatMap(event => announceEvent(event) ?? [])),
     ),
-    follow(
-      store,
-      state => state.drive.status.isAbroad,
-      isAbroad => {
-        // Only to a driver: not to a phone that wakes up in a hotel.
-        if (isOnTheMove(store.getState().drive.status)) {
-          announce(announceBorder(isAbroad));
-        }
-      },
-    ),
+    follow(store, selectIsDrivingAbroad, isAbroad => {
+      if (isAbroad !== null && isAbroad !== wasAbroad) {
+        wasAbroad = isAbroad;
+        announce(announceBorder(isAbroad));
+      }
+    }),
     listen(store, sampleRequested, () => enqueue([announceSample()])),
     listen(store, quickReportQueued, () => announce(announceReported())),
     listen(store, reportKept, () => announce(announceKept())),

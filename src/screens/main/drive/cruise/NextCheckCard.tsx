@@ -11,6 +11,7 @@ import { PlaceLine } from '../../../../components/instruments/PlaceLine';
 import { usePalette } from '../../../../contexts/PaletteContext';
 import { useStoreValue } from '../../../../hooks/useStore';
 import {
+  selectIsEstimate,
   selectIsInSection,
   selectNextCheck,
 } from '../../../../store/selectors/driveSelectors';
@@ -26,6 +27,7 @@ export function NextCheckCard() {
   const navigation = useNavigation();
   const next = useStoreValue(selectNextCheck);
   const isInSection = useStoreValue(selectIsInSection);
+  const isEstimate = useStoreValue(selectIsEstimate);
   if (!next) {
     return isInSection ? null : (
       <OutlookCard style={[layout.row, styles.card]} />
@@ -51,7 +53,7 @@ export function NextCheckCard() {
           size={numeralSize.card}
           color={text}
         />
-        <PlaceLine check={check} color={caption} />
+        {!isEstimate && <PlaceLine check={check} color={caption} />}
         <EstimateNote color={caption} />
       </Column>
       <LimitSigns limitsKmh={limitsKmh} size={signSize.card} />
