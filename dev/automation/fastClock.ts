@@ -19,7 +19,14 @@ export function startFastClock(agoMs: number) {
   const realUptime = performance.now.bind(performance);
   let skippedMs = 0;
   const now = () => realTime() - agoMs + skippedMs;
-  const stamp = () => Timestamp.fromMillis(now());
+  let latest: Timestamp | undefined;
+
+  /** As in Firestore, writes that are made together get one stamp. */
+  function stamp() {
+    process.nextTick(() => (latest = undefined));
+    return (latest ??= Timestamp.fromMillis(now()));
+  }
+
   const undo = [
     replace(Date, 'now', { value: now, writable: true }),
     replace(performance, 'now', { value: () => realUptime() + skippedMs }),

@@ -31,45 +31,51 @@ export function openSyncSession(
     receive(changes, cursorAfter(newest, newest.heardAtMs));
   }
 
-  /** Its first answer is the delta, so no poll goes with it. */
-  const startListening = () =>
-    new Promise<void>(resolve => {
-      newest.stamp = getState().checks.cursor ?? 0;
+  function catchUpIfDue() {
+    const { cursor, digestAt } = getState().checks;
+    const isListening = stopListening !== undefined;
+    return isDigestDue(digestAt, clock.now())
+      ? catchUp(backend, clock, { cursor, isListening })
+      : null;
+  }
+
+  /** The listener's first answer is the delta. Packs show only together with it. */
+  async function start() {
+    let fetched = await catchUpIfDue();
+    if (isClosed) {
+      return;
+    }
+    const { cursor } = getState().checks;
+    newest.stamp = Math.max(cursor ?? 0, fetched?.cursor ?? 0);
+    await new Promise<void>(resolve => {
       stopListening = backend.checks.observeAfter(
         newest.stamp,
-        changes => resolve(hear(changes)),
+        changes => {
+          if (fetched) {
+            dispatch(caughtUp(fetched));
+            fetched = null;
+          }
+          resolve(hear(changes));
+        },
         onLost,
       );
     });
-
-  async function catchUpIfDue(): Promise<boolean> {
-    const { cursor, digestAt } = getState().checks;
-    const isDue = isDigestDue(digestAt, clock.now());
-    if (isDue) {
-      const isListening = stopListening !== undefined;
-      dispatch(
-        caughtUp(await catchUp(backend, clock, { cursor, isListening })),
-      );
-    }
-    return isDue;
   }
 
   /** Requests share the listener's stream, so any answer shows that it is current. */
   async function poll() {
     const cursor = cursorAfter(newest, device.uptimeMs());
-    const changes = (await catchUpIfDue())
+    const fetched = await catchUpIfDue();
+    const changes = fetched
       ? []
       : await backend.checks.changedAfter(newest.stamp);
-    if (!isClosed) {
-      receive(changes, cursor);
+    if (isClosed) {
+      return;
     }
-  }
-
-  async function start() {
-    await catchUpIfDue();
-    if (!isClosed) {
-      await startListening();
+    if (fetched) {
+      dispatch(caughtUp(fetched));
     }
+    receive(changes, cursor);
   }
 
   return {

@@ -154,6 +154,16 @@ test('while the phone says offline, the server decides', async () => {
   expect(status()).toBe('offline');
 });
 
+test('no check shows without a time at which it was current', async () => {
+  const { backend, hardware, liveIds, status } = await synced({
+    online: false,
+  });
+  backend.checks.observeAfter.mockReturnValueOnce(jest.fn());
+  hardware.set({ online: true });
+  await wait(5);
+  expect([status(), liveIds()]).toEqual(['loading', []]);
+});
+
 test('the cursor passes an import as soon as that is safe', async () => {
   const { listener, store } = await synced();
   listener().hear(
