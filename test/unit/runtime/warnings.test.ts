@@ -9,6 +9,7 @@ import {
   selectWarnings,
 } from '../../../src/store/selectors/driveSelectors';
 import { selectOwnActions } from '../../../src/store/selectors/outboxSelectors';
+import { clockLeadMeasured } from '../../../src/store/slices/checksSlice';
 import { preferencesChanged } from '../../../src/store/slices/preferencesSlice';
 import { answerStillThere } from '../../../src/store/thunks/spotterThunks';
 import { aCamera, aMobileCheck, MORNING } from '../../support/checks';
@@ -226,6 +227,7 @@ test("a hidden reporter's check warns without their words", async () => {
 test('a phone whose clock runs hours ahead still warns of a new report', async () => {
   jest.setSystemTime(MORNING + 5 * HOUR_MS);
   const car = await startCar({ checks: [aCamera(north(9000))] });
+  car.dispatch(clockLeadMeasured(5 * HOUR_MS));
   car.deliver([aMobileCheck({ updatedAt: MORNING + 1 })]);
   await car.driveTo(-300);
   expect(car.spoken()).toEqual(['Mobile check in 500 metres.']);
