@@ -24,8 +24,12 @@ export const storeDocuments = firestore =>
     ),
   );
 
-export const sliceIn = (phone, name) =>
-  mapValues(JSON.parse(phone[`persist:${name}`]), JSON.parse);
+export function sliceIn(phone, name) {
+  const slice = mapValues(JSON.parse(phone[`persist:${name}`]), JSON.parse);
+  // redux-persist's own field, which holds the version.
+  delete slice._persist;
+  return slice;
+}
 
 export async function signInFor({ uid, ...claims }) {
   const user = { email: `${uid}@example.com`, password: randomUUID() };
