@@ -1,6 +1,7 @@
 import { chainsOf, type Chain, type ChainMember } from '../../checks/chains';
 import { lineOf } from '../../checks/sectionLine';
 import { flatMetres } from '../../geo/flatMetres';
+import { indexPoints, positionsAround } from '../../geo/pointIndex';
 import type { Point } from '../../geo/sphere';
 import { memoise } from '../../utils/memoise';
 import type { CheckIndex } from '../checkIndex';
@@ -15,6 +16,20 @@ const sectionsIn = memoise(({ checks }: CheckIndex) =>
 );
 
 const chainsIn = memoise((index: CheckIndex) => chainsOf(sectionsIn(index)));
+
+/** A section is found by its start, which lies at most the longest one away. */
+const startsIn = memoise((index: CheckIndex) => {
+  const sections = sectionsIn(index);
+  const tree = indexPoints(sections);
+  const longestM = sections.reduce(
+    (most, check) => Math.max(most, lineOf(check).lengthM),
+    0,
+  );
+  return (centre: Point, reachM: number) =>
+    positionsAround(tree, centre, longestM + reachM)
+      .sort((a, b) => a - b)
+      .flatMap(position => sections[position] ?? []);
+});
 
 function partIn(index: CheckIndex, id: string): Part[] {
   const chain = chainsIn(index).get(id);
@@ -31,7 +46,7 @@ export const partsAround = (
   centre: Point,
   reachM: number,
 ): Part[] =>
-  sectionsIn(index)
+  startsIn(index)(centre, reachM)
     .filter(
       check => flatMetres(centre, check) <= lineOf(check).lengthM + reachM,
     )
