@@ -1,5 +1,6 @@
 import type { NearestSpot } from '../../geo/line';
 import { angleBetweenDeg, bearingDeg } from '../../geo/sphere';
+import { ROADSIDE_M } from '../../roads/placeOnRoad';
 import type { RoadPosition } from '../../roads/roads.types';
 import { sectionPath } from '../../roads/sectionPath';
 import type { Scene } from '../scene';
@@ -96,6 +97,17 @@ function fitOfFound(
   return mayBeInBend ? FIT.vague : FIT.off;
 }
 
+/** Onto the parallel carriageway; a slip road or a street has to be further off. */
+const hasForkedOff = (
+  { check }: Part,
+  { distanceM }: NearestSpot,
+  { match }: Scene,
+) =>
+  match?.best.link.road.number === check.roadNumber &&
+  !match.best.link.road.isSlipRoad
+    ? distanceM > match.best.distanceM + CLEARLY_NEARER_M
+    : distanceM > ROADSIDE_M;
+
 export function fitOf(
   candidate: Candidate,
   spot: NearestSpot,
@@ -109,8 +121,6 @@ export function fitOf(
     return FIT.off;
   }
   // A match can go astray, so it alone does not take a car out of its section.
-  const stays =
-    standing === 'proven' &&
-    spot.distanceM <= (scene.match?.best.distanceM ?? 0) + CLEARLY_NEARER_M;
+  const stays = standing === 'proven' && !hasForkedOff(part, spot, scene);
   return Math.max(fitOnMap(part, scene), stays ? FIT.vague : FIT.off);
 }

@@ -68,7 +68,7 @@ export function progressOf(
     part: placeInChain(part),
     limitsKmh,
     averageKmh,
-    averageSince: isWhole ? null : scene.now - elapsedMs,
+    averageSince: isWhole ? null : from.at,
     overKmh,
     recovery: isWhole && needsAdvice ? recoveryOf(run, limitsKmh) : null,
     lengthM: part.chain.lengthM,

@@ -85,10 +85,14 @@ function passEnd(visit: Visit, run: Run, leg: Leg, now: number): Visit {
   if (!likely.includes(run) || isOnlySupposed(run, visit)) {
     return { ...visit, runs };
   }
+  // One that has only just begun did not run beside it.
+  const alongside = likely.filter(
+    ({ began }) => exit.odometerM - began.odometerM > SAME_GANTRY_M,
+  );
   const result = {
     part: run.part,
     averageKmh: averageBetween(run.entry, exit.mark),
-    limitsKmh: limitsOfRun(run, visit, now),
+    limitsKmh: limitsOfRun(run, { ...visit, runs: alongside }, now),
     fromM: run.began.odometerM,
     toM: exit.odometerM,
   };

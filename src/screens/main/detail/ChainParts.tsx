@@ -89,6 +89,7 @@ export function ChainParts({ chain, check, now }: Props) {
 
 const styles = StyleSheet.create({
   row: {
+    gap: space.sm,
     minHeight: size.target,
     marginHorizontal: -space.sm,
     padding: space.sm,
