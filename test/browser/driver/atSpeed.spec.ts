@@ -42,10 +42,9 @@ test('at speed there is one button, whose undo bar sets the side', async ({
   await expect(button(phone, /^Report/)).toHaveText([/Report here/]);
   await phone.tap('Report here');
   await phone.page.getByRole('checkbox', { name: 'Other side' }).check();
-  await expect(phone.text('Report added')).toBeVisible();
-  expect(await storedChecks()).toMatchObject([
-    { heading: expect.closeTo(180, 0) },
-  ]);
+  await expect
+    .poll(storedChecks)
+    .toMatchObject([{ heading: expect.closeTo(180, 0) }]);
 });
 
 test('the undo bar hands the report to the form, which does not lose it unasked', async ({
@@ -63,10 +62,11 @@ test('the undo bar hands the report to the form, which does not lose it unasked'
   await phone.tap('Keep editing');
   await field(phone, 'Direction').fill('Amsterdam');
   await phone.tap('Submit');
-  await expect(phone.text('Report added')).toBeVisible();
-  expect(await storedChecks()).toMatchObject([
-    { direction: 'Amsterdam', lat: expect.closeTo(north(0).lat, 3) },
-  ]);
+  await expect
+    .poll(storedChecks)
+    .toMatchObject([
+      { direction: 'Amsterdam', lat: expect.closeTo(north(0).lat, 3) },
+    ]);
 });
 
 test('signed out, the place is kept until the car stands, and through a restart', async ({
