@@ -21,6 +21,7 @@ export async function openMeteredLink() {
       ports: { ...addresses.ports, firestore: meter.port },
     },
     startCounting: meter.startCounting,
+    untilIdle: meter.untilIdle,
     close() {
       meter.close();
       link.close();

@@ -11,6 +11,7 @@ import { billListenStream, type Usage } from './listenBill';
  */
 export async function openWireMeter(firestorePort: number) {
   const sockets: Socket[] = [];
+  const callEnds: Promise<void>[] = [];
   const usage: Usage = { reads: 0, bytes: 0 };
 
   function forward(call: ServerHttp2Stream, headers: object) {
@@ -27,6 +28,7 @@ export async function openWireMeter(firestorePort: number) {
       }
     });
     call.pipe(answer);
+    callEnds.push(new Promise(resolve => call.on('close', resolve)));
   }
 
   const relay = createServer({ maxSessionMemory: 1000 })
@@ -44,6 +46,8 @@ export async function openWireMeter(firestorePort: number) {
         bytes: usage.bytes - start.bytes,
       });
     },
+    /** Until the client has hung up, after which no write reaches it. */
+    untilIdle: () => Promise.all(callEnds),
     close() {
       relay.close();
       sockets.forEach(socket => socket.destroy());

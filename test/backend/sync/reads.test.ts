@@ -73,6 +73,7 @@ describe('a phone that was away', () => {
     await publishInAMinute();
     await phone.refresh();
     phone.hardware.set({ foreground: false });
+    await phone.link.untilIdle();
   });
 
   async function expectReturnToCost(reads) {
