@@ -36,7 +36,11 @@ export async function startPreview(
   ]);
   Object.assign(process.env, emulators.env);
 
-  const site = express().use(express.static(outDir), mapRoads(roads));
+  const site = express().use(
+    express.static(outDir),
+    express.static('site'),
+    mapRoads(roads),
+  );
   const server = createServer(site);
   return {
     site,

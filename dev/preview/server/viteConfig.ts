@@ -36,7 +36,11 @@ export const viteConfig = (outDir: string): InlineConfig => ({
   appType: 'mpa',
   logLevel: 'error',
   plugins: [phonePlatform, worklets],
-  define: { __DEV__: 'false', global: 'globalThis' },
+  define: {
+    __DEV__: 'false',
+    global: 'globalThis',
+    'process.env.PRIVACY_POLICY_URL': JSON.stringify('/en/privacy.html'),
+  },
   resolve: {
     alias: { 'react-native-maps': path.resolve('dev/map/index.tsx') },
     extensions: [

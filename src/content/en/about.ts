@@ -8,11 +8,11 @@ export const about = {
     points: {
       position: {
         title: 'Your position',
-        text: 'Kiekuit gets it only inside a report or a vote that you send. Warnings are worked out on this phone.',
+        text: 'Kiekuit gets it only inside a report, correction or vote that you send. Warnings are worked out on this phone.',
       },
       reports: {
         title: 'Your reports',
-        text: 'Everyone sees them with your display name. The name is removed 24 hours after the check closes.',
+        text: 'Everyone sees them with your display name. Once a check closes, only you and the moderators see your name and text.',
       },
       account: {
         title: 'Your account',
@@ -33,7 +33,7 @@ export const about = {
     title: 'Data',
     points: {
       cameras: {
-        title: 'Cameras and country outline',
+        title: 'Roads, cameras and country outline',
         text: '© OpenStreetMap contributors, under the Open Database License (openstreetmap.org/copyright).',
       },
       towns: { title: 'Towns', text: 'GeoNames (geonames.org), CC BY 4.0.' },

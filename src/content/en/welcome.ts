@@ -12,7 +12,7 @@ export const welcome = {
     misuse:
       'Misuse of the app or its backend can lead to a ban and legal action.',
     abroad:
-      'Warning apps are forbidden in Germany. Switch Kiekuit off at the border.',
+      'Warning apps are forbidden in Germany. Kiekuit stops warning at the border.',
   },
   location: {
     title: 'Know what lies ahead',

@@ -11,11 +11,11 @@ export const about: typeof english = {
     points: {
       position: {
         title: 'Je locatie',
-        text: 'Kiekuit krijgt die alleen bij een melding of stem die je zelf verstuurt. Waarschuwingen worden op deze telefoon berekend.',
+        text: 'Kiekuit krijgt die alleen bij een melding, correctie of stem die je zelf verstuurt. Waarschuwingen worden op deze telefoon berekend.',
       },
       reports: {
         title: 'Je meldingen',
-        text: 'Iedereen ziet ze met je weergavenaam. Die naam verdwijnt 24 uur nadat de controle is afgelopen.',
+        text: 'Iedereen ziet ze met je weergavenaam. Na afloop van de controle zien alleen jij en de moderators je naam en tekst.',
       },
       account: {
         title: 'Je account',
@@ -36,7 +36,7 @@ export const about: typeof english = {
     title: 'Bronnen',
     points: {
       cameras: {
-        title: 'Camera’s en landsgrens',
+        title: 'Wegen, camera’s en landsgrens',
         text: '© OpenStreetMap-bijdragers, onder de Open Database License (openstreetmap.org/copyright).',
       },
       towns: { title: 'Plaatsen', text: 'GeoNames (geonames.org), CC BY 4.0.' },

@@ -14,7 +14,7 @@ export const welcome: typeof english = {
     misuse:
       'Misbruik van de app of de servers kan leiden tot een blokkade en juridische stappen.',
     abroad:
-      'In Duitsland zijn flitsapps verboden. Zet Kiekuit uit bij de grens.',
+      'In Duitsland zijn flitsapps verboden. Over de grens waarschuwt Kiekuit niet.',
   },
   location: {
     title: 'Weet wat er komt',

@@ -32,7 +32,7 @@ test('settings take effect and survive a restart', async ({ openPhone }) => {
   await expect(phone.text(/^Utrecht$/)).toBeVisible();
 });
 
-test('About has the disclaimer, what leaves the phone and the credits', async ({
+test('About has the disclaimer, what leaves the phone, the credits and the policy', async ({
   openPhone,
 }) => {
   const phone = await openPhone();
@@ -47,6 +47,19 @@ test('About has the disclaimer, what leaves the phone and the credits', async ({
     await expect(phone.text(text)).toBeVisible();
   }
   expect(await phone.accessProblems()).toEqual([]);
+
+  const opened = phone.page.context().waitForEvent('page');
+  await phone.tap(/^Privacy policy/);
+  const site = await opened;
+  for (const [title, link] of [
+    ['Privacy policy', 'delete your account'],
+    ['Delete your account', 'Nederlands'],
+    ['Je account verwijderen', 'privacybeleid'],
+    ['Privacybeleid', 'English'],
+  ]) {
+    await expect(site.getByRole('heading', { level: 1 })).toHaveText(title);
+    await site.getByRole('link', { name: link, exact: true }).click();
+  }
 });
 
 test('a suggestion survives a stray Back, being offline and a restart', async ({
