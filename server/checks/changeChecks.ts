@@ -1,6 +1,6 @@
 import type { JudgedCheck } from '../../domain/moderation/judgedCheck';
 import { commit } from '../store/commit';
-import { naming } from './checkQueries';
+import { naming, readRestorableNaming } from './checkQueries';
 import { findCheck, saveCheck } from './storedCheck';
 
 type Change = (check: JudgedCheck, now: number) => Partial<JudgedCheck>;
@@ -14,11 +14,13 @@ export const changeCheck = (checkId: string, change: Change) =>
   });
 
 /**
- * Changes every check that names a user in public. Each has its own commit:
- * one shared `updatedAt` would link them after the name is gone.
+ * Changes every check that names a user in public, or may do so again. Each has
+ * its own commit: one shared `updatedAt` would link them after the name is gone.
  */
 export async function changeChecksNaming(userId: string, change: Change) {
-  for (const { id } of (await naming(userId).get()).docs) {
+  const { docs: published } = await naming(userId).get();
+  const restorable = await readRestorableNaming(userId, Date.now());
+  for (const { id } of [...published, ...restorable]) {
     await changeCheck(id, change);
   }
 }

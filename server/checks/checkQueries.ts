@@ -1,4 +1,5 @@
 import { Filter, type Query } from 'firebase-admin/firestore';
+import { wordsOn } from '../../domain/checks/words';
 import {
   M_PER_DEG_LAT,
   metresPerDegLng,
@@ -12,7 +13,7 @@ import {
 } from '../../domain/records/check';
 import { MERGE_WITHIN_M } from '../../domain/reports/sameCheck';
 import { countStanding } from '../../domain/votes/voteStands';
-import { checks, votes } from '../store/collections';
+import { checks, closedChecks, votes } from '../store/collections';
 import { existing } from '../store/documents';
 import { withPrivateCopy, type StoredCheck } from './storedCheck';
 
@@ -51,6 +52,20 @@ export const naming = (userId: string, among: Query<JudgedCheck> = checks) =>
       Filter.where('contributorIds', 'array-contains', userId),
     ),
   );
+
+/** The voted-gone reports that name a user, and are in time to be restored. */
+export async function readRestorableNaming(userId: string, now: number) {
+  const { docs } = await closedChecks
+    .where('expiresAt', '>', new Date(now))
+    .get();
+  return docs
+    .map(existing)
+    .filter(
+      check =>
+        check.flagReason === 'goneVotes' &&
+        wordsOn(check).some(({ authorId }) => authorId === userId),
+    );
+}
 
 /**
  * The Gone count without the votes that have lapsed. Read the check first: a

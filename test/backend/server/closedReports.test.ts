@@ -1,6 +1,9 @@
+import { decodeCheckPack } from '../../../domain/sync/checkPack';
 import { DAY_MS, HOUR_MS } from '../../../domain/time/durations';
 import { expireChecks, tidyChecks } from '../../../server';
+import { publishCheckPacks } from '../../../server/store/checkPacks';
 import { checks } from '../../../server/store/collections';
+import { readPack } from '../../../server/store/packs';
 import { createModerationReads } from '../../../src/api/moderationReads';
 import { readReportHistory } from '../../../src/api/reportHistory';
 import { closeClients, openClient } from '../../emulator/clients';
@@ -43,6 +46,16 @@ async function aSharedReport() {
   return { ...first, second };
 }
 
+/** Every place where anyone can read a check. */
+async function publicTextOf(checkId) {
+  const stored = await everything();
+  return JSON.stringify([
+    stored[`checks/${checkId}`],
+    stored[`mobileUpdates/${checkId}`],
+    decodeCheckPack(await readPack('mobile')).map(packed => packed.data()),
+  ]);
+}
+
 async function pass(ms) {
   wait(ms);
   await expireChecks.run({});
@@ -63,12 +76,11 @@ test.each([
   async (_, close) => {
     const made = await aSharedReport();
     const live = await checkOf(made.checkId);
+    await publishCheckPacks();
     await close(made);
 
     const closed = await checkOf(made.checkId);
-    expect(
-      JSON.stringify((await everything())[`checks/${made.checkId}`]),
-    ).not.toMatch(
+    expect(await publicTextOf(made.checkId)).not.toMatch(
       new RegExp(
         `Jan|van|Dorps|Eindhoven|Test|${made.reporter.uid}|${made.second.uid}`,
       ),
@@ -103,6 +115,22 @@ test('Keep makes the text public again', async () => {
     reporterName,
   });
   expect(await privateCopyOf(checkId)).toBeUndefined();
+});
+
+test('a name that was reset meanwhile does not return with a report', async () => {
+  const { checkId, reporter, second } = await aSharedReport();
+  const moderator = await aModerator();
+  const [voter] = await outvote(checkId);
+  for (const { uid } of [reporter, second]) {
+    await call(moderator, 'resetName', { userId: uid });
+  }
+  expect((await checkOf(checkId)).reporterName).toBeNull();
+  await leave(voter);
+
+  expect(await checkOf(checkId)).toMatchObject({
+    reporterName: expect.stringMatching(/^Spotter/),
+    additions: [{ authorName: expect.stringMatching(/^Spotter/) }],
+  });
 });
 
 test('a report leaves the queue after a day and the public after three; a camera neither', async () => {

@@ -10,6 +10,7 @@ import {
   checkOf,
   confirm,
   gone,
+  leave,
   north,
   outvote,
   privateCopyOf,
@@ -67,6 +68,34 @@ test("a ban takes back a vandal's reports and votes in one step, and only once",
     note: 'Fake',
   });
   expect(await trustOf(reporter)).toBe(50);
+});
+
+describe.each([
+  ['is banned', ban],
+  ['deletes the account', leave],
+  ['discards it', user => call(user, 'discardAction', { actionId: 'one' })],
+])('a report on a check that is voted gone, whose author %s', (_, takeBack) => {
+  const RUDE = { actionId: 'one', note: 'Something rude' };
+
+  test('does not return when a voter leaves', async () => {
+    const { reporter, checkId } = await aReport({}, RUDE);
+    const [voter] = await outvote(checkId);
+    await takeBack(reporter);
+    await leave(voter);
+    expect((await checkOf(checkId)).status).toMatch(/removed|withdrawn/);
+  });
+
+  test("does not return with another spotter's check", async () => {
+    const { checkId } = await aReport();
+    const { reporter: author } = await aReport({}, RUDE);
+    const [voter] = await outvote(checkId);
+    await takeBack(author);
+    await leave(voter);
+    expect(await checkOf(checkId)).toMatchObject({
+      status: 'active',
+      additions: [],
+    });
+  });
 });
 
 test('a plain ban undoes nothing', async () => {
