@@ -94,7 +94,7 @@ function planKnown(stored: StoredCamera, match: Match, plan: ImportPlan): void {
 
 /** A movable pole that has left must not hide the next camera in its place. */
 const hasMovedOn = ({ status, expiresAt }: StoredCamera) =>
-  status === 'removed' && expiresAt !== null;
+  (status === 'removed' || status === 'expired') && expiresAt !== null;
 
 /**
  * Another catalogue's export is a list like any other. In this one's, a row

@@ -10,7 +10,7 @@ import { checkLabel } from '../../domain/moderation/checkLabel';
 import type { Correction } from '../../domain/records/correction';
 import { DAY_MS } from '../../domain/time/durations';
 import { moderatorCallable } from '../calls/callable';
-import { findCheck, saveCheck } from '../checks/storedCheck';
+import { findCheck, readCheck, saveCheck } from '../checks/storedCheck';
 import { audit } from '../moderation/audit';
 import { commit, type Writes } from '../store/commit';
 import { corrections, correctionsOfCheck } from '../store/corrections';
@@ -69,11 +69,13 @@ export const reviewCorrection = moderatorCallable(
         writes.update(each, { status, deleteAt: now + DECIDED_KEPT_MS });
 
       if (decision === 'decline') {
+        // A pole is proposed before its report has a number.
+        const { check } = await readCheck(correction.checkId);
         close(read, 'declined');
         audit(writes, moderator, {
           action: 'declineCorrection',
           targetId: correction.checkId,
-          detail: checkLabel({ ...correction, ...correction.camera }),
+          detail: checkLabel(check),
         });
         return null;
       }

@@ -14,6 +14,7 @@ import { audit } from '../moderation/audit';
 import { receiptsOf, votes } from '../store/collections';
 import type { Writes } from '../store/commit';
 import { commitOnce } from '../store/commitOnce';
+import { withdrawPoles } from '../store/corrections';
 import { existing } from '../store/documents';
 
 /** A phone that missed the answer may stay off for days before it asks again. */
@@ -49,6 +50,8 @@ async function planVote(
 
   if (decision.vote) {
     writes.put(earlierVote, decision.vote);
+  } else {
+    await withdrawPoles(writes, checkId, voter.id);
   }
   if (decision.vote?.kind === 'gone' && isByModerator) {
     const detail = checkLabel(stored.check);

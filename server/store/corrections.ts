@@ -1,6 +1,7 @@
 import type { Proposal } from '../../domain/cameras/corrections';
 import { correctionSchema } from '../../domain/records/correction';
 import { instantField } from '../../domain/records/fields';
+import type { Writes } from './commit';
 import { collectionOf } from './documents';
 import { hashedId } from './hashedId';
 import { revise } from './revise';
@@ -33,6 +34,18 @@ export const newCorrection = (
 
 export const correctionsOfCheck = (checkId: string) =>
   corrections.where('checkId', '==', checkId);
+
+/** A spotter who withdraws a report no longer says that a pole stands there. */
+export async function withdrawPoles(
+  writes: Writes,
+  checkId: string,
+  userId: string,
+) {
+  const { docs } = await correctionsOfCheck(checkId).get();
+  docs
+    .filter(pole => pole.data().userId === userId)
+    .forEach(pole => writes.delete(pole));
+}
 
 /** What a moderator has accepted stays on its camera. */
 export const deleteCorrectionsBy = (userId: string) =>

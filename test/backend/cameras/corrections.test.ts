@@ -16,9 +16,11 @@ import {
   checkOf,
   confirm,
   everything,
+  gone,
   leave,
   north,
   outcome,
+  outvote,
   report,
   store,
   wait,
@@ -202,6 +204,40 @@ describe('a new pole', () => {
     await expireChecks.run({});
     expect((await checkOf(checkId)).status).toBe('active');
     expect(await newCameras()).toMatchObject([north(200)]);
+  });
+
+  test('leaves the queue when its own spotter withdraws the report', async () => {
+    const { checkId } = await report(spotter, { pole: 'permanent' });
+    const { reporter: other } = await aReport({}, { pole: 'permanent' });
+    await gone(spotter, checkId);
+    expect(await waiting()).toMatchObject([{ userId: other.uid }]);
+  });
+
+  test("that is declined is audited under its report's number", async () => {
+    await report(spotter, { pole: 'permanent', roadNumber: 'A2' });
+    await review((await waiting())[0], 'decline');
+    expect(await auditTrail()).toMatchObject([{ detail: '#1 A2' }]);
+  });
+
+  test('that ran out while voted gone hides no later camera in its place', async () => {
+    await report(spotter, { pole: 'movable' });
+    await review((await waiting())[0], 'accept', {
+      expiresAt: MORNING + DAY_MS,
+    });
+    const [pole] = await newCameras();
+    await outvote(pole.id);
+    wait(DAY_MS);
+    await call(moderator, 'reviewReport', {
+      checkId: pole.id,
+      decision: 'keep',
+      seenFlag: 'goneVotes',
+    });
+
+    expect(
+      await call(moderator, 'importCameras', {
+        cameras: [{ ...pole, sourceId: 'node/7' }],
+      }),
+    ).toMatchObject({ added: 1 });
   });
 
   test('that is movable is retired on its end date, whoever confirms it', async () => {
