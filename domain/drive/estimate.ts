@@ -1,6 +1,7 @@
 import { KMH_PER_MPS, type Fix } from '../geo/fix';
 import { flatMetres } from '../geo/flatMetres';
-import { pointAt, type Point } from '../geo/sphere';
+import { lineThrough, nearestOnLine } from '../geo/line';
+import { pointAt } from '../geo/sphere';
 import { pointOn } from '../roads/links';
 import { pathAhead } from '../roads/pathAhead';
 import { positionOnPath } from '../roads/paths';
@@ -27,13 +28,15 @@ const LASTS_MS = 3 * MINUTE_MS;
 /** A car this slow has more likely gone into a car park than a tunnel. */
 const SLOW = { kmh: 40, lastsMs: 30 * SECOND_MS };
 /** A check that was announced this much too early is announced again. */
-const PREMATURE_M = 300;
+const PREMATURE = { metres: 300, ms: MINUTE_MS };
 const ACCURACY_M = 10;
+
+type Warned = Encounter & { at: number };
 
 export interface Estimate {
   state: DriveState;
   /** The checks that warned on the way, as they were at that moment. */
-  warned: readonly Encounter[];
+  warned: readonly Warned[];
   view: DriveView;
 }
 
@@ -124,11 +127,12 @@ export function stepEstimate(
     context,
   );
   const warnings = events.filter(event => event.kind === 'warning');
-  const warned = state.encounters
+  const raised = state.encounters
     .filter(({ check }) =>
       warnings.some(warning => warning.check.id === check.id),
     )
-    .reduce(including, before?.warned ?? []);
+    .map(encounter => ({ ...encounter, at: fix.at }));
+  const warned = (before?.warned ?? []).concat(raised);
   const section = sectionOf(measured.view, view);
   return {
     estimate: { state, warned, view: { ...view, section } },
@@ -136,17 +140,28 @@ export function stepEstimate(
   };
 }
 
+/** The check is still to come, and further off than the driver was told. */
+function wasPremature(
+  { check, distanceM, at }: Warned,
+  { tracker: { trusted } }: DriveState,
+  fix: Fix,
+): boolean {
+  const awayM = flatMetres(fix, check);
+  const gap = lineThrough([trusted?.motion ?? fix, fix]);
+  const isBehind =
+    awayM > nearestOnLine(gap, check).distanceM + PREMATURE.metres;
+  const slackM = fix.at - at > PREMATURE.ms ? 0 : PREMATURE.metres;
+  return !isBehind && awayM > distanceM + slackM;
+}
+
 /** The drive to go on from at a real fix: as measured, but not to warn twice. */
 export function resumeAfter(
   { warned }: Estimate,
   measured: DriveState,
-  fix: Point,
+  fix: Fix,
 ): DriveState {
   const encounters = warned
-    .filter(
-      ({ check, distanceM }) =>
-        flatMetres(fix, check) <= distanceM + PREMATURE_M,
-    )
+    .filter(encounter => !wasPremature(encounter, measured, fix))
     .map(encounter => ({ ...encounter, closestM: Infinity }))
     .reduce(including, measured.encounters);
   return { ...measured, encounters };

@@ -110,6 +110,34 @@ test('a camera that the estimate reached far too soon warns again', async () => 
   ]);
 });
 
+test('so does one that it announced minutes ago, before a jam in the tunnel', async () => {
+  const car = await startCar({ checks: [aCamera()] });
+  await car.driveTo(-1500);
+  await car.tunnel(300, 10);
+  await car.driveTo(-400);
+  expect(car.spoken()).toEqual([
+    ESTIMATED,
+    'Fixed camera in 500 metres. Limit 100.',
+  ]);
+});
+
+test.each([
+  ['a section’s start', [aSection(0, 5000)], 1],
+  [
+    'a new limit',
+    [aSection(-1400, 0), aSection(0, 5000, { id: 'next', speedLimit: 120 })],
+    2,
+  ],
+])('%s in a tunnel is not told again beyond it', async (_case, checks, n) => {
+  const car = await startCar({ checks });
+  await car.driveTo(-800);
+  await car.tunnel(80);
+  expect(car.spoken()).toHaveLength(n);
+  await car.go(20, 100);
+  expect(car.see(selectSection)?.isSure).toBe(true);
+  expect(car.spoken()).toHaveLength(n);
+});
+
 test('in a jam with long gaps between fixes, a camera shows at each and notifies once', async () => {
   const lone = fc.record({
     seconds: fc.integer({ min: 3, max: 80 }),
