@@ -1,3 +1,4 @@
+import { SAME_GANTRY_M } from '../checks/chains';
 import { isLive } from '../checks/liveness';
 import { angleBetweenDeg, M_PER_DEG_LAT } from '../geo/sphere';
 import { WARNING_TYPES, type Check } from '../records/check';
@@ -78,7 +79,12 @@ export function outlookOf({
   if (ahead.some(({ status }) => status === 'pending')) {
     return 'unconfirmed';
   }
+  // A chain's next part is never the next check, though it is on this road.
+  const mayBeNextPart = (check: Check) =>
+    check.type === 'section' && sight(car, check).distanceM <= SAME_GANTRY_M;
   const isOnOtherRoad = (check: Check) =>
-    roads !== null && checkPositions(roads, check).length > 0;
+    roads !== null &&
+    !mayBeNextPart(check) &&
+    checkPositions(roads, check).length > 0;
   return ahead.every(isOnOtherRoad) ? 'clear' : 'nearby';
 }

@@ -3,7 +3,7 @@ import { selectNextCheck } from '../../../src/store/selectors/driveSelectors';
 import { selectOutlook } from '../../../src/store/selectors/healthSelectors';
 import { roadsLoaded } from '../../../src/store/slices/roadsSlice';
 import { aCamera, aMobileCheck } from '../../support/checks';
-import { north } from '../../support/road';
+import { aSection, north } from '../../support/road';
 import { startCar } from './car';
 
 const farCamera = aCamera({ id: 'far', ...north(50_000) });
@@ -46,6 +46,17 @@ test('the map clears a camera that it places on another road', async () => {
   car.dispatch(roadsLoaded(buildNetwork(roads)));
   await car.go(7, 100);
   expect(car.see(selectOutlook)).toBe('clear');
+});
+
+test('there is no all-clear between two parts of a chain', async () => {
+  const car = await startCar({
+    checks: [aSection(-1400, 0), aSection(140, 2000, { id: 'next' })],
+  });
+  const road = { points: [north(-3000), north(3000)] };
+  car.dispatch(roadsLoaded(buildNetwork([road])));
+  await car.driveTo(50);
+  expect(car.see(selectNextCheck)).toBeNull();
+  expect(car.see(selectOutlook)).toBe('nearby');
 });
 
 test('there is no all-clear without GPS, or on old data', async () => {
