@@ -55,11 +55,13 @@ function leave(sections: Sections, scene: Scene): SectionStep {
   const isRecent = scene.sureLegs.every(
     ({ from, to }) => to.motion.at - from.motion.at <= STALE_END_MS,
   );
-  const { speedMarginKmh } = scene.settings;
+  const { speedMarginKmh, warnTypes } = scene.settings;
+  // Paused or switched off, the car is no longer followed, but still measured.
+  const hasEnded = results.length > 0 && warnTypes.includes('section');
   return {
     sections: runs.length > 0 ? { ...noSections, runs } : noSections,
     events:
-      isRecent && results.length > 0
+      isRecent && hasEnded
         ? [{ kind: 'chainEnd', ...chainResult(results, speedMarginKmh) }]
         : [],
   };

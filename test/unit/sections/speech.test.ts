@@ -3,6 +3,7 @@ import {
   selectSection,
   selectSectionResult,
 } from '../../../src/store/selectors/driveSelectors';
+import { preferencesChanged } from '../../../src/store/slices/preferencesSlice';
 import { aCamera } from '../../support/checks';
 import { aSection, north } from '../../support/road';
 import { startCar } from '../runtime/car';
@@ -89,5 +90,13 @@ test('a part entered in a tunnel shows, without an average', async () => {
     averageKmh: null,
     remainingM: expect.closeTo(3700, -2),
   });
+  expect(car.spoken()).toEqual([ANNOUNCED]);
+});
+
+test('switching sections off midway is not the end of the control', async () => {
+  const car = await startCar({ checks: chainOf(100, 100, 100) });
+  await car.driveTo(3000);
+  car.dispatch(preferencesChanged({ warnTypes: ['fixed', 'mobile'] }));
+  await car.driveTo(4000);
   expect(car.spoken()).toEqual([ANNOUNCED]);
 });
