@@ -7,7 +7,7 @@ import type { Encounter } from '../warnings/encounter';
 import { isCrawling } from '../warnings/warningRule';
 import { progressOf } from './progress';
 import { chainResult } from './results';
-import { continueRun } from './run';
+import { continueRun, exitOf, isAbandoned, type Run } from './run';
 import { likelyRuns } from './sideBySide';
 import { driveLeg, type Visit } from './visit';
 
@@ -79,7 +79,7 @@ function stay(
   const { check, isSure, limitsKmh, overKmh, remainingM } = progress;
   let { announcedKmh, wasTooFast } = sections;
   const events: DriveEvent[] = [];
-  if (isSure && scene.sureLegs.includes(scene.leg) && !isCrawling(scene.car)) {
+  if (isSure && !isCrawling(scene.car)) {
     if (isNews(limitsKmh, announcedKmh)) {
       events.push({
         kind: 'sectionJoined',
@@ -98,6 +98,18 @@ function stay(
     sections: { ...sections, announcedKmh, wasTooFast, progress },
     events,
   };
+}
+
+/** A fix that is still in doubt moves the figures, or hides them, and decides nothing. */
+function followRun(run: Run, sections: Sections, scene: Scene): SectionStep {
+  const { leg, sureLegs, now } = scene;
+  if (sureLegs.includes(leg)) {
+    return stay(sections, progressOf(run, sections, scene), scene);
+  }
+  const moved = continueRun(run, leg, scene);
+  const isOutside = exitOf(run, leg) !== null || isAbandoned(moved, leg, now);
+  const progress = isOutside ? null : progressOf(moved, sections, scene);
+  return { sections: { ...sections, progress }, events: [] };
 }
 
 /** Of warnings at one gantry only the first sounds, with the limits then possible. */
@@ -144,14 +156,7 @@ export function stepSections(
       ),
   };
   const [run] = likely;
-  // A fix that is still in doubt moves the figures, and decides nothing.
-  const shown =
-    run && !scene.sureLegs.includes(scene.leg)
-      ? continueRun(run, scene.leg, scene)
-      : run;
-  const step = shown
-    ? stay(sections, progressOf(shown, sections, scene), scene)
-    : leave(sections, scene);
+  const step = run ? followRun(run, sections, scene) : leave(sections, scene);
   const ends = ended.map(({ part, averageKmh, limitsKmh }): DriveEvent => ({
     kind: 'sectionEnd',
     check: part.check,

@@ -6,7 +6,7 @@ import {
 import { preferencesChanged } from '../../../src/store/slices/preferencesSlice';
 import { aCamera } from '../../support/checks';
 import { aSection, north } from '../../support/road';
-import { startCar } from '../runtime/car';
+import { startCar, wait } from '../runtime/car';
 
 const chainOf = (...limits) =>
   limits.map((speedLimit, index) =>
@@ -100,3 +100,19 @@ test('switching sections off midway is not the end of the control', async () => 
   await car.driveTo(4000);
   expect(car.spoken()).toEqual([ANNOUNCED]);
 });
+
+test.each([
+  ['beyond its end', 300, north(9000)],
+  ['at home next morning', 50_000, north(30_000, 9000)],
+])(
+  'a phone locked in a section shows no average %s',
+  async (_case, seconds, place) => {
+    const car = await startCar({ checks: [aSection(0, 6000)] });
+    await car.driveTo(3000);
+    await car.change({ foreground: false });
+    await wait(seconds);
+    await car.change({ foreground: true });
+    car.emitFix({ ...place, speedMps: 0 });
+    expect(car.see(selectSection)).toBeNull();
+  },
+);
