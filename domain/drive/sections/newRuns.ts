@@ -16,6 +16,8 @@ import { stretchOf, type Stretch } from './stretch';
 const GATE_SEARCH_M = 100;
 /** A leg this long shows the direction better than the course at its end. */
 const TELLING_LEG_M = 100;
+/** The first fixes of a drive may have no course yet. */
+const FIRST_LEG_M = 15;
 
 function runFrom(
   part: Part,
@@ -42,7 +44,8 @@ function runFrom(
 }
 
 function directionDeg({ from, to }: Leg, legM: number): number | null {
-  if (legM >= TELLING_LEG_M) {
+  const hasCourse = to.motion.courseDeg !== null;
+  if (legM >= (hasCourse ? TELLING_LEG_M : FIRST_LEG_M)) {
     return bearingDeg(from.motion, to.motion);
   }
   const { stride } = to.odometer;

@@ -116,3 +116,9 @@ test.each([
     expect(car.see(selectSection)).toBeNull();
   },
 );
+
+test('a drive that begins at the gantry, without a course, has its average', async () => {
+  const car = await startCar({ checks: [aSection(-1975, 0)] });
+  await car.driveTo(100, 90);
+  expect(car.spoken().at(-1)).toBe('End of section control. Average 90.');
+});
