@@ -14,6 +14,8 @@ const SPEED_ERROR = { noiseMps: 0.4, biasShare: 0.004 };
 const SPEED_HOLDS_MS = 5 * SECOND_MS;
 /** In a shorter leg, no bend can hide. */
 const BLIND_LEG_M = 300;
+/** The odometer allows for a bend, so only this share of its length is in doubt. */
+const BEND_DOUBT = 0.5;
 
 /** How far the car had come at some moment. The distances all add up on the way. */
 export interface Mark extends Timing {
@@ -100,7 +102,10 @@ export function odometerErrorM({ from, to }: Leg): number {
   const legKmh = kmhOf(legM, to.motion.at - from.motion.at);
   const shares = [from.motion, to.motion].map(({ courseDeg, speedKmh }) => {
     const bendRad = angleBetweenDeg(courseDeg ?? legDeg, legDeg) * RAD_PER_DEG;
-    return Math.min(bendRad ** 2 / 6, Math.abs((speedKmh ?? 0) / legKmh - 1));
+    return Math.min(
+      (BEND_DOUBT * bendRad ** 2) / 6,
+      Math.abs((speedKmh ?? 0) / legKmh - 1),
+    );
   });
   return legM * Math.max(...shares);
 }
