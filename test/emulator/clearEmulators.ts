@@ -5,7 +5,8 @@ async function wipe(host: string, resource: string): Promise<void> {
   const project = emulatorVariable('GCLOUD_PROJECT');
   const response = await fetch(
     `http://${host}/emulator/v1/projects/${project}/${resource}`,
-    { method: 'DELETE' },
+    // A kept connection goes stale while a test waits for a command.
+    { method: 'DELETE', headers: { Connection: 'close' } },
   );
   if (!response.ok) {
     throw new Error(`Could not clear ${resource}: ${await response.text()}`);
