@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { NO_ADDRESS } from '../../../../domain/addresses/addressAt';
 import { reportAddress } from '../../../../domain/addresses/reportAddress';
@@ -37,15 +37,16 @@ export function useAddressFields(
   });
 
   const [edited, setEdited] = useState<string[]>([]);
+  // A key can be pressed between a render and its effect.
+  const editedNow = useRef(new Set<string>());
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
         callback({ type, name = '' }) {
-          if (type === 'change') {
-            setEdited(names =>
-              names.includes(name) ? names : [...names, name],
-            );
+          if (type === 'change' && !editedNow.current.has(name)) {
+            editedNow.current.add(name);
+            setEdited([...editedNow.current]);
           }
         },
       }),
@@ -73,10 +74,10 @@ export function useAddressFields(
       ...address,
       hectometre: km === null ? '' : decimalText(km),
     };
-    for (const name of FIELDS.filter(field => !edited.includes(field))) {
+    for (const name of FIELDS.filter(field => !editedNow.current.has(field))) {
       setValue(name, texts[name] ?? '');
     }
-  }, [address, edited, setValue]);
+  }, [address, setValue]);
 
   const { street, carriageway, inferredDirection } = address;
   return {
