@@ -10,8 +10,10 @@ import { routeThrough } from '../drives/route';
 import type { DemoRoute } from '../preview/demo.types';
 import { commutePoints, pointsPast } from './routePoints';
 
-const NEIGHBOURS_WITHIN_M = 3000;
+/** A section that starts this far off may still cover the run-up. */
+const NEIGHBOURS_WITHIN_M = 7000;
 const TRIAL_KMH = 80;
+const CLEAR_START_FIXES = 20;
 const MOST_TRIALS = 200;
 
 interface Story {
@@ -69,16 +71,22 @@ function tellsStory(
   { checks, roads, now }: World,
 ) {
   const route = routeThrough(pointsPast(check, roads, level === 'quiet'));
-  const { events } = driveThrough(
+  const { events, views } = driveThrough(
     fixesAlong(route, { kmh: TRIAL_KMH, startAt: now }),
     checks.filter(other => metresToCheck(other, check) < NEIGHBOURS_WITHIN_M),
     {},
     roads,
   );
   const [first, second] = events.filter(event => event.kind === 'warning');
-  return level
-    ? first?.check.id === check.id && first.level === level && !second
-    : !first;
+  const startsClear = views
+    .slice(0, CLEAR_START_FIXES)
+    .every(view => !view.section && view.warnings.length === 0);
+  return (
+    startsClear &&
+    (level
+      ? first?.check.id === check.id && first.level === level && !second
+      : !first)
+  );
 }
 
 const richness = ({ speedLimit, heading, roadNumber }: Check) =>

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import type { Point } from '../../domain/geo/sphere';
 import type { Check } from '../../domain/records/check';
 import type { PhoneOptions } from '../automation/openPhone';
@@ -34,7 +35,7 @@ const drivingScenes = (routes: DemoRoute[]): Scene[] => [
     options: {},
     async arrange(phone) {
       await phone.drive(firstMetres(routes, 'Fixed camera', 690), 78);
-      await phone.text('Fixed camera').first().waitFor();
+      await phone.page.getByRole('alert').waitFor();
     },
   },
   {
@@ -42,7 +43,7 @@ const drivingScenes = (routes: DemoRoute[]): Scene[] => [
     options: {
       colorScheme: 'dark',
       location: 'always',
-      preferences: { background: true },
+      preferences: { background: true, signsNoticeSeen: true },
     },
     async arrange(phone) {
       await phone.drive(firstMetres(routes, 'Section control', 2600), metres =>
@@ -101,10 +102,9 @@ const spotterScenes = (check: Check, user?: TestLogin): Scene[] => [
     options: { user, position: ON_THE_A2 },
     async arrange(phone) {
       await phone.tap('Report');
-      const field = (name: string) => phone.page.getByRole('textbox', { name });
-      await field('Direction').fill('Eindhoven');
-      await field('Road number').fill('A2');
-      await field('Road number').blur();
+      await expect(
+        phone.page.getByRole('textbox', { name: 'Road number' }),
+      ).toHaveValue('A2', { timeout: 60_000 });
     },
   },
 ];
