@@ -4,6 +4,7 @@ import { msBetween, type ClockReading } from '../time/clock';
 import {
   HALTED_AFTER_MS,
   hasMoved,
+  isCreepingSpeed,
   isDrivingSpeed,
   PARKED_AFTER_MS,
   sharperOf,
@@ -108,7 +109,8 @@ function afterFix(
   { fix, motion, at, isAbroad }: FixReceived,
 ): DriveStatus {
   const spot = status.parkingSpot ?? fix;
-  const isMoving = isDrivingSpeed(motion?.speedKmh ?? null);
+  const speedKmh = motion?.speedKmh ?? null;
+  const isMoving = isDrivingSpeed(speedKmh);
   const located: DriveStatus = {
     ...status,
     ...(motion && { signal: 'live', lastFix: { at, isMoving } }),
@@ -119,7 +121,7 @@ function afterFix(
   if (!hasMoved(spot, fix, isMoving && isOnTheMove(status))) {
     return { ...located, parkingSpot: sharperOf(spot, fix) };
   }
-  if (isMoving) {
+  if (status.phase === 'driving' ? isCreepingSpeed(speedKmh) : isMoving) {
     return { ...located, phase: 'driving', isHalted: false, standingSince: at };
   }
   // Even a fix too coarse to trust can show that a parked car has left.

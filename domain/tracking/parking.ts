@@ -6,11 +6,16 @@ export const HALTED_AFTER_MS = 30 * SECOND_MS;
 export const PARKED_AFTER_MS = 10 * MINUTE_MS;
 
 const WALKING_KMH = 10;
+const CREEPING_KMH = 6;
 /** With the speed to bear it out, a few car lengths will do, as in a jam. */
 const MOVED_M = { atSpeed: 20, otherwise: 80 };
 
 export const isDrivingSpeed = (speedKmh: number | null) =>
   speedKmh !== null && speedKmh > WALKING_KMH;
+
+/** Too slow to start a drive, but enough to keep one going in a jam. */
+export const isCreepingSpeed = (speedKmh: number | null) =>
+  speedKmh !== null && speedKmh > CREEPING_KMH;
 
 const doubtM = ({ accuracyM }: Fix) => accuracyM ?? 0;
 

@@ -64,6 +64,10 @@ function driveBefore(trip: Trip, fix: Fix, status: DriveStatus): DriveState {
     : trip.drive;
 }
 
+/** Told even when a long jam before the last gantry was taken for parking. */
+const isSectionResult = ({ kind }: DriveEvent) =>
+  kind === 'sectionEnd' || kind === 'chainEnd';
+
 export function stepTrip(
   trip: Trip,
   fix: Fix,
@@ -97,7 +101,7 @@ export function stepTrip(
       area,
     },
     view,
-    events: isOff ? [] : events,
+    events: isOff ? events.filter(isSectionResult) : events,
     isAbroad,
   };
 }

@@ -5,7 +5,7 @@ import {
 } from '../../../src/store/selectors/driveSelectors';
 import { warningsClosed } from '../../../src/store/slices/driveSlice';
 import { aCamera } from '../../support/checks';
-import { north } from '../../support/road';
+import { north, aSection } from '../../support/road';
 import { IN_BACKGROUND_TOO, startCar, wait } from './car';
 
 test('standing 200 m short of a camera, its warning makes way, and is back on driving on', async () => {
@@ -72,4 +72,22 @@ test('a noisy speed reading keeps nothing awake, and does not use up a warning',
   expect(car.spoken()).toHaveLength(1);
   await car.go(6, 36);
   expect(car.spoken().at(-1)).toBe('Fixed camera in 400 metres. Limit 100.');
+});
+
+test('creeping along in a jam is not parking', async () => {
+  const car = await startCar({ checks: [] });
+  await car.go(10, 100);
+  await car.go(12 * 60, 7);
+  await car.change({ foreground: false });
+
+  expect(car.notices()).toMatchObject([{ title: 'Warnings have stopped' }]);
+});
+
+test('a section has its end after a long stop just before it', async () => {
+  const car = await startCar({ checks: [aSection(0, 2000)] });
+  await car.driveTo(1980, 72);
+  await car.go(11 * 60, 0);
+  await car.driveTo(2400, 36);
+
+  expect(car.spoken().at(-1)).toMatch(/^End of section control/);
 });
