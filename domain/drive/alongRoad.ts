@@ -2,9 +2,11 @@ import { KMH_PER_MPS } from '../geo/fix';
 import { flatMetres } from '../geo/flatMetres';
 import type { Check } from '../records/check';
 import { checkPositions } from '../roads/checkPositions';
+import { pointOn } from '../roads/links';
 import { memoise } from '../utils/memoise';
 import { pathAhead } from '../roads/pathAhead';
 import { metresAlongPath } from '../roads/paths';
+import { runsAlong } from '../roads/placeOnRoad';
 import type { Road, RoadPosition } from '../roads/roads.types';
 import { isSoonReached } from '../roads/soonReached';
 import type { Scene } from './scene';
@@ -40,9 +42,26 @@ const pathsAhead = memoise(({ roads, match }: Scene) =>
     : [],
 );
 
-/** Does the map know no way straight on for that far? It may have a gap. */
-export const roadEndsWithin = (metres: number, scene: Scene) =>
+/** Does the map know no way straight on for that far? */
+const roadEndsWithin = (metres: number, scene: Scene) =>
   pathsAhead(scene).some(({ lengthM }) => lengthM < metres);
+
+/** Could a piece that the map lacks join the car's road to the check's, in line? */
+export function mayBeBeyondGap(check: Check, scene: Scene): boolean {
+  const { roads, car } = scene;
+  const { courseDeg } = car;
+  return (
+    roads !== null &&
+    courseDeg !== null &&
+    roadEndsWithin(flatMetres(car, check), scene) &&
+    checkPositions(roads, check)
+      .filter(({ isNearest }) => isNearest)
+      .map(pointOn)
+      .some(
+        spot => runsAlong(spot, courseDeg) || runsAlong(spot, courseDeg + 180),
+      )
+  );
+}
 
 /** Does some road that the car may be on miss a nearby check? */
 export function mayBeOffRoad(check: Check, scene: Scene): boolean {

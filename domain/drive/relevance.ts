@@ -5,7 +5,7 @@ import type { Check } from '../records/check';
 import {
   areOnMap,
   isJustBeyondTurn,
-  roadEndsWithin,
+  mayBeBeyondGap,
   sightAlongRoad,
 } from './alongRoad';
 import { turningDeg, type Scene } from './scene';
@@ -116,7 +116,7 @@ function isDeadAhead(check: Check, arc: Arc, scene: Scene): boolean {
   ) {
     return false;
   }
-  return roadEndsWithin(arc.distanceM, scene)
+  return mayBeBeyondGap(check, scene)
     ? asideM(arc) <= DEAD_AHEAD.asideOfGapM
     : asideM(arc) <= DEAD_AHEAD.asideM && check.heading !== null;
 }

@@ -35,6 +35,8 @@ function isWayBack(from: NearPosition, back: NearPosition): boolean {
   return (
     road.isOneWay &&
     other.isOneWay &&
+    // A slip road is not the other half of a carriageway far from it.
+    (!road.isSlipRoad || other.isSlipRoad || back.distanceM <= ROADSIDE_M) &&
     runsAlong(back, from.headingDeg + 180) &&
     (isSameRoad(road, other) || (road.number ?? road.name) === null)
   );

@@ -17,8 +17,10 @@ export interface Placement {
   isDirectionCertain: boolean;
 }
 
-export const runsAlong = ({ headingDeg }: NearPosition, courseDeg: number) =>
-  angleBetweenDeg(headingDeg, courseDeg) <= ALONG_DEG;
+export const runsAlong = (
+  { headingDeg }: Pick<NearPosition, 'headingDeg'>,
+  courseDeg: number,
+) => angleBetweenDeg(headingDeg, courseDeg) <= ALONG_DEG;
 
 /** The road that a point lies on or beside; null when it is off the map. */
 export function placeOnRoad(

@@ -223,6 +223,16 @@ test('a camera just round a corner sounds 8 s ahead', () => {
   expect(passed.at - warnings.at(-1).at).toBeGreaterThanOrEqual(8000);
 });
 
+test('a camera dead ahead, on a road that crosses beyond a T-junction, is quiet', () => {
+  const roads = buildNetwork([
+    way('0,0 0,2000', { name: 'Dorpsweg' }),
+    way('-1000,2000 0,2000 1000,2000', N201),
+    way('-1000,2050 1000,2050', A12),
+  ]);
+  const fixes = fixesOn('0,1000 0,2000 600,2000', 30);
+  expect(drive(roads, fixes, [camera(0, 2054)]).levels).toEqual(['quiet']);
+});
+
 describe('a 50 camera just down an exit', () => {
   const roads = buildNetwork([
     way('0,0 0,2000 0,4000', A12),
