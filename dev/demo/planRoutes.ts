@@ -65,11 +65,7 @@ export interface World {
 }
 
 /** Drives past the check, to see that no neighbour muddles the story. */
-function tellsStory(
-  check: Check,
-  { level }: Story,
-  { checks, roads, now }: World,
-) {
+function tryOut(check: Check, { level }: Story, { checks, roads, now }: World) {
   const route = routeThrough(pointsPast(check, roads, level === 'quiet'));
   const { events, views } = driveThrough(
     fixesAlong(route, { kmh: TRIAL_KMH, startAt: now }),
@@ -81,12 +77,22 @@ function tellsStory(
   const startsClear = views
     .slice(0, CLEAR_START_FIXES)
     .every(view => !view.section && view.warnings.length === 0);
-  return (
-    startsClear &&
-    (level
-      ? first?.check.id === check.id && first.level === level && !second
-      : !first)
-  );
+  const tellsStory = level
+    ? first?.check.id === check.id && first.level === level && !second
+    : !first;
+  return { tellsStory, startsClear };
+}
+
+function bestOf(candidates: Check[], story: Story, world: World) {
+  let passable: Check | undefined;
+  for (const check of candidates) {
+    const { tellsStory, startsClear } = tryOut(check, story, world);
+    if (tellsStory && startsClear) {
+      return check;
+    }
+    passable ??= tellsStory ? check : undefined;
+  }
+  return passable ?? candidates[0];
 }
 
 const richness = ({ speedLimit, heading, roadNumber }: Check) =>
@@ -105,9 +111,7 @@ function routeFor(story: Story, world: World): DemoRoute[] {
     .filter(check => !isOncoming || check.heading !== null)
     .sort((a, b) => richness(b) - richness(a) || a.number - b.number)
     .slice(0, MOST_TRIALS);
-  const check =
-    candidates.find(candidate => tellsStory(candidate, story, world)) ??
-    candidates[0];
+  const check = bestOf(candidates, story, world);
   if (!check) {
     return [];
   }
