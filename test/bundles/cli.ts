@@ -23,7 +23,7 @@ async function checkBundle(platform: string) {
   );
   assert.deepEqual(
     Object.keys(SETTINGS).filter(name => code.includes(SETTINGS[name])),
-    ['FIREBASE_PROJECT_ID', 'FIREBASE_API_KEY'],
+    ['FIREBASE_PROJECT_ID', 'FIREBASE_API_KEY', 'PRIVACY_POLICY_URL'],
   );
   assert.ok(
     code.includes(`APP_VERSION = "${version}"`),
