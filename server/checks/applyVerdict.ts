@@ -26,7 +26,7 @@ async function moveTrust(
 }
 
 async function isReportedAnew(check: JudgedCheck, now: number) {
-  const nearby = (await readReportsAround(check))
+  const nearby = (await readReportsAround(check, now))
     .map(stored => stored.check)
     .filter(({ id }) => id !== check.id);
   return mergeTarget(check, nearby, now) !== undefined;

@@ -17,20 +17,22 @@ import { checks, closedChecks, votes } from '../store/collections';
 import { existing } from '../store/documents';
 import { withPrivateCopy, type StoredCheck } from './storedCheck';
 
-/** The reports within merging distance, but for those that simply ran out. */
-export async function readReportsAround({
-  lat,
-  lng,
-}: Point): Promise<StoredCheck[]> {
+/** The reports within merging distance whose time had not run out at `seenAt`. */
+export async function readReportsAround(
+  { lat, lng }: Point,
+  seenAt: number,
+): Promise<StoredCheck[]> {
   const latReach = MERGE_WITHIN_M / M_PER_DEG_LAT;
   const lngReach = MERGE_WITHIN_M / metresPerDegLng(lat);
   const { docs } = await checks
     .where('type', '==', 'mobile')
-    .where('status', 'in', checkStatusField.exclude(['expired']).options)
     .where('lat', '>=', lat - latReach)
     .where('lat', '<=', lat + latReach)
     .where('lng', '>=', lng - lngReach)
     .where('lng', '<=', lng + lngReach)
+    .where('expiresAt', '>', new Date(seenAt))
+    // Firestore walks the first range, and this one is the narrowest.
+    .orderBy('lat')
     .get();
   return Promise.all(docs.map(withPrivateCopy));
 }

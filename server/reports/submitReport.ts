@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { proposePole } from '../../domain/cameras/corrections';
-import { timingOf } from '../../domain/checks/lifetime';
+import { timingOf, type Timing } from '../../domain/checks/lifetime';
 import { sightingOf } from '../../domain/checks/words';
 import { voteId } from '../../domain/records/vote';
 import { decideReport } from '../../domain/reports/decideReport';
@@ -13,7 +13,7 @@ import { spotterCallable } from '../calls/callable';
 import { requireMaker } from '../calls/callers';
 import { applyVerdict } from '../checks/applyVerdict';
 import { readReportsAround } from '../checks/checkQueries';
-import { numberReports } from '../checks/numberReports';
+import { numberReport } from '../checks/numberReports';
 import { checks, mergeLocks, reportsOf, votes } from '../store/collections';
 import type { Writes } from '../store/commit';
 import { commitOnce } from '../store/commitOnce';
@@ -24,11 +24,15 @@ import { existing } from '../store/documents';
  * The locks are read first. Every new check nearby changes one, so a check that
  * the search misses makes this commit conflict, and the next attempt merges.
  */
-async function readSurroundings(report: Report, userId: string, now: number) {
+async function readSurroundings(
+  report: Report,
+  userId: string,
+  { tappedAt, now }: Timing,
+) {
   const locks = await Promise.all(
     mergeCellsOf(report).map(cell => mergeLocks.doc(cell).get()),
   );
-  const around = await readReportsAround(report);
+  const around = await readReportsAround(report, tappedAt);
   const nearby = around.map(({ check }) => check);
   const same = mergeTarget({ ...report, reporterId: userId }, nearby, now);
   const earlierConfirm =
@@ -50,7 +54,7 @@ async function planReport(
   const timing = timingOf(report.ageMs, now);
   const [reporter, { locks, target, ...surroundings }] = await Promise.all([
     readAccount(userId, report.displayName),
-    readSurroundings(report, userId, now),
+    readSurroundings(report, userId, timing),
   ]);
   const decision = decideReport(report, {
     ...timing,
@@ -100,7 +104,7 @@ export const submitReport = spotterCallable(
       (writes, now) => planReport(writes, report, caller.userId, now),
     );
     if (!merged) {
-      await numberReports();
+      await numberReport(checkId);
     }
     return { checkId, status, merged };
   },

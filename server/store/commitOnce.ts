@@ -16,13 +16,15 @@ export async function commitOnce<Result>(
     return result;
   };
 
+  // Nearly every action is new, and one that is not conflicts with its receipt.
+  let attempts = 0;
   try {
-    return await commit(
-      async (writes, now) =>
-        (await earlierResult()) ?? planWithReceipt(writes, now),
-    );
+    return await commit(async (writes, now) => {
+      const result = attempts++ > 0 ? await earlierResult() : undefined;
+      return result ?? planWithReceipt(writes, now);
+    });
   } catch (error) {
-    // A copy of this action that landed meanwhile can be why it was refused.
+    // A copy of this action that has landed can be why it was refused.
     const result = await earlierResult();
     if (result === undefined) {
       throw error;

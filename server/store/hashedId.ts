@@ -8,9 +8,11 @@ export const hashedId = (text: string) =>
 
 /** Makes a hash useless without the project's key, which is made at first use. */
 export async function withKey(hash: string): Promise<string> {
-  const { key } = await commitOnce(addressKey, async () => ({
-    key: randomBytes(32).toString('hex'),
-  }));
+  const { key } =
+    (await addressKey.get()).data() ??
+    (await commitOnce(addressKey, async () => ({
+      key: randomBytes(32).toString('hex'),
+    })));
   return createHmac('sha256', key).update(hash).digest('hex');
 }
 

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import declared from '../../../firestore.indexes.json';
 import { expireChecks, tidyChecks } from '../../../server';
 import { goneVotesOn } from '../../../server/checks/checkQueries';
+import { numberStragglers } from '../../../server/checks/numberReports';
 import { migrate } from '../../../server/migrations/migrate';
 import { publishCheckPacks } from '../../../server/store/checkPacks';
 import { correctionsOfCheck } from '../../../server/store/corrections';
@@ -44,7 +45,7 @@ const QUERIES = {
     }),
   'server/checks/checkQueries.ts': () =>
     Promise.all([aReport(), goneVotesOn('one').get(), expireChecks.run({})]),
-  'server/checks/numberReports.ts': () => aReport(),
+  'server/checks/numberReports.ts': numberStragglers,
   'server/checks/takeBackVotes.ts': () =>
     call({ uid: 'leaver' }, 'deleteAccount', {}),
   'server/migrations/histories.ts': () => migrate(),

@@ -1,7 +1,10 @@
+import { Query } from 'firebase-admin/firestore';
+import { documentsUsedBy } from '../../../dev/bench/server/documentCounts';
 import { checkSchema } from '../../../domain/records/check';
+import { mergeCellsOf } from '../../../domain/reports/mergeCells';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
 import { checks, reportsOf, votes } from '../../../server/store/collections';
-import { aCamera, MORNING } from '../../support/checks';
+import { aCamera, MORNING, ON_THE_A2 } from '../../support/checks';
 import {
   allIn,
   aReport,
@@ -9,6 +12,7 @@ import {
   call,
   checkOf,
   everything,
+  gone,
   north,
   outcome,
   profileOf,
@@ -220,4 +224,21 @@ test('only its reporter adds details to a report, and only while it is live', as
   expect(after.updatedAt).toBeGreaterThan(before.updatedAt);
   wait(3 * HOUR_MS);
   expect(await amend(reporter)).toBe('checkClosed');
+});
+
+test('a report takes one query, and reads none of the earlier days at its place', async () => {
+  for (let day = 0; day < 2; day++) {
+    const { reporter, checkId } = await aReport();
+    await gone(reporter, checkId);
+    wait(DAY_MS);
+  }
+  const user = await aSpotter();
+  const { read } = await documentsUsedBy(() => report(user));
+  // The account, the empty search, the counter and the new check.
+  expect(read).toBe(4 + mergeCellsOf(ON_THE_A2).length);
+
+  const queries = jest.spyOn(Query.prototype, 'get');
+  await report(user, north(1000));
+  expect(queries).toHaveBeenCalledTimes(1);
+  queries.mockRestore();
 });
