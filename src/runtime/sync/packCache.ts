@@ -60,6 +60,8 @@ export function openPackCache<Contents>(
   }
 
   return {
+    hasEdition: async () => (await storage.getItem(manifestKey)) !== null,
+
     /** Null when the phone has no edition. */
     async load(): Promise<Contents | null> {
       const text = await storage.getItem(manifestKey);

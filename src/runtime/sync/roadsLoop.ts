@@ -1,5 +1,4 @@
 import { openRoadPack } from '../../../domain/roads/openRoadPack';
-import type { RoadNetwork } from '../../../domain/roads/roads.types';
 import {
   DAY_MS,
   HOUR_MS,
@@ -8,13 +7,13 @@ import {
 } from '../../../domain/time/durations';
 import { listen } from '../../store/listen';
 import { deltaReceived } from '../../store/slices/checksSlice';
-import { roadsLoaded } from '../../store/slices/roadsSlice';
+import { roadsLoaded, roadsLoadStarted } from '../../store/slices/roadsSlice';
 import { startStopwatch } from '../../utils/clock';
 import { together } from '../../utils/disposables';
 import type { Loop } from '../runtime.types';
 import { openPackCache } from './packCache';
 
-/** The first screen goes first; the phone has no course by then anyway. */
+/** The first screen goes before the work of decoding a stored pack. */
 const LOAD_AFTER_MS = SECOND_MS / 2;
 
 /** Loads the stored roads, and looks for a new edition at launch and daily. */
@@ -24,16 +23,19 @@ export const roadsLoop: Loop = (store, adapters) => {
   let failures = 0;
   let timer: ReturnType<typeof setTimeout>;
 
-  const show = (network: RoadNetwork | null) =>
-    network && store.dispatch(roadsLoaded(network));
+  async function loadStored() {
+    if (await cache.hasEdition()) {
+      await new Promise<void>(resolve => {
+        timer = setTimeout(resolve, LOAD_AFTER_MS);
+      });
+    }
+    return cache.load();
+  }
 
-  const loaded = new Promise<void>(resolve => {
-    timer = setTimeout(resolve, LOAD_AFTER_MS);
-  })
-    .then(cache.load)
-    .then(show, error =>
-      console.warn('The stored roads are unreadable', error),
-    );
+  store.dispatch(roadsLoadStarted());
+  const loaded = loadStored()
+    .catch(error => console.warn('The stored roads are unreadable', error))
+    .then(network => store.dispatch(roadsLoaded(network ?? null)));
 
   function lookAgainAfter(waitMs: number) {
     const waitedMs = startStopwatch(adapters.device);
@@ -44,7 +46,10 @@ export const roadsLoop: Loop = (store, adapters) => {
     lookAgainAfter(DAY_MS);
     try {
       await loaded;
-      show(await cache.update());
+      const network = await cache.update();
+      if (network) {
+        store.dispatch(roadsLoaded(network));
+      }
       failures = 0;
     } catch (error) {
       console.warn('The roads could not be updated', error);

@@ -27,9 +27,9 @@ export function createFixHandler(
   const indexCameras = lruMemoize(indexChecks);
   const indexMobile = lruMemoize(indexChecks);
   const hideText = lruMemoize(withoutHiddenText);
+  const waiting: { fix: Fix; at: TripContext['at'] }[] = [];
 
-  function readContext(): TripContext {
-    const at = clockReadingOf(device);
+  function readContext(at: TripContext['at']): TripContext {
     const { checks, drive, preferences, roads } = store.getState();
     const mobile = hideText(checks.mobile, preferences.hiddenReporterIds);
     return {
@@ -43,18 +43,29 @@ export function createFixHandler(
     };
   }
 
-  return {
-    onFix(fix: Fix) {
-      const context = readContext();
-      const { trip: next, ...step } = stepTrip(trip, fix, context);
+  /** Judged before the stored roads are read, a fix would sound for any road. */
+  function stepWaitingFixes() {
+    if (store.getState().roads.isLoading) {
+      return;
+    }
+    for (const { fix, at } of waiting.splice(0)) {
+      const { trip: next, ...step } = stepTrip(trip, fix, readContext(at));
       trip = next;
-      store.dispatch(fixReceived({ ...step, fix, at: context.at }));
+      store.dispatch(fixReceived({ ...step, fix, at }));
+    }
+  }
+
+  return {
+    stepWaitingFixes,
+    onFix(fix: Fix) {
+      waiting.push({ fix, at: clockReadingOf(device) });
+      stepWaitingFixes();
     },
     onSecond() {
-      const context = readContext();
-      const { trip: next, ...step } = tickTrip(trip, context);
+      const at = clockReadingOf(device);
+      const { trip: next, ...step } = tickTrip(trip, readContext(at));
       trip = next;
-      store.dispatch(secondPassed({ ...step, at: context.at }));
+      store.dispatch(secondPassed({ ...step, at }));
     },
   };
 }

@@ -1,14 +1,22 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RoadNetwork } from '../../../domain/roads/roads.types';
 
-const initialState: { network: RoadNetwork | null } = { network: null };
+interface RoadsState {
+  network: RoadNetwork | null;
+  /** The phone's stored pack is still being read. */
+  isLoading: boolean;
+}
+
+const initialState: RoadsState = { network: null, isLoading: false };
 
 export const roadsSlice = createSlice({
   name: 'roads',
   initialState,
   reducers: {
-    roadsLoaded: (_state, { payload }: PayloadAction<RoadNetwork>) => ({
+    roadsLoadStarted: () => ({ network: null, isLoading: true }),
+    roadsLoaded: (_state, { payload }: PayloadAction<RoadNetwork | null>) => ({
       network: payload,
+      isLoading: false,
     }),
   },
   selectors: {
@@ -17,5 +25,5 @@ export const roadsSlice = createSlice({
   },
 });
 
-export const { roadsLoaded } = roadsSlice.actions;
+export const { roadsLoadStarted, roadsLoaded } = roadsSlice.actions;
 export const { selectRoadNetwork } = roadsSlice.selectors;

@@ -5,13 +5,14 @@ import type { Preferences } from '../../../domain/preferences/preferences';
 import type { Check } from '../../../domain/records/check';
 import { alertsLoop } from '../../../src/runtime/alerts/alertsLoop';
 import { phoneLoop } from '../../../src/runtime/phoneLoop';
+import type { Loop } from '../../../src/runtime/runtime.types';
 import { startRuntime } from '../../../src/runtime/startRuntime';
 import { trackingLoop } from '../../../src/runtime/tracking/trackingLoop';
 import { createStore } from '../../../src/store/createStore';
+import { deltaReceived } from '../../../src/store/slices/checksSlice';
 import { preferencesChanged } from '../../../src/store/slices/preferencesSlice';
 import { accountChanged } from '../../../src/store/slices/sessionSlice';
 import type { StoreState } from '../../../src/store/store.types';
-import { deltaReceived } from '../../../src/store/slices/checksSlice';
 import { MORNING } from '../../support/checks';
 import { north } from '../../support/road';
 
@@ -21,6 +22,7 @@ type Options = Conditions & {
   checks?: Check[];
   preferences?: Partial<Preferences>;
   userId?: string;
+  moreLoops?: Loop[];
 };
 
 export const IN_BACKGROUND_TOO = {
@@ -39,6 +41,7 @@ export async function startCar({
   checks,
   preferences,
   userId,
+  moreLoops = [],
   ...conditions
 }: Options = {}) {
   const phone = createSimulatedDevice({
@@ -52,6 +55,7 @@ export async function startCar({
   const store = createStore(adapters);
   const starting = startRuntime(store, adapters, [
     phoneLoop,
+    ...moreLoops,
     trackingLoop,
     alertsLoop,
   ]);
