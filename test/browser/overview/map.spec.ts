@@ -82,7 +82,7 @@ test('locate-me asks for location, then goes there', async ({ openPhone }) => {
   await expect(phone.page.getByLabel('Your position')).toBeInViewport();
 });
 
-test('the map follows the car after locate-me, until it is panned', async ({
+test('the map follows the car after locate-me, until it is panned or shows the country', async ({
   openPhone,
 }) => {
   const phone = await openPhone({ position: ON_THE_A2 });
@@ -102,6 +102,9 @@ test('the map follows the car after locate-me, until it is panned', async ({
   await mouse.up();
   await driveNorth(phone, 2000, 4000, 120);
   await expect.poll(heightOfDot).toBeLessThan(middle - 100);
+
+  await phone.tap('Show my position');
+  await phone.tap('Show the whole country');
   await expect(phone.page.getByLabel('Show my position')).toBeVisible();
 });
 

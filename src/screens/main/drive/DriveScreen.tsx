@@ -43,7 +43,13 @@ export function DriveScreen() {
         scene={warning ? 'warning' : cruise}
         ground={warning ? grounds[warning.check.type] : hero}
         isBare={warning !== undefined}
-        lead={warning ? <Countdown warning={warning} /> : <SpeedHero />}
+        lead={
+          warning ? (
+            <Countdown key={warning.check.id} warning={warning} />
+          ) : (
+            <SpeedHero />
+          )
+        }
         footer={reportButtons}
       >
         {warning ? <WarningGauges warning={warning} /> : <CruiseCards />}

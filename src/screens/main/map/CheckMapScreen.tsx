@@ -132,7 +132,7 @@ export function CheckMapScreen({
           <MapButton
             icon="zoom-out-map"
             label={t('map.wholeCountry')}
-            onPress={() => map.current?.show(WHOLE_COUNTRY)}
+            onPress={() => show(WHOLE_COUNTRY)}
             style={styles.right}
           />
           <View
