@@ -1,5 +1,4 @@
 import { writeFileSync } from 'node:fs';
-import { completeFromRoads } from '../../domain/cameras/completeFromRoads';
 import { isTooManyToRetire } from '../../domain/cameras/goneCameras';
 import type { ImportPlan } from '../../domain/cameras/planImport';
 import { readCatalogue } from '../../server/cameras/catalogue';
@@ -9,7 +8,7 @@ import { OPERATOR } from '../../server/moderation/audit';
 import { publishAfterImport } from '../../server/store/checkPacks';
 import { targetProject } from '../targetProject';
 import { cameraCsv } from './cameraCsv';
-import { withRoads, type CameraFile } from './readCameraFile';
+import { withPublishedRoads, type CameraFile } from './readCameraFile';
 import { describePlan, summariseFile } from './wording';
 
 export interface ImportOptions {
@@ -28,25 +27,12 @@ function refuseMassRetirement({ gone, catalogueSize }: ImportPlan): void {
   }
 }
 
-/** A file with roads of its own still takes its hectometres from the published posts. */
-async function withPublishedRoads(file: CameraFile): Promise<CameraFile> {
-  const published = await readPublishedRoads();
-  if (!file.roads) {
-    return withRoads(file, published);
-  }
-  const cameras = file.cameras.map(camera => ({
-    ...camera,
-    hectometre: completeFromRoads(camera, published).hectometre,
-  }));
-  return { ...file, cameras };
-}
-
 export async function importFile(
   read: CameraFile,
   { dryRun, retireGone, force }: ImportOptions,
 ): Promise<void> {
   const project = targetProject();
-  const file = await withPublishedRoads(read);
+  const file = withPublishedRoads(read, await readPublishedRoads());
   const { cameras, skipped, unreadRows } = file;
   const source = { cameras, unreadRows };
   function onPlan(plan: ImportPlan): void {

@@ -6,6 +6,7 @@ import {
 } from '../../domain/cameras/listedCamera';
 import type { ImportSource } from '../../domain/cameras/planImport';
 import { provinceOfCamera } from '../../domain/cameras/provinceOfCamera';
+import { roadsUnder } from '../../domain/cameras/roadUnderCamera';
 import { isOsmId, placeId } from '../../domain/cameras/sourceIds';
 import { CAMERA_FIELDS } from '../../domain/cameras/storedCamera';
 import { provinceAt } from '../../domain/places/provinceAt';
@@ -102,6 +103,20 @@ export const withRoads = (
   ...file,
   roads,
   cameras: file.cameras.map(camera => completeFromRoads(camera, roads)),
+});
+
+/** Those give the hectometres, and all else where the file has no road of its own. */
+export const withPublishedRoads = (
+  file: CameraFile,
+  published: RoadNetwork | null,
+): CameraFile => ({
+  ...file,
+  cameras: file.cameras.map(camera => {
+    const completed = completeFromRoads(camera, published);
+    return file.roads && roadsUnder(file.roads, camera).length > 0
+      ? { ...camera, hectometre: completed.hectometre }
+      : completed;
+  }),
 });
 
 /** What an import of this file would hold. */

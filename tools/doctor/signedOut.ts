@@ -20,7 +20,7 @@ const IS_PUBLIC = {
   'secrets/any': false,
 };
 
-const FORBIDDEN = 403;
+const STATUS = { found: 200, forbidden: 403, notFound: 404 };
 
 async function isReadable(path: string) {
   const host = FIRESTORE_EMULATOR_HOST
@@ -29,7 +29,10 @@ async function isReadable(path: string) {
   const { status } = await fetch(
     `${host}/v1/projects/${projectId()}/databases/(default)/documents/${path}`,
   );
-  return status !== FORBIDDEN;
+  if (!Object.values(STATUS).includes(status)) {
+    throw new Error(`Firestore answered with status ${status}`);
+  }
+  return status !== STATUS.forbidden;
 }
 
 export const examineRules: Examination = async () => {

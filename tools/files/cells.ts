@@ -10,6 +10,10 @@ export const numberIn = (cell = '') =>
     ? Number(cell.replace(',', '.'))
     : NaN;
 
+/** The same for a coordinate, which may be written "52,1° N". */
+export const coordinateIn = (cell = '') =>
+  numberIn(cell.replace(/°?\s?[NEO]?$/i, ''));
+
 const MAX_SHOWN_CHARS = 40;
 
 /** A file's text, made short and harmless for a message in a terminal. */

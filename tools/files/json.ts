@@ -4,7 +4,7 @@ import {
   type JSONPath,
   type JSONVisitor,
 } from 'jsonc-parser';
-import { FileError } from './fileError';
+import { FileError, lineError } from './fileError';
 
 const MAX_DEPTH = 32;
 const MAX_ITEMS = 500_000;
@@ -27,9 +27,7 @@ export function parseJson(text: string) {
       throw new FileError(`the file lists more than ${MAX_ITEMS} items`);
     }
     if (depth > MAX_DEPTH) {
-      throw new FileError(
-        `line ${linesAbove + 1}: nested more than ${MAX_DEPTH} deep`,
-      );
+      throw lineError(linesAbove + 1, `nested more than ${MAX_DEPTH} deep`);
     }
   }
   const enter: JSONVisitor['onObjectBegin'] = (
@@ -57,7 +55,7 @@ export function parseJson(text: string) {
       onArrayEnd: leave,
       onError(code, _offset, _length, linesAbove) {
         const cause = inWords(printParseErrorCode(code));
-        throw new FileError(`line ${linesAbove + 1}: broken JSON (${cause})`);
+        throw lineError(linesAbove + 1, `broken JSON (${cause})`);
       },
     },
     { disallowComments: true },

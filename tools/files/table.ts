@@ -1,5 +1,5 @@
 import { numberIn, shown } from './cells';
-import { FileError, FormatError } from './fileError';
+import { FormatError, lineError } from './fileError';
 import { readRows, type Row } from './rows';
 
 export interface Layout<Column extends string> {
@@ -22,7 +22,7 @@ type Header = Row & { sample?: string[] };
 /** "Max. snelheid (km/u)" and "max_snelheid" are the same title. */
 export const bareWord = (title: string) =>
   title
-    .normalize('NFD')
+    .normalize('NFKD')
     .toLowerCase()
     .replace(/\([^()]*\)|\[[^[\]]*\]|[^a-z\d]/g, '');
 
@@ -78,9 +78,7 @@ function refuseTwinTitles(header: Row, positions: Iterable<number>): void {
   for (const position of positions) {
     if (words.includes(words[position] ?? '', position + 1)) {
       const title = shown(header.cells[position] ?? '');
-      throw new FileError(
-        `line ${header.line}: two columns are named ${title}`,
-      );
+      throw lineError(header.line, `two columns are named ${title}`);
     }
   }
 }

@@ -44,7 +44,7 @@ const LAYOUT = {
 type PostRow = TableRow<keyof typeof LAYOUT.names>;
 
 /** As on the post itself: "45,3", "hm 45,3 Re" or "45,3 a". */
-const NUMBER_ON_POST = /^(?:[hk]m\.? ?)?(.*\d)(?: ?(?:[a-z]|li|re|km))?$/i;
+const NUMBER_ON_POST = /^(?:[hk]m\.?\s?)?(.*\d)(?:\s?(?:[a-z]|li|re|km))?$/i;
 
 /** A road without its letter ("002") is left to the map, like a missing one. */
 const LETTERLESS_ROAD = /^(rw ?)?\d*$/i;

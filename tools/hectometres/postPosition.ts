@@ -1,7 +1,7 @@
 import proj4 from 'proj4';
 import type { Point } from '../../domain/geo/sphere';
 import { holds, WHOLE_COUNTRY } from '../../domain/maps/bounds';
-import { numberIn } from '../files/cells';
+import { coordinateIn } from '../files/cells';
 
 /** EPSG:28992, the national grid (RD) in which Rijkswaterstaat publishes. */
 const nationalGrid = proj4(
@@ -21,7 +21,7 @@ interface Cells {
 /** A row's place in the country, given in degrees or on the national grid. */
 export function postPosition({ lat, lng, geometry = '' }: Cells): Point | null {
   const pair = lat && lng ? [lng, lat] : WKT_POINT.exec(geometry)?.slice(1);
-  const numbers = pair?.map(cell => numberIn(cell.replace(/°? ?[NEO]?$/i, '')));
+  const numbers = pair?.map(coordinateIn);
   if (!numbers?.every(Number.isFinite)) {
     return null;
   }

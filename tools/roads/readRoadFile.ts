@@ -19,7 +19,7 @@ function partsInside(nodeIds: number[], { pointOf }: OsmExtract): number[][] {
   return parts.filter(part => part.length > 1);
 }
 
-export function* mainRoadsIn(extract: OsmExtract): Generator<Way> {
+function* mainRoadsIn(extract: OsmExtract): Generator<Way> {
   for (const { nodeIds, tags } of extract.ways.values()) {
     if (isMainRoad(tags)) {
       const driven = isReversed(tags) ? nodeIds.toReversed() : nodeIds;

@@ -106,6 +106,13 @@ test.each([
   expect(finding.found).toMatch(found);
 });
 
+test('an outage says nothing about the rules', async () => {
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValue(new Response(null, { status: 503 }));
+  await expect(examineRules()).rejects.toThrow('status 503');
+});
+
 test.each([
   [
     'an overdue check',

@@ -6,6 +6,7 @@ import { cameraCsv } from '../../../tools/cameras/cameraCsv';
 import {
   parseCameras,
   readCameraFile,
+  withPublishedRoads,
   withRoads,
 } from '../../../tools/cameras/readCameraFile';
 import { aFile, cameraCommand } from '../../support/cameraCommand';
@@ -198,4 +199,18 @@ describe('a .osm.pbf file', () => {
     );
     expect(JSON.parse(stdout)).toMatchObject({ ...ON_A2, heading: 0 });
   });
+});
+
+test('an extract of cameras alone takes their roads from the published ones', async () => {
+  const nodes = [{ id: 1, ...at(20, 1000), tags: { highway: 'speed_camera' } }];
+  const file = await readCameraFile(aFile('only.osm.pbf', osmPbf({ nodes })));
+  expect(withPublishedRoads(file, roads).cameras).toMatchObject([ON_A2]);
+});
+
+test("a file's own road goes before the published one", () => {
+  const own = buildNetwork([{ points: northward(10), number: 'N2' }]);
+  const file = withRoads(parseCameras(table(20)), own);
+  expect(withPublishedRoads(file, roads).cameras).toMatchObject([
+    { roadNumber: 'N2', speedLimit: null, heading: null },
+  ]);
 });

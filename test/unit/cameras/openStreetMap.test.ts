@@ -294,6 +294,18 @@ describe('GeoJSON', () => {
     ).toMatchObject([{ lat: 52.01 }]);
   });
 
+  test.each([line, point(1, {}).geometry])(
+    'a list of one $type is that one',
+    geometry => {
+      const list = {
+        type: `Multi${geometry.type}`,
+        coordinates: [geometry.coordinates],
+      };
+      const { cameras } = geoJson({ geometry: list });
+      expect(cameras).toEqual([geoJson({ geometry }).cameras[0]]);
+    },
+  );
+
   test('other properties are read as the columns of a table', () => {
     const properties = { id: 7, Snelheid: 80, Weg: 'N11' };
     expect(geoJson({ properties, geometry: line }).cameras).toMatchObject([

@@ -97,7 +97,11 @@ test.each([
   '"max @80","Dijk"',
   'Dijk 80 km/u',
   'Dijk max. 80',
+  'Dijk\u00a0max\u00a080',
+  'Dijk 80\u00a0km/u',
   'Dijk,80',
+  'Dijk,80.0',
+  'Dijk,80\n5.2,52.2,Brug,?',
   'Flitser,Dijk@80',
 ])('the satnav text %s gives a limit and a note', words => {
   expect(only(`5.1,52.1,${words}`)).toMatchObject({
@@ -148,6 +152,11 @@ describe('an iGO list', () => {
       ),
     ],
     ['no header', ROWS_OF_IGO],
+    ['a title', ['Flitsers, 2027', TITLES, ...ROWS_OF_IGO]],
+    [
+      'no header and "1.0" for 1',
+      ROWS_OF_IGO.map(row => row.replace(/,\d+\b(?!\.)/g, '$&.0')),
+    ],
     [
       'ids',
       [`ID,${TITLES}`, ...ROWS_OF_IGO.map((row, index) => `${index},${row}`)],
@@ -161,6 +170,23 @@ describe('an iGO list', () => {
       ],
       skipped: [{}, {}],
       remarks: [{ reason: expect.stringContaining('section') }],
+    });
+  });
+
+  test('without a header reports a broken first row', () => {
+    expect(parseCameras('5.l,52.1,1,80,1,90\n5.1,52.2,1,60,0,')).toMatchObject({
+      cameras: [{ speedLimit: 60, note: null }],
+      skipped: [{ line: 1 }],
+    });
+  });
+
+  test("that may be Navitel's gives no heading, and says so once", () => {
+    const row = ROWS_OF_IGO[0];
+    expect(
+      parseCameras(`IDX,${TITLES}\n1,${row}\n2,${row.replace('5.1', '5.2')}`),
+    ).toMatchObject({
+      cameras: [{ heading: null, speedLimit: 100 }, { heading: null }],
+      remarks: [{ reason: expect.stringContaining('where the lens points') }],
     });
   });
 });
@@ -181,6 +207,7 @@ test.each([
   ['c,section,52.1,5.1,52.1,5.1', 'ends where it starts'],
   ['c,mobile,52.1,5.1', 'reported, not imported'],
   ['c,RED_LIGHT,52.1,5.1', 'red lights'],
+  ['c,камера,52.1,5.1', 'type "камера"'],
   ['c,parking,52.1,5.1', 'type "parking"'],
   ['a,fixed,52.1,5.1', 'line 2 has this id'],
   ['c,fixed,52,1,5,1,,,,80,,A2,Zeist', 'more cells than the header'],

@@ -44,6 +44,17 @@ const geometrySchema = z.discriminatedUnion('type', [
   }),
 ]);
 
+/** A GIS saves even a lone point or line as a list of them. */
+const lonePartSchema = z
+  .object({
+    type: z.enum(['MultiPoint', 'MultiLineString']),
+    coordinates: z.tuple([z.unknown()]),
+  })
+  .transform(({ type, coordinates: [coordinates] }) => ({
+    type: type.replace('Multi', ''),
+    coordinates,
+  }));
+
 /** How overpass turbo notes, on a node, the relations that it belongs to. */
 const membershipSchema = z.object({
   rel: z.int(),
@@ -58,7 +69,7 @@ const osmIdIn = ({ '@type': type, '@id': id }: Tags) =>
 const featureSchema = z
   .object({
     id: z.union([z.string(), z.number()]).nullish(),
-    geometry: geometrySchema,
+    geometry: lonePartSchema.or(z.unknown()).pipe(geometrySchema),
     properties: z
       .looseObject({
         tags: tagsSchema.catch({}),

@@ -8,8 +8,9 @@ import {
   unreadTitles,
 } from '../../files/table';
 import { CAMERA_LAYOUT } from '../values/columns';
+import { filled } from '../values/details';
 import { skipOf, type Entry, type Findings } from './entry';
-import { asIgoTable, igoEntry } from './igo';
+import { asIgoTable, igoEntries } from './igo';
 
 const isCoordinate = (cell = '') =>
   /[.,]/.test(cell) && Math.abs(numberIn(cell)) <= 180;
@@ -19,23 +20,24 @@ const isSatnavRow = ([lng, lat]: string[]) => [lng, lat].every(isCoordinate);
 const isStart = (cells: string[]) =>
   isSatnavRow(cells) || isHeader(cells, CAMERA_LAYOUT);
 
-const isBareLimit = (cell = '') => /^((1[0-3]|[3-9])?0)?$/.test(cell);
+const isBareLimit = (cell: string) =>
+  /^(1[0-3]|[3-9])?0$/.test(String(numberIn(cell)));
 
 function satnavEntries(rows: Row[]): Entry[] {
   // A number on its own may be an id, unless the whole column reads as limits.
-  const limitColumn = [2, 3].find(
-    column =>
-      rows.some(({ cells }) => cells[column]) &&
-      rows.every(({ cells }) => isBareLimit(cells[column])),
-  );
-  return rows.map(({ line, cells }) => {
-    const [lng, lat, ...words] = cells.map((cell, column) =>
-      cell && column === limitColumn ? `@${cell}` : cell,
+  const limitColumn = [2, 3].find(column => {
+    const values = rows.flatMap(
+      ({ cells }) => (isSatnavRow(cells) && filled(cells[column])) || [],
     );
-    return {
-      line,
-      cells: { lat, lng, name: words.filter(Boolean).join(', ') },
-    };
+    return values.length > 0 && values.every(isBareLimit);
+  });
+  return rows.map(({ line, cells }) => {
+    const [lng, lat, ...words] = cells.filter(
+      (_, column) => column !== limitColumn,
+    );
+    const name = words.filter(Boolean).join(', ');
+    const limit = limitColumn && { speedLimit: cells[limitColumn] };
+    return { line, cells: { lat, lng, name, ...limit } };
   });
 }
 
@@ -65,9 +67,9 @@ function headedEntries(rows: Row[], findings: Findings): Entry[] {
 export function tableEntries(text: string, findings: Findings): Entry[] {
   const rows = readRows(text, isStart);
   const start = rows.findIndex(({ cells }) => isStart(cells));
-  const igoTable = asIgoTable(rows.slice(start));
+  const igoTable = asIgoTable(rows, start);
   if (igoTable) {
-    return headedEntries(igoTable, findings).map(igoEntry);
+    return igoEntries(headedEntries(igoTable, findings), findings);
   }
   return isSatnavRow(rows[start]?.cells ?? [])
     ? satnavEntries(rows)

@@ -49,6 +49,7 @@ export const CAMERA_LAYOUT = {
     street: ['straat', 'straatnaam'],
     exportKey: [],
     dirType: [],
+    idx: [],
     name: [
       'naam',
       'description',

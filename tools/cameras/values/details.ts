@@ -44,7 +44,7 @@ const degreesIn = numberWithout(/°$/);
 const LIMIT: Rule<number | null> = {
   schema: speedLimitField.nullable(),
   // Satnav lists write an unknown limit as 0.
-  tidy: cell => (cell === '0' ? null : kmhIn(cell)),
+  tidy: cell => (kmhIn(cell) === 0 ? null : kmhIn(cell)),
   expected: 'a limit from 5 to 130 km/h',
 };
 const HEADING: Rule<number | null> = {

@@ -1,7 +1,7 @@
 import { endsAtStart } from '../../../domain/cameras/admission';
 import type { Point } from '../../../domain/geo/sphere';
 import { CHECK_TYPES, type CheckType } from '../../../domain/records/check';
-import { numberIn, shown } from '../../files/cells';
+import { coordinateIn, shown } from '../../files/cells';
 import { bareWord } from '../../files/table';
 import type { Cells, Column } from './columns';
 import { filled } from './details';
@@ -20,12 +20,12 @@ const TYPE_WORDS: Record<CheckType, RegExp> = {
 const RED_LIGHT_WORDS = /^(redlight|roodlicht)(camera)?$/;
 
 export function readType(cells: Cells): CheckType | null {
-  const cell = filled(cells.type) ?? '';
-  const word = bareWord(cell);
-  if (!word) {
+  const cell = filled(cells.type);
+  if (!cell) {
     return null;
   }
-  const type = CHECK_TYPES.find(each => TYPE_WORDS[each].test(word));
+  const word = bareWord(cell);
+  const type = CHECK_TYPES.find(each => word && TYPE_WORDS[each].test(word));
   if (!type) {
     throw new UnusableEntry(
       RED_LIGHT_WORDS.test(word)
@@ -41,7 +41,7 @@ function readDegrees(cells: Cells, column: Column, maxDeg: number): number {
   if (!cell) {
     throw new UnusableEntry(`${column} is missing`);
   }
-  const deg = numberIn(cell.replace(/°? ?[NEO]?$/i, ''));
+  const deg = coordinateIn(cell);
   if (!(Math.abs(deg) <= maxDeg)) {
     throw new UnusableEntry(
       `${column} ${shown(cell)} is not in decimal degrees, such as 52.0907`,

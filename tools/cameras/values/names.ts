@@ -1,12 +1,12 @@
 import type { Cells } from './columns';
 import { filled } from './details';
 
-const ROAD = /(?<![\p{L}\d])(?:[ANS][ -]?|[ans])\d{1,3}(?![\p{L}\d])/u;
-const UNIT = String.raw` ?(?:km ?(?:\/|p\/?)?(?:uur|h|u)|kph)\b`;
-const MAX = String.raw`\bmax(?:imum|imaal)?[.:]? ?`;
+const ROAD = /(?<![\p{L}\d])(?:[ANS][\s-]?|[ans])\d{1,3}(?![\p{L}\d])/u;
+const UNIT = String.raw`\s?(?:km\s?(?:\/|p\/?)?(?:uur|h|u)|kph)\b`;
+const MAX = String.raw`\bmax(?:imum|imaal)?[.:]?\s*`;
 /** "@80", "max 80" or "80 km/u". */
 const LIMIT = new RegExp(
-  String.raw`(?:(?:${MAX})?@ ?|${MAX}|\b(?=\d+${UNIT}))(\d+)(?:${UNIT})?`,
+  String.raw`(?:(?:${MAX})?@\s?|${MAX}|\b(?=\d+${UNIT}))(\d+)(?:${UNIT})?`,
   'i',
 );
 const SAYS_NOTHING = /^(speed ?cam(era)?|camera|flitser|flitspaal)$/i;
@@ -19,6 +19,7 @@ export const roadNamedIn = (text = '') => ROAD.exec(text)?.[0];
 export const noteIn = (name = '') =>
   name
     .replace(LIMIT, '')
+    .replace(/\s+/g, ' ')
     .split(/,(?!\d)/)
     .map(part => part.trim())
     .filter(part => part && !SAYS_NOTHING.test(part))
@@ -33,7 +34,7 @@ export function withNameSpelledOut({ name, ...cells }: Cells): Cells {
   const speedLimit = filled(cells.speedLimit) ?? LIMIT.exec(name)?.[1] ?? '';
   // A camera that checks speed as well is listed with its limit.
   const isRedLight =
-    /^0*$/.test(speedLimit) && RED_LIGHT.test(name) && !SPEED.test(name);
+    /^[0.,]*$/.test(speedLimit) && RED_LIGHT.test(name) && !SPEED.test(name);
   return {
     ...cells,
     type: filled(cells.type) ?? (isRedLight ? 'red light' : undefined),
