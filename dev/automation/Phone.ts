@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { Point } from '../../domain/geo/sphere';
 import { fixesAlong, type Pace } from '../drives/fixesAlong';
 import { routeThrough } from '../drives/route';
@@ -10,6 +10,9 @@ import type {
 } from '../hardware/hardware.types';
 import type { RadioLink } from '../preview/server/radioLink';
 import { accessProblems } from './accessProblems';
+
+/** The timers of a toast or a card, and that of the shield against a double tap. */
+const HOLD_FROM_MS = { shortLived: 3000, tapShield: 300 };
 
 /** A phone in a browser: `page` is its screen, and the rest is its hardware. */
 export class Phone {
@@ -28,12 +31,13 @@ export class Phone {
       .waitFor({ state: 'attached' });
   }
 
-  /** Kills the app and opens it again. The log starts afresh. */
+  /** Kills the app once it has finished saving, and opens it again. The log starts afresh. */
   async restart(launchLink?: string) {
-    await this.page.evaluate(
-      async link => (await window.phone).changeSetup({ launchLink: link }),
-      launchLink,
-    );
+    await this.page.evaluate(async link => {
+      const phone = await window.phone;
+      phone.changeSetup({ launchLink: link });
+      await phone.untilSaved();
+    }, launchLink);
     await this.page.reload();
     await this.untilStarted();
   }
@@ -120,6 +124,36 @@ export class Phone {
     return this.page.getByRole('button', { name, exact: true }).click();
   }
 
+  /** Quick to the app, however long the machine takes between the two taps. */
+  async doubleTap(target: Locator, pressMs = 40) {
+    await target.click({ trial: true });
+    await this.withTimersHeld(
+      () => target.dblclick({ delay: pressMs }),
+      HOLD_FROM_MS.tapShield,
+    );
+  }
+
+  /** Keeps toasts and cards on the screen. A lost connection does not return meanwhile. */
+  async withTimersHeld<Result>(
+    steps: () => Promise<Result>,
+    fromMs = HOLD_FROM_MS.shortLived,
+  ) {
+    await this.page.evaluate(
+      async ms => (await window.phone).holdTimers(ms),
+      fromMs,
+    );
+    const result = await steps();
+    await this.page.evaluate(async () => (await window.phone).releaseTimers());
+    return result;
+  }
+
+  /** Keeps the undo bar, which goes by the clock. */
+  async withClockStopped(steps: () => Promise<void>) {
+    await this.page.evaluate(async () => (await window.phone).stopClock());
+    await steps();
+    await this.page.evaluate(async () => (await window.phone).restartClock());
+  }
+
   /** Screens beneath the top one stay in the page; their text is left out. */
   text(text: string | RegExp) {
     return this.page
@@ -127,9 +161,12 @@ export class Phone {
       .and(this.page.locator(':visible:not([aria-hidden=true] *)'));
   }
 
-  async accessProblems() {
-    await this.untilStill();
-    return accessProblems(this.page);
+  /** A toast that began to fade would be measured as too faint. */
+  accessProblems() {
+    return this.withTimersHeld(async () => {
+      await this.untilStill();
+      return accessProblems(this.page);
+    });
   }
 
   async screenshot(path?: string) {

@@ -11,6 +11,7 @@ export function createReceiver(emitFix: (reading: Reading) => boolean) {
   let position = readSetup().position;
   let frozen: Reading | undefined;
   let at = 0;
+  let repeating: ReturnType<typeof setInterval> | undefined;
 
   /** Null is a second without a fix. */
   function receive(reading: Reading | null) {
@@ -43,7 +44,13 @@ export function createReceiver(emitFix: (reading: Reading) => boolean) {
       emitFix({ ...frozen, at: ++at });
     }
   }
-  setInterval(repeatPosition, SECOND_MS);
+
+  /** Just ahead of the app's own second, so that a page that stalls is not taken for a tunnel. */
+  function startRepeating() {
+    clearInterval(repeating);
+    repeating = setInterval(repeatPosition, SECOND_MS);
+    setTimeout(repeatPosition);
+  }
 
   const jumpTo = ({ lat, lng }: Point) =>
     Array<Point>(SETTLING_FIXES).fill({ lat, lng }).forEach(receive);
@@ -51,7 +58,7 @@ export function createReceiver(emitFix: (reading: Reading) => boolean) {
   return {
     receive,
     jumpTo,
-    repeatPosition,
+    startRepeating,
     drive,
     loseSignal: () => standAt(null),
     moveTo(point: Point) {

@@ -7,16 +7,19 @@ import { installApp, isWelcomeFinished } from './installApp';
 import { createReceiver } from './receiver';
 import { changeSetup, readSetup } from './setup';
 import { runStatusBar } from './statusBar';
+import { createTimeControls } from './timeControls';
+import { watchStorage } from './watchStorage';
 
 /** Readies the hardware and the backend for one run of the app. */
 export async function switchOn() {
   const { emulators, conditions, installation, launchLink } = readSetup();
-  const storage = createAsyncStorage('kiekuit');
+  const disk = createAsyncStorage('kiekuit');
+  const { storage, untilSaved } = watchStorage(disk);
   const backend = createBackend(
     openEmulatedFirebase(emulators, browserLocalPersistence),
   );
   if (installation) {
-    await installApp(installation, storage, backend.accounts);
+    await installApp(installation, disk, backend.accounts);
   }
   changeSetup({ installation: null, launchLink: null });
 
@@ -31,15 +34,17 @@ export async function switchOn() {
   );
   hardware.activity.observe(
     'watch',
-    watch => watch && setTimeout(receiver.repeatPosition),
+    watch => watch && receiver.startRepeating(),
   );
   runStatusBar(hardware);
   return {
     ...hardware,
     ...receiver,
+    ...createTimeControls(hardware.device),
+    untilSaved,
     backend,
     changeSetup,
-    isWelcomeFinished: () => isWelcomeFinished(storage),
+    isWelcomeFinished: () => isWelcomeFinished(disk),
   };
 }
 

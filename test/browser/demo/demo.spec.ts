@@ -53,6 +53,7 @@ test('the demo imports a camera file, and its car is warned once', async ({
   await openDemo('--cameras', await saved('cameras.csv', CAMERAS));
   await expect(page.getByText('2 cameras from cameras.csv')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  await expect(appIn(page).getByText(/^\d\d:\d\dUpdated$/)).toBeVisible();
   await page.getByLabel('Fast forward').check();
   await expect(page.getByRole('button', { name: 'Drive' })).toBeVisible({
     timeout: 90_000,

@@ -40,8 +40,10 @@ test('at speed there is one button, whose undo bar sets the side', async ({
   );
   await driveNorth(phone, -300, 0);
   await expect(button(phone, /^Report/)).toHaveText([/Report here/]);
-  await phone.tap('Report here');
-  await phone.page.getByRole('checkbox', { name: 'Other side' }).check();
+  await phone.withClockStopped(async () => {
+    await phone.tap('Report here');
+    await phone.page.getByRole('checkbox', { name: 'Other side' }).check();
+  });
   await expect
     .poll(storedChecks)
     .toMatchObject([{ heading: expect.closeTo(180, 0) }]);
@@ -52,9 +54,11 @@ test('the undo bar hands the report to the form, which does not lose it unasked'
 }) => {
   const phone = await openPhone(await aSpotter({ position: undefined }));
   await driveNorth(phone, -300, 0);
-  await phone.tap('Report here');
-  await phone.page.getByRole('checkbox', { name: 'My side' }).check();
-  await phone.tap('Details');
+  await phone.withClockStopped(async () => {
+    await phone.tap('Report here');
+    await phone.page.getByRole('checkbox', { name: 'My side' }).check();
+    await phone.tap('Details');
+  });
   await expect(
     phone.page.getByRole('radio', { name: 'My side' }),
   ).toBeChecked();

@@ -1,13 +1,9 @@
 import { aMobileCheck, ON_THE_A2 } from '../../support/checks';
 import { expect, storeChecks, test } from '../fixtures';
 
-const AS_A_FINGER_DOES = { delay: 40 };
-
 test('a double tap on Accept skips no step', async ({ openPhone }) => {
   const phone = await openPhone({ welcomed: false });
-  await phone.page
-    .getByRole('button', { name: 'Accept' })
-    .dblclick(AS_A_FINGER_DOES);
+  await phone.doubleTap(phone.page.getByRole('button', { name: 'Accept' }));
   expect(await phone.logged('asked')).toEqual([]);
   await phone.tap('Allow location');
   await expect(phone.text('Warnings with the screen off')).toBeVisible();
@@ -30,13 +26,12 @@ test('a double tap that closes a sheet does not reach what lies beneath', async 
   const phone = await openPhone({ position: ON_THE_A2 });
   const { page } = phone;
   await phone.openTab('List');
+  await expect(page.getByRole('tab', { name: 'Mobile 10' })).toBeVisible();
 
   await phone.tap(/^Sort/);
-  await page
-    .getByRole('radio', { name: /^Road number/ })
-    .dblclick(AS_A_FINGER_DOES);
+  await phone.doubleTap(page.getByRole('radio', { name: /^Road number/ }));
   await phone.tap(/^Filter/);
-  await page.getByRole('button', { name: 'Done' }).dblclick(AS_A_FINGER_DOES);
+  await phone.doubleTap(page.getByRole('button', { name: 'Done' }));
   await expect(phone.text('Road numbers')).toBeHidden();
   await expect(
     page.getByRole('tab', { name: 'List', selected: true }),

@@ -31,12 +31,14 @@ test('a chain shows its part and the speed that mends it, on the Map too', async
   await phone.openTab('Map');
   await expectLegible(phone, advice, picture(phone, /^Limit 100/));
 
-  await driveNorth(phone, 3710, 9100, 90);
-  await expectLegible(
-    phone,
-    phone.text('Section ended · worst average, in part 1'),
-    phone.text('Within the limit'),
-  );
+  await phone.withTimersHeld(async () => {
+    await driveNorth(phone, 3710, 9100, 90);
+    await expectLegible(
+      phone,
+      phone.text('Section ended · worst average, in part 1'),
+      phone.text('Within the limit'),
+    );
+  });
 });
 
 test('after a restart in a bend, the section shows with the average since', async ({
@@ -54,8 +56,10 @@ test('after a restart in a bend, the section shows with the average since', asyn
   );
   await expect(phone.text('No checks ahead')).toBeHidden();
 
-  await phone.drive([...road.slice(35), north(3100)], 90);
-  await expectLegible(phone, phone.text(/^Your average is unknown/));
+  await phone.withTimersHeld(async () => {
+    await phone.drive([...road.slice(35), north(3100)], 90);
+    await expectLegible(phone, phone.text(/^Your average is unknown/));
+  });
 });
 
 test('a chain is one row, whose detail opens each part', async ({

@@ -93,22 +93,24 @@ test('"Still there?" is legible, leaves the List usable, and takes a double tap 
   await expect(button(phone, 'Report')).toBeEnabled();
   await untilChecksArrive(phone);
 
-  await driveNorth(phone, -700, 80);
-  await expectLegible(phone, phone.text('Still there?'), ...answers(phone));
+  await phone.withTimersHeld(async () => {
+    await driveNorth(phone, -700, 80);
+    await expectLegible(phone, phone.text('Still there?'), ...answers(phone));
 
-  await phone.openTab('List');
-  await driveNorth(phone, 100, 1080);
-  await expectLegible(
-    phone,
-    button(phone, /^Filter/),
-    phone.page.getByRole('tab', { name: 'Map' }),
-    ...answers(phone),
-  );
-  await phone.tap('Skip this question');
-  await expect(phone.text('Still there?')).toBeHidden();
+    await phone.openTab('List');
+    await driveNorth(phone, 100, 1080);
+    await expectLegible(
+      phone,
+      button(phone, /^Filter/),
+      phone.page.getByRole('tab', { name: 'Map' }),
+      ...answers(phone),
+    );
+    await phone.tap('Skip this question');
+    await expect(phone.text('Still there?')).toBeHidden();
 
-  await driveNorth(phone, 1100, 2080);
-  await button(phone, 'Gone').dblclick({ delay: 60 });
+    await driveNorth(phone, 1100, 2080);
+    await phone.doubleTap(button(phone, 'Gone'));
+  });
   await expect
     .poll(async () => (await checks.doc('van-2').get()).data()?.goneCount)
     .toBe(1);
@@ -129,14 +131,16 @@ test('a section’s result waits for a warning, and is legible on any tab', asyn
 
   await driveNorth(phone, -600, 1200, 115);
   await expect(verdict).toBeHidden();
-  await driveNorth(phone, 1220, 1400, 100);
-  await expectLegible(phone, verdict, button(phone, 'Close'));
+  await phone.withTimersHeld(async () => {
+    await driveNorth(phone, 1220, 1400, 100);
+    await expectLegible(phone, verdict, button(phone, 'Close'));
 
-  await phone.openTab('List');
-  await driveNorth(phone, 1420, 4100, 115);
-  await expectLegible(phone, verdict, button(phone, 'Close'));
-  await phone.tap('Close');
-  await expect(verdict).toBeHidden();
+    await phone.openTab('List');
+    await driveNorth(phone, 1420, 4100, 115);
+    await expectLegible(phone, verdict, button(phone, 'Close'));
+    await phone.tap('Close');
+    await expect(verdict).toBeHidden();
+  });
 });
 
 test('no all-clear shows with a type switched off, or abroad', async ({

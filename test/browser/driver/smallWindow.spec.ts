@@ -42,9 +42,11 @@ test('in split screen, warnings, the average and the buttons stay whole', async 
 
   await driveNorth(phone, -700, -400, 120);
   await expectWhole(fullWarning(phone), limit);
-  await driveNorth(phone, -380, 100, 100);
-  await expectWhole(button(phone, 'Yes'), button(phone, 'Gone'));
-  await phone.tap('Skip this question');
+  await phone.withTimersHeld(async () => {
+    await driveNorth(phone, -380, 100, 100);
+    await expectWhole(button(phone, 'Yes'), button(phone, 'Gone'));
+    await phone.tap('Skip this question');
+  });
 
   await driveNorth(phone, 120, 1800, 112);
   await expectWhole(

@@ -89,12 +89,14 @@ test('a section shows its average, both limits, what is left and its result', as
   await expect(picture(phone, /^Limit/)).toHaveText(['100', '120']);
   expect(await phone.accessProblems()).toEqual([]);
 
-  await driveNorth(phone, 2022, 4100, 80);
-  await expect(
-    phone.text(/^Section ended · your average\d+ km\/h.*Within the limit/),
-  ).toBeVisible();
-  await expect(phone.text('Section average')).toBeHidden();
-  expect(await phone.accessProblems()).toEqual([]);
+  await phone.withTimersHeld(async () => {
+    await driveNorth(phone, 2022, 4100, 80);
+    await expect(
+      phone.text(/^Section ended · your average\d+ km\/h.*Within the limit/),
+    ).toBeVisible();
+    await expect(phone.text('Section average')).toBeHidden();
+    expect(await phone.accessProblems()).toEqual([]);
+  });
 });
 
 test('"Still there?" follows a mobile check, and Yes confirms it', async ({
@@ -113,12 +115,14 @@ test('"Still there?" follows a mobile check, and Yes confirms it', async ({
     phone.page.getByRole('button', { name: 'Report' }),
   ).toBeEnabled();
 
-  await driveNorth(phone, -700, 80);
-  await expect(
-    phone.text(/^Still there\?A2Direction Amsterdam$/),
-  ).toBeVisible();
-  await phone.tap('Yes');
-  await expect(phone.text('Still there?')).toBeHidden();
+  await phone.withTimersHeld(async () => {
+    await driveNorth(phone, -700, 80);
+    await expect(
+      phone.text(/^Still there\?A2Direction Amsterdam$/),
+    ).toBeVisible();
+    await phone.tap('Yes');
+    await expect(phone.text('Still there?')).toBeHidden();
+  });
   await expect
     .poll(async () => (await checks.doc('mobile').get()).data()?.confirmCount)
     .toBe(1);

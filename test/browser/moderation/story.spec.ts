@@ -8,6 +8,7 @@ import { aModerator, openModeration } from '../support/moderator';
 import {
   aSpotter,
   field,
+  openAccount,
   storedChecks,
   submitReport,
 } from '../support/spotter';
@@ -46,13 +47,10 @@ test('an imported camera is edited and warns; a banned spotter is blocked', asyn
   await expect(moderator.text('Camera saved')).toBeVisible();
 
   const start = pointAt(camera, 180, 1200);
-  await expect(async () => {
-    await driver.restart();
-    await driver.drive([start, pointAt(start, 0, 200)]);
-    await expect(
-      driver.page.getByRole('img', { name: 'Limit 90 km/h' }),
-    ).toBeVisible({ timeout: 2000 });
-  }).toPass();
+  await driver.drive([start, pointAt(start, 0, 200)]);
+  await expect(
+    driver.page.getByRole('img', { name: 'Limit 90 km/h' }),
+  ).toBeVisible();
   await driver.drive([pointAt(start, 0, 220), pointAt(camera, 180, 300)]);
   await expect
     .poll(() => driver.logged('spoken'))
@@ -74,12 +72,17 @@ test('an imported camera is edited and warns; a banned spotter is blocked', asyn
   await driver.moveTo(ON_THE_A2);
   await driver.restart();
   await driver.tap('Report');
-  await expect(
-    driver.text('You are banned until 1 Jul 2099 23:59. Reason: False reports'),
-  ).toBeVisible();
+  const ban = driver.text(
+    'You are banned until 1 Jul 2099 23:59. Reason: False reports',
+  );
+  await expect(ban).toBeVisible();
+  await driver.restart();
+  await openAccount(driver);
+  await expect(ban).toBeVisible();
 
   await moderator.tap('Lift ban');
   await expect(moderator.text('Ban lifted')).toBeVisible();
+  await expect(ban).toBeHidden();
   await driver.restart();
   await submitReport(driver, 'Eindhoven');
   await expect(driver.text('Report added')).toBeVisible();

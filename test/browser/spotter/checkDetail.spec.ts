@@ -119,9 +119,9 @@ test('while sign-in is slow the buttons wait and browsing goes on', async ({
   await storeChecks([aRecentCheck()]);
   const phone = await openPhone(await aSpotter());
   await openDetail(phone);
-  const lookup = new Promise(resolve =>
-    phone.page.route('**/accounts:lookup*', resolve, { times: 1 }),
-  );
+  let hold;
+  const lookup = new Promise(resolve => (hold = resolve));
+  await phone.page.route('**/accounts:lookup*', hold, { times: 1 });
   await phone.restart();
 
   await expect(button(phone, 'Report')).toBeDisabled();

@@ -72,8 +72,10 @@ test('"Other side" names where the other carriageway goes', async ({
   const phone = await inTheForm(openPhone);
   await phone.tap('Back');
   await phone.drive([at(12, 0), at(12, 310)], 100);
-  await phone.tap(/^Report/);
-  await phone.text('Other side').click();
+  await phone.withClockStopped(async () => {
+    await phone.tap(/^Report/);
+    await phone.text('Other side').click();
+  });
   await expect
     .poll(storedChecks)
     .toMatchObject([

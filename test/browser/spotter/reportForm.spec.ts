@@ -45,7 +45,7 @@ test('bad input is named, kept, and tidied once it is right', async ({
   await field(phone, 'Note').fill('<b>Grey van</b>');
   await phone.tap('Utrecht: change province');
   await option(phone, 'Gelderland').click();
-  await button(phone, 'Submit').dblclick();
+  await phone.doubleTap(button(phone, 'Submit'), 0);
 
   await expect.poll(storedChecks).toMatchObject([
     {
@@ -70,8 +70,10 @@ test('chips fill in a report without typing', async ({ openPhone }) => {
     }),
   );
   await cruise(phone);
-  await phone.tap('Report here');
-  await phone.tap('Details');
+  await phone.withClockStopped(async () => {
+    await phone.tap('Report here');
+    await phone.tap('Details');
+  });
   await chip(phone, 'A2').click();
   await expect(chip(phone, 'Utrecht')).toBeVisible();
   await option(phone, 'Other side').click();

@@ -13,14 +13,18 @@ test('one tap reports; it can be undone, filled in later and withdrawn', async (
 }) => {
   const phone = await openPhone(await aSpotter({ position: undefined }));
   await cruise(phone);
-  await phone.tap('Report here');
-  await phone.tap('Undo');
+  await phone.withClockStopped(async () => {
+    await phone.tap('Report here');
+    await phone.tap('Undo');
+  });
   await expect(phone.text('Report undone')).toBeVisible();
   expect(await phone.accessProblems()).toEqual([]);
 
-  await button(phone, 'Report here').dblclick();
-  await expect(button(phone, 'Undo')).toBeVisible();
-  expect(await storedChecks()).toEqual([]);
+  await phone.withClockStopped(async () => {
+    await phone.doubleTap(button(phone, 'Report here'), 0);
+    await expect(button(phone, 'Undo')).toBeVisible();
+    expect(await storedChecks()).toEqual([]);
+  });
   await expect(phone.text('Report added')).toBeVisible();
 
   await openAccount(phone);

@@ -50,8 +50,8 @@ export async function openAccount(phone: Phone) {
 }
 
 /** Keeps a car at 100 km/h northwards, in real time. */
-export const cruise = ({ page }: Phone) =>
-  page.evaluate(async ({ lat, lng }) => {
+export async function cruise(phone: Phone) {
+  await phone.page.evaluate(async ({ lat, lng }) => {
     const hardware = await window.phone;
     const startedAt = Date.now();
     setInterval(() => {
@@ -64,6 +64,8 @@ export const cruise = ({ page }: Phone) =>
       });
     }, 1000);
   }, ON_THE_A2);
+  await expect(button(phone, 'Report here')).toBeVisible();
+}
 
 /** Goes online with reports unanswered, and skips the minutes of backoff. */
 export async function exhaustAttempts(phone: Phone, count: number) {
