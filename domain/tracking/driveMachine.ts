@@ -54,7 +54,7 @@ export type DriveTransition =
   | { type: 'fullPowerStarted'; at: ClockReading }
   | { type: 'appShown'; at: ClockReading }
   | { type: 'watchEnded' }
-  /** The watch ended in plain view, where an old position would mislead. */
+  /** The watch ended in plain view, where an old position would mislead. The drive goes on. */
   | { type: 'positionForgotten' }
   | { type: 'pauseSwitched'; isPaused: boolean }
   | { type: 'muteSwitched'; isMuted: boolean; at: ClockReading }
@@ -180,7 +180,6 @@ export function transition(
     case 'positionForgotten':
       return {
         ...status,
-        phase: 'idle',
         signal: 'searching',
         isLocationOff: false,
         lastFix: null,

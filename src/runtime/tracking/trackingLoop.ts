@@ -8,10 +8,12 @@ import { follow } from '../subscriptions';
 import { createFixHandler } from './createFixHandler';
 import { pollHealth } from './pollHealth';
 import { runService } from './runService';
-import { watchPosition } from './watchPosition';
+import { selectWatchMode, watchPosition } from './watchPosition';
 
 const selectNeedsScreen = (state: StoreState) =>
-  state.phone.foreground && selectPhase(state) === 'driving';
+  state.phone.foreground &&
+  selectPhase(state) === 'driving' &&
+  selectWatchMode(state) !== null;
 
 /** From the phone's position to the drive slice. */
 export const trackingLoop: Loop = (store, { device }) => {

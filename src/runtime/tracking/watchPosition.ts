@@ -22,7 +22,7 @@ import type { FixHandler } from './createFixHandler';
 
 const RESTART_EVERY_MS = 10 * SECOND_MS;
 
-function selectMode(state: StoreState): PositionMode | null {
+export function selectWatchMode(state: StoreState): PositionMode | null {
   const mayWatch =
     state.preferences.disclaimerAccepted && selectMayLocate(state);
   if (!mayWatch || !selectShouldTrack(state)) {
@@ -50,7 +50,7 @@ export function watchPosition(
   }
 
   function restart() {
-    const mode = selectMode(store.getState());
+    const mode = selectWatchMode(store.getState());
     stopWatch?.();
     stopWatch = mode && device.position.watch(mode, onFix, onTrouble);
   }
@@ -68,7 +68,7 @@ export function watchPosition(
 
   // On Android, a watch that began with Location off stays dead until restarted.
   return together(
-    follow(store, selectMode, applyMode),
+    follow(store, selectWatchMode, applyMode),
     listen(store, appShown, restart),
     follow(
       store,

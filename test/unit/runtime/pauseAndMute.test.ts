@@ -22,9 +22,23 @@ async function drivingCar(options: object = IN_BACKGROUND_TOO) {
 }
 
 describe.each([
-  ['paused', switchPause(true)],
-  ['with every type off', preferencesChanged({ warnTypes: [] })],
-])('%s', (_state, action) => {
+  ['paused', switchPause(true), switchPause(false)],
+  [
+    'with every type off',
+    preferencesChanged({ warnTypes: [] }),
+    preferencesChanged({ warnTypes: ['fixed'] }),
+  ],
+])('%s', (_state, action, resume) => {
+  test('and resumed at a red light, locking the phone says that warnings stop', async () => {
+    const car = await drivingCar({});
+    await car.go(10, 0);
+    car.dispatch(action);
+    car.dispatch(resume);
+    await car.go(10, 0);
+    await car.change({ foreground: false });
+    expect(car.notices()).toMatchObject([{ title: 'Warnings have stopped' }]);
+  });
+
   test('the GPS and the service rest, and no old position stays on show', async () => {
     const car = await drivingCar();
     car.dispatch(action);
