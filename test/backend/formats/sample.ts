@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { startHeadlessApp } from '../../../dev/automation/headlessApp';
+import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
 import { auth, db } from '../../../server/store/firebase';
+import { resetEmulators } from '../../emulator/clearEmulators';
+import { closeClients } from '../../emulator/clients';
 
 const mapValues = (object, change) =>
   Object.fromEntries(
@@ -36,4 +40,30 @@ export async function signInFor({ uid, ...claims }) {
   await auth.createUser({ uid, ...user });
   await auth.setCustomUserClaims(uid, claims);
   return user;
+}
+
+/** Each test gets the sample's Firestore, and has the app that it starts stopped. */
+export function withSample({ firestore, phone }) {
+  let app;
+  beforeEach(() => resetEmulators(() => storeDocuments(firestore)));
+  afterEach(async () => {
+    jest.restoreAllMocks();
+    app?.stop();
+    app = undefined;
+    await closeClients();
+  });
+  afterAll(() => resetEmulators().then(() => db.terminate()));
+
+  async function startApp(options) {
+    app = await startHeadlessApp(options);
+    return app;
+  }
+
+  async function startFromStorage(options) {
+    const disk = new Map(Object.entries(phone));
+    const storage = createMemoryStorage(disk);
+    return { app: await startApp({ storage, ...options }), disk };
+  }
+
+  return { startApp, startFromStorage };
 }

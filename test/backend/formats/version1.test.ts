@@ -1,5 +1,3 @@
-import { startHeadlessApp } from '../../../dev/automation/headlessApp';
-import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
 import { isClosedReport } from '../../../domain/checks/words';
 import { storedCameras } from '../../../server/cameras/catalogue';
 import { readCheck } from '../../../server/checks/storedCheck';
@@ -9,14 +7,12 @@ import { db } from '../../../server/store/firebase';
 import { withKey } from '../../../server/store/hashedId';
 import { sessionLoop } from '../../../src/runtime/sessionLoop';
 import { selectUnsentCount } from '../../../src/store/selectors/outboxSelectors';
-import { resetEmulators } from '../../emulator/clearEmulators';
-import { closeClients } from '../../emulator/clients';
 import { runHandler } from '../../emulator/runHandler';
 import { createSignIn } from '../../emulator/testUsers';
 import firestore from '../../formats/1/firestore.json';
 import phone from '../../formats/1/phone.json';
 import { aCamera } from '../../support/checks';
-import { decoded, signInFor, sliceIn, storeDocuments } from './sample';
+import { decoded, signInFor, sliceIn, withSample } from './sample';
 
 const byId = records => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
 
@@ -40,29 +36,11 @@ const MODERATOR = {
   moderator: true,
 };
 
-let app;
-
-async function startFromStorage(options) {
-  const disk = new Map(Object.entries(phone));
-  app = await startHeadlessApp({
-    storage: createMemoryStorage(disk),
-    ...options,
-  });
-  return disk;
-}
-
-beforeEach(() => resetEmulators(() => storeDocuments(firestore)));
-afterEach(async () => {
-  jest.restoreAllMocks();
-  app?.stop();
-  app = undefined;
-  await closeClients();
-});
-afterAll(() => resetEmulators().then(() => db.terminate()));
+const { startApp, startFromStorage } = withSample({ firestore, phone });
 
 describe("the phone's storage at format version 1", () => {
   test('opens with every setting, action and check', async () => {
-    const disk = await startFromStorage({ loops: [] });
+    const { app, disk } = await startFromStorage({ loops: [] });
 
     expect(app.store.getState()).toMatchObject({
       preferences: slice('preferences'),
@@ -81,7 +59,7 @@ describe("the phone's storage at format version 1", () => {
     const user = await signInFor({ uid: OWNER_ID });
     const { actions, receipts } = slice('outbox');
     jest.spyOn(Date, 'now').mockReturnValue(actions.at(-1).dueAt);
-    await startFromStorage({ user, foreground: false });
+    const { app } = await startFromStorage({ user, foreground: false });
     await app.until(state => selectUnsentCount(state) === 1);
 
     const { outbox } = app.store.getState();
@@ -123,7 +101,7 @@ describe('Firestore at format version 1, once migrated,', () => {
   });
 
   test('opens in the app with nothing skipped', async () => {
-    app = await startHeadlessApp({
+    const app = await startApp({
       user: await signInFor(MODERATOR),
       loops: [sessionLoop],
     });

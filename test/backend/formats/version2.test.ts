@@ -1,5 +1,3 @@
-import { startHeadlessApp } from '../../../dev/automation/headlessApp';
-import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
 import { addressAt } from '../../../domain/addresses/addressAt';
 import { hasOpenStatus } from '../../../domain/checks/liveness';
 import { storedCameras } from '../../../server/cameras/catalogue';
@@ -10,14 +8,12 @@ import { db } from '../../../server/store/firebase';
 import { readManifest } from '../../../server/store/packs';
 import { roadsLoop } from '../../../src/runtime/sync/roadsLoop';
 import { selectRoadNetwork } from '../../../src/store/slices/roadsSlice';
-import { resetEmulators } from '../../emulator/clearEmulators';
-import { closeClients } from '../../emulator/clients';
 import { runHandler } from '../../emulator/runHandler';
 import { createSignIn } from '../../emulator/testUsers';
 import firestore from '../../formats/2/firestore.json';
 import phone from '../../formats/2/phone.json';
 import { north } from '../../support/road';
-import { decoded, signInFor, sliceIn, storeDocuments } from './sample';
+import { decoded, signInFor, sliceIn, withSample } from './sample';
 
 const SLICES = ['preferences', 'outbox', 'session', 'keptReports'];
 
@@ -26,31 +22,12 @@ const cached = group =>
     .parts.filter(part => part.group === group)
     .flatMap(({ key }) => JSON.parse(phone[key]));
 
-let app;
-
-async function startFromStorage(options) {
-  const disk = new Map(Object.entries(phone));
-  app = await startHeadlessApp({
-    storage: createMemoryStorage(disk),
-    ...options,
-  });
-  return disk;
-}
-
-beforeEach(() =>
-  resetEmulators(() => storeDocuments(firestore).then(() => migrate())),
-);
-afterEach(async () => {
-  jest.restoreAllMocks();
-  app?.stop();
-  app = undefined;
-  await closeClients();
-});
-afterAll(() => resetEmulators().then(() => db.terminate()));
+const { startApp, startFromStorage } = withSample({ firestore, phone });
+beforeEach(() => migrate());
 
 describe("the phone's storage at format version 2", () => {
   test('opens with every setting, action, check and road', async () => {
-    const disk = await startFromStorage({ loops: [roadsLoop] });
+    const { app, disk } = await startFromStorage({ loops: [roadsLoop] });
     await app.until(selectRoadNetwork);
     const state = app.store.getState();
 
@@ -74,7 +51,7 @@ describe("the phone's storage at format version 2", () => {
     const { places } = sliceIn(phone, 'keptReports');
     const count = actions.length + places.length;
     jest.spyOn(Date, 'now').mockReturnValue(places[0].tappedAt);
-    await startFromStorage({ user, foreground: false });
+    const { app } = await startFromStorage({ user, foreground: false });
     const answers = () =>
       app.outcomes
         .map(({ event }) => event)
@@ -112,7 +89,7 @@ describe('Firestore at format version 2', () => {
   });
 
   test('has packs from which the app starts', async () => {
-    app = await startHeadlessApp({ loops: [] });
+    const app = await startApp({ loops: [] });
     const stored = Object.entries(firestore)
       .filter(
         ([path, check]) => path.startsWith('checks/') && hasOpenStatus(check),

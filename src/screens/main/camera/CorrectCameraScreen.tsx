@@ -7,14 +7,12 @@ import { AppText } from '../../../components/common/AppText';
 import { Banner } from '../../../components/common/Banner';
 import { FormField } from '../../../components/common/FormField';
 import { MapPage } from '../../../components/maps/MapPage';
-import { useStoreDispatch } from '../../../hooks/useStore';
 import { queueCorrection } from '../../../store/thunks/spotterThunks';
 import type { ScreenProps } from '../../../types/routes.types';
 import { LeaveGuard } from '../../LeaveGuard';
-import { useSubmitOnce } from '../../useSubmitOnce';
 import { ReportFooter } from '../report/ReportFooter';
 import { DirectionField } from '../report/RoadFields';
-import { toastObstacle } from '../report/toastObstacle';
+import { useQueueOnce } from '../report/useQueueOnce';
 import { HeadingChoice } from './HeadingChoice';
 import { LimitFields } from './LimitFields';
 import { useCameraForm } from './useCameraForm';
@@ -24,7 +22,6 @@ export function CorrectCameraScreen({
   route,
 }: ScreenProps<'CorrectCamera'>) {
   const { t } = useTranslation();
-  const dispatch = useStoreDispatch();
   const opened = route.params.camera;
   // Here the note is the spotter's own, and the last day is not theirs to set.
   const { form, map, pinHint, pinError } = useCameraForm({
@@ -32,7 +29,7 @@ export function CorrectCameraScreen({
     note: null,
     expiresAt: null,
   });
-  const { once, isSubmitted } = useSubmitOnce(navigation.goBack);
+  const { queue, isSubmitted } = useQueueOnce(navigation.goBack);
   const { errors, isDirty } = form.formState;
   const error = pinError ?? errors.root?.message;
 
@@ -46,15 +43,7 @@ export function CorrectCameraScreen({
       form.setError('root', { message: t('camera.correction.unchanged') });
       return;
     }
-    await once(async () => {
-      const obstacle = await dispatch(
-        queueCorrection(opened, { camera, fields, note }),
-      );
-      if (obstacle) {
-        toastObstacle(obstacle);
-      }
-      return !obstacle;
-    });
+    await queue(queueCorrection(opened, { camera, fields, note }));
   });
 
   return (

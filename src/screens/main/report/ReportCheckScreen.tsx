@@ -10,18 +10,16 @@ import { TEXT_LIMITS } from '../../../../domain/records/fields';
 import { Choice } from '../../../components/common/Choice';
 import { FormField } from '../../../components/common/FormField';
 import { MapPage } from '../../../components/maps/MapPage';
-import { useStoreDispatch } from '../../../hooks/useStore';
 import { queueReport } from '../../../store/thunks/spotterThunks';
 import type { ScreenProps } from '../../../types/routes.types';
 import { LeaveGuard } from '../../LeaveGuard';
-import { useSubmitOnce } from '../../useSubmitOnce';
 import { PinCaption } from './PinCaption';
 import { PoleChoice } from './PoleChoice';
 import { ProvinceField } from './ProvinceField';
 import { ReportFooter } from './ReportFooter';
 import { RoadFields } from './RoadFields';
-import { toastObstacle } from './toastObstacle';
 import { useAddressFields } from './useAddressFields';
+import { useQueueOnce } from './useQueueOnce';
 import { useReportForm } from './useReportForm';
 
 const SEARCH_MAP_HEIGHT = 280;
@@ -31,28 +29,21 @@ export function ReportCheckScreen({
   route,
 }: ScreenProps<'ReportCheck'>) {
   const { t } = useTranslation();
-  const dispatch = useStoreDispatch();
   const { heldAt, tappedAt, takenOver } = route.params;
   const { form, pin, side, placePin } = useReportForm(heldAt, takenOver?.side);
   const address = useAddressFields(form, heldAt);
   const course = courseAtPin(pin, heldAt);
-  const { once, isSubmitted } = useSubmitOnce(() =>
+  const { queue, isSubmitted } = useQueueOnce(() =>
     navigation.popTo('Tabs', { screen: 'Drive' }),
   );
 
   const submit = form.handleSubmit(values =>
-    once(async () => {
-      const obstacle = await dispatch(
-        queueReport(
-          { ...address, ...draftFromForm(values, heldAt) },
-          { tappedAt },
-        ),
-      );
-      if (obstacle) {
-        toastObstacle(obstacle);
-      }
-      return !obstacle;
-    }),
+    queue(
+      queueReport(
+        { ...address, ...draftFromForm(values, heldAt) },
+        { tappedAt },
+      ),
+    ),
   );
 
   return (
