@@ -18,11 +18,19 @@ export function sourcesOf(stored: StoredCamera): Source[] {
   );
 }
 
+/** Where a person has put a camera that no list has there. */
+export function pinsOf(stored: StoredCamera): Source[] {
+  const { lat, lng, movedFrom } = stored;
+  const isUnlisted = sourcesOf(stored).every(({ id }) => id === null);
+  return movedFrom || isUnlisted
+    ? [{ stored, list: null, id: null, lat, lng }]
+    : [];
+}
+
 /** More than any junction holds; the cap keeps a pile of rows cheap. */
 const MAX_NEIGHBOURS = 16;
 
-export function indexSources(catalogue: StoredCamera[]) {
-  const all = catalogue.flatMap(sourcesOf);
+export function indexSources(all: Source[]) {
   const byId = new Map<string | null, Source[]>();
   const byPlace = new KDBush(all.length);
   for (const source of all) {

@@ -1,9 +1,11 @@
-import { indexSources, sourcesOf, type Source } from './cameraSources';
+import { indexSources, pinsOf, sourcesOf, type Source } from './cameraSources';
 import { earlierEditions, metresToSource } from './earlierEditions';
 import type { ListedCamera } from './listedCamera';
 import {
+  isPoleOfPin,
   isSamePole,
   isSameSpot,
+  PIN_WITHIN_M,
   SAME_POLE_WITHIN_M,
   standAlike,
 } from './samePole';
@@ -59,7 +61,7 @@ export function matchCameras(
     }
   }
 
-  const sources = indexSources(catalogue);
+  const sources = indexSources(catalogue.flatMap(sourcesOf));
   const tableRows = [...unmatched].filter(each => !isOsmId(each.sourceId));
   const editions = earlierEditions(tableRows, sources);
   const lists = new Set<string | null>(
@@ -107,6 +109,12 @@ export function matchCameras(
   const isInOtherListsOnly = ({ source }: Pair) =>
     sourcesOf(source.stored).every(({ list }) => !lists.has(list));
   nearby.filter(isInOtherListsOnly).filter(fitsPole).forEach(joinPole);
+
+  const pins = indexSources(catalogue.flatMap(pinsOf));
+  pairs(camera => pins.near(camera, PIN_WITHIN_M))
+    .filter(isInOtherListsOnly)
+    .filter(({ camera, source }) => isPoleOfPin(camera, source.stored))
+    .forEach(joinPole);
 
   const additions = [...unmatched].map(camera => ({
     camera,

@@ -1,5 +1,6 @@
 import { directionName, isDirectionInferred } from '../checks/directionName';
 import { sectionEnd } from '../checks/placement';
+import { isSameRoad } from '../checks/sameRoad';
 import { angleBetweenDeg, metresBetween, type Point } from '../geo/sphere';
 import type { Check } from '../records/check';
 import { isEmpty } from './listedCamera';
@@ -9,6 +10,8 @@ type Pole = Pick<Check, CameraField>;
 
 /** Only a small difference in place can be told from another camera. */
 export const SAME_POLE_WITHIN_M = 30;
+/** A pin that is dropped in passing can be this far off. */
+export const PIN_WITHIN_M = 150;
 const SAME_HEADING_WITHIN_DEG = 45;
 /** What rounding to four decimals can do. */
 const ROUNDING_DEG = 0.000051;
@@ -34,7 +37,11 @@ export const standAlike = (a: Pole, b: Pole) =>
  * Whether two cameras that stand close together are one. Joining two real ones
  * would silence one of them, so any sign of a difference keeps them apart.
  */
-export function isSamePole(a: Pole, b: Pole): boolean {
+export function isSamePole(
+  a: Pole,
+  b: Pole,
+  endsWithinM = SAME_POLE_WITHIN_M,
+): boolean {
   const [endOfA, endOfB] = [sectionEnd(a), sectionEnd(b)];
   const hasHeadings = a.heading !== null && b.heading !== null;
   // A service road's camera and a parallel carriageway's section differ in
@@ -45,6 +52,10 @@ export function isSamePole(a: Pole, b: Pole): boolean {
     !disagree(a.roadNumber, b.roadNumber) &&
     (hasHeadings || !disagree(signpost(a), signpost(b))) &&
     !(mayBeParallel && disagree(a.speedLimit, b.speedLimit)) &&
-    !(endOfA && endOfB && metresBetween(endOfA, endOfB) > SAME_POLE_WITHIN_M)
+    !(endOfA && endOfB && metresBetween(endOfA, endOfB) > endsWithinM)
   );
 }
+
+/** The same for a pin, whose reach takes in other streets. */
+export const isPoleOfPin = (pole: Pole, pin: Pole) =>
+  isSamePole(pole, pin, PIN_WITHIN_M) && isSameRoad(pole, pin) !== false;

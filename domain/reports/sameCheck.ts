@@ -1,5 +1,6 @@
 import { directionName } from '../checks/directionName';
 import { isActive, isLive } from '../checks/liveness';
+import { isSameRoad } from '../checks/sameRoad';
 import { angleBetweenDeg, metresBetween, type Point } from '../geo/sphere';
 import type { JudgedCheck } from '../moderation/judgedCheck';
 import type { Check } from '../records/check';
@@ -36,19 +37,9 @@ export const areAligned = (
   withinDeg = SAME_WAY_DEG,
 ) => (a === null || b === null ? null : angleBetweenDeg(a, b) <= withinDeg);
 
-function byRoad(a: Directed, b: Directed): boolean | null {
-  if (![a, b].every(({ roadNumber, street }) => roadNumber || street)) {
-    return null;
-  }
-  // The street beside a motorway has a name but no number.
-  const known = a.roadNumber && b.roadNumber ? 'roadNumber' : 'street';
-  if (a[known] !== b[known]) {
-    return false;
-  }
-  return a.carriageway && b.carriageway
-    ? a.carriageway === b.carriageway
-    : null;
-}
+const byRoad = (a: Directed, b: Directed) =>
+  isSameRoad(a, b) &&
+  (a.carriageway && b.carriageway ? a.carriageway === b.carriageway : null);
 
 function byText(a: Directed, b: Directed): boolean | null {
   const [textA, textB] = [a.direction, b.direction].map(destinationIn);

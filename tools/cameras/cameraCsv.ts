@@ -1,5 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
-import { indexSources } from '../../domain/cameras/cameraSources';
+import { indexSources, sourcesOf } from '../../domain/cameras/cameraSources';
 import type { StoredCamera } from '../../domain/cameras/storedCamera';
 import { guardText } from '../files/spreadsheetText';
 import { exportKey } from './exportKey';
@@ -11,7 +11,7 @@ const guardId = (id: string) =>
 
 /** The cameras that are not retired, as CSV that imports back unchanged. */
 export function cameraCsv(catalogue: StoredCamera[]) {
-  const { withId } = indexSources(catalogue);
+  const { withId } = indexSources(catalogue.flatMap(sourcesOf));
   const uniqueId = ({ id, sourceId }: StoredCamera) =>
     sourceId && withId(sourceId).length === 1 ? sourceId : id;
   const updatedAt = catalogue.reduce(

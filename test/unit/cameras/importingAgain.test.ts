@@ -2,6 +2,7 @@ import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import { isTooManyToRetire } from '../../../domain/cameras/goneCameras';
+import { pointAt } from '../../../domain/geo/sphere';
 import { cameraCsv } from '../../../tools/cameras/cameraCsv';
 import { aCamera } from '../../support/checks';
 import { edited, imported, NOTHING_TO_DO, planFor } from './catalogues';
@@ -181,6 +182,60 @@ describe('one pole in two lists', () => {
   test("does not undo a moderator's edit", () => {
     const catalogue = both.with(0, edited(both[0], { heading: null }));
     expect(planFor(OTHER, catalogue)).toMatchObject(NOTHING_TO_DO);
+  });
+});
+
+describe('a camera that stands where a pin was dropped', () => {
+  const PIN = { lat: 52, lng: 5.1 };
+  const pinned = aCamera({
+    ...PIN,
+    heading: 0,
+    roadNumber: null,
+    street: 'Dorpsstraat',
+    direction: '',
+  });
+  const table = (...rows) =>
+    stringify(
+      rows.map(({ metres, ...cells }) => ({
+        ...pointAt(PIN, 0, metres),
+        ...cells,
+      })),
+      { header: true },
+    );
+
+  test.each([
+    [{ metres: 140 }, 1],
+    [{ metres: 140, heading: 20, street: 'Dorpsstraat' }, 1],
+    [{ metres: 160 }, 2],
+    [{ metres: 60, heading: 180 }, 2],
+    [{ metres: 60, street: 'Kerkstraat' }, 2],
+    [{ metres: 60, roadNumber: 'A2' }, 2],
+  ])('and a row at %j make %i', (row, count) => {
+    const catalogue = imported(table(row), [pinned]);
+    expect(catalogue).toHaveLength(count);
+    expect(planFor(table(row), catalogue)).toMatchObject(NOTHING_TO_DO);
+  });
+
+  test('without a heading is only one of two opposite poles', () => {
+    const file = table(
+      { metres: 50, heading: 0 },
+      { metres: 70, heading: 180 },
+    );
+    expect(imported(file, [{ ...pinned, heading: null }])).toMatchObject([
+      { heading: null },
+      { heading: 180 },
+    ]);
+  });
+
+  test('takes no further pole once a list has placed it', () => {
+    const placed = imported(osm(80), [pinned]);
+    expect(placed).toHaveLength(1);
+    expect(imported(table({ metres: 100 }), placed)).toHaveLength(2);
+  });
+
+  test('is found there by a second list, though its own has it elsewhere', () => {
+    const moved = edited(imported(osm(80))[0], pointAt(PIN, 0, 400));
+    expect(imported(table({ metres: 450 }), [moved])).toHaveLength(1);
   });
 });
 
