@@ -50,11 +50,13 @@ service cloud.firestore {
       allow read: if isUser(resource.data.reporterId) || isModerator();
     }
 
+    // isRenamed asks the server to put the name on the owner's live reports.
     match /users/{userId} {
       allow read: if isUser(userId) || isModerator();
       allow update: if isUser(userId)
         && !isBanned(resource.data)
-        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['displayName'])
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['displayName', 'isRenamed'])
+        && request.resource.data.get('isRenamed', false) is bool
         && isDisplayName(request.resource.data.displayName);
     }
 

@@ -14,6 +14,8 @@ export const accountSchema = profileSchema.extend({
     .partialRecord(z.enum(LIMIT_NAMES), z.array(instantField))
     .optional(),
   lastTap: tapSchema.optional(),
+  /** Set with a new name, until that is on the user's live reports. */
+  isRenamed: z.boolean().optional(),
   /** Actions that the user has discarded, and that may still be on their way. */
   discardedIds: z.array(idField).optional(),
 });

@@ -8,7 +8,7 @@ import type { RoadNetwork } from '../roads/roads.types';
 import { DAY_MS } from '../time/durations';
 import { completeFromRoads } from './completeFromRoads';
 import { withFieldsOf } from './moderatorEdits';
-import { standAlike } from './samePole';
+import { PIN_WITHIN_M, standAlike } from './samePole';
 
 /** What a spotter says; the server adds who said it, and when. */
 export type Proposal = Omit<
@@ -18,8 +18,6 @@ export type Proposal = Omit<
 
 /** Movable poles shift about every two months. */
 export const USUAL_STAY_MS = 61 * DAY_MS;
-/** A pin that is dropped in passing can be this far off. */
-const KNOWN_POLE_WITHIN_M = 150;
 
 export function proposeCorrection(
   check: Check,
@@ -74,10 +72,14 @@ export const grants = (accepted: Correction, other: Correction) =>
       accepted.camera[field] === other.camera[field],
   );
 
+/** A pole that was merged into another's report is still its own spotter's word. */
+export const fallsWith = (closed: Check, { status, userId }: Correction) =>
+  status === 'waiting' &&
+  (closed.type !== 'mobile' || userId === closed.reporterId);
+
 /** A camera that a reported pole may well be. */
 export const knownPoleNear = (cameras: readonly Check[], pole: Camera) =>
   cameras.find(
     camera =>
-      standAlike(camera, pole) &&
-      metresBetween(camera, pole) <= KNOWN_POLE_WITHIN_M,
+      standAlike(camera, pole) && metresBetween(camera, pole) <= PIN_WITHIN_M,
   );

@@ -58,6 +58,7 @@ export function decideReview(
   const kept = {
     ...REVIEWED,
     needsConfirms: false,
+    isDisowned: false,
     status: statusAt({ ...check, status: 'active' }, now),
   };
   const goneRound = (check.goneRound ?? 0) + 1;

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { checkSchema, FLAG_REASONS } from '../records/check';
+import {
+  checkAddressSchema,
+  checkSchema,
+  FLAG_REASONS,
+} from '../records/check';
 import { countField, idField, instantField } from '../records/fields';
 
 /** A check with what the server remembers of the verdicts on it. */
@@ -14,6 +18,10 @@ export const judgedCheckSchema = checkSchema.extend({
   /** Its text still needs a moderator's eye if a Gone vote is taken back. */
   flagBeforeGone: z.enum(FLAG_REASONS).nullish(),
   isGoneByModerator: z.boolean().optional(),
+  /** Its reporter's word was taken back, so it stands on its confirms alone. */
+  isDisowned: z.boolean().optional(),
+  /** As its reporter gave it, once others' reports have been merged in. */
+  ownAddress: checkAddressSchema.optional(),
   /** The authors of its additions, in a form that can be queried. */
   contributorIds: z.array(idField).optional(),
 });

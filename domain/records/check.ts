@@ -95,6 +95,16 @@ export const checkSchema = z.object({
   updatedAt: instantField,
 });
 
+/** What a merged report can fill in or widen. */
+export const checkAddressSchema = checkSchema.pick({
+  roadNumber: true,
+  carriageway: true,
+  hectometre: true,
+  heading: true,
+  course: true,
+});
+
+export type CheckAddress = z.output<typeof checkAddressSchema>;
 export type Check = z.output<typeof checkSchema>;
 export type CheckType = Check['type'];
 export type CameraType = (typeof CAMERA_TYPES)[number];

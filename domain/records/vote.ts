@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { checkAddressSchema } from './check';
 import { countField, idField, instantField } from './fields';
 
 export const voteSchema = z.object({
@@ -10,6 +11,8 @@ export const voteSchema = z.object({
   distanceM: countField,
   /** The check's, when this was cast. */
   goneRound: countField.optional(),
+  /** As the voter gave it, in a report that was merged into the check. */
+  address: checkAddressSchema.optional(),
 });
 
 export type Vote = z.output<typeof voteSchema>;

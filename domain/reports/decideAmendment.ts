@@ -4,7 +4,8 @@ import { isLive } from '../checks/liveness';
 import type { CallPayload } from '../contracts/callables';
 import type { Refusal } from '../contracts/refusal';
 import { refuseIf } from '../contracts/refuseIf';
-import type { Check } from '../records/check';
+import type { JudgedCheck } from '../moderation/judgedCheck';
+import { checkAddressSchema, type Check } from '../records/check';
 import type { Profile } from '../records/profile';
 
 type Details = Omit<CallPayload<'amendReport'>, 'checkId'>;
@@ -33,13 +34,20 @@ export const editedDetails = (opened: Details, saved: Details): Details =>
 
 /** New text passes the moderators as the report did, even after their Keep. */
 export function decideAmendment(
-  check: Check,
+  check: JudgedCheck,
   details: Details,
   { reporter, now }: { reporter: Profile; now: number },
-): Partial<Check> {
+): Partial<JudgedCheck> {
   refuseIf(amendRefusal(check, reporter, now));
   const changes = editedDetails(check, details);
-  return changes.direction
-    ? { ...changes, flagReason: check.flagReason ?? flagFor(reporter, now) }
-    : changes;
+  const { flagReason, ownAddress } = check;
+  return {
+    ...changes,
+    ...(changes.direction && {
+      flagReason: flagReason ?? flagFor(reporter, now),
+    }),
+    ...(ownAddress && {
+      ownAddress: checkAddressSchema.parse({ ...ownAddress, ...changes }),
+    }),
+  };
 }

@@ -8,7 +8,12 @@ import type { Check } from '../records/check';
 import type { Vote } from '../records/vote';
 import { newVote } from '../votes/newVote';
 import { confirmVerdict, prolonged, seenAgain } from '../votes/verdicts';
-import { mergedPlace, mergedWords } from './merging';
+import {
+  addressSaid,
+  mergedAddress,
+  mergedWords,
+  ownAddressAfter,
+} from './merging';
 import { newMobileCheck, type Report } from './newMobileCheck';
 import { isVotedGoneSince } from './sameCheck';
 
@@ -17,8 +22,9 @@ interface Situation extends Timing {
   /** Mobile checks around the report, closed ones too. */
   nearby: readonly JudgedCheck[];
   /** As `mergeTarget` found it. */
-  target: Check | undefined;
-  hasConfirmedTarget: boolean;
+  target: JudgedCheck | undefined;
+  /** Of the target, by this reporter. */
+  earlierConfirm: Vote | undefined;
   newCheckId: string;
 }
 
@@ -38,13 +44,17 @@ interface Merged {
 function asConfirm(
   report: Report,
   check: Check,
-  { reporter, hasConfirmedTarget, tappedAt }: Situation,
+  { reporter, earlierConfirm, tappedAt }: Situation,
 ): Pick<Merged, 'verdict' | 'vote'> {
   if (check.reporterId === reporter.id) {
-    return { verdict: { changes: prolonged(check, tappedAt) }, vote: null };
+    const changes = { ...prolonged(check, tappedAt), isDisowned: false };
+    return { verdict: { changes }, vote: null };
   }
-  if (hasConfirmedTarget) {
-    return { verdict: { changes: seenAgain(check, tappedAt) }, vote: null };
+  if (earlierConfirm) {
+    return {
+      verdict: { changes: seenAgain(check, tappedAt) },
+      vote: earlierConfirm,
+    };
   }
   return {
     verdict: confirmVerdict(check, tappedAt),
@@ -57,14 +67,24 @@ function asConfirm(
   };
 }
 
-function merge(report: Report, check: Check, situation: Situation): Merged {
+function merge(
+  report: Report,
+  check: JudgedCheck,
+  situation: Situation,
+): Merged {
   const { verdict, vote } = asConfirm(report, check, situation);
   const changes = {
-    ...mergedPlace(check, report),
+    ...mergedAddress(check, report),
+    ownAddress: ownAddressAfter(check, report, situation.reporter.id),
     ...mergedWords(check, report, situation),
     ...verdict.changes,
   };
-  return { merged: true, check, verdict: { ...verdict, changes }, vote };
+  return {
+    merged: true,
+    check,
+    verdict: { ...verdict, changes },
+    vote: vote && { ...vote, address: addressSaid(vote.address, report) },
+  };
 }
 
 /** What a report does. Throws a `RefusalError` if it may not be made. */

@@ -1,21 +1,31 @@
 import { flagFor } from '../accounts/account';
 import { isDirectionInferred } from '../checks/directionName';
 import { wordsOn } from '../checks/words';
-import type { Check } from '../records/check';
+import type { JudgedCheck } from '../moderation/judgedCheck';
+import {
+  checkAddressSchema,
+  type Check,
+  type CheckAddress,
+} from '../records/check';
 import type { Profile } from '../records/profile';
+import type { Vote } from '../records/vote';
 import type { Report } from './newMobileCheck';
 import { areAligned } from './sameCheck';
 
 /** Every phone carries them. Later ones stay in their author's history. */
 const MOST_ADDITIONS = 10;
 
-type Place = Pick<
-  Check,
-  'roadNumber' | 'carriageway' | 'hectometre' | 'heading' | 'course'
->;
+const addressIn = (record: CheckAddress) =>
+  checkAddressSchema.parse({
+    ...record,
+    carriageway: record.carriageway ?? null,
+  });
 
 /** A merge fills gaps, and keeps a heading only if that silences nobody. */
-export const mergedPlace = (check: Place, report: Place): Place => ({
+export const mergedAddress = (
+  check: CheckAddress,
+  report: CheckAddress,
+): CheckAddress => ({
   roadNumber: check.roadNumber ?? report.roadNumber,
   carriageway: check.carriageway ?? report.carriageway ?? null,
   hectometre: check.hectometre ?? report.hectometre,
@@ -24,6 +34,30 @@ export const mergedPlace = (check: Place, report: Place): Place => ({
     : // The next report from the checked side must still find it.
       { heading: null, course: check.heading ?? check.course }),
 });
+
+/** All that one spotter has said of where a check is. */
+export const addressSaid = (
+  earlier: CheckAddress | undefined,
+  report: CheckAddress,
+) => (earlier ? mergedAddress(earlier, report) : addressIn(report));
+
+/** Keeps its reporter's word apart, so that what others add can be undone. */
+export function ownAddressAfter(
+  check: JudgedCheck,
+  report: Report,
+  authorId: string,
+): CheckAddress {
+  const own = check.ownAddress ?? addressIn(check);
+  return authorId === check.reporterId ? mergedAddress(own, report) : own;
+}
+
+/** Where a check is, by its reporter and by the reports behind these votes. */
+export const addressBy = ({ ownAddress }: JudgedCheck, votes: Vote[]) =>
+  ownAddress &&
+  [...votes]
+    .sort((a, b) => a.createdAt - b.createdAt)
+    .flatMap(({ address }) => address ?? [])
+    .reduce(mergedAddress, ownAddress);
 
 const saysMore = (report: Report, check: Check) =>
   report.direction !== '' &&

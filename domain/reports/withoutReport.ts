@@ -1,7 +1,14 @@
+import { ageRefusal, type Timing } from '../checks/lifetime';
 import { withoutTextBy } from '../checks/words';
+import type { Refusal } from '../contracts/refusal';
 import type { JudgedCheck } from '../moderation/judgedCheck';
 import type { Check } from '../records/check';
-import { hangsOnVotes } from '../votes/withoutVote';
+import { mayWithdraw } from '../votes/voteRefusal';
+import {
+  closedForGood,
+  hangsOnVotes,
+  type Closing,
+} from '../votes/withoutVote';
 
 /** Takes an author's text off a check, with the flag that it raised. */
 export function textRemoval(check: Check, authorId: string): Partial<Check> {
@@ -13,19 +20,32 @@ export function textRemoval(check: Check, authorId: string): Partial<Check> {
 
 /**
  * Takes a user's report back, also one that is voted gone and could return. A
- * check that others have seen is real, so that one stays, without the user's text.
+ * check that others have seen stays, without the user's text, while they say so.
  */
 export function withoutReport(
   check: JudgedCheck,
-  { userId, closeAs }: { userId: string; closeAs: 'withdrawn' | 'removed' },
+  { userId, closeAs }: { userId: string; closeAs: Closing },
   now: number,
-): Partial<Check> {
+): Partial<JudgedCheck> {
   if (!hangsOnVotes(check, now)) {
     return {};
   }
-  // Its Gone votes no longer count, so taking one back revives nothing.
-  const goneRound = (check.goneRound ?? 0) + 1;
-  return check.reporterId === userId && check.confirmCount === 0
-    ? { status: closeAs, flagReason: null, goneRound }
-    : textRemoval(check, userId);
+  if (check.reporterId !== userId) {
+    return textRemoval(check, userId);
+  }
+  return check.confirmCount === 0
+    ? closedForGood(check, closeAs)
+    : { ...textRemoval(check, userId), isDisowned: true };
 }
+
+/** Discarding a report that has arrived is withdrawing it, and has as long. */
+export const discardRefusal = (
+  check: JudgedCheck,
+  userId: string,
+  { tappedAt, now }: Timing,
+): Refusal | null =>
+  check.reporterId === userId &&
+  hangsOnVotes(check, now) &&
+  (ageRefusal({ tappedAt, now }) || !mayWithdraw(check, userId, tappedAt))
+    ? { reason: 'withdrawnTooLate' }
+    : null;

@@ -14,7 +14,24 @@ const isOutvoted = (check: JudgedCheck) =>
 export const hangsOnVotes = (check: JudgedCheck, now: number) =>
   isLive(isOutvoted(check) ? { ...check, status: 'active' } : check, now);
 
-function withoutConfirm(check: JudgedCheck): Verdict {
+/** By its maker, or by a moderator. */
+export type Closing = 'withdrawn' | 'removed';
+
+/** Its Gone votes no longer count, so taking one back revives nothing. */
+export const closedForGood = (
+  { goneCount, goneRound = 0 }: JudgedCheck,
+  status: Closing,
+) => ({
+  status,
+  flagReason: null,
+  ...(goneCount > 0 && { goneRound: goneRound + 1 }),
+});
+
+function withoutConfirm(
+  check: JudgedCheck,
+  closeAs: Closing,
+  now: number,
+): Verdict {
   const confirmCount = Math.max(0, check.confirmCount - 1);
   const isUnconfirmedAgain =
     check.status === 'active' &&
@@ -23,12 +40,19 @@ function withoutConfirm(check: JudgedCheck): Verdict {
     confirmCount,
     ...(isUnconfirmedAgain && { status: 'pending', flagReason: 'lowTrust' }),
   };
-  return confirmCount > 0
-    ? { changes }
-    : {
-        changes: { ...changes, lastConfirmedAt: null, trustGiven: 0 },
-        trustChange: -(check.trustGiven ?? 0),
-      };
+  if (confirmCount > 0) {
+    return { changes };
+  }
+  const isUnfounded = check.isDisowned && hangsOnVotes(check, now);
+  return {
+    changes: {
+      ...changes,
+      lastConfirmedAt: null,
+      trustGiven: 0,
+      ...(isUnfounded && closedForGood(check, closeAs)),
+    },
+    trustChange: -(check.trustGiven ?? 0),
+  };
 }
 
 function withoutGone(check: JudgedCheck, now: number): Verdict {
@@ -44,11 +68,11 @@ function withoutGone(check: JudgedCheck, now: number): Verdict {
 /** The check and its reporter's trust, had this vote never been cast. */
 export function withoutVote(
   check: JudgedCheck,
-  vote: Vote,
+  { vote, closeAs }: { vote: Vote; closeAs: Closing },
   now: number,
 ): Verdict {
   if (vote.kind === 'confirm') {
-    return withoutConfirm(check);
+    return withoutConfirm(check, closeAs, now);
   }
   return voteStands(vote, check, now)
     ? withoutGone(check, now)

@@ -2,7 +2,6 @@ import { leftBehind } from '../../domain/accounts/formerAccount';
 import { NO_REPORTER } from '../../domain/checks/words';
 import type { Check } from '../../domain/records/check';
 import { textRemoval, withoutReport } from '../../domain/reports/withoutReport';
-import { hangsOnVotes } from '../../domain/votes/withoutVote';
 import { changeChecksNaming } from '../checks/changeChecks';
 import { naming } from '../checks/checkQueries';
 import { takeBackVotes } from '../checks/takeBackVotes';
@@ -42,9 +41,10 @@ async function leaveChecks(userId: string) {
     ...textRemoval(check, userId),
     ...(check.reporterId === userId && NO_REPORTER),
   });
-  await takeBackVotes(userId, hangsOnVotes);
+  const closeAs = 'withdrawn';
+  await takeBackVotes(userId, { closeAs });
   await changeChecksNaming(userId, (check, now) => ({
-    ...withoutReport(check, { userId, closeAs: 'withdrawn' }, now),
+    ...withoutReport(check, { userId, closeAs }, now),
     ...anonymous(check),
   }));
   await revise(naming(userId, closedChecks), (writes, copy) =>

@@ -23,7 +23,7 @@ export const openProfile = spotterCallable(
       writes.update(read, { displayName });
       return { ...account, displayName };
     });
-    await publishName(profile);
+    await publishName(userId);
     return profileSchema.parse(profile);
   },
 );

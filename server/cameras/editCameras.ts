@@ -10,6 +10,7 @@ import type { AuditEvent } from '../../domain/records/auditEvent';
 import type { EditableField, EditedCamera } from '../../domain/records/camera';
 import { audit, type Actor } from '../moderation/audit';
 import { commit, type Writes } from '../store/commit';
+import { withdrawCorrections } from '../store/corrections';
 import { existing } from '../store/documents';
 import { addCameras, readNumbering, storedCameras } from './catalogue';
 
@@ -49,6 +50,9 @@ const commitChange = (
     const { before, after } = await changeCamera(writes, checkId, decide);
     if (after !== before) {
       audit(writes, actor, { action, ...auditEntry(after, before) });
+    }
+    if (after.status === 'removed') {
+      await withdrawCorrections(writes, after);
     }
     return after;
   });

@@ -11,6 +11,7 @@ import {
   OPEN_STATUSES,
   type Check,
 } from '../../domain/records/check';
+import type { VoteKind } from '../../domain/records/vote';
 import { MERGE_WITHIN_M } from '../../domain/reports/sameCheck';
 import { countStanding } from '../../domain/votes/voteStands';
 import { checks, closedChecks, votes } from '../store/collections';
@@ -77,12 +78,12 @@ export async function readGoneCount(check: Check, now: number) {
   if (check.type === 'mobile' || check.goneCount === 0) {
     return check.goneCount;
   }
-  const { docs } = await goneVotesOn(check.id).get();
+  const { docs } = await votesOn(check.id, 'gone').get();
   return Math.min(
     check.goneCount,
     countStanding(docs.map(existing), check, now),
   );
 }
 
-export const goneVotesOn = (checkId: string) =>
-  votes.where('checkId', '==', checkId).where('kind', '==', 'gone');
+export const votesOn = (checkId: string, kind: VoteKind) =>
+  votes.where('checkId', '==', checkId).where('kind', '==', kind);

@@ -28,7 +28,10 @@ export async function withPrivateCopy(published: Read): Promise<StoredCheck> {
     isClosedReport(check) && (await closedChecks.doc(check.id).get());
   return copy && copy.exists
     ? {
-        check: withWordsFrom(check, existing(copy)),
+        check: {
+          ...withWordsFrom(check, existing(copy)),
+          isDisowned: !!existing(copy).isDisowned,
+        },
         published,
         privateCopy: copy,
       }
@@ -69,7 +72,9 @@ function publish(writes: Writes, published: Read, check: JudgedCheck) {
   const isClosed = isClosedReport(check);
   const changes = differences(
     published,
-    isClosed ? { ...check, ...NO_WORDS, contributorIds: [] } : check,
+    isClosed
+      ? { ...check, ...NO_WORDS, contributorIds: [], isDisowned: false }
+      : check,
   );
   if (!changes) {
     return;

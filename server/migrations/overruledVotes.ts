@@ -1,4 +1,4 @@
-import { goneVotesOn } from '../checks/checkQueries';
+import { votesOn } from '../checks/checkQueries';
 import { saveCheck, withPrivateCopy } from '../checks/storedCheck';
 import { checks } from '../store/collections';
 import { revise } from '../store/revise';
@@ -13,7 +13,7 @@ export const overruledVotes: Migration = {
   run: () =>
     revise(checks.where('isReviewed', '==', true), async (writes, found) => {
       const { id, goneRound, goneCount } = found.data();
-      const { docs } = await goneVotesOn(id).get();
+      const { docs } = await votesOn(id, 'gone').get();
       if (goneRound || docs.length <= goneCount) {
         return false;
       }

@@ -16,11 +16,11 @@ export const banUser = moderatorCallable(
       decideBan(user, order, now),
     );
     if (takeBack) {
+      const closeAs = 'removed';
       await changeChecksNaming(userId, (check, now) =>
-        withoutReport(check, { userId, closeAs: 'removed' }, now),
+        withoutReport(check, { userId, closeAs }, now),
       );
-      // On closed checks too, for the trust that they cost others.
-      await takeBackVotes(userId, () => true);
+      await takeBackVotes(userId, { closeAs, onClosedChecksToo: true });
       await deleteCorrectionsBy(userId);
     }
     return null;

@@ -10,7 +10,7 @@ export const resetName = moderatorCallable(
     await changeUser({ userId, actor, action: 'resetName' }, () => ({
       displayName,
     }));
-    await publishName({ id: userId, displayName });
+    await publishName(userId);
     return null;
   },
 );

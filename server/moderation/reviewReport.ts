@@ -4,6 +4,7 @@ import { moderatorCallable } from '../calls/callable';
 import { applyVerdict } from '../checks/applyVerdict';
 import { readCheck } from '../checks/storedCheck';
 import { commit } from '../store/commit';
+import { withdrawCorrections } from '../store/corrections';
 import { audit } from './audit';
 
 export const reviewReport = moderatorCallable(
@@ -13,6 +14,9 @@ export const reviewReport = moderatorCallable(
       const stored = await readCheck(checkId);
       const verdict = decideReview(stored.check, review, now);
       const check = await applyVerdict(writes, stored, verdict, now);
+      if (check.status === 'removed') {
+        await withdrawCorrections(writes, check);
+      }
       audit(writes, moderator, {
         action: `${review.decision}Report`,
         targetId: checkId,

@@ -1,8 +1,11 @@
 import { withDiscarded } from '../../domain/accounts/admit';
 import { banRefusal } from '../../domain/accounts/bans';
+import { timingOf } from '../../domain/checks/lifetime';
 import { refuseIf } from '../../domain/contracts/refuseIf';
-import { withoutReport } from '../../domain/reports/withoutReport';
-import { hangsOnVotes } from '../../domain/votes/withoutVote';
+import {
+  discardRefusal,
+  withoutReport,
+} from '../../domain/reports/withoutReport';
 import { readAccount } from '../accounts/readAccount';
 import { spotterCallable } from '../calls/callable';
 import { requireMaker } from '../calls/callers';
@@ -12,6 +15,8 @@ import { receiptsOf, reportsOf } from '../store/collections';
 import { commit } from '../store/commit';
 import { correctionOf } from '../store/corrections';
 import { existing } from '../store/documents';
+
+const closeAs = 'withdrawn';
 
 /** From this commit on, the action has either landed or will be refused. */
 const bar = (userId: string, actionId: string) =>
@@ -23,10 +28,15 @@ const bar = (userId: string, actionId: string) =>
     return discardedIds;
   });
 
+interface Discard {
+  userId: string;
+  discardedIds: string[];
+  tappedAt: number;
+}
+
 async function takeBackReport(
-  userId: string,
   checkId: string,
-  discardedIds: string[],
+  { userId, discardedIds, tappedAt }: Discard,
 ) {
   // Whoever thinks that a report was lost may well have made it again.
   const { docs } = await reportsOf(userId)
@@ -36,18 +46,20 @@ async function takeBackReport(
     return;
   }
   for (const voteId of docs.flatMap(entry => entry.data().voteId ?? [])) {
-    await takeBackVote(voteId, hangsOnVotes);
+    await takeBackVote(voteId, { closeAs });
   }
-  await changeCheck(checkId, (check, now) =>
-    withoutReport(check, { userId, closeAs: 'withdrawn' }, now),
-  );
+  await changeCheck(checkId, (check, now) => {
+    refuseIf(discardRefusal(check, userId, { tappedAt, now }));
+    return withoutReport(check, { userId, closeAs }, now);
+  });
 }
 
 export const discardAction = spotterCallable(
   'discardAction',
-  async ({ actionId, madeBy }, caller) => {
+  async ({ actionId, ageMs, madeBy }, caller) => {
     requireMaker(caller, madeBy);
     const { userId } = caller;
+    const { tappedAt } = timingOf(ageMs, Date.now());
     const discardedIds = await bar(userId, actionId);
     const [entry, receipt] = await Promise.all([
       reportsOf(userId).doc(actionId).get(),
@@ -56,9 +68,13 @@ export const discardAction = spotterCallable(
     ]);
     const voteId = receipt.data()?.voteId;
     if (entry.exists) {
-      await takeBackReport(userId, existing(entry).checkId, discardedIds);
+      await takeBackReport(existing(entry).checkId, {
+        userId,
+        discardedIds,
+        tappedAt,
+      });
     } else if (voteId) {
-      await takeBackVote(voteId, hangsOnVotes);
+      await takeBackVote(voteId, { closeAs });
       // Or this call, sent again, would take back a vote that was cast anew.
       await receipt.ref.delete();
     }

@@ -41,7 +41,7 @@ async function readSurroundings(
     locks,
     nearby,
     target: around.find(({ check }) => check === same),
-    hasConfirmedTarget: !!earlierConfirm?.exists,
+    earlierConfirm,
   };
 }
 
@@ -52,15 +52,17 @@ async function planReport(
   now: number,
 ) {
   const timing = timingOf(report.ageMs, now);
-  const [reporter, { locks, target, ...surroundings }] = await Promise.all([
-    readAccount(userId, report.displayName),
-    readSurroundings(report, userId, timing),
-  ]);
+  const [reporter, { locks, nearby, target, earlierConfirm }] =
+    await Promise.all([
+      readAccount(userId, report.displayName),
+      readSurroundings(report, userId, timing),
+    ]);
   const decision = decideReport(report, {
     ...timing,
-    ...surroundings,
+    nearby,
     reporter: existing(reporter),
     target: target?.check,
+    earlierConfirm: earlierConfirm?.data(),
     newCheckId: randomUUID(),
   });
   const { check, merged } = decision;
@@ -73,8 +75,8 @@ async function planReport(
   } else if (target) {
     await applyVerdict(writes, target, decision.verdict, now);
   }
-  if (vote) {
-    writes.create(votes.doc(vote.id), vote);
+  if (vote && earlierConfirm) {
+    writes.put(earlierConfirm, vote);
   }
   if (report.pole) {
     const sender = { userId, actionId: report.actionId };
@@ -91,7 +93,7 @@ async function planReport(
     merged,
     reportedAt: timing.tappedAt,
     ...(merged && { sighting: sightingOf(check, report) }),
-    ...(vote && { voteId: vote.id }),
+    ...(vote && !earlierConfirm?.exists && { voteId: vote.id }),
   };
 }
 

@@ -14,7 +14,7 @@ import { audit } from '../moderation/audit';
 import { receiptsOf, votes } from '../store/collections';
 import type { Writes } from '../store/commit';
 import { commitOnce } from '../store/commitOnce';
-import { withdrawPoles } from '../store/corrections';
+import { withdrawCorrections } from '../store/corrections';
 import { existing } from '../store/documents';
 
 /** A phone that missed the answer may stay off for days before it asks again. */
@@ -50,10 +50,13 @@ async function planVote(
 
   if (decision.vote) {
     writes.put(earlierVote, decision.vote);
-  } else {
-    await withdrawPoles(writes, checkId, voter.id);
   }
-  if (decision.vote?.kind === 'gone' && isByModerator) {
+  const isModeratorsGone = decision.vote?.kind === 'gone' && isByModerator;
+  // A camera goes to the queue instead, and can return from there.
+  if (!decision.vote || (isModeratorsGone && stored.check.type === 'mobile')) {
+    await withdrawCorrections(writes, stored.check);
+  }
+  if (isModeratorsGone) {
     const detail = checkLabel(stored.check);
     audit(writes, voter, { action: 'voteGone', targetId: checkId, detail });
   }

@@ -50,6 +50,12 @@ export const addressKey = collectionOf(
   z.object({ key: z.string() }),
 ).doc('addressKey');
 
+/** When to give a check a new `updatedAt`, by its id; see `restampLater`. */
+export const restamps = collectionOf(
+  'restamps',
+  z.object({ dueAt: instantField }),
+);
+
 // Firestore deletes the documents of those below by the time-to-live policies
 // in firestore.indexes.json.
 

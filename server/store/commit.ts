@@ -12,7 +12,7 @@ import {
 } from '../../domain/sync/checkChanges';
 import { correctDigest } from './checkPacks';
 import { mobileUpdates } from './collections';
-import { toDocument } from './documents';
+import { existing, toDocument } from './documents';
 import { db } from './firebase';
 
 const CONFLICT_CODES: unknown[] = [
@@ -50,25 +50,35 @@ export class Writes {
   /** On a check, also moves `updatedAt` if every phone must hear of the change. */
   update<Shape>(read: DocumentSnapshot<Shape>, changes: Partial<Shape>): void {
     const isAnnounced =
-      isCheck(read) && this.announce(read.data() as Check, changes);
+      isCheck(read) && this.announceIfUrgent(read.data() as Check, changes);
     this.updateUnnoticed(
       read,
       isAnnounced ? { ...changes, updatedAt: Date.now() } : changes,
     );
   }
 
-  private announce(before: Check, changes: object): boolean {
+  /** Moves a check's `updatedAt`, and changes nothing else. */
+  restamp(read: DocumentSnapshot<Check>): void {
+    this.announce(existing(read), existing(read));
+    this.updateUnnoticed(read, { updatedAt: Date.now() });
+  }
+
+  private announceIfUrgent(before: Check, changes: object): boolean {
     const after = { ...before, ...changes };
-    if (!isUrgentChange(before, after, Date.now())) {
-      return false;
+    const isUrgent = isUrgentChange(before, after, Date.now());
+    if (isUrgent) {
+      this.announce(before, after);
     }
+    return isUrgent;
+  }
+
+  private announce(before: Check, after: Check): void {
     this.isDigestOutdated ||= outdatesDigest(before, after);
     if (hasUpdateCopy(after)) {
       this.batch.set(mobileUpdates.doc(after.id), checkSchema.parse(after));
     } else if (hasUpdateCopy(before)) {
       this.batch.delete(mobileUpdates.doc(after.id));
     }
-    return true;
   }
 
   /** For a change that no phone needs to fetch. */

@@ -1,4 +1,5 @@
-import type { Proposal } from '../../domain/cameras/corrections';
+import { fallsWith, type Proposal } from '../../domain/cameras/corrections';
+import type { Check } from '../../domain/records/check';
 import { correctionSchema } from '../../domain/records/correction';
 import { instantField } from '../../domain/records/fields';
 import type { Writes } from './commit';
@@ -35,16 +36,12 @@ export const newCorrection = (
 export const correctionsOfCheck = (checkId: string) =>
   corrections.where('checkId', '==', checkId);
 
-/** A spotter who withdraws a report no longer says that a pole stands there. */
-export async function withdrawPoles(
-  writes: Writes,
-  checkId: string,
-  userId: string,
-) {
-  const { docs } = await correctionsOfCheck(checkId).get();
+/** For a check that its reporter or a moderator closes for good. */
+export async function withdrawCorrections(writes: Writes, check: Check) {
+  const { docs } = await correctionsOfCheck(check.id).get();
   docs
-    .filter(pole => pole.data().userId === userId)
-    .forEach(pole => writes.delete(pole));
+    .filter(correction => fallsWith(check, correction.data()))
+    .forEach(correction => writes.delete(correction));
 }
 
 /** What a moderator has accepted stays on its camera. */

@@ -1,4 +1,5 @@
 import { overdueAt } from '../checks/checkQueries';
+import { restampNext } from '../checks/restamps';
 import { saveCheck, withPrivateCopy } from '../checks/storedCheck';
 import { revise } from '../store/revise';
 import { scheduled } from './scheduled';
@@ -14,4 +15,5 @@ export const expireChecks = scheduled('every 1 minutes', async now => {
     const status = stored.check.type === 'mobile' ? 'expired' : 'removed';
     saveCheck(writes, stored, { status, flagReason: null });
   });
+  await restampNext();
 });

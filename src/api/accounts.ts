@@ -91,7 +91,10 @@ export function createAccounts({ auth, db }: FirebaseClients): Accounts {
       runTransaction(
         db,
         async transaction => {
-          transaction.update(doc(db, 'users', userId), { displayName });
+          transaction.update(doc(db, 'users', userId), {
+            displayName,
+            isRenamed: true,
+          });
         },
         { maxAttempts: 1 },
       ),

@@ -3,6 +3,7 @@ import { RefusalError } from '../../../domain/contracts/refusal';
 import {
   contributionOf,
   isWaiting,
+  type Discard,
   type PendingAction,
 } from '../../../domain/outbox/pendingAction';
 import { SECOND_MS } from '../../../domain/time/durations';
@@ -88,11 +89,21 @@ export function createSender(store: AppStore, backend: Backend) {
   }
 
   /** Is never given up, as the user no longer sees it, and holds up nothing. */
-  async function sendDiscard(id: string, madeBy: string | null) {
-    const isAnswered = await backend
-      .call('discardAction', { actionId: id, madeBy })
-      .then(() => true, finalRefusalIn);
-    if (isAnswered) {
+  async function sendDiscard({ id, userId: madeBy, at }: Discard) {
+    const ageMs = Math.max(0, dispatch(readClock()) - at);
+    const answer = await backend
+      .call('discardAction', { actionId: id, madeBy, ageMs })
+      .then(() => ({ reason: null }), finalRefusalIn);
+    if (answer?.reason === 'withdrawnTooLate') {
+      dispatch(
+        outcomeReached({
+          contribution: 'withdrawal',
+          event: 'refused',
+          refusal: answer,
+        }),
+      );
+    }
+    if (answer) {
       dispatch(discardAnswered({ id }));
     } else if (!isStopped) {
       discardRetry = setTimeout(() => {
@@ -108,7 +119,7 @@ export function createSender(store: AppStore, backend: Backend) {
       ({ userId }) => userId === selectUserId(state),
     );
     if (discarded && !discardRetry) {
-      return () => sendDiscard(discarded.id, discarded.userId);
+      return () => sendDiscard(discarded);
     }
     const oldest = selectOwnActions(state).find(isWaiting);
     return oldest?.state === 'queued' && oldest.dueAt <= Date.now()

@@ -15,6 +15,7 @@ import {
   type QueueClock,
 } from '../../../domain/outbox/clockChange';
 import {
+  discardSchema,
   isUnsent,
   mayBePublic,
   pendingActionSchema,
@@ -46,8 +47,7 @@ const storedSchema = z.object({
   /** Oldest first, of every account that has used this phone. */
   actions: wholeEntries(pendingActionSchema),
   receipts: wholeEntries(receiptSchema),
-  /** Discarded actions that the server may have, and has yet to take back. */
-  discarded: wholeEntries(receiptSchema.pick({ id: true, userId: true })),
+  discarded: wholeEntries(discardSchema),
   /** The clock when the above were last looked at. */
   seenAt: z.number().catch(0),
 });
@@ -164,10 +164,10 @@ export const outboxSlice = createSlice({
         Object.assign(action, unattempted(now));
       }
     }),
-    actionDiscarded: onAction((state, action) => {
+    actionDiscarded: onAction<{ now: number }>((state, action, { now }) => {
       forget(state, action.id);
       if (mayBePublic(action)) {
-        state.discarded.push({ id: action.id, userId: action.userId });
+        state.discarded.push({ id: action.id, userId: action.userId, at: now });
       }
     }),
     discardAnswered(state, { payload }: PayloadAction<{ id: string }>) {
@@ -187,10 +187,10 @@ export const outboxSlice = createSlice({
       const changeMs = state.clock
         ? changeWhileClosedMs(payload.seenAt, state.clock)
         : 0;
-      const { actions, receipts } = movedBy(changeMs, payload);
+      const { actions, receipts, discarded } = movedBy(changeMs, payload);
       state.actions = [...actions, ...state.actions];
       state.receipts = [...receipts, ...state.receipts];
-      state.discarded = [...payload.discarded, ...state.discarded];
+      state.discarded = [...discarded, ...state.discarded];
     }),
 });
 

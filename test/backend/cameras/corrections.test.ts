@@ -58,6 +58,8 @@ const newCameras = async () =>
   (await allIn(checks)).filter(
     ({ type, id }) => type !== 'mobile' && id !== CAMERA.id,
   );
+const remove = checkId =>
+  call(moderator, 'reviewReport', { checkId, decision: 'remove' });
 const ban = takeBack =>
   call(moderator, 'banUser', {
     userId: spotter.uid,
@@ -163,7 +165,44 @@ test.each([
   expect(await allIn(corrections)).toEqual([]);
 });
 
+test.each([
+  ['retires', checkId => call(moderator, 'retireCamera', { checkId })],
+  [
+    'removes',
+    checkId =>
+      gone(moderator, checkId, north(5000)).then(() => remove(checkId)),
+  ],
+])(
+  'corrections leave the queue when a moderator %s their camera',
+  async (_, close) => {
+    await correct(spotter, { speedLimit: 80 });
+    await close(CAMERA.id);
+    expect(await waiting()).toEqual([]);
+  },
+);
+
 describe('a new pole', () => {
+  test('is known to an import that puts it 120 m on, and its opposite is not', async () => {
+    await report(spotter, { pole: 'permanent', heading: 0 });
+    await review((await waiting())[0]);
+    const cameras = [
+      aCamera({
+        ...north(40),
+        direction: '',
+        heading: 180,
+        sourceId: 'node/1',
+      }),
+      aCamera({ ...north(120), direction: '', heading: 0, sourceId: 'node/2' }),
+    ];
+    const load = () => call(moderator, 'importCameras', { cameras });
+
+    expect(await load()).toMatchObject({ added: 1, changed: 1 });
+    expect(await load()).toMatchObject({ unchanged: 2 });
+    expect((await newCameras()).map(({ heading }) => heading).sort()).toEqual([
+      0, 180,
+    ]);
+  });
+
   test('that two report and two accept at once is one camera, with its road’s limit', async () => {
     const road = {
       points: [north(-900), north(900)],
@@ -206,10 +245,14 @@ describe('a new pole', () => {
     expect(await newCameras()).toMatchObject([north(200)]);
   });
 
-  test('leaves the queue when its own spotter withdraws the report', async () => {
+  test.each([
+    ['its own spotter withdraws', checkId => gone(spotter, checkId)],
+    ['a moderator says Gone of', checkId => gone(moderator, checkId)],
+    ['a moderator removes', remove],
+  ])('leaves the queue when %s the report', async (_, close) => {
     const { checkId } = await report(spotter, { pole: 'permanent' });
     const { reporter: other } = await aReport({}, { pole: 'permanent' });
-    await gone(spotter, checkId);
+    await close(checkId);
     expect(await waiting()).toMatchObject([{ userId: other.uid }]);
   });
 

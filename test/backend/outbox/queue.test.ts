@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { startHeadlessApp } from '../../../dev/automation/headlessApp';
 import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
+import { publishChecks } from '../../../server';
 import {
   checks,
   suggestions,
@@ -187,7 +188,7 @@ test('deleting the account drops what it had not sent', async () => {
   expect(app.store.getState().outbox.actions).toEqual([]);
 });
 
-test('a report whose answer was lost is withdrawn when it is discarded, also offline', async () => {
+async function withReportUnanswered() {
   const app = await start();
   const written = new Promise(resolve =>
     replaceNextAnswer(app, () => new Promise(() => resolve())),
@@ -195,12 +196,33 @@ test('a report whose answer was lost is withdrawn when it is discarded, also off
   await app.store.dispatch(REPORT);
   await written;
   app.hardware.set({ online: false });
+  return app;
+}
+
+test('a report whose answer was lost is withdrawn when it is discarded, also offline', async () => {
+  const app = await withReportUnanswered();
   await app.store.dispatch(discardAction(leftIn(app)[0].id));
   expect(await reports()).toMatchObject([{ status: 'active' }]);
 
   const restarted = await start({ disk: new Map(app.disk) });
   await restarted.until(state => state.outbox.discarded.length === 0);
   expect(await reports()).toMatchObject([{ status: 'withdrawn' }]);
+});
+
+test('whoever discards a report too late hears that it stays', async () => {
+  const app = await withReportUnanswered();
+  const [{ id }] = await reports();
+  await checks
+    .doc(id)
+    .update({ submittedAt: new Date(Date.now() - 11 * MINUTE_MS) });
+  await app.store.dispatch(discardAction(leftIn(app)[0].id));
+
+  const restarted = await start({ disk: new Map(app.disk) });
+  await restarted.until(state => state.outbox.discarded.length === 0);
+  expect(await reports()).toMatchObject([{ status: 'active' }]);
+  expect(restarted.outcomes).toMatchObject([
+    { contribution: 'withdrawal', refusal: { reason: 'withdrawnTooLate' } },
+  ]);
 });
 
 test('a message written offline and signed out survives a restart, and stays anonymous', async () => {
@@ -238,14 +260,30 @@ describe('a report carries the name', () => {
     expect(await reports()).toMatchObject([{ reporterName: 'Eva' }]);
   });
 
-  test('that its reporter has changed to', async () => {
+  async function withReport() {
     const app = await start();
     await app.store.dispatch(REPORT);
     await drained(app);
     await app.until(state => state.session.profile);
-    await app.store.dispatch(
-      rename(app.store.getState().session.profile, 'Eva'),
-    );
+    return app;
+  }
+  const renameIn = ({ store }) =>
+    store.dispatch(rename(store.getState().session.profile, 'Eva'));
+
+  test('that its reporter changed to just before the phone fell silent', async () => {
+    const app = await withReport();
+    jest.spyOn(app.backend, 'call').mockRejectedValue(new Error('No signal'));
+    await renameIn(app);
+    await app.store.dispatch(signOut());
+    await publishChecks.run({});
+
+    expect(await reports()).toMatchObject([{ reporterName: 'Eva' }]);
+    expect((await users.doc(user.uid).get()).data().isRenamed).toBe(false);
+  });
+
+  test('that its reporter has changed to', async () => {
+    const app = await withReport();
+    await renameIn(app);
     await app.until(state => !state.session.chosenName);
 
     expect(await reports()).toMatchObject([{ reporterName: 'Eva' }]);

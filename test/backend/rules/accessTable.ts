@@ -51,6 +51,7 @@ const READERS = {
   'users/owner/receipts/one': [],
   'counters/mobile': [],
   'mergeLocks/one': [],
+  'restamps/one': [],
   'addressLimits/one': [],
   'formerAccounts/one': [],
   'secrets/addressKey': [],
@@ -153,6 +154,8 @@ export const ACCESS_TABLE = [
   changesOwn('owner', 'drop the ban field', false, {
     bannedUntil: deleteField(),
   }),
+  changesOwn('owner', 'mark a rename', true, { ...RENAMED, isRenamed: true }),
+  changesOwn('owner', 'put text in the mark', false, { isRenamed: 'yes' }),
   changesOwn('banned', 'lift the ban', false, { bannedUntil: null }),
   changesOwn('banned', 'rename', false, RENAMED),
   changesOwn('pardoned', 'rename', true, RENAMED),

@@ -103,19 +103,19 @@ describe('the table notices a loosened rule', () => {
       'moderator: update users/owner',
     ],
     dropping('!isBanned(resource.data)', 'banned: rename'),
+    ['.hasOnly(', '.hasAny(', 'owner: take a role with a name'],
     [
-      ".hasOnly(['displayName'])",
-      ".hasAny(['displayName'])",
-      'owner: take a role with a name',
-    ],
-    [
-      "['displayName']",
-      "['displayName', 'isPremium']",
+      "['displayName',",
+      "['displayName', 'isPremium',",
       'owner: set a paid flag',
     ],
     dropping(
       'isDisplayName(request.resource.data.displayName)',
       'owner: a list as a name',
+    ),
+    dropping(
+      "request.resource.data.get('isRenamed', false) is bool",
+      'owner: put text in the mark',
     ),
     dropping('name == name.trim()', 'owner: a name of spaces'),
     ['{3,20}', '{2,20}', 'owner: a name of 2'],

@@ -1,7 +1,8 @@
 import { DAY_MS } from '../../../domain/time/durations';
 import { eraseDeletedUser } from '../../../server';
 import { findSignIn } from '../../../server/accounts/findSignIn';
-import { suggestions, votes } from '../../../server/store/collections';
+import { suggestions, users, votes } from '../../../server/store/collections';
+import { Writes } from '../../../server/store/commit';
 import { createSignIn } from '../../emulator/testUsers';
 import { MORNING } from '../../support/checks';
 import {
@@ -51,6 +52,19 @@ describe('a profile', () => {
     await call(user, 'openProfile', { displayName: 'Another' });
     expect((await profileOf(user)).displayName).toBe('Eva');
     expect((await checkOf(checkId)).reporterName).toBe('Eva');
+  });
+
+  test('keeps a name off its reports that is reset while it is being put there', async () => {
+    const { reporter, checkId } = await aReport();
+    const moderator = await aModerator();
+    await users.doc(reporter.uid).update({ displayName: 'Something rude' });
+    const { send } = Writes.prototype;
+    jest.spyOn(Writes.prototype, 'send').mockImplementationOnce(send);
+    beforeNextWrite(() =>
+      call(moderator, 'resetName', { userId: reporter.uid }),
+    );
+    await call(reporter, 'openProfile', {});
+    expect((await checkOf(checkId)).reporterName).toMatch(/^Spotter/);
   });
 
   test('takes a chosen name, and nothing else that the caller sends', async () => {

@@ -1,8 +1,8 @@
 import { decodeCheckPack } from '../../../domain/sync/checkPack';
-import { DAY_MS, HOUR_MS } from '../../../domain/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
 import { expireChecks, tidyChecks } from '../../../server';
 import { publishCheckPacks } from '../../../server/store/checkPacks';
-import { checks } from '../../../server/store/collections';
+import { checks, mobileUpdates } from '../../../server/store/collections';
 import { readPack } from '../../../server/store/packs';
 import { createModerationReads } from '../../../src/api/moderationReads';
 import { readReportHistory } from '../../../src/api/reportHistory';
@@ -15,6 +15,7 @@ import {
   aSpotter,
   call,
   checkOf,
+  confirm,
   everything,
   gone,
   leave,
@@ -194,23 +195,57 @@ test.each([3 * HOUR_MS, 30 * DAY_MS])(
 );
 
 describe('deleting an account', () => {
-  test('leaves its closed reports untouched, and no two with one stamp', async () => {
+  test('leaves its closed reports untouched', async () => {
     const user = await aSpotter();
     const closed = [];
     for (const metres of [0, 1000]) {
       const { checkId } = await report(user, north(metres));
       await gone(user, checkId);
       closed.push(await checks.doc(checkId).get());
-      await report(user, north(metres + 500));
     }
     await leave(user);
 
     for (const { ref, updateTime } of closed) {
       expect((await ref.get()).updateTime).toEqual(updateTime);
     }
+  });
+
+  test('has each check that it changed stamped anew, in a minute of its own', async () => {
+    const user = await aSpotter();
+    await store(aCamera());
+    await report(user, north(1000));
+    await report(user, north(2000));
+    await confirm(await aSpotter(), (await report(user, north(3000))).checkId);
+    await confirm(user, (await aReport()).checkId);
+    await confirm(user, 'camera');
+    await leave(user);
+
+    async function stampedAfter(ms) {
+      const before = await allIn(checks);
+      wait(ms);
+      await expireChecks.run({});
+      return (await allIn(checks)).filter(
+        (check, index) => check.updatedAt > before[index].updatedAt,
+      );
+    }
+    const runs = [];
+    for (const minutes of [60, 1, 1, 1, 1]) {
+      runs.push(await stampedAfter(minutes * MINUTE_MS));
+    }
+    const reports = runs.flat().filter(({ type }) => type === 'mobile');
+    expect(runs.filter(run => run.length > 1)).toEqual([]);
+    expect(new Set(reports.map(({ id }) => id)).size).toBe(4);
+    const stampsOf = all => all.map(({ updatedAt }) => updatedAt).sort();
+    expect(stampsOf(await allIn(mobileUpdates))).toEqual(stampsOf(reports));
+
+    runs.push(await stampedAfter(7 * DAY_MS));
+    expect(runs.flat().filter(({ id }) => id === 'camera')).toHaveLength(1);
     expect(
-      new Set((await allIn(checks)).map(check => check.updatedAt)).size,
-    ).toBe(4);
+      (await allIn(checks)).filter(
+        check => check.isDisowned || check.goneRound,
+      ),
+    ).toEqual([]);
+    expect(Object.keys(await everything()).join()).not.toContain('restamps');
   });
 
   test.each([0, 30 * DAY_MS])(

@@ -1,3 +1,4 @@
+import { profileSchema } from '../../../domain/records/profile';
 import {
   checks,
   suggestions,
@@ -165,6 +166,6 @@ describe('one action sent 10 times at once has one effect and one answer', () =>
       call(user, 'openProfile', { displayName: `Name ${index}` }),
     );
     const [profile] = await allIn(users);
-    expect(answers).toEqual(times(10, () => profile));
+    expect(answers).toEqual(times(10, () => profileSchema.parse(profile)));
   });
 });

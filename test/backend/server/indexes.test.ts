@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import declared from '../../../firestore.indexes.json';
 import { expireChecks, tidyChecks } from '../../../server';
-import { goneVotesOn } from '../../../server/checks/checkQueries';
+import { publishRenames } from '../../../server/accounts/publishName';
+import { votesOn } from '../../../server/checks/checkQueries';
 import { numberStragglers } from '../../../server/checks/numberReports';
 import { migrate } from '../../../server/migrations/migrate';
 import { publishCheckPacks } from '../../../server/store/checkPacks';
@@ -32,6 +33,7 @@ const callAll = (adapter, argumentLists) =>
 const QUERIES = {
   'server/accounts/eraseAccount.ts': () =>
     call({ uid: 'leaver' }, 'deleteAccount', {}),
+  'server/accounts/publishName.ts': publishRenames,
   'server/cameras/catalogue.ts': (_, moderator) =>
     call(moderator, 'importCameras', {
       cameras: [
@@ -44,8 +46,13 @@ const QUERIES = {
       ],
     }),
   'server/checks/checkQueries.ts': () =>
-    Promise.all([aReport(), goneVotesOn('one').get(), expireChecks.run({})]),
+    Promise.all([
+      aReport(),
+      votesOn('one', 'gone').get(),
+      expireChecks.run({}),
+    ]),
   'server/checks/numberReports.ts': numberStragglers,
+  'server/checks/restamps.ts': () => expireChecks.run({}),
   'server/checks/takeBackVotes.ts': () =>
     call({ uid: 'leaver' }, 'deleteAccount', {}),
   'server/migrations/histories.ts': () => migrate(),

@@ -70,30 +70,133 @@ test("a ban takes back a vandal's reports and votes in one step, and only once",
   expect(await trustOf(reporter)).toBe(50);
 });
 
-describe.each([
-  ['is banned', ban],
-  ['deletes the account', leave],
-  ['discards it', user => call(user, 'discardAction', { actionId: 'one' })],
-])('a report on a check that is voted gone, whose author %s', (_, takeBack) => {
-  const RUDE = { actionId: 'one', note: 'Something rude' };
+const ONE = { actionId: 'one' };
+const discard = user => call(user, 'discardAction', ONE);
+const WAYS_BACK = [
+  ['is banned', ban, 'removed'],
+  ['deletes the account', leave, 'withdrawn'],
+  ['discards it', discard, 'withdrawn'],
+];
 
-  test('does not return when a voter leaves', async () => {
-    const { reporter, checkId } = await aReport({}, RUDE);
-    const [voter] = await outvote(checkId);
-    await takeBack(reporter);
-    await leave(voter);
-    expect((await checkOf(checkId)).status).toMatch(/removed|withdrawn/);
+describe.each(WAYS_BACK)(
+  'a report on a check that is voted gone, whose author %s',
+  (_, takeBack) => {
+    const RUDE = { ...ONE, note: 'Something rude' };
+
+    test('does not return when a voter leaves', async () => {
+      const { reporter, checkId } = await aReport({}, RUDE);
+      const [voter] = await outvote(checkId);
+      await takeBack(reporter);
+      await leave(voter);
+      expect((await checkOf(checkId)).status).toMatch(/removed|withdrawn/);
+    });
+
+    test("does not return with another spotter's check", async () => {
+      const { checkId } = await aReport();
+      const { reporter: author } = await aReport({}, RUDE);
+      const [voter] = await outvote(checkId);
+      await takeBack(author);
+      await leave(voter);
+      expect(await checkOf(checkId)).toMatchObject({
+        status: 'active',
+        additions: [],
+      });
+    });
+  },
+);
+
+describe.each(WAYS_BACK)('when each of two %s,', (_, takeBack, status) => {
+  async function aConfirmedFake() {
+    const { reporter, checkId } = await aReport({}, ONE);
+    const accomplice = await aSpotter();
+    await confirm(accomplice, checkId, ONE);
+    return { pair: [reporter, accomplice], checkId };
+  }
+
+  test.each([
+    ['reporter', 0, 1],
+    ['accomplice', 1, 0],
+  ])('their fake closes, also with the %s first', async (_who, ...order) => {
+    const { pair, checkId } = await aConfirmedFake();
+    for (const index of order) {
+      expect((await checkOf(checkId)).status).toBe('active');
+      await takeBack(pair[index]);
+    }
+    expect((await checkOf(checkId)).status).toBe(status);
   });
 
-  test("does not return with another spotter's check", async () => {
-    const { checkId } = await aReport();
-    const { reporter: author } = await aReport({}, RUDE);
+  test('their fake that is voted gone does not return', async () => {
+    const { pair, checkId } = await aConfirmedFake();
+    await takeBack(pair[0]);
     const [voter] = await outvote(checkId);
-    await takeBack(author);
+    await takeBack(pair[1]);
     await leave(voter);
+    expect((await checkOf(checkId)).status).toBe(status);
+  });
+
+  test('a report that a moderator kept in between stays', async () => {
+    const { pair, checkId } = await aConfirmedFake();
+    await takeBack(pair[0]);
+    await call(await aModerator(), 'reviewReport', {
+      checkId,
+      decision: 'keep',
+    });
+    await takeBack(pair[1]);
+    expect((await checkOf(checkId)).status).toBe('active');
+  });
+});
+
+describe.each(WAYS_BACK)('a merged report whose author %s', (_, takeBack) => {
+  const FIRST = {
+    roadNumber: null,
+    carriageway: null,
+    hectometre: null,
+    heading: 180,
+    course: 175,
+  };
+  const WRONG = {
+    ...ONE,
+    roadNumber: 'A2',
+    carriageway: 'Li',
+    hectometre: 999,
+    course: 180,
+  };
+
+  test('takes its road, hectometre and heading along', async () => {
+    const { checkId } = await aReport({}, FIRST);
+    const { reporter: author } = await aReport({}, WRONG);
     expect(await checkOf(checkId)).toMatchObject({
-      status: 'active',
-      additions: [],
+      hectometre: 999,
+      heading: null,
+    });
+    await takeBack(author);
+    expect(await checkOf(checkId)).toMatchObject(FIRST);
+  });
+
+  test('gives way to what a later spotter said', async () => {
+    const { checkId } = await aReport({}, FIRST);
+    const { reporter: author } = await aReport({}, WRONG);
+    const later = await aSpotter();
+    await confirm(later, checkId);
+    await report(later, { hectometre: 45.3, course: 180 });
+    await takeBack(author);
+    expect(await checkOf(checkId)).toMatchObject({
+      roadNumber: null,
+      hectometre: 45.3,
+      heading: null,
+    });
+  });
+
+  test('leaves what the reporter has added since', async () => {
+    const { reporter, checkId } = await aReport({}, FIRST);
+    const { reporter: author } = await aReport({}, WRONG);
+    await call(reporter, 'amendReport', { checkId, hectometre: 45.3 });
+    await report(reporter, { ...FIRST, roadNumber: 'A2' });
+    await takeBack(author);
+    expect(await checkOf(checkId)).toMatchObject({
+      ...FIRST,
+      roadNumber: 'A2',
+      hectometre: 45.3,
     });
   });
 });

@@ -43,8 +43,7 @@ export class Community {
       reporter,
       nearby: this.checks,
       target,
-      hasConfirmedTarget:
-        !!target && !!this.voteOf(target, reporter, 'confirm'),
+      earlierConfirm: target && this.voteOf(target, reporter, 'confirm'),
       newCheckId: `check${this.checks.length}`,
     });
     Object.assign(reporter, decision.reporterChanges);
@@ -91,7 +90,9 @@ export class Community {
     const vote = this.voteOf(check, this.users[user], kind);
     if (vote) {
       this.votes = this.votes.filter(other => other !== vote);
-      this.apply(check, { verdict: withoutVote(check, vote, this.now) });
+      this.apply(check, {
+        verdict: withoutVote(check, { vote, closeAs: 'removed' }, this.now),
+      });
     }
   }
 

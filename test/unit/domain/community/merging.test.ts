@@ -1,6 +1,6 @@
 import { pointAt } from '../../../../domain/geo/sphere';
 import { nextNumber } from '../../../../domain/reports/dayCounter';
-import { mergedPlace } from '../../../../domain/reports/merging';
+import { mergedAddress } from '../../../../domain/reports/merging';
 import {
   isSameDirection,
   mergeTarget,
@@ -56,7 +56,7 @@ test.each([
   'heading %s merged with %s gives %s, so nobody is silenced',
   (own, other, heading) => {
     expect(
-      mergedPlace(
+      mergedAddress(
         aMobileCheck({ heading: own }),
         aMobileCheck({ heading: other }),
       ).heading,
