@@ -33,6 +33,7 @@ import type {
   ListPage,
   ModerationReads,
 } from '../types/moderation.types';
+import { withDeadline } from './deadline';
 import { decodeAll } from './decoding';
 import { exactTimestamp } from './exactTimestamp';
 
@@ -51,10 +52,12 @@ async function readPage<Entry>(
     orderBy(documentId(), 'desc'),
     limit(PAGE_SIZE),
   );
-  const { docs } = await getDocsFromServer(
-    after
-      ? query(first, startAfter(exactTimestamp(after.at), after.id))
-      : first,
+  const { docs } = await withDeadline(
+    getDocsFromServer(
+      after
+        ? query(first, startAfter(exactTimestamp(after.at), after.id))
+        : first,
+    ),
   );
   const last = docs[PAGE_SIZE - 1];
   return {
@@ -67,12 +70,12 @@ async function readOne<Entry>(
   schema: z.ZodType<Entry>,
   ref: DocumentReference,
 ) {
-  const snapshot = await getDocFromServer(ref);
+  const snapshot = await withDeadline(getDocFromServer(ref));
   return decodeAll(schema, snapshot.exists() ? [snapshot] : [])[0] ?? null;
 }
 
 const count = async (list: Query) =>
-  (await getCountFromServer(list)).data().count;
+  (await withDeadline(getCountFromServer(list))).data().count;
 
 export function createModerationReads(db: Firestore): ModerationReads {
   const users = collection(db, 'users');
@@ -111,12 +114,14 @@ export function createModerationReads(db: Firestore): ModerationReads {
       readPage(correctionSchema, corrections, 'createdAt', after),
 
     async votedGoneCameras() {
-      const { docs } = await getDocsFromServer(
-        query(
-          collection(db, 'checks'),
-          where('type', 'in', CAMERA_TYPES),
-          where('status', '==', 'withdrawn'),
-          limit(MAX_VOTED_GONE),
+      const { docs } = await withDeadline(
+        getDocsFromServer(
+          query(
+            collection(db, 'checks'),
+            where('type', 'in', CAMERA_TYPES),
+            where('status', '==', 'withdrawn'),
+            limit(MAX_VOTED_GONE),
+          ),
         ),
       );
       return decodeAll(checkSchema, docs);

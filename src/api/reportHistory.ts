@@ -13,6 +13,7 @@ import { checkSchema } from '../../domain/records/check';
 import { reportEntrySchema } from '../../domain/records/reportEntry';
 import type { PastReport } from '../types/backend.types';
 import { createCheckFeed } from './checkFeed';
+import { withDeadline } from './deadline';
 import { decodeAll } from './decoding';
 
 /** A closed check shows in this user's own words, never in another reporter's. */
@@ -23,8 +24,10 @@ export async function readReportHistory(
 ): Promise<PastReport[]> {
   const newest = async (list: Query) =>
     (
-      await getDocsFromServer(
-        query(list, orderBy('reportedAt', 'desc'), limit(count)),
+      await withDeadline(
+        getDocsFromServer(
+          query(list, orderBy('reportedAt', 'desc'), limit(count)),
+        ),
       )
     ).docs;
   const [entryDocs, closedDocs] = await Promise.all([

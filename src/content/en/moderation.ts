@@ -14,7 +14,7 @@ export const moderation = {
   queue: {
     empty: {
       title: 'Nothing to review',
-      text: 'Reports from new or low-trust accounts, and checks voted gone, appear here.',
+      text: 'Reports from new or low-trust accounts, checks voted gone, corrections and new poles appear here.',
     },
     flag: {
       goneVotes: 'Voted gone',
@@ -85,6 +85,11 @@ export const moderation = {
       end: 'End: {{distance}} further {{towards}}',
     },
     known: 'Camera #{{number}} already stands {{distance}} from here.',
+    since: {
+      removed: 'This camera has been retired since.',
+      withdrawn: 'This camera has been voted gone.',
+      unchanged: 'The camera already says this.',
+    },
     showMap: 'Show on the map',
     accept: 'Accept',
     decline: 'Decline',
@@ -162,7 +167,7 @@ export const moderation = {
     author: 'Author',
     asSeen: 'Quoted as the sender saw it',
     sender: 'Sender',
-    anonymous: 'Not signed in',
+    anonymous: 'No account',
     empty: {
       title: 'No messages here',
       text: 'Ideas, problems and complaints from users appear in this inbox.',

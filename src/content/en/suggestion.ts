@@ -11,6 +11,7 @@ export const suggestion = {
   send: 'Send',
   appeal: {
     open: 'Appeal',
+    placeholder: 'Why should the ban be lifted?',
     rule: 'While you are banned, you can send the moderators one appeal a day.',
   },
   thanks: {

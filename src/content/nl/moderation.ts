@@ -16,7 +16,7 @@ export const moderation: typeof english = {
   queue: {
     empty: {
       title: 'Niets te beoordelen',
-      text: 'Hier komen meldingen van nieuwe accounts of met een lage reputatie, en weggestemde controles.',
+      text: 'Hier komen meldingen van nieuwe accounts of met een lage reputatie, weggestemde controles, correcties en nieuwe palen.',
     },
     flag: {
       goneVotes: 'Weggestemd',
@@ -87,6 +87,11 @@ export const moderation: typeof english = {
       end: 'Einde: {{distance}} richting {{towards}}',
     },
     known: 'Camera #{{number}} staat al op {{distance}} van hier.',
+    since: {
+      removed: 'Deze camera is intussen opgeheven.',
+      withdrawn: 'Deze camera is weggestemd.',
+      unchanged: 'Dit staat al zo bij de camera.',
+    },
     showMap: 'Toon op de kaart',
     accept: 'Overnemen',
     decline: 'Afwijzen',
@@ -164,7 +169,7 @@ export const moderation: typeof english = {
     author: 'Schrijver',
     asSeen: 'Citaat zoals de afzender het zag',
     sender: 'Afzender',
-    anonymous: 'Niet ingelogd',
+    anonymous: 'Geen account',
     empty: {
       title: 'Geen berichten',
       text: 'Ideeën, problemen en klachten van gebruikers komen in deze inbox.',

@@ -13,6 +13,7 @@ export const suggestion: typeof english = {
   send: 'Versturen',
   appeal: {
     open: 'Bezwaar maken',
+    placeholder: 'Waarom moet de blokkade eraf?',
     rule: 'Zolang je geblokkeerd bent, kun je de moderators één bezwaar per dag sturen.',
   },
   thanks: {

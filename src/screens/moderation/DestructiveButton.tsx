@@ -6,7 +6,8 @@ import { ConfirmSheet } from '../../components/modals/ConfirmSheet';
 interface Props {
   label: string;
   question: { title: string; text: string };
-  disabled: boolean;
+  busy: boolean;
+  disabled?: boolean;
   onConfirm: () => void;
 }
 
@@ -14,8 +15,8 @@ interface Props {
 export function DestructiveButton({
   label,
   question,
-  disabled,
   onConfirm,
+  ...state
 }: Props) {
   const [isAsking, setAsking] = useState(false);
   return (
@@ -24,7 +25,7 @@ export function DestructiveButton({
         look="outlined"
         accent="danger"
         label={label}
-        disabled={disabled}
+        {...state}
         onPress={() => setAsking(true)}
         style={layout.grow}
       />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column, layout, Row } from '../../components/common/Layout';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -36,26 +36,20 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
       <ScreenHeader title={t('moderation.title')} onBack={navigation.goBack} />
       <SafeAreaView edges={['left', 'right']} style={layout.fill}>
         <Column fill style={styles.column}>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            style={styles.scroller}
-          >
-            <Row role="tablist" style={styles.tabs}>
-              {(Object.keys(SECTIONS) as SectionName[]).map(name => (
-                <SectionTab
-                  key={name}
-                  label={t(`moderation.sections.${name}`)}
-                  waiting={waiting[name]}
-                  selected={name === shown}
-                  onPress={() => {
-                    show(name);
-                    void refetch();
-                  }}
-                />
-              ))}
-            </Row>
-          </ScrollView>
+          <Row wrap role="tablist" style={styles.tabs}>
+            {(Object.keys(SECTIONS) as SectionName[]).map(name => (
+              <SectionTab
+                key={name}
+                label={t(`moderation.sections.${name}`)}
+                waiting={waiting[name]}
+                selected={name === shown}
+                onPress={() => {
+                  show(name);
+                  void refetch();
+                }}
+              />
+            ))}
+          </Row>
           <Section />
         </Column>
       </SafeAreaView>
@@ -65,6 +59,5 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
-  scroller: { flexGrow: 0, flexShrink: 0 },
   tabs: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

@@ -14,7 +14,7 @@ import { useModeration } from './useModeration';
 /** For a flagged check or a live report; nothing for any other. */
 export function ReviewButtons({ check }: { check: Check }) {
   const { t } = useTranslation();
-  const { act, busy } = useModeration();
+  const calls = { keep: useModeration(), remove: useModeration() };
   const isLiveReport = useStoreValue(
     state => check.type === 'mobile' && isLive(check, selectNow(state)),
   );
@@ -35,7 +35,7 @@ export function ReviewButtons({ check }: { check: Check }) {
     }
   }
   const review = (decision: 'keep' | 'remove') =>
-    act(
+    calls[decision].act(
       moderate('reviewReport', {
         checkId: check.id,
         decision,
@@ -49,7 +49,8 @@ export function ReviewButtons({ check }: { check: Check }) {
       {check.flagReason && (
         <Button
           label={t('moderation.queue.keep')}
-          disabled={busy}
+          busy={calls.keep.busy}
+          disabled={calls.remove.busy}
           onPress={() => review('keep')}
           style={layout.grow}
         />
@@ -57,7 +58,8 @@ export function ReviewButtons({ check }: { check: Check }) {
       <DestructiveButton
         label={t('moderation.queue.remove')}
         question={t('moderation.queue.question', { returnObjects: true })}
-        disabled={busy}
+        busy={calls.remove.busy}
+        disabled={calls.keep.busy}
         onConfirm={() => review('remove')}
       />
     </Row>

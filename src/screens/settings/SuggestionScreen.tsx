@@ -2,9 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { banRefusal } from '../../../domain/accounts/bans';
 import { isWaiting, messageSchema } from '../../../domain/outbox/pendingAction';
 import { TEXT_LIMITS } from '../../../domain/records/fields';
-import { isBanned } from '../../../domain/records/profile';
 import { SUGGESTION_CATEGORIES } from '../../../domain/records/suggestion';
 import { ComplaintQuote } from '../../components/checks/ComplaintQuote';
 import { SwitchRow } from '../../components/common/ActionRow';
@@ -20,6 +21,7 @@ import { useStoreValue } from '../../hooks/useStore';
 import { selectNow } from '../../store/selectors/timeSelectors';
 import { selectProfile } from '../../store/slices/sessionSlice';
 import type { ScreenProps } from '../../types/routes.types';
+import { refusalText } from '../../utils/failureText';
 import { LeaveGuard } from '../LeaveGuard';
 import { QueuedCard } from '../main/report/QueuedCard';
 import { useSuggestion } from './useSuggestion';
@@ -30,12 +32,13 @@ export function SuggestionScreen({
 }: ScreenProps<'Suggestion'>) {
   const { t } = useTranslation();
   const subject = route.params?.subject;
-  const isAppeal = useStoreValue(state => {
+  const ban = useStoreValue(state => {
     const profile = selectProfile(state);
-    return !!profile && isBanned(profile, selectNow(state));
-  });
+    return profile && banRefusal(profile, selectNow(state));
+  }, shallowEqual);
+  const isAppeal = ban !== null;
   const isComplaint = isAppeal || subject !== undefined;
-  const { send, action, hasArrived, ...request } = useSuggestion();
+  const { send, action, hasArrived, ...request } = useSuggestion(isAppeal);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(messageSchema),
     defaultValues: { category: 'idea', text: '', appVersion: APP_VERSION },
@@ -48,6 +51,7 @@ export function SuggestionScreen({
     ),
   );
   const kind = subject ? 'categories.complaint' : 'title';
+  const prompt = subject ? 'complaintPlaceholder' : 'placeholder';
   const frame = {
     title: t(isAppeal ? 'report.contribution.appeal' : `suggestion.${kind}`),
     onBack: navigation.goBack,
@@ -62,7 +66,7 @@ export function SuggestionScreen({
       >
         {(!action || isWaiting(action)) && (
           <BlankState
-            icon="favorite"
+            icon={isComplaint ? 'mail' : 'favorite'}
             accent="good"
             title={t('suggestion.thanks.title')}
             text={t(`suggestion.thanks.${action ? 'queued' : 'text'}`)}
@@ -83,7 +87,13 @@ export function SuggestionScreen({
         />
       }
     >
-      {isAppeal && <Banner accent="info" text={t('suggestion.appeal.rule')} />}
+      {ban && (
+        <Banner
+          accent="info"
+          title={refusalText(ban)}
+          text={t('suggestion.appeal.rule')}
+        />
+      )}
       {subject && <ComplaintQuote {...subject} />}
       {!isComplaint && (
         <Choice
@@ -99,7 +109,7 @@ export function SuggestionScreen({
         name="text"
         label={t('suggestion.text')}
         placeholder={t(
-          `suggestion.${isComplaint ? 'complaintPlaceholder' : 'placeholder'}`,
+          `suggestion.${isAppeal ? 'appeal.placeholder' : prompt}`,
         )}
         invalidText={t('suggestion.rule', TEXT_LIMITS.suggestion)}
         countUpTo={TEXT_LIMITS.suggestion.max}

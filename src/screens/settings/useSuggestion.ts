@@ -1,26 +1,35 @@
 import { useRef, useState } from 'react';
-import type { Obstacle } from '../../../domain/outbox/obstacles';
+import { shallowEqual } from 'react-redux';
 import type { Message } from '../../../domain/outbox/pendingAction';
 import { useStoreDispatch, useStoreValue } from '../../hooks/useStore';
 import {
   selectAction,
   selectIsOnItsWay,
+  selectMessageObstacle,
 } from '../../store/selectors/outboxSelectors';
 import { queueSuggestion } from '../../store/thunks/suggestionThunks';
 import { obstacleText } from '../../utils/obstacleText';
 
 /** Queues one message, and follows it until it has arrived or is discarded. */
-export function useSuggestion() {
+export function useSuggestion(isAppeal: boolean) {
   const dispatch = useStoreDispatch();
   const isQueueing = useRef(false);
-  const [result, setResult] = useState<string | Obstacle>('');
-  const id = typeof result === 'string' ? result : '';
+  const [id, setId] = useState('');
+  const [isSaving, setSaving] = useState(false);
   const action = useStoreValue(state => selectAction(state, id));
+  // Shown from the start, so that nobody writes in vain.
+  const obstacle = useStoreValue(
+    state => selectMessageObstacle(state, isAppeal),
+    shallowEqual,
+  );
 
   async function send(message: Message) {
     if (!isQueueing.current) {
       isQueueing.current = true;
-      setResult(await dispatch(queueSuggestion(message)));
+      setSaving(true);
+      const result = await dispatch(queueSuggestion(message));
+      setId(typeof result === 'string' ? result : '');
+      setSaving(false);
       isQueueing.current = false;
     }
   }
@@ -32,6 +41,7 @@ export function useSuggestion() {
     hasArrived: useStoreValue(({ outbox }) =>
       outbox.receipts.some(receipt => receipt.id === id),
     ),
-    error: typeof result === 'string' ? null : obstacleText(result).title,
+    error:
+      obstacle && !isSaving && !action ? obstacleText(obstacle).title : null,
   };
 }

@@ -4,9 +4,10 @@ import { runImport } from '../../../server/cameras/importCameras';
 import { OPERATOR } from '../../../server/moderation/audit';
 import { publishPack } from '../../../server/store/packs';
 import { parseCameras } from '../../../tools/cameras/readCameraFile';
+import { runHandler } from '../../emulator/runHandler';
 import { aCamera } from '../../support/checks';
 import { north } from '../../support/road';
-import { expect, storeChecks, test } from '../fixtures';
+import { createTestUser, expect, storeChecks, test } from '../fixtures';
 import { driveNorth, spoken, untilChecksArrive } from '../support/driver';
 import {
   aModerator,
@@ -14,7 +15,7 @@ import {
   openModeration,
   radio,
 } from '../support/moderator';
-import { aSpotter, field, storedChecks } from '../support/spotter';
+import { aSpotter, button, field, storedChecks } from '../support/spotter';
 
 const importRows = (...rows) =>
   runImport({
@@ -71,6 +72,7 @@ test('a spotter corrects a limit and a direction offline, and a moderator accept
 
   await spotter.set({ online: false });
   await field(spotter, 'Day limit').fill('80');
+  await expect(spotter.text(/Change the limit/)).toHaveCount(0);
   await spotter.tap('South');
   await expect(radio(spotter, 'South')).toBeChecked();
   await spotter.tap('Submit');
@@ -87,4 +89,22 @@ test('a spotter corrects a limit and a direction offline, and a moderator accept
   expect(await storedChecks()).toMatchObject([
     { speedLimit: 80, heading: 180 },
   ]);
+});
+
+test('a correction of a camera that has been retired since says so, and cannot be accepted', async ({
+  openPhone,
+}) => {
+  await storeChecks([aCamera()]);
+  await runHandler(await createTestUser(), 'submitCorrection', {
+    actionId: 'one',
+    checkId: 'camera',
+    camera: aCamera({ speedLimit: 80 }),
+    fields: ['speedLimit'],
+  });
+  await storeChecks([aCamera({ status: 'removed' })]);
+
+  const moderator = await openPhone(await aModerator());
+  await openModeration(moderator, 'Queue');
+  await expect(moderator.text('has been retired since')).toBeVisible();
+  await expect(button(moderator, 'Accept')).toBeDisabled();
 });

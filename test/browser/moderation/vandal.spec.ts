@@ -51,13 +51,14 @@ test('a vandal is found among the voters and undone, and appeals', async ({
 
   const banned = await openPhone({ user: vandal });
   await openAccount(banned);
-  for (const answer of ['Thank you', 'You can send one appeal a day']) {
-    await banned.tap('Appeal');
-    await field(banned, 'Your message').fill('It really was gone');
-    await banned.tap('Send');
-    await expect(banned.text(answer)).toBeVisible();
-    await banned.tap('Back');
-  }
+  await banned.tap('Appeal');
+  await field(banned, 'Your message').fill('It really was gone');
+  await expect(banned.text('Reason: False votes')).toBeVisible();
+  await banned.tap('Send');
+  await expect(banned.text('Thank you')).toBeVisible();
+  await banned.tap('Done');
+  await banned.tap('Appeal');
+  await expect(banned.text('You can send one appeal a day')).toBeVisible();
 
   await moderator.tap('Back');
   await moderator.openTab('Inbox');
@@ -98,10 +99,16 @@ test('a complaint about added text leads to the check and to its author', async 
   await expect(driver.text(/^Added by Spotter/)).toBeVisible();
   await moderator.tap('Back');
   await moderator.tap('Check detail');
-  await moderator.tap('Remove text');
+  await button(moderator, 'Remove text').last().click();
   await confirm(moderator, 'Remove text');
   await expect(driver.text('Something rude')).toHaveCount(0);
   await expect(driver.text('Grey van')).toBeVisible();
+
+  await expect(button(moderator, 'Remove text')).toHaveCount(1);
+  await moderator.tap('Remove text');
+  await confirm(moderator, 'Remove text');
+  await expect(driver.text('Grey van')).toHaveCount(0);
+  expect(await storedChecks()).toMatchObject([{ status: 'active' }]);
 });
 
 test('a repeated search is fresh, and only searches are audited as look-ups', async ({

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { changedFields } from '../../../../domain/cameras/cameraForm';
@@ -30,8 +31,18 @@ export function CorrectCameraScreen({
     expiresAt: null,
   });
   const { queue, isSubmitted } = useQueueOnce(navigation.goBack);
-  const { errors, isDirty } = form.formState;
-  const error = pinError ?? errors.root?.message;
+  const { isDirty } = form.formState;
+  const [isUnchanged, setUnchanged] = useState(false);
+  const error = isUnchanged ? t('camera.correction.unchanged') : pinError;
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: () => setUnchanged(false),
+      }),
+    [form],
+  );
 
   const submit = form.handleSubmit(async ({ note, ...values }) => {
     const camera = { ...values, note: null };
@@ -40,7 +51,7 @@ export function CorrectCameraScreen({
       changed.includes(field),
     );
     if (fields.length === 0) {
-      form.setError('root', { message: t('camera.correction.unchanged') });
+      setUnchanged(true);
       return;
     }
     await queue(queueCorrection(opened, { camera, fields, note }));

@@ -128,12 +128,17 @@ export function QueuedCard({ action }: Props) {
   const { t } = useTranslation();
   const shown = useStoreValue(state => selectShownState(state, action));
   const now = useStoreValue(selectNow);
+  const pole = action.kind === 'report' && action.payload.pole;
   return (
     <Card edge={QUEUE_LOOKS[shown].accent}>
       <Row wrap>
         <AppText variant="secondary" muted style={layout.grow}>
-          {t(`report.contribution.${contributionOf(action)}`)} ·{' '}
-          {momentText(action.createdAt, now)}
+          {t(
+            pole
+              ? `camera.pole.${pole}`
+              : `report.contribution.${contributionOf(action)}`,
+          )}{' '}
+          · {momentText(action.createdAt, now)}
         </AppText>
         <Badge label={t(`report.state.${shown}`)} {...QUEUE_LOOKS[shown]} />
       </Row>

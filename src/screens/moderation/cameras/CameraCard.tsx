@@ -46,7 +46,7 @@ export function CameraCard({ camera }: { camera: Check }) {
               returnObjects: true,
               number: camera.number,
             })}
-            disabled={busy}
+            busy={busy}
             onConfirm={() =>
               act(
                 moderate('retireCamera', { checkId: camera.id }),

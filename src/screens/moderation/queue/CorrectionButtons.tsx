@@ -18,9 +18,15 @@ const acceptanceSchema = z.object({
   expiresAt: lastDayField.pipe(instantField.nullable()),
 });
 
-export function CorrectionButtons({ correction }: { correction: Correction }) {
+interface Props {
+  correction: Correction;
+  /** Its camera takes no more changes. */
+  isRetired: boolean;
+}
+
+export function CorrectionButtons({ correction, isRetired }: Props) {
   const { t } = useTranslation();
-  const { act, busy } = useModeration();
+  const calls = { accept: useModeration(), decline: useModeration() };
   const isMovable = correction.pole === 'movable';
   const form = useForm({
     resolver: zodResolver(acceptanceSchema),
@@ -29,7 +35,7 @@ export function CorrectionButtons({ correction }: { correction: Correction }) {
     },
   });
   const review = (decision: 'accept' | 'decline', expiresAt?: number | null) =>
-    act(
+    calls[decision].act(
       moderate('reviewCorrection', {
         correctionId: correction.id,
         decision,
@@ -48,7 +54,8 @@ export function CorrectionButtons({ correction }: { correction: Correction }) {
       <Row wrap>
         <Button
           label={t('moderation.corrections.accept')}
-          disabled={busy}
+          busy={calls.accept.busy}
+          disabled={isRetired || calls.decline.busy}
           onPress={() => accept()}
           style={layout.grow}
         />
@@ -57,7 +64,8 @@ export function CorrectionButtons({ correction }: { correction: Correction }) {
           question={t('moderation.corrections.question', {
             returnObjects: true,
           })}
-          disabled={busy}
+          busy={calls.decline.busy}
+          disabled={calls.accept.busy}
           onConfirm={() => review('decline')}
         />
       </Row>

@@ -21,6 +21,7 @@ import { i18n } from '../../../content/i18n';
 import { useStoreValue } from '../../../hooks/useStore';
 import { selectCameras } from '../../../store/selectors/checkSelectors';
 import { selectNow } from '../../../store/selectors/timeSelectors';
+import { useWholeCheckQuery } from '../../../store/slices/moderationData';
 import { radius } from '../../../theme/metrics';
 import { distanceText, momentText } from '../../../utils/formatting';
 import { headingText } from '../../../utils/headingText';
@@ -75,21 +76,46 @@ function ProposedPlace({ camera }: { camera: Check }) {
   );
 }
 
+/** What has become of a camera since the correction was sent. */
+function CameraState({
+  camera: { status },
+  isUnchanged,
+}: {
+  camera: Check;
+  isUnchanged: boolean;
+}) {
+  const { t } = useTranslation();
+  const state =
+    status === 'removed' || status === 'withdrawn'
+      ? status
+      : isUnchanged && 'unchanged';
+  return state ? (
+    <Banner
+      accent="caution"
+      text={t(`moderation.corrections.since.${state}`)}
+    />
+  ) : null;
+}
+
 /** A camera as a spotter says that it should be. */
 export function CorrectionCard({ correction }: { correction: Correction }) {
   const { t } = useTranslation();
   const { checkId, number, pole, camera, fields, note } = correction;
   const now = useStoreValue(selectNow);
   const cameras = useStoreValue(selectCameras);
-  const current = cameras.find(({ id }) => id === checkId);
+  const cached = cameras.find(({ id }) => id === checkId);
+  // The phone drops a camera that is voted gone or retired.
+  const fetched = useWholeCheckQuery(checkId, {
+    skip: Boolean(pole ?? cached),
+  });
+  const current = cached ?? fetched.currentData;
   const known = pole && knownPoleNear(cameras, camera);
   const proposed = current
     ? { ...current, ...valuesOf(camera, fields) }
     : newCamera(camera, { id: checkId, number, now });
   const lines = current
     ? changeLines(current, proposed)
-    : // A new pole, or a camera that has been voted gone since.
-      cameraChanges({}, valuesOf(camera, pole ? ['heading'] : fields)).map(
+    : cameraChanges({}, valuesOf(camera, pole ? ['heading'] : fields)).map(
         changeText,
       );
   return (
@@ -118,6 +144,9 @@ export function CorrectionCard({ correction }: { correction: Correction }) {
           {note ? <AppText>{note}</AppText> : null}
         </Column>
       )}
+      {current && (
+        <CameraState camera={current} isUnchanged={lines.length === 0} />
+      )}
       {known && (
         <Banner
           accent="caution"
@@ -129,7 +158,10 @@ export function CorrectionCard({ correction }: { correction: Correction }) {
       )}
       <ProposedPlace camera={proposed} />
       <UserLink userId={correction.userId} />
-      <CorrectionButtons correction={correction} />
+      <CorrectionButtons
+        correction={correction}
+        isRetired={current?.status === 'removed'}
+      />
     </Card>
   );
 }

@@ -24,7 +24,7 @@ export function ModeratedCheckScreen({
     <Page title={t('detail.title')} onBack={navigation.goBack}>
       {check ? (
         <>
-          <ReviewCard check={check} />
+          <ReviewCard check={check} inFull />
           <VoteList
             title={t('moderation.check.voters')}
             filter={{ checkId }}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isLive, statusAt } from '../../../../domain/checks/liveness';
 import {
   authorsOf,
+  textBy,
   wordsOn,
   type Words,
 } from '../../../../domain/checks/words';
@@ -27,7 +28,7 @@ function RemoveTextButton(text: { checkId: string; authorId: string }) {
     <DestructiveButton
       label={t('moderation.text.remove')}
       question={t('moderation.text.question', { returnObjects: true })}
-      disabled={busy}
+      busy={busy}
       onConfirm={() =>
         act(moderate('removeText', text), t('moderation.text.done'))
       }
@@ -35,7 +36,13 @@ function RemoveTextButton(text: { checkId: string; authorId: string }) {
   );
 }
 
-function Author({ check, author }: { check: Check; author: Words }) {
+interface Props {
+  check: Check;
+  /** Also offers to remove the reporter's text and leave the check. */
+  inFull?: boolean;
+}
+
+function Author({ check, inFull, author }: Props & { author: Words }) {
   const { authorId, authorName } = author;
   const isReporter = authorId === check.reporterId;
   const isPublic = useStoreValue(state => isLive(check, selectNow(state)));
@@ -54,9 +61,12 @@ function Author({ check, author }: { check: Check; author: Words }) {
             />
           ),
       )}
-      {authorId && !isReporter && isPublic && (
-        <RemoveTextButton checkId={check.id} authorId={authorId} />
-      )}
+      {authorId &&
+        isPublic &&
+        (inFull || !isReporter) &&
+        textBy(check, authorId) !== '' && (
+          <RemoveTextButton checkId={check.id} authorId={authorId} />
+        )}
     </>
   );
 }
@@ -64,11 +74,9 @@ function Author({ check, author }: { check: Check; author: Words }) {
 /** A check with each text under its author, and what a moderator can do to it. */
 export function ReviewCard({
   check,
+  inFull,
   children,
-}: {
-  check: Check;
-  children?: ReactNode;
-}) {
+}: Props & { children?: ReactNode }) {
   const { t } = useTranslation();
   const now = useStoreValue(selectNow);
   const { flagReason } = check;
@@ -90,7 +98,12 @@ export function ReviewCard({
         </Row>
       )}
       {authorsOf(check).map(author => (
-        <Author key={author.authorId} check={check} author={author} />
+        <Author
+          key={author.authorId}
+          check={check}
+          inFull={inFull}
+          author={author}
+        />
       ))}
       {check.additions?.length ? <Divider /> : null}
       {children}

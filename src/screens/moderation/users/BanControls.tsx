@@ -16,7 +16,8 @@ import { BanSheet } from './BanSheet';
 
 export function BanControls({ user }: { user: Profile }) {
   const { t } = useTranslation();
-  const { act, busy } = useModeration();
+  const lift = useModeration();
+  const takeBack = useModeration();
   const [isBanning, setBanning] = useState(false);
   const until = useStoreValue(state =>
     isBanned(user, state.phone.now) ? user.bannedUntil : null,
@@ -53,9 +54,10 @@ export function BanControls({ user }: { user: Profile }) {
       >
         <Button
           label={t('moderation.ban.lift')}
-          busy={busy}
+          busy={lift.busy}
+          disabled={takeBack.busy}
           onPress={() =>
-            act(
+            lift.act(
               moderate('liftBan', { userId: user.id }),
               t('moderation.ban.lifted'),
             )
@@ -68,9 +70,10 @@ export function BanControls({ user }: { user: Profile }) {
           title: t('moderation.ban.takeBack.title'),
           text: t('moderation.ban.takeBack.text'),
         }}
-        disabled={busy}
+        busy={takeBack.busy}
+        disabled={lift.busy}
         onConfirm={() =>
-          act(
+          takeBack.act(
             moderate('banUser', { ...sameBan, takeBack: true }),
             t('moderation.ban.takeBack.done'),
           )

@@ -24,12 +24,12 @@ export function CastVoteRow({ vote }: { vote: Vote }) {
           <IconDisc icon={CHECK_ICONS[check.type]} accent={check.type} />
         ),
         title: `${checkLabel(check)} · ${nearestTown(check).name}`,
-        subtitle: voteText(vote, check, now),
       }
     : { leading: <IconDisc icon="place" />, title: t('detail.title') };
   return (
     <LinkRow
       {...wording}
+      subtitle={voteText(vote, check, now)}
       onPress={() => navigation.navigate('ModeratedCheck', { checkId })}
     />
   );

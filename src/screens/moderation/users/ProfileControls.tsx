@@ -13,7 +13,8 @@ import { BanControls } from './BanControls';
 /** What a moderator can do about an account: its flag, a ban and its name. */
 export function ProfileControls({ user }: { user: Profile }) {
   const { t } = useTranslation();
-  const { act, busy } = useModeration();
+  const dismissal = useModeration();
+  const reset = useModeration();
   const { id: userId, flaggedAt } = user;
   const name = defaultName(userId);
   return (
@@ -29,8 +30,8 @@ export function ProfileControls({ user }: { user: Profile }) {
         >
           <Button
             label={t('moderation.user.flagged.dismiss')}
-            disabled={busy}
-            onPress={() => act(moderate('dismissFlag', { userId }))}
+            busy={dismissal.busy}
+            onPress={() => dismissal.act(moderate('dismissFlag', { userId }))}
           />
         </Banner>
       ) : null}
@@ -42,9 +43,12 @@ export function ProfileControls({ user }: { user: Profile }) {
             title: t('moderation.name.title'),
             text: t('moderation.name.text', { name }),
           }}
-          disabled={busy}
+          busy={reset.busy}
           onConfirm={() =>
-            act(moderate('resetName', { userId }), t('moderation.name.done'))
+            reset.act(
+              moderate('resetName', { userId }),
+              t('moderation.name.done'),
+            )
           }
         />
       )}

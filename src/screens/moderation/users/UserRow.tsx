@@ -53,13 +53,15 @@ interface LinkProps {
 export function UserLink({ userId, remark, shownAs }: LinkProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { currentData: user } = useUserProfileQuery(userId);
+  const { currentData: user, isError } = useUserProfileQuery(userId);
   if (!user) {
+    const absence = isError ? 'moderation.notLoaded' : 'common.loading';
+    const standing = t(user === null ? 'moderation.user.deleted' : absence);
     return (
       <LinkRow
         leading={<IconDisc icon="person" />}
         title={shownAs ?? t('moderation.user.title')}
-        subtitle={remark ?? undefined}
+        subtitle={[remark, standing].filter(Boolean).join('\n')}
         onPress={() => navigation.navigate('ModeratedUser', { userId })}
       />
     );
