@@ -6,6 +6,7 @@ interface Props {
   label: string;
   accent?: Accent;
   busy?: boolean;
+  disabled?: boolean;
   error?: string | null;
   onPress: () => void;
 }

@@ -59,5 +59,5 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>) {
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
-  tabs: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  tabs: { rowGap: 0, paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

@@ -16,7 +16,7 @@ export function SectionTab({ waiting: count, ...tab }: Props) {
   const { t } = useTranslation();
   const hint = count ? t('moderation.waiting', { count }) : undefined;
   return (
-    <View>
+    <View style={styles.tab}>
       <Chip role="tab" accessibilityHint={hint} {...tab} />
       {count ? (
         <View aria-hidden style={styles.count}>
@@ -28,6 +28,8 @@ export function SectionTab({ waiting: count, ...tab }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // Three to a row on a phone, so that none stands alone.
+  tab: { flexGrow: 1, minWidth: 100 },
   count: {
     position: 'absolute',
     top: -space.xs,

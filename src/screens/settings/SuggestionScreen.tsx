@@ -83,6 +83,7 @@ export function SuggestionScreen({
         <SubmitButton
           label={t('suggestion.send')}
           {...request}
+          disabled={request.error !== null}
           onPress={submit}
         />
       }
