@@ -35,6 +35,9 @@ const mayBeSameRow = ({ camera, source }: Pair) =>
 const fitsPole = ({ camera, source }: Pair) =>
   isSamePole(camera, source.stored);
 
+const haveHeadings = ({ camera, source }: Pair) =>
+  camera.heading !== null && source.stored.heading !== null;
+
 /**
  * Pairs each camera at most once, by the surest sign first. `newList` names the
  * file's rows if it continues no earlier table.
@@ -108,13 +111,15 @@ export function matchCameras(
 
   const isInOtherListsOnly = ({ source }: Pair) =>
     sourcesOf(source.stored).every(({ list }) => !lists.has(list));
-  nearby.filter(isInOtherListsOnly).filter(fitsPole).forEach(joinPole);
-
+  const samePole = nearby.filter(isInOtherListsOnly).filter(fitsPole);
   const pins = indexSources(catalogue.flatMap(pinsOf));
-  pairs(camera => pins.near(camera, PIN_WITHIN_M))
+  const samePin = pairs(camera => pins.near(camera, PIN_WITHIN_M))
     .filter(isInOtherListsOnly)
-    .filter(({ camera, source }) => isPoleOfPin(camera, source.stored))
-    .forEach(joinPole);
+    .filter(({ camera, source }) => isPoleOfPin(camera, source.stored));
+  samePole.filter(({ source }) => source.id !== null).forEach(joinPole);
+  // A nearer row without a heading may be the pole across the road.
+  samePin.filter(haveHeadings).forEach(joinPole);
+  [...samePole, ...samePin].forEach(joinPole);
 
   const additions = [...unmatched].map(camera => ({
     camera,

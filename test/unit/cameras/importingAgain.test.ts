@@ -227,6 +227,14 @@ describe('a camera that stands where a pin was dropped', () => {
     ]);
   });
 
+  test('is the row that faces its way, before a nearer one that may not', () => {
+    const file = table({ metres: 20, heading: '' }, { metres: 90, heading: 0 });
+    expect(imported(file, [pinned])).toMatchObject([
+      { heading: 0 },
+      { heading: null },
+    ]);
+  });
+
   test('takes no further pole once a list has placed it', () => {
     const placed = imported(osm(80), [pinned]);
     expect(placed).toHaveLength(1);
