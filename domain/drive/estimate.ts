@@ -117,7 +117,7 @@ export function stepEstimate(
   if (!fix) {
     const view = {
       ...initialDriveState.view,
-      section: before?.view.section ?? null,
+      section: measured.view.section && (before?.view.section ?? null),
     };
     return before && { estimate: { ...before, view }, events: [] };
   }

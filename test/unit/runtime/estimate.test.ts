@@ -138,6 +138,18 @@ test.each([
   expect(car.spoken()).toHaveLength(n);
 });
 
+test.each([
+  ['is withdrawn if only the estimate entered it', 0, false],
+  ['stays if the car was seen in it', -1500, true],
+])('once the estimate has run out, a section %s', async (_, startM, stays) => {
+  const car = await startCar({ checks: [aSection(startM, 9000)] });
+  await car.driveTo(-800);
+  await car.tunnel(100);
+  expect(car.see(selectSection)).not.toBeNull();
+  await car.tunnel(100);
+  expect(car.see(selectSection) !== null).toBe(stays);
+});
+
 test('in a jam with long gaps between fixes, a camera shows at each and notifies once', async () => {
   const lone = fc.record({
     seconds: fc.integer({ min: 3, max: 80 }),
