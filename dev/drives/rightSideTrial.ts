@@ -1,3 +1,4 @@
+import { chainsOf } from '../../domain/checks/chains';
 import { facesCourse } from '../../domain/drive/relevance';
 import { flatMetres } from '../../domain/geo/flatMetres';
 import {
@@ -98,6 +99,16 @@ function plantAlong(
   );
 }
 
+/** Sections that happen to adjoin are one control, which is announced once. */
+function withoutChains(planted: ReturnType<typeof plantAlong>) {
+  const chains = chainsOf(
+    planted.map(({ check }) => check).filter(({ type }) => type === 'section'),
+  );
+  return planted.filter(
+    ({ check }) => (chains.get(check.id)?.members.size ?? 1) === 1,
+  );
+}
+
 type Drive = ReturnType<typeof driveThrough>;
 
 /** When a rule first sounds for a check. */
@@ -134,7 +145,7 @@ export function rightSideTrial(
   const random = seededRandom(seed);
   const { route, kmhAt } = randomRoad(random, random.oneOf(ROAD_KINDS), ROAD_M);
   const truth = fixesAlong(route, { kmh: kmhAt, startAt: 0 });
-  const planted = plantAlong(route, kind, parallelM, random);
+  const planted = withoutChains(plantAlong(route, kind, parallelM, random));
   const drive = driveThrough(
     withPhoneNoise(truth, random),
     planted.map(({ check }) => check),

@@ -10,6 +10,7 @@ import type {
   RoadPosition,
 } from '../../domain/roads/roads.types';
 import { turnBetweenDeg } from '../../domain/roads/turns';
+import { STEP_M } from '../drives/driverSpeeds';
 import type { Trip } from './trips';
 
 // Judges a trip by its true path on the whole map, which the phone does not have.
@@ -100,6 +101,10 @@ export function roadLedTo(
     );
   }
   const drivenM = trip.truth.find(fix => fix.at >= at)?.alongM ?? 0;
-  const car = positionOnPath(trip.path, drivenM);
+  // Rounded corners make the route shorter than the path, but not in steps.
+  const steps = trip.route.vertices.findIndex(
+    ({ alongM }) => alongM >= drivenM,
+  );
+  const car = positionOnPath(trip.path, steps * STEP_M);
   return leadsThere(car.link, car, metres);
 }
