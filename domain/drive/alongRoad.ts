@@ -3,13 +3,14 @@ import { flatMetres } from '../geo/flatMetres';
 import type { Check } from '../records/check';
 import { checkPositions } from '../roads/checkPositions';
 import { pointOn } from '../roads/links';
-import { memoise } from '../utils/memoise';
 import { pathAhead } from '../roads/pathAhead';
 import { metresAlongPath } from '../roads/paths';
 import { runsAlong } from '../roads/placeOnRoad';
 import type { Road, RoadPosition } from '../roads/roads.types';
 import { isSoonReached } from '../roads/soonReached';
+import { memoise } from '../utils/memoise';
 import type { Scene } from './scene';
+import { isInLine } from './settling';
 import { LONGEST_WARNING_M } from './surroundings';
 
 /** A check within warning distance may be this much further by a winding road. */
@@ -91,15 +92,21 @@ export function sightAlongRoad(
 /** Could the car be at the check within seconds, by any turn that it can make? */
 export function isJustBeyondTurn(check: Check, scene: Scene): boolean {
   const { roads, match, car } = scene;
-  const mps = (car.speedKmh ?? 0) / KMH_PER_MPS;
+  // A speed from positions may spike, and seem too high for the corner.
+  const kmh = car.isSpeedMeasured ? (car.speedKmh ?? 0) : car.sustainedKmh;
+  const mps = kmh / KMH_PER_MPS;
   const reachM = Math.max(mps, FASTEST_MPS) * LAST_CALL_SECONDS;
   if (!roads || !match || flatMetres(car, check) > reachM) {
     return false;
   }
   const positions = checkPositions(roads, check);
+  // Not down each side road that the car is just driving past.
+  const starts = match.likely.filter(
+    start => match.leading.includes(start) || isInLine(start, car),
+  );
   const reaches = (goals: RoadPosition[], seconds: number, mayBrake: boolean) =>
     goals.length > 0 &&
-    match.likely.some(({ link, alongM }) =>
+    starts.some(({ link, alongM }) =>
       isSoonReached(roads, { link, alongM, mps, mayBrake }, goals, seconds),
     );
   // Sounding in time for a check round a corner means sounding for all who

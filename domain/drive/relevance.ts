@@ -6,9 +6,11 @@ import {
   areOnMap,
   isJustBeyondTurn,
   mayBeBeyondGap,
+  mayBeOffRoad,
   sightAlongRoad,
 } from './alongRoad';
 import { turningDeg, type Scene } from './scene';
+import { canAwaitMatch } from './settling';
 import { sightAhead, type Sighting } from './sightings';
 
 // Is this check meant for this car? The road map says, where it has both. Off
@@ -16,14 +18,15 @@ import { sightAhead, type Sighting } from './sightings';
 // car to the check, facing the way that the check faces.
 
 const DEAD_AHEAD = { seconds: 10, asideM: 12, asideOfGapM: 40, arriveDeg: 25 };
+const PASSING = { distanceM: 30, asideM: 15, turnDeg: 60 };
 /** Wide, as a winding road can set off well away from the line to its end. */
 const OFF_ENTRY_DEG = 75;
-const BEND = { missM: 90, totalDeg: 65, arriveDeg: 28 };
+const BEND = { missM: 75, totalDeg: 65, arriveDeg: 28 };
 /** With little time left to find out, a sharper bend is believed too. */
 const LAST_CALL = { seconds: 11, arriveDeg: 50 };
 const CORNER = { distanceM: 150, arriveDeg: 70 };
 const LOOP = { distanceM: 180, missM: 50, leaveDeg: 80, turningDeg: 15 };
-const SECTION_ASIDE_M = 120;
+const SECTION_ASIDE_M = 80;
 /** Any nearer, a car bound for the check would already be pointing its way. */
 const COMMITTED_SECONDS = 5;
 /** A car this slow, or braking this hard, may be about to turn. */
@@ -121,15 +124,27 @@ function isDeadAhead(check: Check, arc: Arc, scene: Scene): boolean {
     : asideM(arc) <= DEAD_AHEAD.asideM && check.heading !== null;
 }
 
+/** Inside a junction the match lags behind the car. */
+const isAboutToPass = ({ type, heading }: Check, arc: Arc) =>
+  type !== 'section' &&
+  heading !== null &&
+  arc.distanceM <= PASSING.distanceM &&
+  asideM(arc) <= PASSING.asideM &&
+  Math.abs(arc.leaveDeg + arc.arriveDeg) <= PASSING.turnDeg;
+
 /** Could a check ahead be meant for this car? When in doubt, it is. */
 export function mayBeForCar(sighting: Sighting, scene: Scene): boolean {
   const { check } = sighting;
-  if (sightAlongRoad(check, scene) || isJustBeyondTurn(check, scene)) {
+  const isOnRoadAhead = sightAlongRoad(check, scene) !== null;
+  if (canAwaitMatch(sighting.distanceM, scene)) {
+    return isOnRoadAhead && !mayBeOffRoad(check, scene);
+  }
+  if (isOnRoadAhead || isJustBeyondTurn(check, scene)) {
     return true;
   }
   const arc = arcTo(sighting, scene);
   if (areOnMap(check, scene)) {
-    return isDeadAhead(check, arc, scene);
+    return isDeadAhead(check, arc, scene) || isAboutToPass(check, arc);
   }
   return (
     headingOf(check) === null ||

@@ -15,6 +15,8 @@ export interface Scene {
   nearby: Surroundings;
   roads: RoadNetwork | null;
   match: RoadMatch | null;
+  /** When the car was last plainly following a road. */
+  settledAt: number;
   /** The later parts of a chain that the driver already knows of. */
   silentIds?: readonly string[];
   settings: WarningSettings;

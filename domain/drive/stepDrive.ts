@@ -10,6 +10,7 @@ import type {
   Warning,
   WarningSettings,
 } from './drive.types';
+import { accuracyOf } from './fixes/plausibility';
 import { initialTracker, trackFix, type Tracker } from './fixes/tracker';
 import { nextCheck } from './nextCheck';
 import { followRoad, type RoadAhead } from './roadAhead';
@@ -21,6 +22,7 @@ import {
   stepSections,
   type Sections,
 } from './sections/stepSections';
+import { isSettled } from './settling';
 import {
   noSpeedAlerts,
   stepSpeedAlerts,
@@ -36,6 +38,7 @@ export interface DriveState {
   tracker: Tracker;
   nearby: Surroundings | null;
   match: RoadMatch | null;
+  settledAt: number;
   ahead: RoadAhead | null;
   encounters: readonly Encounter[];
   sections: Sections;
@@ -62,6 +65,7 @@ export const initialDriveState: DriveState = {
   tracker: initialTracker,
   nearby: null,
   match: null,
+  settledAt: -Infinity,
   ahead: null,
   encounters: [],
   sections: noSections,
@@ -125,8 +129,19 @@ export function stepDrive(
   }
   const car = leg.to.motion;
   const nearby = surroundingsAt(state.nearby, car, indexes);
-  const match = roads && matchRoad(state.match, car, roads);
-  const seen = { car, leg, sureLegs, nearby, roads, match, settings, now };
+  const match = roads && matchRoad(state.match, car, roads, accuracyOf(fix));
+  const settledAt = isSettled(match, car) ? car.at : state.settledAt;
+  const seen = {
+    car,
+    leg,
+    sureLegs,
+    nearby,
+    roads,
+    match,
+    settledAt,
+    settings,
+    now,
+  };
 
   const warned = state.encounters.filter(isForOwnSection);
   const { sections, events: results } = stepSections(
@@ -155,6 +170,7 @@ export function stepDrive(
       tracker,
       nearby,
       match,
+      settledAt,
       ahead,
       encounters,
       sections,

@@ -13,6 +13,8 @@ const REACH_M = 45;
 const OFF_COURSE_DEG = 70;
 /** A lane's offset and GPS drift explain this much, however long it lasts. */
 const ASIDE = { freeM: 9, spreadM: 10 };
+/** A poor receiver drifts further, so its offset proves less. */
+const SPREAD_PER_ACCURACY = 1.4;
 const ASKEW = { freeDeg: 8, spreadDeg: 25 };
 /** The doubt of a road that the car could not have driven to. */
 const JUMP_DOUBT = 14;
@@ -51,8 +53,13 @@ export interface RoadMatch {
   candidates: readonly Candidate[];
 }
 
-function misfit({ distanceM, headingDeg }: NearPosition, courseDeg: number) {
-  const aside = Math.max(0, distanceM - ASIDE.freeM) / ASIDE.spreadM;
+function misfit(
+  { distanceM, headingDeg }: NearPosition,
+  courseDeg: number,
+  accuracyM: number,
+) {
+  const spreadM = Math.max(ASIDE.spreadM, SPREAD_PER_ACCURACY * accuracyM);
+  const aside = Math.max(0, distanceM - ASIDE.freeM) / spreadM;
   const askewDeg = angleBetweenDeg(headingDeg, courseDeg);
   const askew = Math.max(0, askewDeg - ASKEW.freeDeg) / ASKEW.spreadDeg;
   return askewDeg > OFF_COURSE_DEG ? Infinity : aside * aside + askew * askew;
@@ -129,6 +136,7 @@ export function matchRoad(
   previous: RoadMatch | null,
   car: Point & { courseDeg: number | null },
   network: RoadNetwork,
+  accuracyM = 0,
 ): RoadMatch | null {
   const { courseDeg } = car;
   if (courseDeg === null) {
@@ -148,7 +156,7 @@ export function matchRoad(
       Object.assign(position, {
         doubt:
           (doubts.get(position.link.id) ?? JUMP_DOUBT) +
-          weight * misfit(position, courseDeg),
+          weight * misfit(position, courseDeg, accuracyM),
       }),
     )
     .filter(({ doubt }) => doubt < Infinity)

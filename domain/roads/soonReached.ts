@@ -6,7 +6,9 @@ import { turnBetweenDeg } from './turns';
 import { usualKmh } from './usualSpeed';
 
 // How an ordinary, brisk driver takes a turn.
-const PACE_CHANGE_MPS2 = 2;
+const BRAKING_MPS2 = 2;
+/** Gentle, since the car is seen to turn before it can speed up. */
+const PULLING_AWAY_MPS2 = 0.9;
 const CORNER = { lengthM: 35, gripMps2: 3 };
 /** A slighter turn than this is a fork, taken at any speed. */
 const FORK_DEG = 25;
@@ -26,18 +28,21 @@ function cornerMps(from: Link, to: Link): number {
   return turnDeg < FORK_DEG ? Infinity : Math.sqrt(CORNER.gripMps2 * radiusM);
 }
 
-const mpsAfter = (mps: number, metres: number) =>
-  Math.sqrt(mps * mps + 2 * PACE_CHANGE_MPS2 * metres);
+const mpsAfter = (mps: number, metres: number, mps2 = PULLING_AWAY_MPS2) =>
+  Math.sqrt(mps * mps + 2 * mps2 * metres);
 
 /** Speeds up as far as the road allows, then slows to at most `endMps`. */
 function driveTo({ link, alongM, mps }: Run, toM: number, endMps: number) {
   const metres = toM - alongM;
   const cruiseMps = Math.max(mps, usualKmh(link.road) / KMH_PER_MPS);
   const exitMps = Math.min(endMps, cruiseMps, mpsAfter(mps, metres));
-  const meanMps = Math.sqrt((mps * mps + exitMps * exitMps) / 2);
-  const topMps = Math.min(cruiseMps, mpsAfter(meanMps, metres / 2));
+  const pullingM =
+    (exitMps ** 2 - mps ** 2 + 2 * BRAKING_MPS2 * metres) /
+    (2 * (PULLING_AWAY_MPS2 + BRAKING_MPS2));
+  const topMps = Math.min(cruiseMps, mpsAfter(mps, pullingM));
   const lostM =
-    ((topMps - mps) ** 2 + (topMps - exitMps) ** 2) / (2 * PACE_CHANGE_MPS2);
+    (topMps - mps) ** 2 / (2 * PULLING_AWAY_MPS2) +
+    (topMps - exitMps) ** 2 / (2 * BRAKING_MPS2);
   return { exitMps, seconds: (metres + lostM) / topMps };
 }
 
@@ -66,7 +71,7 @@ export function isSoonReached(
         drive.seconds < secondsLeft &&
         turns <= MOST_TURNS &&
         (car.mayBrake
-          ? car.mps <= mpsAfter(turnMps, drivenM)
+          ? car.mps <= mpsAfter(turnMps, drivenM, BRAKING_MPS2)
           : turnMps === Infinity) &&
         reaches({
           link: next,

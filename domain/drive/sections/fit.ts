@@ -16,8 +16,8 @@ export const FIT = { off: -100, vague: 50, possible: 150, best: 300 };
 const SURE_TRUST = 100;
 const MOST_TRUST_PER_FIX = 60;
 
-/** Nearly all that lies between two carriageways. */
-const CLEARLY_NEARER_M = 14;
+/** Nearly all that lies between two carriageways, and more than that. */
+const CLEARLY_NEARER_M = { carriageway: 14, otherRoad: 20 };
 /** Where a car that missed the start counts as being in the section. */
 const ON_LINE = { insideM: 30, asideM: 30, askewDeg: 30 };
 /** Where a through road may run between two ends: wider toward the middle. */
@@ -98,15 +98,19 @@ function fitOfFound(
 }
 
 /** Onto the parallel carriageway; a slip road or a street has to be further off. */
-const hasForkedOff = (
+function hasForkedOff(
   { check }: Part,
   { distanceM }: NearestSpot,
   { match }: Scene,
-) =>
-  match?.best.link.road.number === check.roadNumber &&
-  !match.best.link.road.isSlipRoad
-    ? distanceM > match.best.distanceM + CLEARLY_NEARER_M
-    : distanceM > ROADSIDE_M;
+): boolean {
+  if (!match?.isOnRoad) {
+    return distanceM > ROADSIDE_M;
+  }
+  const { number, isSlipRoad } = match.best.link.road;
+  const kind =
+    number === check.roadNumber && !isSlipRoad ? 'carriageway' : 'otherRoad';
+  return distanceM > match.best.distanceM + CLEARLY_NEARER_M[kind];
+}
 
 export function fitOf(
   candidate: Candidate,

@@ -4,7 +4,7 @@ import { HOUR_MS } from '../../time/durations';
 import type { Leg } from '../fixes/tracker';
 import type { Scene } from '../scene';
 import { nextMark, odometerErrorM, type Mark } from './average';
-import { FIT, fitOf, standingAt, trustAfter, type Standing } from './fit';
+import { fitOf, standingAt, trustAfter, type Standing } from './fit';
 import { passageThrough } from './gate';
 import type { Timing } from './passingTime';
 import type { Part } from './sectionIndex';
@@ -82,7 +82,7 @@ export function continueRun(run: Run, leg: Leg, scene: Scene): Run {
     asideM: spot.distanceM,
     trust,
     standing: standingAt(trust, run.standing),
-    misfitAt: fit < FIT.possible ? car.at : run.misfitAt,
+    misfitAt: trust <= 0 ? car.at : run.misfitAt,
   };
 }
 

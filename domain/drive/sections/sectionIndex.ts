@@ -11,43 +11,41 @@ export interface Part extends ChainMember {
   chain: Chain;
 }
 
-const sectionsIn = memoise(({ checks }: CheckIndex) =>
-  checks.filter(({ type }) => type === 'section'),
-);
-
-const chainsIn = memoise((index: CheckIndex) => chainsOf(sectionsIn(index)));
-
 /** A section is found by its start, which lies at most the longest one away. */
-const startsIn = memoise((index: CheckIndex) => {
-  const sections = sectionsIn(index);
-  const tree = indexPoints(sections);
-  const longestM = sections.reduce(
-    (most, check) => Math.max(most, lineOf(check).lengthM),
-    0,
-  );
-  return (centre: Point, reachM: number) =>
-    positionsAround(tree, centre, longestM + reachM)
-      .sort((a, b) => a - b)
-      .flatMap(position => sections[position] ?? []);
+const partsIn = memoise(({ checks }: CheckIndex) => {
+  const sections = checks.filter(({ type }) => type === 'section');
+  const chains = chainsOf(sections);
+  const parts = sections.map(({ id }): Part => {
+    const chain = chains.get(id) as Chain;
+    return { ...(chain.members.get(id) as ChainMember), chain };
+  });
+  const lengthsM = sections.map(check => lineOf(check).lengthM);
+  return {
+    parts,
+    byId: new Map(parts.map(part => [part.check.id, part])),
+    starts: indexPoints(sections),
+    lengthsM,
+    longestM: lengthsM.reduce((a, b) => Math.max(a, b), 0),
+  };
 });
 
-function partIn(index: CheckIndex, id: string): Part[] {
-  const chain = chainsIn(index).get(id);
-  const member = chain?.members.get(id);
-  return chain && member ? [{ ...member, chain }] : [];
-}
-
 export const findPart = (indexes: readonly CheckIndex[], id: string) =>
-  indexes.flatMap(index => partIn(index, id))[0];
+  indexes.map(index => partsIn(index).byId.get(id)).find(Boolean);
 
 /** The sections of which some stretch may lie within reach. */
-export const partsAround = (
+export function partsAround(
   index: CheckIndex,
   centre: Point,
   reachM: number,
-): Part[] =>
-  startsIn(index)(centre, reachM)
+): Part[] {
+  const { parts, starts, lengthsM, longestM } = partsIn(index);
+  const partAt = (position: number) => parts[position] as Part;
+  return positionsAround(starts, centre, longestM + reachM)
     .filter(
-      check => flatMetres(centre, check) <= lineOf(check).lengthM + reachM,
+      position =>
+        flatMetres(centre, partAt(position).check) <=
+        (lengthsM[position] as number) + reachM,
     )
-    .flatMap(({ id }) => partIn(index, id));
+    .sort((a, b) => a - b)
+    .map(partAt);
+}

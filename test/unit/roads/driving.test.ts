@@ -3,6 +3,7 @@ import { plantCheck, plantSection } from '../../../dev/drives/plantCheck';
 import { at } from '../../../dev/roads/sketch';
 import { indexChecks } from '../../../domain/drive/checkIndex';
 import { initialDriveState, stepDrive } from '../../../domain/drive/stepDrive';
+import { pointAt } from '../../../domain/geo/sphere';
 import { buildNetwork } from '../../../domain/roads/buildNetwork';
 import { HOUR_MS } from '../../../domain/time/durations';
 import { MORNING } from '../../support/checks';
@@ -221,6 +222,52 @@ test('a camera just round a corner sounds 8 s ahead', () => {
   const passed = events.find(({ kind }) => kind === 'passed');
   expect(warnings.at(-1).level).toBe('full');
   expect(passed.at - warnings.at(-1).at).toBeGreaterThanOrEqual(8000);
+});
+
+test('one that leaves time to see the turn is quiet for traffic that crosses', () => {
+  const check = camera(145, 9005);
+  const crossing = fixesOn('60,8000 60,10000', 50);
+  expect(drive(motorway, crossing, [check]).levels).toEqual(['quiet']);
+});
+
+describe('while the car’s road is in doubt', () => {
+  /** Driving north, with the fixes from 450 m before the camera 30 m off. */
+  const straying = forM =>
+    fixesOn('0,19000 0,21000').map(fix =>
+      fix.alongM > 550 && fix.alongM < 550 + forM
+        ? { ...fix, ...pointAt(fix, 90, 30) }
+        : fix,
+    );
+  const roads = buildNetwork([
+    way('0,18000 0,22000', A12),
+    way('-150,18000 -150,22000', N201),
+  ]);
+
+  test.each([
+    ['a moment’s doubt leaves another road’s camera quiet', 100, ['quiet']],
+    ['a doubt that lasts sounds for it', 1000, ['quiet', 'full']],
+  ])('%s', (_, forM, levels) => {
+    const driven = drive(roads, straying(forM), [camera(-146, 20_000)]);
+    expect(driven.levels).toEqual(levels);
+    expect(driven.warnings.at(-1).distanceM).toBeGreaterThan(290);
+  });
+
+  test('a camera on every road that it may be on does not wait', () => {
+    const { warnings } = drive(roads, straying(200), [camera(6, 20_100)]);
+    expect(warnings).toMatchObject([{ level: 'full' }]);
+    expectBetween(warnings[0].distanceM, 465, 502);
+  });
+});
+
+test('a report inside a junction that the map lacks a piece of still sounds', () => {
+  const roads = buildNetwork([
+    way('0,0 0,1000 0,2000', { name: 'Dorpsweg' }),
+    way('10,1010 500,1500', N201),
+  ]);
+  const fixes = fixesOn('0,500 0,1000 14,1014', 40);
+  const { warnings } = drive(roads, fixes, [report(14, 1014, { heading: 50 })]);
+  expect(warnings.at(-1).level).toBe('full');
+  expect(warnings.at(-1).distanceM).toBeGreaterThan(15);
 });
 
 test('a camera dead ahead, on a road that crosses beyond a T-junction, is quiet', () => {

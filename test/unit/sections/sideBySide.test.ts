@@ -105,6 +105,24 @@ describe('with a road pack, the split that the car took decides', () => {
     expect(chainEnds).toMatchObject([{ overKmh: 18 }]);
   });
 
+  test('also when a poor receiver drifts right over to the other one', () => {
+    const drifting = [
+      MAIN[0],
+      [300, 0],
+      [500, 21],
+      [1000, 21],
+      [1200, 0],
+      MAIN[3],
+    ];
+    const fixes = along(drifting, { kmh: 98 }).map(fix => ({
+      ...fix,
+      accuracyM: fix.alongM > 2300 ? 14 : 5,
+    }));
+    const { views, results } = drive(fixes, SECTIONS, {}, ROADS);
+    expect(limitsShown(views)).toEqual([null, '100', null]);
+    expect(ids(results)).toEqual(['main']);
+  });
+
   test('but a restart between them leaves both possible', () => {
     const { views, speedings } = drive(
       along(
@@ -121,6 +139,27 @@ describe('with a road pack, the split that the car took decides', () => {
     expect(limitsShown(views)).toEqual(['80,100']);
     expect(speedings).toEqual([]);
   });
+});
+
+test('a car that passes the end on a slip road gets no result', () => {
+  const slip = [
+    [2000, 0],
+    [2200, 28],
+    [3200, 28],
+    [3400, 0],
+  ];
+  const roads = buildNetwork(
+    [[MAIN[0], slip[0], slip[3], MAIN[3]], slip].map(stops => ({
+      number: 'A12',
+      isOneWay: true,
+      isSlipRoad: stops === slip,
+      points: through(stops),
+    })),
+  );
+  const resultsOf = stops =>
+    ids(drive(along(stops), [SECTIONS[0]], {}, roads).results);
+  expect(resultsOf(MAIN)).toEqual(['main']);
+  expect(resultsOf([MAIN[0], ...slip, MAIN[3]])).toEqual([]);
 });
 
 test('noisy commutes hear no end at a join, and get no result for another carriageway', () => {
