@@ -1,4 +1,5 @@
 import { at } from '../../../dev/roads/sketch';
+import { readHectometres } from '../../../tools/hectometres/loadHectometres';
 import { aFile, cameraCommand } from '../../support/cameraCommand';
 import { osmPbf } from '../../support/osmPbf';
 
@@ -37,6 +38,12 @@ test('cameras check shows the address that the roads and the posts give', () => 
   });
   expect(stderr).toContain('line 5: hm "?" is not a number');
   expect(stderr).toContain('posts: 2. Not by their road: 1. Skipped: 1.');
+});
+
+test('a shapefile of posts is sent to a format that posts are read from', () => {
+  expect(() => readHectometres(aFile('posts.shp', Buffer.alloc(4)))).toThrow(
+    'a shapefile; QGIS converts it. Hectometres are read from CSV',
+  );
 });
 
 test('posts without roads are refused', () => {
