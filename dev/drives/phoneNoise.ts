@@ -8,14 +8,21 @@ const PAIR_SECONDS = 0.1;
 /** The share of one second's position error that is still there the next. */
 const DRIFT_KEPT = 0.95;
 
+/** Scales the errors to those of recorded drives: 3 m from the road at the median. */
+export const AS_RECORDED = 0.68;
+
 /** Each trouble's chance per fix. */
 const CHANCES = { gap: 1 / 900, outlier: 1 / 150, pair: 1 / 30, late: 1 / 200 };
 
 type Trouble = (fixes: readonly Fix[], random: Random) => Fix[];
 
 /** A slow drift plus jitter, from a good receiver's up to a poor one's. */
-const withErrors: Trouble = (fixes, random) => {
-  const errorM = random.between(2, 8);
+function withErrors(
+  fixes: readonly Fix[],
+  random: Random,
+  scale: number,
+): Fix[] {
+  const errorM = scale * random.between(2, 8);
   const drifted = (metres: number) =>
     DRIFT_KEPT * metres + random.noise(errorM * Math.sqrt(1 - DRIFT_KEPT ** 2));
   let [northM, eastM] = [0, 0];
@@ -31,7 +38,7 @@ const withErrors: Trouble = (fixes, random) => {
       mocked: false,
     };
   });
-};
+}
 
 /** Unknown is null in a file, 0 on Android and -1 on iOS. */
 const withUnknowns: Trouble = (fixes, random) => {
@@ -83,8 +90,12 @@ export const withGaps: Trouble = (fixes, random) => {
 };
 
 /** Faultless fixes as some phone would deliver them, but for gaps. */
-export const withPhoneNoise: Trouble = (fixes, random) =>
-  [withErrors, withPairs, withUnknowns, withOutliers, withLateRepeats].reduce(
+export const withPhoneNoise = (
+  fixes: readonly Fix[],
+  random: Random,
+  errorScale = 1,
+) =>
+  [withPairs, withUnknowns, withOutliers, withLateRepeats].reduce(
     (troubled, trouble) => trouble(troubled, random),
-    [...fixes],
+    withErrors(fixes, random, errorScale),
   );
