@@ -36,13 +36,15 @@ test('the Dashboard knows the road, and only its checks sound, also offline', as
   await untilChecksArrive(phone);
 
   let alongM = -8000;
-  await expect(async () => {
-    await driveNorth(phone, alongM, (alongM += 100));
-    await expect(shield).toBeVisible({ timeout: 1000 });
-  }).toPass();
-  await expectLegible(phone, shield, picture(phone, /100/).first());
-  await expect(phone.text(/^[6-9]\.\d\s?km$/)).toBeVisible();
-  await expect(signsFirst).toBeVisible();
+  await phone.withTimersHeld(async () => {
+    await expect(async () => {
+      await driveNorth(phone, alongM, (alongM += 100));
+      await expect(shield).toBeVisible({ timeout: 1000 });
+    }).toPass();
+    await expectLegible(phone, shield, picture(phone, /100/).first());
+    await expect(phone.text(/^[6-9]\.\d\s?km$/)).toBeVisible();
+    await expect(signsFirst).toBeVisible();
+  });
   await expect(signsFirst).toBeHidden();
 
   await phone.set({ online: false });
