@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { pointAt } from '../../../domain/geo/sphere';
+import { eraseDeletedUser } from '../../../server';
 import {
   auditEvents,
   checks,
@@ -87,7 +88,11 @@ export const suggest = (user, fields = {}) =>
     ...fields,
   });
 
-export const leave = user => call(user, 'deleteAccount', {});
+/** Erases first, or the emulator's trigger may do so, by the real clock. */
+export async function leave(user) {
+  await eraseDeletedUser.run(user, {});
+  return call(user, 'deleteAccount', {});
+}
 
 /** Deletes the account, and signs up again with its address. */
 export async function startAfresh(user) {
