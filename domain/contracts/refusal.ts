@@ -15,10 +15,6 @@ export const REFUSALS = {
   cameraGoneLimit: ['resource-exhausted', 'Daily limit for cameras reached'],
   appealLimit: ['resource-exhausted', 'You can send one appeal a day'],
   discarded: ['failed-precondition', 'This has been discarded'],
-  withdrawnTooLate: [
-    'failed-precondition',
-    'Your report had arrived, and the 10 minutes to withdraw it are over',
-  ],
   tooFar: ['failed-precondition', 'Too far from this check'],
   tooOld: ['failed-precondition', 'This is over 3 hours old'],
   checkClosed: ['failed-precondition', 'This check is no longer active'],

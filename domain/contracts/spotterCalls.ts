@@ -69,7 +69,7 @@ export const spotterPayloads = {
     .pick({ checkId: true, kind: true })
     .extend({ ...queuedAction, lat: latField, lng: lngField }),
   /** Undoes an action if it has arrived, and bars it if not. */
-  discardAction: z.object(queuedAction),
+  discardAction: z.object(queuedAction).omit({ ageMs: true }),
   /** A reporter adds details. A field that is left out stays as it is. */
   amendReport: z.object({
     checkId: idField,

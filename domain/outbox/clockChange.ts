@@ -1,6 +1,6 @@
 import type { ClockReading } from '../time/clock';
 import { SECOND_MS } from '../time/durations';
-import type { Discard, PendingAction, Receipt } from './pendingAction';
+import type { PendingAction, Receipt } from './pendingAction';
 
 export interface QueueClock extends ClockReading {
   isForeground: boolean;
@@ -32,25 +32,23 @@ export const changeWhileClosedMs = (
 interface Dated {
   actions: PendingAction[];
   receipts: Receipt[];
-  discarded?: Discard[];
 }
-
-const moved = <Entry extends { at: number }>(entries: Entry[], byMs: number) =>
-  entries.map(entry => ({ ...entry, at: entry.at + byMs }));
 
 /** The same moments, by a clock that has been changed. */
 export const movedBy = (
   changeMs: number,
-  { actions, receipts, discarded = [] }: Dated,
-): Required<Dated> =>
+  { actions, receipts }: Dated,
+): Dated =>
   changeMs === 0
-    ? { actions, receipts, discarded }
+    ? { actions, receipts }
     : {
         actions: actions.map(action => ({
           ...action,
           createdAt: action.createdAt + changeMs,
           dueAt: action.dueAt + changeMs,
         })),
-        receipts: moved(receipts, changeMs),
-        discarded: moved(discarded, changeMs),
+        receipts: receipts.map(receipt => ({
+          ...receipt,
+          at: receipt.at + changeMs,
+        })),
       };

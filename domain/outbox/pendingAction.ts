@@ -99,11 +99,6 @@ export const receiptSchema = envelope.pick({ id: true, userId: true }).extend({
   goneRound: checkSchema.shape.goneRound,
 });
 
-/** A discarded action that the server may have, and has yet to take back. */
-export const discardSchema = envelope
-  .pick({ id: true, userId: true })
-  .extend({ at: instantField.default(0) });
-
 export type ReportDraft = z.input<typeof reportDraftSchema>;
 export type CorrectionDraft = Omit<
   z.input<typeof correctionContent>['payload'],
@@ -119,7 +114,6 @@ export type ActionContent = z.input<
 export type PendingAction = z.output<typeof pendingActionSchema>;
 export type PendingVote = Extract<PendingAction, { isWithdrawal: boolean }>;
 export type Receipt = z.output<typeof receiptSchema>;
-export type Discard = z.output<typeof discardSchema>;
 export type Contribution = Receipt['kind'];
 
 export const isVote = (action: PendingAction): action is PendingVote =>

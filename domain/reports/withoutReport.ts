@@ -1,9 +1,6 @@
-import { ageRefusal, type Timing } from '../checks/lifetime';
 import { withoutTextBy } from '../checks/words';
-import type { Refusal } from '../contracts/refusal';
 import type { JudgedCheck } from '../moderation/judgedCheck';
 import type { Check } from '../records/check';
-import { mayWithdraw } from '../votes/voteRefusal';
 import {
   closedForGood,
   hangsOnVotes,
@@ -37,15 +34,3 @@ export function withoutReport(
     ? closedForGood(check, closeAs)
     : { ...textRemoval(check, userId), isDisowned: true };
 }
-
-/** Discarding a report that has arrived is withdrawing it, and has as long. */
-export const discardRefusal = (
-  check: JudgedCheck,
-  userId: string,
-  { tappedAt, now }: Timing,
-): Refusal | null =>
-  check.reporterId === userId &&
-  hangsOnVotes(check, now) &&
-  (ageRefusal({ tappedAt, now }) || !mayWithdraw(check, userId, tappedAt))
-    ? { reason: 'withdrawnTooLate' }
-    : null;

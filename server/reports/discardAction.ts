@@ -1,11 +1,7 @@
 import { withDiscarded } from '../../domain/accounts/admit';
 import { banRefusal } from '../../domain/accounts/bans';
-import { timingOf } from '../../domain/checks/lifetime';
 import { refuseIf } from '../../domain/contracts/refuseIf';
-import {
-  discardRefusal,
-  withoutReport,
-} from '../../domain/reports/withoutReport';
+import { withoutReport } from '../../domain/reports/withoutReport';
 import { readAccount } from '../accounts/readAccount';
 import { spotterCallable } from '../calls/callable';
 import { requireMaker } from '../calls/callers';
@@ -28,15 +24,10 @@ const bar = (userId: string, actionId: string) =>
     return discardedIds;
   });
 
-interface Discard {
-  userId: string;
-  discardedIds: string[];
-  tappedAt: number;
-}
-
 async function takeBackReport(
+  userId: string,
   checkId: string,
-  { userId, discardedIds, tappedAt }: Discard,
+  discardedIds: string[],
 ) {
   // Whoever thinks that a report was lost may well have made it again.
   const { docs } = await reportsOf(userId)
@@ -48,18 +39,16 @@ async function takeBackReport(
   for (const voteId of docs.flatMap(entry => entry.data().voteId ?? [])) {
     await takeBackVote(voteId, { closeAs });
   }
-  await changeCheck(checkId, (check, now) => {
-    refuseIf(discardRefusal(check, userId, { tappedAt, now }));
-    return withoutReport(check, { userId, closeAs }, now);
-  });
+  await changeCheck(checkId, (check, now) =>
+    withoutReport(check, { userId, closeAs }, now),
+  );
 }
 
 export const discardAction = spotterCallable(
   'discardAction',
-  async ({ actionId, ageMs, madeBy }, caller) => {
+  async ({ actionId, madeBy }, caller) => {
     requireMaker(caller, madeBy);
     const { userId } = caller;
-    const { tappedAt } = timingOf(ageMs, Date.now());
     const discardedIds = await bar(userId, actionId);
     const [entry, receipt] = await Promise.all([
       reportsOf(userId).doc(actionId).get(),
@@ -68,11 +57,7 @@ export const discardAction = spotterCallable(
     ]);
     const voteId = receipt.data()?.voteId;
     if (entry.exists) {
-      await takeBackReport(existing(entry).checkId, {
-        userId,
-        discardedIds,
-        tappedAt,
-      });
+      await takeBackReport(userId, existing(entry).checkId, discardedIds);
     } else if (voteId) {
       await takeBackVote(voteId, { closeAs });
       // Or this call, sent again, would take back a vote that was cast anew.

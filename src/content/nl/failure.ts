@@ -15,8 +15,6 @@ export const failure: typeof english = {
     cameraGoneLimit: 'Daglimiet voor camera’s bereikt',
     appealLimit: 'Je kunt één bezwaar per dag sturen',
     discarded: 'Dit is weggegooid',
-    withdrawnTooLate:
-      'Je melding was aangekomen en de 10 minuten om haar in te trekken zijn voorbij',
     tooFar: 'Te ver van deze controle',
     tooOld: 'Dit is meer dan 3 uur oud',
     checkClosed: 'Deze controle is niet meer actief',

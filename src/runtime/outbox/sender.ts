@@ -3,7 +3,6 @@ import { RefusalError } from '../../../domain/contracts/refusal';
 import {
   contributionOf,
   isWaiting,
-  type Discard,
   type PendingAction,
 } from '../../../domain/outbox/pendingAction';
 import { SECOND_MS } from '../../../domain/time/durations';
@@ -89,21 +88,11 @@ export function createSender(store: AppStore, backend: Backend) {
   }
 
   /** Is never given up, as the user no longer sees it, and holds up nothing. */
-  async function sendDiscard({ id, userId: madeBy, at }: Discard) {
-    const ageMs = Math.max(0, dispatch(readClock()) - at);
-    const answer = await backend
-      .call('discardAction', { actionId: id, madeBy, ageMs })
-      .then(() => ({ reason: null }), finalRefusalIn);
-    if (answer?.reason === 'withdrawnTooLate') {
-      dispatch(
-        outcomeReached({
-          contribution: 'withdrawal',
-          event: 'refused',
-          refusal: answer,
-        }),
-      );
-    }
-    if (answer) {
+  async function sendDiscard(id: string, madeBy: string | null) {
+    const isAnswered = await backend
+      .call('discardAction', { actionId: id, madeBy })
+      .then(() => true, finalRefusalIn);
+    if (isAnswered) {
       dispatch(discardAnswered({ id }));
     } else if (!isStopped) {
       discardRetry = setTimeout(() => {
@@ -119,7 +108,7 @@ export function createSender(store: AppStore, backend: Backend) {
       ({ userId }) => userId === selectUserId(state),
     );
     if (discarded && !discardRetry) {
-      return () => sendDiscard(discarded);
+      return () => sendDiscard(discarded.id, discarded.userId);
     }
     const oldest = selectOwnActions(state).find(isWaiting);
     return oldest?.state === 'queued' && oldest.dueAt <= Date.now()

@@ -15,7 +15,6 @@ import {
   type QueueClock,
 } from '../../../domain/outbox/clockChange';
 import {
-  discardSchema,
   isUnsent,
   mayBePublic,
   pendingActionSchema,
@@ -47,7 +46,8 @@ const storedSchema = z.object({
   /** Oldest first, of every account that has used this phone. */
   actions: wholeEntries(pendingActionSchema),
   receipts: wholeEntries(receiptSchema),
-  discarded: wholeEntries(discardSchema),
+  /** Discarded actions that the server may have, and has yet to take back. */
+  discarded: wholeEntries(receiptSchema.pick({ id: true, userId: true })),
   /** The clock when the above were last looked at. */
   seenAt: z.number().catch(0),
 });
@@ -164,10 +164,10 @@ export const outboxSlice = createSlice({
         Object.assign(action, unattempted(now));
       }
     }),
-    actionDiscarded: onAction<{ now: number }>((state, action, { now }) => {
+    actionDiscarded: onAction((state, action) => {
       forget(state, action.id);
       if (mayBePublic(action)) {
-        state.discarded.push({ id: action.id, userId: action.userId, at: now });
+        state.discarded.push({ id: action.id, userId: action.userId });
       }
     }),
     discardAnswered(state, { payload }: PayloadAction<{ id: string }>) {
@@ -187,10 +187,10 @@ export const outboxSlice = createSlice({
       const changeMs = state.clock
         ? changeWhileClosedMs(payload.seenAt, state.clock)
         : 0;
-      const { actions, receipts, discarded } = movedBy(changeMs, payload);
+      const { actions, receipts } = movedBy(changeMs, payload);
       state.actions = [...actions, ...state.actions];
       state.receipts = [...receipts, ...state.receipts];
-      state.discarded = [...discarded, ...state.discarded];
+      state.discarded = [...payload.discarded, ...state.discarded];
     }),
 });
 

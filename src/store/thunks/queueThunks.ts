@@ -85,6 +85,6 @@ export const retryAction =
 export const discardAction =
   (id: string): Thunk<Promise<void>> =>
   dispatch => {
-    dispatch(actionDiscarded({ id, now: dispatch(readClock()) }));
+    dispatch(actionDiscarded({ id }));
     return dispatch(saveQueue());
   };

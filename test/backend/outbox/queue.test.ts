@@ -188,7 +188,7 @@ test('deleting the account drops what it had not sent', async () => {
   expect(app.store.getState().outbox.actions).toEqual([]);
 });
 
-async function withReportUnanswered() {
+test('a report whose answer was lost is withdrawn when it is discarded, also offline', async () => {
   const app = await start();
   const written = new Promise(resolve =>
     replaceNextAnswer(app, () => new Promise(() => resolve())),
@@ -196,33 +196,12 @@ async function withReportUnanswered() {
   await app.store.dispatch(REPORT);
   await written;
   app.hardware.set({ online: false });
-  return app;
-}
-
-test('a report whose answer was lost is withdrawn when it is discarded, also offline', async () => {
-  const app = await withReportUnanswered();
   await app.store.dispatch(discardAction(leftIn(app)[0].id));
   expect(await reports()).toMatchObject([{ status: 'active' }]);
 
   const restarted = await start({ disk: new Map(app.disk) });
   await restarted.until(state => state.outbox.discarded.length === 0);
   expect(await reports()).toMatchObject([{ status: 'withdrawn' }]);
-});
-
-test('whoever discards a report too late hears that it stays', async () => {
-  const app = await withReportUnanswered();
-  const [{ id }] = await reports();
-  await checks
-    .doc(id)
-    .update({ submittedAt: new Date(Date.now() - 11 * MINUTE_MS) });
-  await app.store.dispatch(discardAction(leftIn(app)[0].id));
-
-  const restarted = await start({ disk: new Map(app.disk) });
-  await restarted.until(state => state.outbox.discarded.length === 0);
-  expect(await reports()).toMatchObject([{ status: 'active' }]);
-  expect(restarted.outcomes).toMatchObject([
-    { contribution: 'withdrawal', refusal: { reason: 'withdrawnTooLate' } },
-  ]);
 });
 
 test('a message written offline and signed out survives a restart, and stays anonymous', async () => {

@@ -73,12 +73,11 @@ test.each([
 
 describe('discarding', () => {
   const lost = { actionId: 'lost' };
-  const discard = (user, ageMs) =>
-    call(user, 'discardAction', { ...lost, ageMs });
+  const discard = user => call(user, 'discardAction', lost);
 
   test('a report that had arrived withdraws it, at no cost and only for its maker', async () => {
     const { reporter, checkId } = await aReport({}, lost);
-    wait(10 * MINUTE_MS);
+    wait(30 * MINUTE_MS);
     await discard(await aSpotter());
     expect((await checkOf(checkId)).status).toBe('active');
     await discard(reporter);
@@ -86,20 +85,6 @@ describe('discarding', () => {
     expect((await checkOf(checkId)).status).toBe('withdrawn');
     expect(await trustOf(reporter)).toBe(50);
   });
-
-  test.each([
-    [11, 0, 'withdrawnTooLate', 'active'],
-    [11, 30, 'withdrawnTooLate', 'active'],
-    [9, 30, 'accepted', 'withdrawn'],
-  ])(
-    'a report after %i minutes, heard %i minutes later, is %s',
-    async (after, age, expected, status) => {
-      const { reporter, checkId } = await aReport({}, lost);
-      wait((after + age) * MINUTE_MS);
-      expect(await outcome(discard(reporter, age * MINUTE_MS))).toBe(expected);
-      expect((await checkOf(checkId)).status).toBe(status);
-    },
-  );
 
   test('a report that is still on its way bars it', async () => {
     const user = await aSpotter();
