@@ -28,6 +28,20 @@ export const storeDocuments = firestore =>
     ),
   );
 
+/** For the Functions emulator, by whose clock they have long expired. */
+export const storeChecksLater = (firestore, laterMs) =>
+  Promise.all(
+    Object.entries(firestore)
+      .filter(([path]) => path.startsWith('checks/'))
+      .map(([path, fields]) =>
+        db
+          .doc(path)
+          .update(
+            decoded(fields, time => new Date(Date.parse(time) + laterMs)),
+          ),
+      ),
+  );
+
 export function sliceIn(phone, name) {
   const slice = mapValues(JSON.parse(phone[`persist:${name}`]), JSON.parse);
   // redux-persist's own field, which holds the version.

@@ -13,9 +13,16 @@ import { createSignIn } from '../../emulator/testUsers';
 import firestore from '../../formats/2/firestore.json';
 import phone from '../../formats/2/phone.json';
 import { north } from '../../support/road';
-import { decoded, signInFor, sliceIn, withSample } from './sample';
+import {
+  decoded,
+  signInFor,
+  sliceIn,
+  storeChecksLater,
+  withSample,
+} from './sample';
 
 const SLICES = ['preferences', 'outbox', 'session', 'keptReports'];
+const SAMPLED_AT = sliceIn(phone, 'keptReports').places[0].tappedAt;
 
 const cached = group =>
   JSON.parse(phone['checks:index'])
@@ -50,7 +57,8 @@ describe("the phone's storage at format version 2", () => {
     const { actions } = sliceIn(phone, 'outbox');
     const { places } = sliceIn(phone, 'keptReports');
     const count = actions.length + places.length;
-    jest.spyOn(Date, 'now').mockReturnValue(places[0].tappedAt);
+    await storeChecksLater(firestore, Date.now() - SAMPLED_AT);
+    jest.spyOn(Date, 'now').mockReturnValue(SAMPLED_AT);
     const { app } = await startFromStorage({ user, foreground: false });
     const answers = () =>
       app.outcomes
@@ -107,6 +115,7 @@ describe('Firestore at format version 2', () => {
 
   test('carries on the ban of a deleted account', async () => {
     const returning = await createSignIn('banned@example.com');
+    jest.spyOn(Date, 'now').mockReturnValue(SAMPLED_AT);
 
     expect(await runHandler(returning, 'openProfile', {})).toMatchObject({
       banReason: 'Abusive notes',
