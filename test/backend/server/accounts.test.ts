@@ -17,6 +17,7 @@ import {
   confirm,
   everything,
   north,
+  leave,
   outcome,
   profileOf,
   report,
@@ -129,13 +130,13 @@ describe('deleting an account', () => {
     const banMs = 365 * DAY_MS;
     const ban = { bannedUntil: MORNING + banMs, banReason: 'False reports' };
     const user = await aSpotter(ban);
-    await call(user, 'deleteAccount', {});
+    await leave(user);
     expect(await storedText()).not.toContain(user.email);
 
     const again = await createSignIn(user.email.toUpperCase());
     expect(await call(again, 'openProfile', {})).toMatchObject(ban);
 
-    await call(again, 'deleteAccount', {});
+    await leave(again);
     wait(banMs);
     expect(
       await call(await createSignIn(user.email), 'openProfile', {}),
