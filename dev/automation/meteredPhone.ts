@@ -54,5 +54,3 @@ export async function startMeteredPhone({ clock, ...options }: Options = {}) {
   await untilCurrent();
   return { ...app, link, used, untilCurrent };
 }
-
-export type MeteredPhone = Awaited<ReturnType<typeof startMeteredPhone>>;

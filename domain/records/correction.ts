@@ -30,4 +30,3 @@ export const correctionSchema = z.object({
 });
 
 export type Correction = z.output<typeof correctionSchema>;
-export type PoleKind = (typeof POLE_KINDS)[number];

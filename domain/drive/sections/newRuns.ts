@@ -3,14 +3,13 @@ import { nearestOnLine } from '../../geo/line';
 import { bearingDeg, M_PER_DEG_LAT } from '../../geo/sphere';
 import type { Leg } from '../fixes/tracker';
 import { leadsInto } from '../relevance';
-import { canWarn, type Scene } from '../scene';
+import type { Scene } from '../scene';
 import { isCrawling } from '../warnings/warningRule';
 import { firstMark } from './average';
 import { FIT, fitOf } from './fit';
 import { passageThrough, type Passage } from './gate';
 import type { Run } from './run';
 import type { Part } from './sectionIndex';
-import { isSamePart } from './sideBySide';
 import { stretchOf, type Stretch } from './stretch';
 
 /** A start further than this beyond a leg's own length was not passed on it. */
@@ -55,6 +54,10 @@ function directionDeg({ from, to }: Leg, legM: number): number | null {
 
 /** If the car drove through the section's start on this leg. */
 function enter(part: Part, leg: Leg, legM: number, scene: Scene): Run | null {
+  const northM = Math.abs(part.check.lat - leg.to.motion.lat) * M_PER_DEG_LAT;
+  if (northM > legM + GATE_SEARCH_M) {
+    return null;
+  }
   const stretch = stretchOf(part.check, scene.roads);
   const passage = passageThrough(stretch.start, leg);
   const courseDeg = directionDeg(leg, legM);
@@ -81,32 +84,15 @@ function join(part: Part, { to }: Leg, scene: Scene): Run | null {
 }
 
 /** The runs that begin on this leg, as they stood at their beginning. */
-export function newRuns(
-  running: readonly Run[],
-  leg: Leg,
-  scene: Scene,
-): Run[] {
-  const { motion: car, odometer } = leg.to;
-  const legM = flatMetres(leg.from.motion, car);
+export function newRuns(parts: readonly Part[], leg: Leg, scene: Scene): Run[] {
+  const legM = flatMetres(leg.from.motion, leg.to.motion);
   // Looking around once a stride is enough.
-  const isDue = !odometer.stride || odometer.mark === car;
-  const gateSearchDeg = (legM + GATE_SEARCH_M) / M_PER_DEG_LAT;
-  const isAtStart = ({ check }: Part) =>
-    Math.abs(check.lat - car.lat) <= gateSearchDeg;
-  const mayBeInside = ({ check }: Part) =>
-    isDue &&
-    flatMetres(car, check) <= stretchOf(check, scene.roads).line.lengthM;
-  return scene.nearby.parts
-    .filter(
-      part =>
-        (isAtStart(part) || mayBeInside(part)) &&
-        canWarn(part.check, scene) &&
-        !running.some(run => isSamePart(run.part, part)),
-    )
-    .flatMap(
-      part =>
-        (isAtStart(part) ? enter(part, leg, legM, scene) : null) ??
-        (isDue ? join(part, leg, scene) : null) ??
-        [],
-    );
+  const { stride, mark } = leg.to.odometer;
+  const isDue = !stride || mark === leg.to.motion;
+  return parts.flatMap(
+    part =>
+      enter(part, leg, legM, scene) ??
+      (isDue ? join(part, leg, scene) : null) ??
+      [],
+  );
 }

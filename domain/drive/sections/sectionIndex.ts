@@ -19,13 +19,14 @@ const partsIn = memoise(({ checks }: CheckIndex) => {
     const chain = chains.get(id) as Chain;
     return { ...(chain.members.get(id) as ChainMember), chain };
   });
-  const lengthsM = sections.map(check => lineOf(check).lengthM);
   return {
     parts,
     byId: new Map(parts.map(part => [part.check.id, part])),
     starts: indexPoints(sections),
-    lengthsM,
-    longestM: lengthsM.reduce((a, b) => Math.max(a, b), 0),
+    longestM: sections.reduce(
+      (most, check) => Math.max(most, lineOf(check).lengthM),
+      0,
+    ),
   };
 });
 
@@ -38,14 +39,12 @@ export function partsAround(
   centre: Point,
   reachM: number,
 ): Part[] {
-  const { parts, starts, lengthsM, longestM } = partsIn(index);
-  const partAt = (position: number) => parts[position] as Part;
+  const { parts, starts, longestM } = partsIn(index);
   return positionsAround(starts, centre, longestM + reachM)
-    .filter(
-      position =>
-        flatMetres(centre, partAt(position).check) <=
-        (lengthsM[position] as number) + reachM,
-    )
     .sort((a, b) => a - b)
-    .map(partAt);
+    .map(position => parts[position] as Part)
+    .filter(
+      ({ check }) =>
+        flatMetres(centre, check) <= lineOf(check).lengthM + reachM,
+    );
 }

@@ -48,11 +48,13 @@ export function limitsOfRun(
 }
 
 function withNewRuns(runs: readonly Run[], leg: Leg, scene: Scene): Run[] {
-  const stillWarns = (run: Run) =>
-    scene.nearby.parts.some(
-      part => isSamePart(run.part, part) && canWarn(part.check, scene),
-    );
-  return runs.filter(stillWarns).concat(newRuns(runs, leg, scene));
+  const parts = scene.nearby.parts.filter(({ check }) => canWarn(check, scene));
+  const idle = parts.filter(
+    part => !runs.some(run => isSamePart(run.part, part)),
+  );
+  return runs
+    .filter(run => parts.some(part => isSamePart(run.part, part)))
+    .concat(newRuns(idle, leg, scene));
 }
 
 const endsWith = (other: Run, run: Run) =>

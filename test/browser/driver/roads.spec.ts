@@ -1,5 +1,4 @@
 import { dualCarriageway } from '../../../dev/roads/sketch';
-import { pointAt } from '../../../domain/geo/sphere';
 import { buildNetwork } from '../../../domain/roads/buildNetwork';
 import { publishPack } from '../../../server/store/packs';
 import { aCamera, aMobileCheck } from '../../support/checks';
@@ -13,8 +12,7 @@ import {
 } from '../support/driver';
 import { expectLegible } from '../support/legible';
 
-const beside = (eastM, northM) => pointAt(north(northM), 90, eastM);
-const lineAt = eastM => [beside(eastM, -9000), beside(eastM, 4000)];
+const lineAt = eastM => [north(-9000, eastM), north(4000, eastM)];
 
 /** The car's motorway, and a street that runs 70 m beside it. */
 const ROADS = buildNetwork([
@@ -27,7 +25,7 @@ test('the Dashboard knows the road, and only its checks sound, also offline', as
 }) => {
   await publishPack('roads', ROADS.bytes);
   await storeChecks([
-    aCamera({ ...beside(74, 0), roadNumber: null, speedLimit: 60 }),
+    aCamera({ ...north(0, 74), roadNumber: null, speedLimit: 60 }),
     aMobileCheck({ ...north(1500), reportedAt: Date.now() }),
   ]);
   const phone = await openPhone({ width: 360, height: 740 });

@@ -1,5 +1,4 @@
 import { createMemoryStorage } from '../../../dev/hardware/memoryStorage';
-import { pointAt } from '../../../domain/geo/sphere';
 import { buildNetwork } from '../../../domain/roads/buildNetwork';
 import { openPackCache } from '../../../src/runtime/sync/packCache';
 import { roadsLoop } from '../../../src/runtime/sync/roadsLoop';
@@ -7,10 +6,9 @@ import { aCamera } from '../../support/checks';
 import { north } from '../../support/road';
 import { startCar, wait } from './car';
 
-const beside = (eastM, northM) => pointAt(north(northM), 90, eastM);
 const roadAt = (eastM, name) => ({
   name,
-  points: [beside(eastM, -3000), beside(eastM, 1000)],
+  points: [north(-3000, eastM), north(1000, eastM)],
 });
 const ROADS = buildNetwork([roadAt(0, 'Rijksweg'), roadAt(70, 'Ventweg')]);
 
@@ -38,7 +36,7 @@ async function launchOnTheMove(pack, cameraEastM) {
   const car = await startCar({
     storage: await storageWith(pack),
     moreLoops: [roadsLoop],
-    checks: [aCamera({ ...beside(cameraEastM, 0), roadNumber: null })],
+    checks: [aCamera({ ...north(0, cameraEastM), roadNumber: null })],
   });
   car.emitFix({ ...north(-400), speedMps: 22, headingDeg: 1 });
   await wait(1);
